@@ -1,0 +1,4 @@
+import 'react-native-gesture-handler/jestSetup';
+import './mocks/device';
+import './mocks/storage';
+import './mocks/screen';
