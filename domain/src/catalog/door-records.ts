@@ -1,0 +1,56 @@
+import { gallery, mediaUrl, optionalText, recordBase, recordId, roubles, shortText, sizeSchema } from '../fields';
+import { z } from '../validation';
+
+export const OPTION_KINDS = ['color', 'casing', 'decor', 'glass'] as const;
+export type OptionKind = (typeof OPTION_KINDS)[number];
+
+export const DOOR_STYLES = ['classic', 'modern'] as const;
+export type DoorStyle = (typeof DOOR_STYLES)[number];
+
+/** Listed in `decorIds` or `glassIds`, it lets a glazed model go without. A design stores it as null. */
+export const NONE_ID = 'none';
+
+export const DEFAULT_CASING_MM = 70;
+
+const fraction = z.number().min(0).max(1);
+
+/** A glass pane, in fractions of the leaf from its top left corner. */
+export const paneSchema = z
+  .object({ x: fraction, y: fraction, width: fraction.gt(0), height: fraction.gt(0) })
+  .refine((pane) => pane.x + pane.width <= 1.0001 && pane.y + pane.height <= 1.0001, 'too_big');
+export type Pane = z.infer<typeof paneSchema>;
+
+const optionIds = z.array(recordId).max(500);
+
+export const doorModelSchema = recordBase.extend({
+  name: shortText,
+  collection: shortText,
+  style: z.enum(DOOR_STYLES),
+  isPremium: z.boolean().default(false),
+  allowsCustomSize: z.boolean().default(false),
+  basePrice: roubles.min(1),
+  images: gallery,
+  description: optionalText(5000),
+  standardSizes: z.array(sizeSchema).min(1).max(40),
+  colorIds: optionIds.min(1),
+  casingIds: optionIds.min(1),
+  decorIds: optionIds.default([]),
+  glassIds: optionIds.default([]),
+  glazed: z.boolean().default(false),
+  reliefUrl: mediaUrl.nullable().default(null),
+  panes: z.array(paneSchema).max(40).default([]),
+});
+export type DoorModel = z.infer<typeof doorModelSchema>;
+
+export const doorOptionSchema = recordBase.extend({
+  id: recordId.refine((id) => id !== NONE_ID),
+  kind: z.enum(OPTION_KINDS),
+  name: shortText,
+  swatchUrl: mediaUrl,
+  layerUrl: mediaUrl,
+  priceDelta: roubles,
+  isStainedGlass: z.boolean().default(false),
+  /** How wide a casing is. Null for the other kinds. */
+  widthMm: z.int().min(10).max(300).nullable().default(null),
+});
+export type DoorOption = z.infer<typeof doorOptionSchema>;

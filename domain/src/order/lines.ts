@@ -1,0 +1,83 @@
+import type { CatalogIndex } from '../catalog/catalog';
+import { choiceOf, designSchema, doorChoiceSchema, resolveDoor } from '../door/choice';
+import { doorLookSchema, lookOf } from '../door/layers';
+import { priceDoor, pricePartSchema } from '../door/price';
+import { recordId, type Span } from '../fields';
+import { formatSize, type Language } from '../format';
+import { z, type Checked, type FieldCode, type FieldErrors } from '../validation';
+
+export const QUANTITY: Span = { min: 1, max: 50 };
+export const MAX_LINES = 100;
+
+/** A line as the phone sends it. The server prices it from its ids and size, never from `unitPrice`. */
+export const orderLineSchema = z.object({
+  id: z.string().max(64),
+  type: z.enum(['door', 'product']),
+  designSnapshot: designSchema
+    .partial({ id: true, name: true, unitPrice: true, createdAt: true, updatedAt: true })
+    .nullable()
+    .default(null),
+  productId: recordId.nullable().default(null),
+  quantity: z.int('quantity_range').min(QUANTITY.min, 'quantity_range').max(QUANTITY.max, 'quantity_range'),
+  unitPrice: z.int().min(0),
+});
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+/** A door or a product with its names, price and picture copied in, so that it reads the same for good. */
+export const pricedItemSchema = z.object({
+  name: z.string(),
+  unitPrice: z.int(),
+  door: z.object({ choice: doorChoiceSchema, parts: z.array(pricePartSchema), look: doorLookSchema }).nullable(),
+  product: z.object({ id: recordId, imageUrl: z.string().nullable() }).nullable(),
+});
+export type PricedItem = z.infer<typeof pricedItemSchema>;
+
+export const pricedLineSchema = pricedItemSchema.extend({ id: z.string(), quantity: z.int() });
+export type PricedLine = z.infer<typeof pricedLineSchema>;
+
+export type Quote = { ok: true; item: PricedItem } | { ok: false; fault: FieldCode };
+
+/** Prices a door or a product from the current catalog, or says why it cannot be ordered. */
+export function quoteItem(
+  wanted: Pick<OrderLine, 'type' | 'designSnapshot' | 'productId'>,
+  index: CatalogIndex,
+): Quote {
+  if (wanted.type === 'product') {
+    if (wanted.productId === null) return { ok: false, fault: 'required' };
+    const found = index.products.get(wanted.productId);
+    if (!found) return { ok: false, fault: 'product_removed' };
+    const product = { id: found.id, imageUrl: found.images[0] ?? null };
+    return { ok: true, item: { name: found.name, unitPrice: found.price, door: null, product } };
+  }
+  if (wanted.designSnapshot === null) return { ok: false, fault: 'required' };
+  const resolved = resolveDoor(choiceOf(wanted.designSnapshot), index);
+  if (!resolved.ok) return resolved;
+  const { unitPrice, parts } = priceDoor(resolved);
+  const door = { choice: resolved.choice, parts, look: lookOf(resolved) };
+  return { ok: true, item: { name: resolved.model.name, unitPrice, door, product: null } };
+}
+
+/** Prices a whole order. Each line that cannot be ordered is named as `lines.N`. */
+export function priceLines(lines: readonly OrderLine[], index: CatalogIndex): Checked<PricedLine[]> {
+  const priced: PricedLine[] = [];
+  const fields: FieldErrors = {};
+  lines.forEach((line, at) => {
+    const quote = quoteItem(line, index);
+    if (quote.ok) priced.push({ id: line.id, quantity: line.quantity, ...quote.item });
+    else fields[`lines.${at}`] = quote.fault;
+  });
+  return priced.length === lines.length ? { ok: true, value: priced } : { ok: false, fields };
+}
+
+type Counted = Pick<OrderLine, 'unitPrice' | 'quantity'>;
+
+export const lineTotal = (line: Counted) => line.unitPrice * line.quantity;
+
+export const linesTotal = (lines: readonly Counted[]) => lines.reduce((sum, line) => sum + lineTotal(line), 0);
+
+/** "Walnut · Fluted · Iris · 800 × 2000 mm"; empty for a product. */
+export function itemSummary({ door }: Pick<PricedItem, 'door'>, language: Language): string {
+  if (!door) return '';
+  const options = door.parts.filter((part) => part.kind !== 'base' && part.kind !== 'custom_size');
+  return [...options.map((part) => part.name), formatSize(door.choice, language)].join(' · ');
+}

@@ -1,0 +1,49 @@
+import fc from 'fast-check';
+import { SEEDED } from '../testing/arbitraries';
+import { smallCatalog } from '../testing/shop';
+import { filterModels, foldText, formatRoubles, NO_FILTER, readMillimetres, readRoubles } from '.';
+
+test.each([
+  ['13 500', 13_500],
+  [' 13\u202f500 ₽', 13_500],
+  ['13,500 руб.', 13_500],
+  ['13,5', null],
+  ['13.500', null],
+  ['0,500', null],
+  ['1 35', null],
+  ['-5', null],
+  ['', null],
+])('the price %j reads as %s', (typed, value) => {
+  expect(readRoubles(typed)).toBe(value);
+});
+
+test.each([
+  ['2 070', 2070],
+  ['890 ММ', 890],
+  ['89 cm', null],
+  ['2.07', null],
+])('the length %j reads as %s', (typed, value) => {
+  expect(readMillimetres(typed)).toBe(value);
+});
+
+test('a printed price reads back as itself', () => {
+  fc.assert(
+    fc.property(fc.nat(), fc.constantFrom('en', 'ru'), (price, language) => {
+      expect(readRoubles(formatRoubles(price, language))).toBe(price);
+    }),
+    SEEDED,
+  );
+});
+
+test('folding drops accents but keeps й', () => {
+  expect(foldText('  CÓRDOBA   Мойка Ёж')).toBe('cordoba мойка еж');
+});
+
+test.each([
+  [{ search: ' елка  ВЕРОНА' }, ['verona']],
+  [{ style: 'modern' }, ['line']],
+  [{ glazed: false, collection: 'Petersburg' }, ['neva']],
+  [{ premium: true, glazed: false }, []],
+])('the filter %j keeps %j', (filter, ids) => {
+  expect(filterModels(smallCatalog().models, { ...NO_FILTER, ...filter }).map((model) => model.id)).toEqual(ids);
+});
