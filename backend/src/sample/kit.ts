@@ -1,0 +1,17 @@
+import type { DoorModel, DoorOption } from '@doors/domain';
+import type { ReadMedia } from '../pictures/door-picture';
+
+/** Stores a file and returns its URL. */
+export type SaveMedia = (bytes: Buffer, extension: 'webp' | 'pdf') => Promise<string>;
+
+export interface SampleMedia {
+  saveMedia: SaveMedia;
+  /** Reads back the layers of the sample options and models. */
+  readMedia: ReadMedia;
+}
+
+/** What it takes to draw sample doors. There is always at least one model. */
+export interface SampleKit extends SampleMedia {
+  models: DoorModel[];
+  options: DoorOption[];
+}
