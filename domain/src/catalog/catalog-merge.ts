@@ -1,0 +1,25 @@
+import { indexById, LIST_NAMES, type Catalog, type CatalogLists, type CatalogReply } from './catalog';
+
+function mergeList<T extends { id: string }>(held: T[], changed: T[], deletedIds: string[] = []): T[] {
+  if (changed.length === 0 && deletedIds.length === 0) return held;
+  const merged = indexById(held);
+  for (const id of deletedIds) merged.delete(id);
+  for (const record of changed) merged.set(record.id, record);
+  return [...merged.values()];
+}
+
+/**
+ * The catalog after a reply to `GET /catalog`. What did not change keeps its identity, up to `held` itself.
+ * Null if the reply holds changes to some other catalog, so that everything must be fetched again.
+ */
+export function mergeCatalog(held: Catalog | null, { full, deleted, ...reply }: CatalogReply): Catalog | null {
+  if (full) return reply;
+  if (held?.catalogId !== reply.catalogId || Date.parse(reply.updatedAt) < Date.parse(held.updatedAt)) return null;
+
+  const lists = Object.fromEntries(
+    LIST_NAMES.map((name) => [name, mergeList<{ id: string }>(held[name], reply[name], deleted[name])]),
+  ) as CatalogLists;
+  const stamp = (catalog: Catalog) => JSON.stringify([catalog.updatedAt, catalog.minAppVersion, catalog.settings]);
+  const unchanged = stamp(held) === stamp(reply) && LIST_NAMES.every((name) => lists[name] === held[name]);
+  return unchanged ? held : { ...reply, ...lists };
+}
