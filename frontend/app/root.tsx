@@ -1,0 +1,28 @@
+import '@/locales';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Frame } from '@/components/shell/frame';
+import { SchemeContext } from '@/components/ui/tokens';
+import { useScheme } from '@/hooks/use-scheme';
+import { queryClient } from '@/services/query-client';
+import { startStores } from '@/stores/start';
+import { Navigator } from './navigator';
+import { useLaunch } from './use-launch';
+
+export function Root() {
+  const { scheme } = useScheme();
+  const ready = useLaunch(scheme);
+  useEffect(() => startStores(), []);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <SchemeContext value={scheme}>
+          <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+          <Frame>{ready && <Navigator />}</Frame>
+        </SchemeContext>
+      </SafeAreaProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,3 @@
+import { Page } from '@/components/ui/page';
+
+export const OrderPlacedRoute = () => <Page title="OrderPlaced" />;

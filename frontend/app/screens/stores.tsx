@@ -1,0 +1,3 @@
+import { Page } from '@/components/ui/page';
+
+export const StoresRoute = () => <Page title="Stores" />;

@@ -1,0 +1,72 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CrashGuard } from '@/components/shell/crash-guard';
+import { Glyph } from '@/components/ui/glyph';
+import { FACES, ROUND, themed, usePalette } from '@/components/ui/tokens';
+import type { TabRoutes } from '@/config/routes';
+import { useWords } from '@/hooks/use-words';
+import { useBasketCount } from '@/stores/basket';
+import { screenFor } from './screen-loader';
+import { HomeRoute } from './screens/home';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const ICONS = { Home: 'home', Doors: 'albums', Saved: 'bookmark', Basket: 'bag', MyOrders: 'receipt' } as const;
+
+const useSheet = themed((colors) => ({
+  tile: { width: 44, height: 32, borderRadius: ROUND.s, alignItems: 'center', justifyContent: 'center' },
+  active: { backgroundColor: `${colors.link}1A` },
+  label: {
+    fontFamily: FACES.semibold,
+    fontSize: 11,
+    lineHeight: 16,
+    marginTop: 3,
+    marginHorizontal: -5,
+    maxWidth: 200,
+  },
+  badge: { fontFamily: FACES.semibold, fontSize: 11, color: colors.onFill, backgroundColor: colors.fill, end: -8 },
+}));
+
+export function Tabs() {
+  const sheet = useSheet();
+  const colors = usePalette();
+  const { t } = useWords();
+  const { bottom } = useSafeAreaInsets();
+  const count = useBasketCount();
+  return (
+    <Tab.Navigator
+      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenOptions={({ route: { name } }) => {
+        const counted = name === 'Basket' && count > 0;
+        return {
+          headerShown: false,
+          tabBarHideOnKeyboard: true,
+          tabBarAllowFontScaling: false,
+          tabBarInactiveTintColor: colors.inkFaint,
+          tabBarStyle: { height: 64 + bottom, paddingTop: 3 },
+          tabBarLabel: t(`common.tabs.${name}`),
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: sheet.label,
+          tabBarAccessibilityLabel: counted ? t('common.basketWithCount', { count }) : t(`common.tabs.${name}`),
+          tabBarBadge: counted ? (count > 99 ? '99+' : count) : undefined,
+          tabBarBadgeStyle: sheet.badge,
+          tabBarIcon: ({ focused }) => (
+            <View style={[sheet.tile, focused && sheet.active]}>
+              <Glyph
+                name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
+                size={23}
+                color={focused ? 'link' : 'inkFaint'}
+              />
+            </View>
+          ),
+        };
+      }}
+    >
+      <Tab.Screen name="Home" component={HomeRoute} />
+      {(['Doors', 'Saved', 'Basket', 'MyOrders'] as const).map((name) => (
+        <Tab.Screen key={name} name={name} getComponent={() => screenFor(name)} />
+      ))}
+    </Tab.Navigator>
+  );
+}

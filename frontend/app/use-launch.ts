@@ -1,0 +1,20 @@
+import { PALETTES } from '@doors/domain';
+import { useFonts } from 'expo-font';
+import { hide, preventAutoHideAsync } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import type { Scheme } from '@/components/ui/tokens';
+import { FONT_FILES } from './fonts';
+
+void preventAutoHideAsync();
+
+/** True once screens may show. A phone measures text once, so the splash stays until the fonts are in. */
+export function useLaunch(scheme: Scheme): boolean {
+  const [loaded, failure] = useFonts(FONT_FILES);
+  const ready = loaded || failure !== null;
+  useEffect(() => {
+    if (ready) hide();
+  }, [ready]);
+  useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].page), [scheme]);
+  return ready;
+}

@@ -1,0 +1,36 @@
+import type { DoorLook, PricedItem } from '@doors/domain';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Picture } from '@/components/ui/picture';
+import { ROUND } from '@/components/ui/tokens';
+import { DoorArt } from './door-art';
+import { FLOOR_SHARE, Room } from './room';
+
+/** A standard door with the widest usual casing. Scaling to it keeps the leaf still while casings change. */
+const USUAL_HEIGHT_MM = 2120;
+
+const sheet = StyleSheet.create({ shadow: { boxShadow: '3px 0 8px rgba(60, 45, 25, 0.28)' } });
+
+interface DoorInRoomProps {
+  look: DoorLook;
+  height: number;
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function DoorInRoom({ look, height, label, style }: DoorInRoomProps) {
+  const scale = (height * (0.95 - FLOOR_SHARE)) / Math.max(look.heightMm + look.casingMm, USUAL_HEIGHT_MM);
+  return (
+    <Room height={height} accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={style}>
+      <View style={sheet.shadow}>
+        <DoorArt look={look} scale={scale} />
+      </View>
+    </Room>
+  );
+}
+
+/** The thumbnail of a basket line, an order line or a design. */
+export function ItemThumbnail({ item, width = 64 }: { item: Pick<PricedItem, 'door' | 'product'>; width?: number }) {
+  const frame = { width, borderRadius: ROUND.m };
+  if (!item.door) return <Picture url={item.product?.imageUrl} style={[frame, { height: width }]} />;
+  return <DoorInRoom look={item.door.look} height={Math.round(width * 1.35)} style={frame} />;
+}

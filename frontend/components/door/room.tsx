@@ -1,0 +1,34 @@
+import { ROOM_COLORS } from '@doors/domain';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+
+const gradient = (css: string) => ({
+  [Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage']: `linear-gradient(${css})`,
+});
+
+const sheet = StyleSheet.create({
+  wall: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: ROOM_COLORS.wallLit,
+    ...gradient(`100deg, ${ROOM_COLORS.wallLit} 15%, ${ROOM_COLORS.wallShade}`),
+  },
+  band: { position: 'absolute', left: 0, right: 0, bottom: 0 },
+  skirting: { backgroundColor: ROOM_COLORS.skirting, boxShadow: '0 -1px 2px rgba(60, 45, 25, 0.12)' },
+  floor: { backgroundColor: ROOM_COLORS.floorNear, ...gradient(`${ROOM_COLORS.floorFar}, ${ROOM_COLORS.floorNear}`) },
+});
+
+/** The share of a room's height that is floor. */
+export const FLOOR_SHARE = 0.08;
+
+/** A lit wall with a skirting board and a floor. Its children stand on the floor, centred. */
+export function Room({ height, style, children, ...view }: ViewProps & { height: number }) {
+  const floor = Math.round(height * FLOOR_SHARE);
+  return (
+    <View {...view} style={[sheet.wall, { height, paddingBottom: floor }, style]}>
+      <View style={[sheet.band, sheet.skirting, { height: Math.round(floor * 1.4) }]} />
+      <View style={[sheet.band, sheet.floor, { height: floor }]} />
+      {children}
+    </View>
+  );
+}

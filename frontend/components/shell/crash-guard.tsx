@@ -1,0 +1,26 @@
+import i18next from 'i18next';
+import { Component, type ReactNode } from 'react';
+import { Page } from '@/components/ui/page';
+import { Vacancy } from '@/components/ui/vacancy';
+
+/** Keeps a screen's crash within that screen, so that the tabs and the send queue go on working. */
+export class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  state = { crashed: false };
+
+  static getDerivedStateFromError = () => ({ crashed: true });
+
+  render() {
+    if (!this.state.crashed) return this.props.children;
+    const { t } = i18next;
+    return (
+      <Page title={t('common.appName')}>
+        <Vacancy
+          icon="alert-circle-outline"
+          title={t('common.broken')}
+          hint={t('common.brokenHint')}
+          action={{ label: t('common.retry'), onPress: () => this.setState({ crashed: false }) }}
+        />
+      </Page>
+    );
+  }
+}

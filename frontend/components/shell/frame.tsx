@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, GUTTER, SPACE, themed } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { Vacancy } from '@/components/ui/vacancy';
+import { useCatalogStatus } from '@/hooks/use-catalog';
+import { useWords } from '@/hooks/use-words';
+
+const useSheet = themed((colors) => ({
+  window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, justifyContent: 'center' },
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: SPACE.s,
+    paddingHorizontal: GUTTER,
+    paddingBottom: SPACE.s,
+    backgroundColor: colors.notice,
+  },
+}));
+
+/** What surrounds every screen: room for the keyboard, the offline strip and the request to update. */
+export function Frame({ children }: { children: ReactNode }) {
+  const sheet = useSheet();
+  const { t } = useWords();
+  const insets = useSafeAreaInsets();
+  const { phase, offline, updateRequired, refreshing, refresh } = useCatalogStatus();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={sheet.window}>
+      <View role="main" style={sheet.column}>
+        {offline && (
+          <View aria-live="polite" style={[sheet.strip, { paddingTop: insets.top + SPACE.s }]}>
+            <Txt kind="tag" color="onNotice">
+              {t('common.offline')}
+            </Txt>
+            {phase === 'ready' && (
+              <Txt kind="caption" color="onNotice">
+                {t('common.offlineHint')}
+              </Txt>
+            )}
+          </View>
+        )}
+        {updateRequired ? (
+          <Vacancy
+            icon="arrow-up-circle-outline"
+            title={t('common.update')}
+            hint={t('common.updateHint')}
+            action={{ label: t('common.checkAgain'), busy: refreshing, onPress: () => void refresh() }}
+          />
+        ) : (
+          <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

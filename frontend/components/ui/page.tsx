@@ -1,0 +1,101 @@
+import { useIsFocused } from '@react-navigation/native';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useEffect, type ReactNode, type Ref } from 'react';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { RoundButton } from './buttons';
+import { Row } from './surfaces';
+import { ToastSlot } from './toast';
+import { GUTTER, SPACE, TARGET, themed, usePalette } from './tokens';
+import { Txt } from './txt';
+
+const useSheet = themed((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  header: { paddingHorizontal: GUTTER, paddingVertical: SPACE.s },
+  tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.m },
+  fill: { flex: 1 },
+  actions: { minWidth: TARGET },
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.xl, gap: SPACE.m },
+  footer: {
+    gap: SPACE.s,
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACE.m,
+    backgroundColor: colors.card,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));
+
+export interface PageProps {
+  title: string;
+  /** Replaces the title bar. */
+  header?: ReactNode;
+  /** Round buttons at the title's right. */
+  actions?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** False when the children scroll themselves; they then have no gutters. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  refresh?: { refreshing: boolean; onRefresh: () => void };
+  children?: ReactNode;
+}
+
+function TitleBar({ title, actions, inTabs }: Pick<PageProps, 'title' | 'actions'> & { inTabs: boolean }) {
+  const sheet = useSheet();
+  const stack = useStack();
+  const { t } = useWords();
+  return (
+    <Row style={[sheet.header, inTabs && sheet.tabHeader]}>
+      {!inTabs && <RoundButton icon="chevron-back" label={t('common.back')} onPress={() => stack.goBack()} />}
+      <Txt
+        role="heading"
+        kind={inTabs ? 'display' : 'heading'}
+        center={!inTabs}
+        maxFontSizeMultiplier={1.4}
+        style={sheet.fill}
+      >
+        {title}
+      </Txt>
+      <Row style={!inTabs && sheet.actions}>{actions}</Row>
+    </Row>
+  );
+}
+
+const FocusedToast = () => (useIsFocused() ? <ToastSlot /> : null);
+
+/** A screen: a large left title on a tab, or a back button and a centred title when pushed. */
+export function Page({ title, header, actions, footer, scroll = true, scrollRef, refresh, children }: PageProps) {
+  const sheet = useSheet();
+  const colors = usePalette();
+  const stack = useStack();
+  const insets = useSafeAreaInsets();
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottom = inTabs ? 0 : insets.bottom;
+  useEffect(() => stack.setOptions({ title }), [stack, title]);
+
+  return (
+    <View style={[sheet.page, { paddingTop: insets.top }]}>
+      {header === undefined ? <TitleBar title={title} actions={actions} inTabs={inTabs} /> : header}
+      <View style={[sheet.fill, !footer && { marginBottom: bottom }]}>
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={sheet.content}
+            refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.inkFaint} />}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+        <FocusedToast />
+      </View>
+      {footer ? <View style={[sheet.footer, { paddingBottom: bottom + SPACE.m }]}>{footer}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,80 @@
+import { useRef } from 'react';
+import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { feel } from '@/services/device/haptics';
+import { Captioned, useFieldSheet, type Captions } from './field';
+import { Glyph } from './glyph';
+import { Press } from './press';
+import { Row } from './surfaces';
+import { ROUND, SPACE, themed, usePalette } from './tokens';
+import { Txt } from './txt';
+
+const useSheet = themed((colors) => ({
+  grow: { flex: 1, paddingVertical: SPACE.m },
+  list: { overflow: 'hidden', borderRadius: ROUND.m, borderColor: colors.line, backgroundColor: colors.card },
+  item: { minHeight: 48, paddingHorizontal: 14 },
+}));
+
+// The library's own trigger takes no role, so it only anchors the list, out of reach of touch and of the Tab key.
+const ANCHOR = [StyleSheet.absoluteFill, { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle];
+
+interface SelectProps<Value> extends Captions {
+  value: Value;
+  choices: { value: Value; label: string }[];
+  onChange: (value: Value) => void;
+  disabled?: boolean;
+}
+
+/** A drop-down picker. Its button is named "Label: chosen value", and its entries are radios. */
+export function Select<Value extends string>({ value, choices, onChange, disabled, ...captions }: SelectProps<Value>) {
+  const fieldSheet = useFieldSheet();
+  const sheet = useSheet();
+  const colors = usePalette();
+  const list = useRef<IDropdownRef>(null);
+  const shown = choices.find((choice) => choice.value === value)?.label ?? '';
+  const open = () => {
+    Keyboard.dismiss();
+    list.current?.open();
+  };
+  return (
+    <Captioned {...captions}>
+      <View>
+        <View aria-hidden style={ANCHOR}>
+          <Dropdown
+            ref={list}
+            accessibilityLabel={captions.label}
+            flatListProps={{ role: 'radiogroup', accessibilityLabel: captions.label }}
+            style={StyleSheet.absoluteFill}
+            containerStyle={StyleSheet.flatten(sheet.list)}
+            activeColor={colors.wash}
+            autoScroll={false}
+            inverted={false}
+            data={choices}
+            labelField="label"
+            valueField="value"
+            value={value}
+            onChange={(choice: (typeof choices)[number]) => {
+              feel.choice();
+              onChange(choice.value);
+            }}
+            renderItem={(choice: (typeof choices)[number], chosen) => (
+              <Row role="radio" aria-checked={Boolean(chosen)} style={sheet.item}>
+                <Txt style={sheet.grow}>{choice.label}</Txt>
+                {chosen && <Glyph name="checkmark" size={20} color="onWash" />}
+              </Row>
+            )}
+          />
+        </View>
+        <Press
+          aria-label={`${captions.label}: ${shown}`}
+          disabled={disabled}
+          style={[fieldSheet.box, captions.error ? fieldSheet.wrong : null]}
+          onPress={open}
+        >
+          <Txt style={sheet.grow}>{shown}</Txt>
+          <Glyph name="chevron-down" size={18} color="inkFaint" />
+        </Press>
+      </View>
+    </Captioned>
+  );
+}

@@ -1,0 +1,54 @@
+import { PALETTES, type Palette } from '@doors/domain';
+import { createContext, useContext } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, huge: 40 } as const;
+export const GUTTER = SPACE.l;
+export const ROUND = { xs: 6, s: 10, m: 16, l: 24, xl: 32, pill: 999 } as const;
+export const TARGET = 44;
+
+/** On a tablet or a desktop the app is a column this wide. */
+export const COLUMN_WIDTH = 560;
+
+export const FACES = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
+
+export const TYPE = StyleSheet.create({
+  display: { fontFamily: FACES.bold, fontSize: 34, lineHeight: 41, letterSpacing: -0.6 },
+  headline: { fontFamily: FACES.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
+  title: { fontFamily: FACES.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
+  heading: { fontFamily: FACES.semibold, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: FACES.regular, fontSize: 16, lineHeight: 23 },
+  strong: { fontFamily: FACES.semibold, fontSize: 16, lineHeight: 22 },
+  small: { fontFamily: FACES.regular, fontSize: 14, lineHeight: 19 },
+  label: { fontFamily: FACES.semibold, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: FACES.regular, fontSize: 13, lineHeight: 17 },
+  tag: { fontFamily: FACES.semibold, fontSize: 13, lineHeight: 17 },
+});
+
+/** For icons on tinted tiles, never for text. */
+export const TINTS = {
+  blue: '#3B82F6',
+  purple: '#AF52DE',
+  amber: '#F08C00',
+  green: '#10B981',
+  rose: '#FF2D55',
+  teal: '#0EA5B7',
+} as const;
+
+export type Scheme = keyof typeof PALETTES;
+export const SchemeContext = createContext<Scheme>('light');
+export const usePalette = (): Palette => PALETTES[useContext(SchemeContext)];
+
+/** Makes a hook that gives these styles in the current theme. */
+export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
+  make: (colors: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+) {
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetFor = (scheme: Scheme) => (sheets[scheme] ??= StyleSheet.create(make(PALETTES[scheme])));
+  return function useSheet(): Styles {
+    return sheetFor(useContext(SchemeContext));
+  };
+}
+
+/** The width between the gutters. */
+export const useContentWidth = () => Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * GUTTER;

@@ -1,0 +1,59 @@
+import type { DoorParams, FeedbackTopic } from '@doors/domain';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type TabRoutes = Record<'Home' | 'Doors' | 'Saved' | 'Basket' | 'MyOrders', undefined>;
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Premium: undefined;
+  DoorDetail: { modelId: string };
+  /** `designId` or `lineId` names the saved design or the basket line that is being edited. */
+  Configurator: DoorParams & { designId?: string; lineId?: string };
+  TryOn: DoorParams;
+  Checkout: { orderId?: string } | undefined;
+  OrderPlaced: { orderId: string };
+  OrderDetail: { orderId: string };
+  Systems: undefined;
+  SystemDetail: { systemId: string };
+  SystemCompare: undefined;
+  Feedback: { topic?: FeedbackTopic; systemId?: string } | undefined;
+  Categories: undefined;
+  ProductList: { categoryId: string };
+  ProductDetail: { productId: string };
+  Stores: undefined;
+  NewsList: undefined;
+  NewsDetail: { newsId: string };
+  NotFound: undefined;
+};
+
+export type PushedRoute = Exclude<keyof StackRoutes, 'Tabs'>;
+
+/** The web build's paths, which are the phone's deep links too. */
+export const TAB_PATHS: Record<keyof TabRoutes, string> = {
+  Home: '',
+  Doors: 'doors',
+  Saved: 'saved',
+  Basket: 'basket',
+  MyOrders: 'my-orders',
+};
+
+export const STACK_PATHS: Record<PushedRoute, string> = {
+  Premium: 'premium',
+  DoorDetail: 'doors/:modelId',
+  Configurator: 'doors/:modelId/configure',
+  TryOn: 'doors/:modelId/try-on',
+  Checkout: 'checkout',
+  OrderPlaced: 'order-placed/:orderId',
+  OrderDetail: 'my-orders/:orderId',
+  Systems: 'systems',
+  SystemDetail: 'systems/:systemId',
+  SystemCompare: 'compare-systems',
+  Feedback: 'contact',
+  Categories: 'products',
+  ProductList: 'products/category/:categoryId',
+  ProductDetail: 'products/:productId',
+  Stores: 'stores',
+  NewsList: 'news',
+  NewsDetail: 'news/:newsId',
+  NotFound: '*',
+};

@@ -1,0 +1,3 @@
+import { pair } from './pair';
+
+export const basket = pair({}, {});

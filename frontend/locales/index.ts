@@ -1,0 +1,59 @@
+// Hermes may lack Intl.PluralRules, which Russian plurals need.
+import 'intl-pluralrules';
+import { LANGUAGES, type Language } from '@doors/domain';
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { basket } from './basket';
+import { checkout } from './checkout';
+import { common } from './common';
+import { configurator } from './configurator';
+import { doors } from './doors';
+import { faults } from './faults';
+import { feedback } from './feedback';
+import { home } from './home';
+import { news } from './news';
+import { orders } from './orders';
+import { products } from './products';
+import { saved } from './saved';
+import { stores } from './stores';
+import { systems } from './systems';
+import { tryOn } from './try-on';
+
+const FEATURES = {
+  common,
+  faults,
+  home,
+  doors,
+  configurator,
+  saved,
+  basket,
+  checkout,
+  orders,
+  systems,
+  feedback,
+  tryOn,
+  products,
+  stores,
+  news,
+};
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: { [Name in keyof typeof FEATURES]: (typeof FEATURES)[Name]['en'] } };
+  }
+}
+
+const wordsIn = (language: Language) => ({
+  translation: Object.fromEntries(Object.entries(FEATURES).map(([name, words]) => [name, words[language]])),
+});
+
+const spoken = getLocales().map((locale) => LANGUAGES.find((language) => language === locale.languageCode));
+
+void i18next.use(initReactI18next).init({
+  lng: spoken.find(Boolean) ?? 'en',
+  resources: { en: wordsIn('en'), ru: wordsIn('ru') },
+  initAsync: false,
+  // React already shows every value as text.
+  interpolation: { escapeValue: false },
+});

@@ -1,0 +1,4 @@
+const still = () => undefined;
+
+/** A page does not buzz. */
+export const feel = { choice: still, success: still, error: still };
