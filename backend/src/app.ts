@@ -1,0 +1,33 @@
+import compression from 'compression';
+import express, { type Express } from 'express';
+import path from 'node:path';
+import { builtSite } from './controllers/built-site';
+import { logRefusals } from './middleware/access-log';
+import { answerErrors, refuseUnknown } from './middleware/errors';
+import { dataHeaders, pageHeaders } from './middleware/headers';
+import { adminRoutes } from './routes/admin';
+import { mediaRoutes } from './routes/media';
+import { shopRoutes } from './routes/shop';
+import type { Services } from './services';
+
+/** `distDir` holds the `web` and `admin` builds. Without it only the API and the media are served. */
+export function createApp(services: Services, distDir?: string): Express {
+  const { config, log } = services;
+  const app = express();
+  app
+    .disable('x-powered-by')
+    .disable('etag')
+    .set('trust proxy', config.trustProxy || false);
+
+  app.use(logRefusals(log));
+  app.use(shopRoutes(services));
+  app.use('/media', mediaRoutes(services.media));
+  app.use(pageHeaders(config.publicUrl));
+  app.use('/admin/api', dataHeaders, compression(), adminRoutes(services), refuseUnknown);
+  if (distDir) {
+    app.use('/admin', builtSite(path.join(distDir, 'admin')), refuseUnknown);
+    app.use(builtSite(path.join(distDir, 'web')));
+  }
+  app.use(refuseUnknown, answerErrors(log));
+  return app;
+}

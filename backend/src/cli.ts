@@ -1,0 +1,52 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import dotenv from 'dotenv';
+import path from 'node:path';
+import { version } from '../package.json';
+import { serve } from './commands/serve';
+import { readConfig } from './config';
+import { messageOf } from './refusal';
+import { openServices } from './services';
+import { resetPassword } from './services/admin/password';
+import { backUp, restore } from './services/backup';
+
+dotenv.config({ quiet: true });
+
+/** This file runs as dist/server/cli.js, or from backend/src in development. */
+const DIST_DIR = path.join(__dirname, __filename.endsWith('.ts') ? '../../dist' : '..');
+
+const program = new Command('door-catalog')
+  .description('Serves the shop, its API and its admin page. Settings come from the environment or a .env file.')
+  .version(version)
+  .action(() => serve(DIST_DIR));
+
+program
+  .command('backup <folder>')
+  .description('copy the database, media and secrets into a new folder; the server may be running')
+  .action(async (folder: string) => {
+    const { dataFolder } = readConfig(process.env);
+    await backUp(dataFolder, path.resolve(folder));
+    console.log(`Backed up ${dataFolder} to ${path.resolve(folder)}.`);
+  });
+
+program
+  .command('restore <folder>')
+  .description('copy a backup into DATA_DIR, which must be new or empty')
+  .action(async (folder: string) => {
+    const { dataFolder } = readConfig(process.env);
+    await restore(path.resolve(folder), dataFolder);
+    console.log(`Restored ${path.resolve(folder)} into ${dataFolder}. Phones will load the catalog again.`);
+  });
+
+program
+  .command('reset-password [password]')
+  .description('set the staff password, or generate one, and sign everyone out')
+  .action(async (password?: string) => {
+    const services = openServices(readConfig(process.env));
+    await resetPassword(services, password).finally(services.close);
+  });
+
+program.parseAsync().catch((error: unknown) => {
+  console.error(messageOf(error));
+  process.exit(1);
+});

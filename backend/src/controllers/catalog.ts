@@ -1,0 +1,33 @@
+import { timestamp, z } from '@doors/domain';
+import type { RequestHandler } from 'express';
+import { parseOrRefuse } from '../refusal';
+import type { CatalogService } from '../services/catalog';
+import { PackedBody } from './packed-body';
+
+export const catalogQuerySchema = z.object({ since: z.union([timestamp, z.literal('')], 'date_invalid').optional() });
+
+/** Phones ask from a handful of times, the recent writes. The bounds are for clients that ask from many. */
+const KEPT_INCREMENTS = { count: 64, bytesEach: 128 * 1024 };
+
+export function sendCatalog(catalog: CatalogService): RequestHandler {
+  const replies = new Map<string | null, PackedBody>();
+  let revision = catalog.revision;
+
+  function replyFor(since: string | undefined): PackedBody {
+    if (revision !== catalog.revision) replies.clear();
+    revision = catalog.revision;
+    const start = catalog.startOf(since);
+    const kept = replies.get(start);
+    if (kept) return kept;
+    const made = new PackedBody(Buffer.from(JSON.stringify(catalog.reply(since))));
+    const small = replies.size < KEPT_INCREMENTS.count && made.bytes.length <= KEPT_INCREMENTS.bytesEach;
+    if (start === null || small) replies.set(start, made);
+    return made;
+  }
+
+  return (req, res) => {
+    const reply = replyFor(parseOrRefuse(catalogQuerySchema, req.query).since);
+    res.setHeader('Content-Type', 'application/json; charset=utf-8');
+    return reply.send(req, res);
+  };
+}

@@ -1,0 +1,34 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import { groupCommits, type Commit } from './group-commit';
+import { migrate, schemaVersion } from './migrations';
+import type { Tables } from './tables';
+
+export const DATABASE_FILE = 'shop.sqlite';
+
+export interface Connection {
+  /** For prepared statements and transactions. */
+  sqlite: Sqlite.Database;
+  /**
+   * For queries that are put together per request. Never open a transaction here: it would stay open across awaits,
+   * and other requests' writes would fall into it.
+   */
+  query: Kysely<Tables>;
+  commit: Commit;
+}
+
+export function connect(file: string): Connection {
+  const sqlite = new Sqlite(file);
+  try {
+    schemaVersion(sqlite);
+    sqlite.pragma('journal_mode = WAL');
+    // Under WAL the default is NORMAL, which can lose an acknowledged order to a power cut.
+    sqlite.pragma('synchronous = FULL');
+    migrate(sqlite);
+  } catch (error) {
+    sqlite.close();
+    throw error;
+  }
+  const query = new Kysely<Tables>({ dialect: new SqliteDialect({ database: sqlite }) });
+  return { sqlite, query, commit: groupCommits(sqlite) };
+}

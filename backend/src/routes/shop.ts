@@ -1,0 +1,27 @@
+import compression from 'compression';
+import { Router } from 'express';
+import { sendCatalog } from '../controllers/catalog';
+import { listDeviceOrders, takeFeedback, takeOrder } from '../controllers/submissions';
+import { allowOnly } from '../middleware/errors';
+import { anyOrigin, dataHeaders } from '../middleware/headers';
+import { jsonBody } from '../middleware/json-body';
+import { writeLimit } from '../middleware/write-limit';
+import type { Services } from '../services';
+
+/** What the app calls. No route here needs a sign-in. */
+export function shopRoutes({ config, catalog, orders, feedback }: Services): Router {
+  const router = Router();
+  const limit = writeLimit(config.rateLimitPerMinute);
+  const route = (path: string) => router.route(path).all(anyOrigin, dataHeaders);
+
+  route('/orders')
+    .post(limit, jsonBody, takeOrder(orders))
+    .get(compression(), listDeviceOrders(orders))
+    .all(allowOnly('GET, POST'));
+  route('/catalog').get(sendCatalog(catalog)).all(allowOnly('GET'));
+  route('/feedback').post(limit, jsonBody, takeFeedback(feedback)).all(allowOnly('POST'));
+  route('/health')
+    .get((_req, res) => void res.json({ status: 'ok' }))
+    .all(allowOnly('GET'));
+  return router;
+}

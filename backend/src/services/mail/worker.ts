@@ -1,0 +1,121 @@
+import type { Connection } from '../../db/connection';
+import { mailTable } from '../../db/mail';
+import type { MailRow } from '../../db/tables';
+import { codeOf, messageOf } from '../../refusal';
+
+export interface Courier {
+  /** Resolves to false if what the message is about has been deleted. */
+  deliver(mail: MailRow): Promise<boolean>;
+  close(): void;
+}
+
+const FIRST_DELAY_MS = 1000;
+const LONGEST_MESSAGE_DELAY_MS = 15 * 60_000;
+const LONGEST_OUTAGE_DELAY_MS = 60_000;
+
+export const delayAfter = (failures: number, longestMs: number) =>
+  Math.min(FIRST_DELAY_MS * 2 ** (failures - 1), longestMs);
+
+/** Faults of the mail server or the way to it, which the next message would meet too. */
+const OUTAGE = /^E(CONNECTION|SOCKET|TIMEDOUT|DNS|TLS|AUTH|NOAUTH|PROTOCOL|PROXY)$/;
+
+/** Sends the queued e-mails one at a time, each until it gets through. All its state is in the `mail` table. */
+export class MailWorker {
+  private readonly table: ReturnType<typeof mailTable>;
+  private courier: Courier | null = null;
+  private running: Promise<void> | null = null;
+  private rest: { end: () => void; idle: boolean } | null = null;
+  private outages = 0;
+
+  constructor(
+    private readonly db: Connection,
+    private readonly log: (line: string) => void,
+  ) {
+    this.table = mailTable(db);
+  }
+
+  /** How many e-mails are waiting or have failed. */
+  unsent(): number {
+    return this.table.unsent();
+  }
+
+  start(courier: Courier): void {
+    this.courier = courier;
+    this.running = this.work(courier);
+  }
+
+  /** Says that an e-mail has been queued. It does not cut short the wait for a mail server that is down. */
+  wake(): void {
+    if (this.rest?.idle) this.rest.end();
+  }
+
+  /** Tries one unsent e-mail again now, or all of them. False if there is no such e-mail to try. */
+  retry(id?: string): boolean {
+    const found = this.table.hasten(new Date().toISOString(), id) > 0;
+    this.outages = 0;
+    this.rest?.end();
+    return found || id === undefined;
+  }
+
+  /** Lets the e-mail in hand finish, so that it is not sent twice. */
+  async stop(): Promise<void> {
+    const { courier } = this;
+    this.courier = null;
+    this.rest?.end();
+    await this.running;
+    courier?.close();
+  }
+
+  private async work(courier: Courier): Promise<void> {
+    // A restart often follows mended mail settings, so nothing waits out its delay.
+    await this.db.commit(() => this.table.hasten(new Date().toISOString())).catch(() => undefined);
+    while (this.courier === courier) {
+      const mail = this.table.earliest();
+      const wait = mail ? Date.parse(mail.next_attempt_at) - Date.now() : LONGEST_MESSAGE_DELAY_MS;
+      // No delay is longer than the longest, unless the clock has been set back.
+      if (mail && (wait <= 0 || wait > LONGEST_MESSAGE_DELAY_MS)) await this.attempt(courier, mail);
+      else await this.pause(wait, true);
+    }
+  }
+
+  private async attempt(courier: Courier, mail: MailRow): Promise<void> {
+    try {
+      const sent = await courier.deliver(mail);
+      this.outages = 0;
+      await this.record(() => (sent ? this.table.markSent(mail.id) : this.table.remove(mail.id)));
+    } catch (error) {
+      // The mail server's words can quote a shopper's address, so they go to the admin page and not to the log.
+      this.log(`E-mail ${mail.id} was not sent (${codeOf(error) || 'error'}). It will be tried again.`);
+      const next = new Date(Date.now() + delayAfter(mail.attempts + 1, LONGEST_MESSAGE_DELAY_MS)).toISOString();
+      await this.record(() => this.table.markFailed(mail.id, messageOf(error).slice(0, 500), next));
+      if (OUTAGE.test(codeOf(error))) await this.pause(delayAfter(++this.outages, LONGEST_OUTAGE_DELAY_MS), false);
+    }
+  }
+
+  /** On a full disk it waits for room: going on would send the same e-mail over and over. */
+  private async record(write: () => unknown): Promise<void> {
+    for (let failures = 1; ; failures++) {
+      try {
+        await this.db.commit(write);
+        return;
+      } catch (error) {
+        this.log(`The mail queue cannot be written: ${messageOf(error)}`);
+        if (!this.courier) return;
+        await this.pause(delayAfter(failures, LONGEST_OUTAGE_DELAY_MS), false);
+      }
+    }
+  }
+
+  private pause(ms: number, idle: boolean): Promise<void> {
+    if (!this.courier) return Promise.resolve();
+    return new Promise((resolve) => {
+      const end = () => {
+        clearTimeout(timer);
+        this.rest = null;
+        resolve();
+      };
+      const timer = setTimeout(end, ms);
+      this.rest = { end, idle };
+    });
+  }
+}

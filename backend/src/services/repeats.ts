@@ -1,0 +1,16 @@
+import { hash } from 'node:crypto';
+import { Refusal } from '../refusal';
+
+export interface Accepted<Receipt> {
+  receipt: Receipt;
+  /** False for a repeat of what the server already holds. */
+  isNew: boolean;
+}
+
+/** Taken after parsing, so that key order, spacing and the way a phone number is written do not count. */
+export const fingerprintOf = (request: object) => hash('sha256', JSON.stringify(request), 'base64url');
+
+/** Refuses other content under a stored id, and says nothing of what is stored. */
+export function requireRepeat(stored: { fingerprint: string }, fingerprint: string): void {
+  if (stored.fingerprint !== fingerprint) throw new Refusal(409, 'conflict');
+}

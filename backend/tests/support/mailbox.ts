@@ -1,0 +1,68 @@
+import { simpleParser } from 'mailparser';
+import { once } from 'node:events';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SMTPServer } from 'smtp-server';
+import { until } from './until';
+
+export const STAFF_EMAIL = 'staff@shop.test';
+
+export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
+
+/** A real SMTP server on loopback. `messages` holds what it accepted, as mailparser reads it. */
+export async function startMailbox() {
+  let server;
+  let port = 0;
+
+  async function receive(stream) {
+    const message = await simpleParser(stream, { keepCidLinks: true, skipTextToHtml: true });
+    await sleep(mailbox.delayMs);
+    if (mailbox.refuses(message)) {
+      mailbox.refused += 1;
+      throw Object.assign(new Error('Refused by the mailbox'), { responseCode: 550 });
+    }
+    mailbox.messages.push(message);
+  }
+
+  const mailbox = {
+    /** For the server's settings. */
+    env: { SMTP_URL: '', STAFF_EMAIL },
+    messages: [] as any[],
+    /** How long each message takes to be accepted. */
+    delayMs: 0,
+    /** Which messages get a 550. */
+    refuses: (_message: any): boolean => false,
+    refused: 0,
+
+    /** Waits for a message whose subject or text holds `text`. */
+    waitFor: (text: string) =>
+      until(
+        () => mailbox.messages.find((message) => `${message.subject}\n${message.text}`.includes(text)),
+        `an e-mail with "${text}"`,
+      ),
+
+    /** Listens again, on the same port, after `stop`. */
+    async start() {
+      server = new SMTPServer({
+        authOptional: true,
+        disabledCommands: ['STARTTLS'],
+        disableReverseLookup: true,
+        closeTimeout: 1,
+        onData: (stream, _session, done) => void receive(stream).then(() => done(), done),
+      });
+      // A sender that is killed resets its connection.
+      server.on('error', () => undefined);
+      await once(server.listen(port, '127.0.0.1'), 'listening');
+      port = server.server.address().port;
+      mailbox.env.SMTP_URL = `smtp://127.0.0.1:${port}`;
+    },
+
+    /** Goes down: connections are closed, and new ones refused. */
+    async stop() {
+      const closing = server;
+      server = undefined;
+      if (closing) await new Promise((resolve) => closing.close(resolve));
+    },
+  };
+  await mailbox.start();
+  return mailbox;
+}
