@@ -3,6 +3,7 @@ export * from './catalog/catalog-merge';
 export * from './catalog/content-records';
 export * from './catalog/door-filter';
 export * from './catalog/door-records';
+export * from './catalog/news';
 export * from './door/choice';
 export * from './door/layers';
 export * from './door/link';
