@@ -1,0 +1,44 @@
+import type { Box } from '@doors/domain';
+import type { Sharp } from 'sharp';
+import { fromSvg, overlayAt, stackOn, toPixels, type PixelSize } from '../../pictures/pixels';
+import { carve, type Cut } from './carving';
+import { handleSvg, type Handle } from './handles';
+import { LAYER_PX, LEAF_MM } from './layer';
+import { metalFills } from './metal';
+import { moved, ramp, rect, stroke } from './svg';
+
+export interface Joinery {
+  cuts: Cut[];
+  /** Flat detail over the carving, as SVG content in millimetres. */
+  marks?: string;
+}
+
+/** A transparent layer, as wide as all the others, of joinery that spans `area` millimetres. */
+export async function drawJoinery({ cuts, marks = '' }: Joinery, area: PixelSize, width = LAYER_PX.width) {
+  const scale = width / area.width;
+  const size = { width, height: Math.round(area.height * scale) };
+  return stackOn(carve(cuts, size, scale), [overlayAt(await toPixels(fromSvg(marks, size, area)))]);
+}
+
+/** The hairline where two pieces of wood meet. */
+export const joint = (outline: string) => stroke(outline, '#000', 1.6, 'stroke-opacity=".13"');
+
+/** A piece whose grain catches the light differently: lighter for a positive `amount`, darker for a negative one. */
+export const tint = ({ x, y, width, height }: Box, amount: number) =>
+  rect(x, y, width, height, amount > 0 ? '#FFF8EE' : '#000', `opacity="${Math.abs(amount)}"`);
+
+export const HANDLE_AT = { x: 64, y: 1030 };
+
+export function drawRelief({ cuts, marks = '' }: Joinery, handle: Handle): Promise<Sharp> {
+  const { width, height } = LEAF_MM;
+  const daylight =
+    ramp('daylight', ['#FFF8EE12', '#FFF8EE00', '#00000000', '#00000016'], 'x2=".25" y2="1"') +
+    rect(0, 0, width, height, 'url(#daylight)');
+  const reveal =
+    stroke(`M0 ${height}V0H${width}`, '#000', 20, 'stroke-opacity=".08"') +
+    stroke(`M0 ${height}V0H${width}V${height}`, '#000', 7, 'stroke-opacity=".5"') +
+    rect(0, height - 7, width, 7, '#0d0905', 'opacity=".8"');
+  const hinges = [190, 1700].map((y) => rect(width - 10, y, 10, 100, metalFills(handle[1]).post, 'rx="3"')).join('');
+  const hardware = moved(`translate(${HANDLE_AT.x} ${HANDLE_AT.y})`, handleSvg(handle)) + hinges;
+  return drawJoinery({ cuts, marks: marks + daylight + reveal + hardware }, LEAF_MM);
+}

@@ -1,0 +1,129 @@
+import { cutAll } from '../art/carving';
+import { PROFILES } from '../art/profiles';
+import { tint } from '../art/relief';
+import { arched, bar, cells, inside, oblong, outside } from '../art/shapes';
+import { path, repeated, times } from '../art/svg';
+import { across, STILE_JOINTS } from './classic-leaves';
+import { FRAMED, type LeafDesign } from './leaf-design';
+
+const { shaker, stepped, routed, groove, reed, flute, board } = PROFILES;
+
+const line = (x1: number, y1: number, x2: number, y2: number) => bar(x1, y1, x2, y2, 8);
+const field = across(130, 1840);
+const barnPanels = cells(field, 1, 2, 130);
+const portal = arched(oblong(150, 170, 500, 1900), 250);
+
+export const MODERN_LEAVES = {
+  flush: {
+    about: 'The leaf is perfectly smooth, so the finish, or an inlay of your choice, is all that you see.',
+    handle: ['square', 'black'],
+    labour: 0,
+    decorAreas: [...FRAMED, 'face'],
+    cuts: [],
+  },
+  onePanel: {
+    about: 'One tall panel steps down from its frame in three crisp ledges.',
+    handle: ['knurled', 'brass'],
+    labour: 0.35,
+    decorAreas: FRAMED,
+    cuts: cutAll(stepped, field),
+  },
+  shaker: {
+    about: 'Two flat panels sit in a square-edged frame, a Shaker pattern that suits almost any room.',
+    handle: ['rod', 'black'],
+    labour: 0.2,
+    decorAreas: FRAMED,
+    cuts: cutAll(shaker, across(130, 1190), across(1320, 1830)),
+    marks: STILE_JOINTS + tint(across(130, 1190), -0.03) + tint(across(1320, 1830), -0.03),
+  },
+  ladder: {
+    about: 'Five equal flat panels climb the leaf like the rungs of a ladder.',
+    handle: ['rod', 'nickel'],
+    labour: 0.4,
+    decorAreas: FRAMED,
+    cuts: cutAll(shaker, ...cells(field, 1, 5, 96)),
+    marks: STILE_JOINTS + cells(field, 1, 5, 96).reduce((marks, panel) => marks + tint(panel, -0.03), ''),
+  },
+  banded: {
+    about: 'Fine grooves divide the face into six broad bands, which make a narrow hall look wider.',
+    handle: ['square', 'nickel'],
+    labour: 0.1,
+    decorAreas: ['stile'],
+    cuts: cutAll(groove, ...[300, 620, 940, 1260, 1580].map((y) => line(-10, y, 810, y))),
+    marks: repeated(3, (at) => tint(oblong(0, 300 + at * 640, 800, at < 2 ? 320 : 420), -0.035)),
+  },
+  chevron: {
+    about: 'Slanting boards meet along the centre line in a chevron, like a French parquet.',
+    handle: ['knurled', 'black'],
+    labour: 0.75,
+    decorAreas: FRAMED,
+    cuts: [
+      ...cutAll(shaker, field),
+      ...cutAll(groove, line(400, 134, 400, 1836)),
+      ...times(13, (at) => at * 150 - 40).flatMap((y) =>
+        cutAll(groove, inside(line(130, y + 220, 400, y), field), inside(line(400, y, 670, y + 220), field)),
+      ),
+    ],
+    marks: STILE_JOINTS + tint(oblong(400, 130, 270, 1710), -0.06),
+  },
+  reeded: {
+    about: 'Rounded reeds run the whole height of the leaf, leaving a smooth band for the handle.',
+    handle: ['knurled', 'brass'],
+    labour: 0.9,
+    decorAreas: [],
+    cuts: cutAll(reed, ...cells(oblong(240, -40, 560, 2080), 14, 1, 0)),
+  },
+  flutedArch: {
+    about: 'A tall round arch is milled into the face and filled with shallow flutes.',
+    handle: ['rod', 'brass'],
+    labour: 1,
+    decorAreas: ['stile'],
+    cuts: [
+      ...cutAll(shaker, portal),
+      ...cutAll(flute, ...cells(oblong(158, 150, 484, 1950), 11, 1, 8).map((it) => inside(it, portal))),
+    ],
+  },
+  arches: {
+    about: 'Three arches, one inside another, are drawn on the smooth face with a single routed line each.',
+    handle: ['rod', 'black'],
+    labour: 0.5,
+    decorAreas: ['stile'],
+    cuts: cutAll(
+      routed,
+      ...times(3, (at) => arched(oblong(140 + at * 70, 180 + at * 70, 520 - at * 140, 1900), 260 - at * 70)),
+    ),
+  },
+  facets: {
+    about: 'Straight grooves cross at sharp angles and break the face into facets.',
+    handle: ['square', 'black'],
+    labour: 0.3,
+    decorAreas: [],
+    cuts: cutAll(
+      groove,
+      line(220, 0, 800, 900),
+      line(800, 260, 140, 2000),
+      line(0, 1300, 800, 1750),
+      line(0, 620, 415, 302),
+    ),
+    marks:
+      path('M220 0H800V260L653 671z', '#000', 'opacity=".05"') +
+      path('M0 1300L335 1488 140 2000H0z', '#000', 'opacity=".05"'),
+  },
+  barn: {
+    about: 'Two diagonal braces cross upright boards, as on a barn door, though every edge is sanded smooth.',
+    handle: ['rod', 'black'],
+    labour: 0.6,
+    decorAreas: FRAMED,
+    cuts: barnPanels.flatMap((panel, row) => {
+      const [from, to] = row === 0 ? [130, 670] : [670, 130];
+      const brace = bar(to, panel.y, from, panel.y + panel.height, 110);
+      const seams = times(4, (at) => inside(line(238 + at * 108, 0, 238 + at * 108, 2000), panel));
+      return [
+        ...cutAll(shaker, panel),
+        ...cutAll(board, inside(brace, panel)),
+        ...cutAll(groove, ...seams.map((seam) => outside(seam, brace))),
+      ];
+    }),
+    marks: STILE_JOINTS,
+  },
+} satisfies Record<string, LeafDesign>;
