@@ -1,3 +1,60 @@
 import { pair } from './pair';
 
-export const basket = pair({}, {});
+export const basket = pair(
+  {
+    empty: 'Your order is empty',
+    emptyHint: 'Configure a door or pick a product, and it will wait for you here.',
+    browse: 'Browse the catalog',
+    unsent: 'You have an order that has not been sent yet.',
+    each: '{{price}} each',
+    was: 'was {{price}}',
+    unavailable: 'No longer available',
+    mend: 'Change options',
+    editHint: 'Opens it to view or change',
+    remove: 'Remove {{name}}',
+    removed: 'Removed: {{name}}',
+    undo: 'Undo',
+    totalOf_one: 'Total for {{count}} item',
+    totalOf_other: 'Total for {{count}} items',
+    checkout: 'Checkout',
+    blocked: 'Remove or change the unavailable items to continue.',
+    notes: {
+      locked: 'This order is being sent, so it cannot be changed.',
+      correcting: 'You are correcting an order that was not accepted. Sending this one replaces it.',
+      repriced: 'Some prices have changed since you added these items.',
+    },
+    storage: {
+      damaged: 'Some data on this device was damaged and is not shown. Orders that you sent are safe with us.',
+      unreadable: 'Could not read what is stored on this device. Nothing was erased. Close the app and open it again.',
+    },
+  },
+  {
+    empty: 'В заказе пока пусто',
+    emptyHint: 'Соберите дверь или выберите товар, и они появятся здесь.',
+    browse: 'Открыть каталог',
+    unsent: 'У вас есть неотправленный заказ.',
+    each: '{{price}} за шт.',
+    was: 'было {{price}}',
+    unavailable: 'Больше недоступно',
+    mend: 'Изменить',
+    editHint: 'Открыть, чтобы посмотреть или изменить',
+    remove: 'Убрать {{name}}',
+    removed: 'Убрано: {{name}}',
+    undo: 'Вернуть',
+    totalOf_one: 'Итого за {{count}} товар',
+    totalOf_few: 'Итого за {{count}} товара',
+    totalOf_many: 'Итого за {{count}} товаров',
+    totalOf_other: 'Итого за {{count}} товара',
+    checkout: 'Оформить заказ',
+    blocked: 'Уберите или измените недоступные позиции, чтобы продолжить.',
+    notes: {
+      locked: 'Заказ отправляется, поэтому изменить его нельзя.',
+      correcting: 'Вы исправляете непринятый заказ. Новый заменит его.',
+      repriced: 'С момента добавления некоторые цены изменились.',
+    },
+    storage: {
+      damaged: 'Часть данных на устройстве повреждена и не показана. Отправленные заказы у нас сохранены.',
+      unreadable: 'Не удалось прочитать данные на устройстве. Ничего не стёрто. Закройте приложение и откройте снова.',
+    },
+  },
+);

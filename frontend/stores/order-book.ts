@@ -56,6 +56,7 @@ export function queueOrder(shopper: Shopper, checkout: Checkout): [Shopper, stri
     faults: {},
     tracked: null,
     unlisted: false,
+    conflicted: false,
   };
   const others = shopper.orders.filter((other) => !shopper.correcting.includes(other.id));
   return [{ ...shopper, deviceId, orders: [order, ...others], lockedTo: id, correcting: [], draft: form }, id];
@@ -90,7 +91,7 @@ export function settleOrder(shopper: Shopper, sent: PlacedOrder, result: SendRes
     const tracked: TrackedOrder = { ...result.receipt, createdAt, history: [{ status: 'submitted', at: createdAt }] };
     return markTaken(shopper, { ...order, form, lines }, tracked);
   }
-  if (result.kind === 'held') return markTaken(shopper, order, null);
+  if (result.kind === 'held') return markTaken(shopper, { ...order, conflicted: true }, null);
   if (order.body !== sent.body || order.stage === 'refused') return shopper;
 
   if (result.kind === 'refused') {

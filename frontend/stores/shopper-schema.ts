@@ -43,6 +43,8 @@ const placedOrderSchema = z.object({
   tracked: trackedOrderSchema.nullable(),
   /** The server took it and no longer lists it. */
   unlisted: z.boolean(),
+  /** The server already had this id with other content, so `lines` may not be what it holds. */
+  conflicted: z.boolean(),
 });
 export type PlacedOrder = z.infer<typeof placedOrderSchema>;
 

@@ -1,3 +1,16 @@
+import { OrderFormPage } from '@/components/checkout/order-form';
 import { Page } from '@/components/ui/page';
+import { LoadingRows } from '@/components/ui/skeleton';
+import { useWords } from '@/hooks/use-words';
+import { useShopperLoaded } from '@/stores/shopper';
 
-export const CheckoutRoute = () => <Page title="Checkout" />;
+export function CheckoutRoute() {
+  const { t } = useWords();
+  // The form starts from the stored draft.
+  if (useShopperLoaded()) return <OrderFormPage />;
+  return (
+    <Page title={t('checkout.title')}>
+      <LoadingRows rows={3} />
+    </Page>
+  );
+}

@@ -1,3 +1,39 @@
+import { CardList } from '@/components/basket/card-list';
+import { OrderCard } from '@/components/orders/order-card';
+import { QueuedMessages } from '@/components/orders/queued-messages';
+import { RoundButton } from '@/components/ui/buttons';
 import { Page } from '@/components/ui/page';
+import { Vacancy } from '@/components/ui/vacancy';
+import { useOrderTracking } from '@/hooks/use-order-tracking';
+import { useOpenTab } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { useOrders } from '@/stores/outbox';
 
-export const MyOrdersRoute = () => <Page title="MyOrders" />;
+export function MyOrdersRoute() {
+  const { t } = useWords();
+  const openTab = useOpenTab();
+  const orders = useOrders();
+  const refresh = useOrderTracking();
+  // For a browser or a screen reader, where there is no pulling.
+  const refreshButton = orders.length > 0 && (
+    <RoundButton icon="refresh" label={t('orders.refresh')} disabled={refresh.refreshing} onPress={refresh.onRefresh} />
+  );
+  return (
+    <Page title={t('orders.title')} scroll={false} actions={refreshButton}>
+      <CardList
+        entries={orders}
+        card={(order) => <OrderCard order={order} />}
+        above={<QueuedMessages />}
+        refresh={refresh}
+        empty={
+          <Vacancy
+            icon="receipt-outline"
+            title={t('orders.empty')}
+            hint={t('orders.emptyHint')}
+            action={{ label: t('basket.browse'), onPress: () => openTab('Doors') }}
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,3 +1,4 @@
-import { Page } from '@/components/ui/page';
+import { OrderDetails } from '@/components/orders/order-details';
+import { WithOrder } from '@/components/orders/with-order';
 
-export const OrderDetailRoute = () => <Page title="OrderDetail" />;
+export const OrderDetailRoute = () => <WithOrder>{(order) => <OrderDetails order={order} />}</WithOrder>;

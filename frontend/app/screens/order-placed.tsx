@@ -1,3 +1,4 @@
-import { Page } from '@/components/ui/page';
+import { Confirmation } from '@/components/orders/confirmation';
+import { WithOrder } from '@/components/orders/with-order';
 
-export const OrderPlacedRoute = () => <Page title="OrderPlaced" />;
+export const OrderPlacedRoute = () => <WithOrder>{(order) => <Confirmation order={order} />}</WithOrder>;

@@ -1,3 +1,35 @@
+import { useState } from 'react';
+import { CardList } from '@/components/basket/card-list';
+import { DesignCard, type DesignQuestion } from '@/components/saved/design-card';
+import { DeleteSheet, RenameSheet } from '@/components/saved/design-sheets';
 import { Page } from '@/components/ui/page';
+import { Vacancy } from '@/components/ui/vacancy';
+import { useOpenTab } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { useDesigns } from '@/stores/designs';
 
-export const SavedRoute = () => <Page title="Saved" />;
+export function SavedRoute() {
+  const { t } = useWords();
+  const openTab = useOpenTab();
+  const designs = useDesigns();
+  const [question, setQuestion] = useState<DesignQuestion | null>(null);
+  const close = () => setQuestion(null);
+  return (
+    <Page title={t('saved.title')} scroll={false}>
+      <CardList
+        entries={designs}
+        card={(design) => <DesignCard design={design} onAsk={setQuestion} />}
+        empty={
+          <Vacancy
+            icon="bookmark-outline"
+            title={t('saved.empty')}
+            hint={t('saved.emptyHint')}
+            action={{ label: t('basket.browse'), onPress: () => openTab('Doors') }}
+          />
+        }
+      />
+      {question?.ask === 'rename' && <RenameSheet design={question.design} onClose={close} />}
+      {question?.ask === 'delete' && <DeleteSheet design={question.design} onClose={close} />}
+    </Page>
+  );
+}

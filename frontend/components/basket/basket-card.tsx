@@ -1,0 +1,71 @@
+import { doorParams, lineTotal } from '@doors/domain';
+import { ActionButton, RoundButton } from '@/components/ui/buttons';
+import { QuantityStepper } from '@/components/ui/stepper';
+import { Panel, Row } from '@/components/ui/surfaces';
+import { toast } from '@/components/ui/toast';
+import { Txt } from '@/components/ui/txt';
+import { useRefusalToast } from '@/hooks/use-refusal-toast';
+import { useReviewedItem } from '@/hooks/use-reviewed';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { removeLine, restoreLine, stepQuantity, type BasketLine } from '@/stores/basket';
+import { useCardSheet } from './card-sheet';
+import { ItemRow, ItemStanding } from './item-row';
+
+export function BasketCard({ line, locked }: { line: BasketLine; locked: boolean }) {
+  const sheet = useCardSheet();
+  const stack = useStack();
+  const { t, money } = useWords();
+  const wentThrough = useRefusalToast();
+  const reviewed = useReviewedItem(line.item);
+  const { item, fault } = reviewed;
+  const gone = fault === 'model_removed' || fault === 'product_removed';
+
+  const edit = () => {
+    if (item.door) stack.navigate('Configurator', { ...doorParams(item.door.choice), lineId: line.id });
+    else if (item.product) stack.navigate('ProductDetail', { productId: item.product.id });
+  };
+  const remove = async () => {
+    const removed = await removeLine(line.id);
+    if (!wentThrough(removed) || !removed || typeof removed === 'string') return;
+    const undo = { label: t('basket.undo'), onPress: () => void restoreLine(removed).then(wentThrough) };
+    toast({ text: t('basket.removed', { name: item.name }), action: undo });
+  };
+
+  return (
+    <Panel testID="basket-line" style={sheet.card}>
+      <ItemRow
+        item={item}
+        faded={Boolean(fault)}
+        open={gone || locked ? undefined : { hint: t('basket.editHint'), onPress: edit }}
+      >
+        <ItemStanding reviewed={reviewed} each />
+      </ItemRow>
+      <Row style={sheet.controls}>
+        {!fault && (
+          <QuantityStepper
+            value={line.quantity}
+            disabled={locked}
+            onChange={(quantity) => void stepQuantity(line.id, quantity - line.quantity).then(wentThrough)}
+          />
+        )}
+        {fault && !gone && (
+          <ActionButton compact look="soft" label={t('basket.mend')} disabled={locked} onPress={edit} />
+        )}
+        <RoundButton
+          icon="trash-outline"
+          color="inkSecond"
+          label={t('basket.remove', { name: item.name })}
+          disabled={locked}
+          style={sheet.tool}
+          onPress={() => void remove()}
+        />
+        {!fault && (
+          <Txt kind="heading" color="link" testID="line-total" style={sheet.amount}>
+            {money(lineTotal({ unitPrice: item.unitPrice, quantity: line.quantity }))}
+          </Txt>
+        )}
+      </Row>
+    </Panel>
+  );
+}

@@ -1,0 +1,11 @@
+import { SPACE, themed } from '@/components/ui/tokens';
+
+/** What the cards of the basket, the designs and the orders have in common. */
+export const useCardSheet = themed((colors) => ({
+  card: { padding: SPACE.m },
+  controls: { flexWrap: 'wrap' },
+  grow: { flexGrow: 1 },
+  inline: { alignSelf: 'flex-start', marginVertical: -SPACE.s },
+  tool: { backgroundColor: colors.inset },
+  amount: { flexGrow: 1, textAlign: 'right' },
+}));

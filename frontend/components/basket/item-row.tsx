@@ -1,0 +1,86 @@
+import { itemSummary, type PricedItem, type ReviewedItem } from '@doors/domain';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ItemThumbnail } from '@/components/door/door-in-room';
+import { Glyph } from '@/components/ui/glyph';
+import { Press } from '@/components/ui/press';
+import { Row, Tag } from '@/components/ui/surfaces';
+import { SPACE } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+
+const sheet = StyleSheet.create({
+  row: { gap: SPACE.m },
+  text: { flex: 1, gap: SPACE.xs },
+  faded: { opacity: 0.45 },
+  prices: { flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0 },
+});
+
+interface ItemRowProps {
+  item: PricedItem;
+  /** A design's own name. The model's then moves into the summary. */
+  title?: string;
+  faded?: boolean;
+  /** Opens the item; `hint` says where. */
+  open?: { hint: string; onPress: () => void };
+  children?: ReactNode;
+}
+
+/** A door or a product: its picture, name and configuration, with any prices as children. */
+export function ItemRow({ item, title = item.name, faded, open, children }: ItemRowProps) {
+  const { language } = useWords();
+  const summary = [title !== item.name && item.name, itemSummary(item, language)].filter(Boolean).join(' · ');
+  const row = (
+    <Row style={sheet.row}>
+      <View style={faded && sheet.faded}>
+        <ItemThumbnail item={item} width={72} />
+      </View>
+      <View style={sheet.text}>
+        <Txt kind="strong" numberOfLines={3}>
+          {title}
+        </Txt>
+        {summary ? (
+          <Txt kind="caption" color="inkSecond">
+            {summary}
+          </Txt>
+        ) : null}
+        {children}
+      </View>
+      {open && <Glyph name="chevron-forward" size={18} color="inkFaint" />}
+    </Row>
+  );
+  if (!open) return row;
+  return (
+    <Press accessibilityHint={open.hint} onPress={open.onPress}>
+      {row}
+    </Press>
+  );
+}
+
+/** Today's price beside the earlier one, or why the item cannot be ordered. */
+export function ItemStanding({ reviewed, each }: { reviewed: ReviewedItem; each?: boolean }) {
+  const { t, money, fault } = useWords();
+  if (reviewed.fault) {
+    return (
+      <>
+        <Tag tone="bad" label={t('basket.unavailable')} />
+        <Txt kind="caption" color="inkSecond">
+          {fault(reviewed.fault)}
+        </Txt>
+      </>
+    );
+  }
+  const price = money(reviewed.item.unitPrice);
+  return (
+    <Row style={sheet.prices}>
+      <Txt kind={each ? 'small' : 'heading'} color={each ? 'ink' : 'link'}>
+        {each ? t('basket.each', { price }) : price}
+      </Txt>
+      {reviewed.wasPrice !== null && (
+        <Txt kind="tag" color="onNotice">
+          {t('basket.was', { price: money(reviewed.wasPrice) })}
+        </Txt>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,96 @@
+import { CITIES, deliversTo, FULFILMENTS, type City } from '@doors/domain';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { Captioned } from '@/components/ui/field';
+import { FormField } from '@/components/ui/form-field';
+import { Glyph } from '@/components/ui/glyph';
+import { Press } from '@/components/ui/press';
+import { Select } from '@/components/ui/select';
+import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+import { feel } from '@/services/device/haptics';
+import type { OrderControl } from './use-order-form';
+
+const useSheet = themed((colors) => ({
+  ways: { gap: SPACE.s },
+  way: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    padding: SPACE.m,
+    borderRadius: ROUND.m,
+    borderWidth: 1,
+    borderColor: colors.line,
+  },
+  chosen: { borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}` },
+  text: { flex: 1, gap: 2 },
+}));
+
+/** The city, the way to receive the order, and the address if that way is delivery. */
+export function FulfilmentChoice({ control }: { control: OrderControl }) {
+  const sheet = useSheet();
+  const { t, terms, fault } = useWords();
+  const city = useController({ control, name: 'city' });
+  const way = useController({ control, name: 'fulfilment' });
+
+  const chooseCity = (next: City) => {
+    city.field.onChange(next);
+    if (!deliversTo(next) && way.field.value === 'delivery') way.field.onChange(null);
+  };
+  const wayError = way.fieldState.error?.message;
+
+  return (
+    <>
+      <Select
+        label={t('checkout.city')}
+        value={city.field.value}
+        error={fault(city.fieldState.error?.message)}
+        choices={CITIES.map((value) => ({ value, label: terms.city[value] }))}
+        onChange={chooseCity}
+      />
+      <Captioned label={t('checkout.way')} error={wayError === 'required' ? t('checkout.wayNeeded') : fault(wayError)}>
+        <View role="radiogroup" aria-label={t('checkout.way')} style={sheet.ways}>
+          {FULFILMENTS.map((value) => {
+            const chosen = value === way.field.value;
+            const barred = value === 'delivery' && !deliversTo(city.field.value);
+            const choose = () => {
+              feel.choice();
+              way.field.onChange(value);
+            };
+            return (
+              <Press
+                key={value}
+                ref={value === 'pickup' ? way.field.ref : undefined}
+                role="radio"
+                aria-checked={chosen}
+                disabled={barred}
+                style={[sheet.way, chosen && sheet.chosen]}
+                onPress={choose}
+              >
+                <Glyph name={chosen ? 'radio-button-on' : 'radio-button-off'} color={chosen ? 'link' : 'inkFaint'} />
+                <View style={sheet.text}>
+                  <Txt kind="strong">{terms.fulfilment[value]}</Txt>
+                  <Txt kind="caption" color="inkSecond">
+                    {barred ? fault('delivery_city') : t(`checkout.ways.${value}`)}
+                  </Txt>
+                </View>
+              </Press>
+            );
+          })}
+        </View>
+      </Captioned>
+      {way.field.value === 'delivery' && (
+        <FormField
+          control={control}
+          name="address"
+          label={t('checkout.address')}
+          placeholder={t('checkout.addressExample')}
+          autoComplete="street-address"
+          textContentType="fullStreetAddress"
+          returnKeyType="done"
+        />
+      )}
+    </>
+  );
+}

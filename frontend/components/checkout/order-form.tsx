@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EmptyBasket } from '@/components/basket/empty-basket';
+import { TotalRow } from '@/components/basket/total-row';
+import { OrderedLine } from '@/components/orders/ordered-line';
+import { Section } from '@/components/orders/section';
+import { PrivacyLine } from '@/components/shell/privacy-line';
+import { ActionButton } from '@/components/ui/buttons';
+import { FormField } from '@/components/ui/form-field';
+import { Page } from '@/components/ui/page';
+import { Note } from '@/components/ui/surfaces';
+import { SPACE } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useReviewedBasket } from '@/hooks/use-reviewed';
+import { useOpenTab } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { useShopper } from '@/stores/shopper';
+import { ContactFields } from './contact-fields';
+import { FulfilmentChoice } from './fulfilment-choice';
+import { useOrderForm } from './use-order-form';
+
+/** The rest are a tap away, in the basket. */
+const LINES_SHOWN = 5;
+
+const sheet = StyleSheet.create({
+  form: { gap: SPACE.m },
+  waiting: { opacity: 0.6, pointerEvents: 'none' },
+});
+
+export function OrderFormPage() {
+  const { t } = useWords();
+  const openTab = useOpenTab();
+  const { form, submit, sending, trouble } = useOrderForm();
+  const current = useReviewedBasket();
+  // The basket empties a moment before the confirmation opens; the form keeps showing what it sent.
+  const [submitted, setSubmitted] = useState(current);
+  const { lines, count, total, blocked, repriced } = sending ? submitted : current;
+  const sentElsewhere = useShopper((shopper) => shopper.lockedTo !== null) && !sending;
+
+  if (lines.length === 0) {
+    return (
+      <Page title={t('checkout.title')}>
+        <EmptyBasket />
+      </Page>
+    );
+  }
+
+  const send = () => {
+    setSubmitted(current);
+    submit(lines);
+  };
+  const problem = blocked
+    ? t('basket.blocked')
+    : trouble && t(trouble === 'not_stored' ? 'common.notStored' : `checkout.${trouble}`);
+  const footer = (
+    <>
+      {problem ? <Note tone="bad" icon="alert-circle" text={problem} /> : <TotalRow count={count} total={total} />}
+      {sending && (
+        <Txt kind="caption" color="inkSecond" role="status">
+          {t('checkout.wait')}
+        </Txt>
+      )}
+      {blocked ? (
+        <ActionButton look="soft" label={t('checkout.toBasket')} onPress={() => openTab('Basket')} />
+      ) : (
+        <ActionButton
+          label={t(sending ? 'checkout.sending' : 'checkout.submit')}
+          busy={sending}
+          disabled={sentElsewhere}
+          onPress={send}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Page title={t('checkout.title')} footer={footer}>
+      <View style={[sheet.form, sending && sheet.waiting]}>
+        {repriced && <Note text={t('basket.notes.repriced')} />}
+        <Section title={t('checkout.contact')}>
+          <ContactFields control={form.control} focus={form.setFocus} />
+          <PrivacyLine />
+        </Section>
+        <Section title={t('checkout.receiving')}>
+          <FulfilmentChoice control={form.control} />
+          <FormField
+            multiline
+            control={form.control}
+            name="comment"
+            label={t('checkout.commentOptional')}
+            placeholder={t('checkout.commentExample')}
+          />
+        </Section>
+        <Section title={t('checkout.summary')}>
+          {lines
+            .filter((line, at) => at < LINES_SHOWN || line.fault)
+            .map((line) => (
+              <OrderedLine key={line.id} line={line} fault={line.fault ?? undefined} />
+            ))}
+          {lines.length > LINES_SHOWN && (
+            <ActionButton
+              look="plain"
+              label={t('checkout.allLines', { count: lines.length })}
+              onPress={() => openTab('Basket')}
+            />
+          )}
+          {problem && <TotalRow count={count} total={total} />}
+          <Txt kind="caption" color="inkFaint">
+            {t('checkout.indicative')}
+          </Txt>
+        </Section>
+      </View>
+    </Page>
+  );
+}

@@ -1,0 +1,81 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '@/components/ui/buttons';
+import { GlyphTile } from '@/components/ui/glyph';
+import { Page } from '@/components/ui/page';
+import { Panel, Rule } from '@/components/ui/surfaces';
+import { SPACE } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useOpenTab } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { feel } from '@/services/device/haptics';
+import { statusOf } from '@/stores/order-book';
+import type { PlacedOrder } from '@/stores/shopper-schema';
+import { OrderContact } from './order-contact';
+import { OrderRemedy } from './order-remedy';
+import { OrderTotals } from './order-totals';
+import { StatusTag } from './status-tag';
+
+const LOOKS = {
+  taken: { name: 'checkmark-circle', tint: 'green' },
+  sending: { name: 'time', tint: 'amber' },
+  unanswered: { name: 'alert-circle', tint: 'rose' },
+  refused: { name: 'alert-circle', tint: 'rose' },
+} as const;
+
+const sheet = StyleSheet.create({
+  lead: { alignItems: 'center', gap: SPACE.m, padding: SPACE.l },
+  number: { alignItems: 'center', gap: 2 },
+});
+
+/** Follows the order, so that one left waiting turns into its confirmation when it gets through. */
+export function Confirmation({ order }: { order: PlacedOrder }) {
+  const { t } = useWords();
+  const openTab = useOpenTab();
+  const { stage, tracked, form } = order;
+  useEffect(() => {
+    if (stage !== 'sending') feel[stage === 'taken' ? 'success' : 'error']();
+  }, [stage]);
+
+  const footer = (
+    <>
+      <ActionButton label={t('orders.open')} onPress={() => openTab('MyOrders')} />
+      <ActionButton look="plain" label={t('orders.keepBrowsing')} onPress={() => openTab('Doors')} />
+    </>
+  );
+  return (
+    <Page title={t('orders.order')} footer={footer}>
+      <View aria-live="polite" style={sheet.lead}>
+        <GlyphTile {...LOOKS[stage]} size={72} />
+        <Txt kind="title" role="heading" aria-level={2} center>
+          {t(`orders.outcome.${stage}`)}
+        </Txt>
+        {stage === 'taken' && (
+          <Txt kind="small" color="inkSecond" center>
+            {t('orders.willCall')}
+          </Txt>
+        )}
+      </View>
+      <Panel>
+        {tracked ? (
+          <View accessible style={sheet.number}>
+            <Txt kind="small" color="inkSecond">
+              {t('orders.number')}
+            </Txt>
+            <Txt kind="headline" testID="order-number" selectable center maxFontSizeMultiplier={1.3}>
+              {tracked.number}
+            </Txt>
+          </View>
+        ) : (
+          <StatusTag status={statusOf(order)} />
+        )}
+        <OrderRemedy order={order} />
+        <Rule />
+        <OrderTotals order={order} />
+      </Panel>
+      <Panel>
+        <OrderContact form={form} />
+      </Panel>
+    </Page>
+  );
+}

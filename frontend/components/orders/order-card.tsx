@@ -1,0 +1,61 @@
+import { basketTotal } from '@doors/domain';
+import { StyleSheet, View } from 'react-native';
+import { useCardSheet } from '@/components/basket/card-sheet';
+import { ItemThumbnail } from '@/components/door/door-in-room';
+import { Glyph } from '@/components/ui/glyph';
+import { Press } from '@/components/ui/press';
+import { Panel, Row } from '@/components/ui/surfaces';
+import { SPACE } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { longDate } from '@/locales/dates';
+import { statusOf } from '@/stores/order-book';
+import type { PlacedOrder } from '@/stores/shopper-schema';
+import { OrderRemedy } from './order-remedy';
+import { StatusTag } from './status-tag';
+
+const sheet = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  text: { flex: 1, gap: SPACE.xs },
+});
+
+export function useOrderTitle({ tracked }: PlacedOrder): string {
+  const { t } = useWords();
+  return tracked ? t('orders.numbered', { number: tracked.number }) : t('orders.unnumbered');
+}
+
+export function OrderCard({ order }: { order: PlacedOrder }) {
+  const cardSheet = useCardSheet();
+  const stack = useStack();
+  const { language, money } = useWords();
+  const title = useOrderTitle(order);
+  const [first] = order.lines;
+  const names = order.lines.map(({ item, quantity }) => (quantity > 1 ? `${item.name} × ${quantity}` : item.name));
+  return (
+    <Panel testID="order" style={cardSheet.card}>
+      <Press style={sheet.row} onPress={() => stack.navigate('OrderDetail', { orderId: order.id })}>
+        {first && <ItemThumbnail item={first.item} width={72} />}
+        <View style={sheet.text}>
+          <Txt kind="strong">{title}</Txt>
+          <View>
+            <Txt kind="caption" color="inkSecond">
+              {longDate(order.createdAt, language)}
+            </Txt>
+            <Txt kind="caption" color="inkSecond" numberOfLines={1}>
+              {names.join(', ')}
+            </Txt>
+          </View>
+          <Row style={cardSheet.controls}>
+            <StatusTag status={statusOf(order)} />
+            <Txt kind="heading" color="link">
+              {money(order.tracked?.total ?? basketTotal(order.lines))}
+            </Txt>
+          </Row>
+        </View>
+        <Glyph name="chevron-forward" size={18} color="inkFaint" />
+      </Press>
+      <OrderRemedy order={order} />
+    </Panel>
+  );
+}

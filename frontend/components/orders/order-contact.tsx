@@ -1,0 +1,19 @@
+import { formatPhone } from '@doors/domain';
+import { Fact } from '@/components/ui/surfaces';
+import { useWords } from '@/hooks/use-words';
+import type { PlacedOrder } from '@/stores/shopper-schema';
+
+/** What the shopper filled in, leaving out the fields left blank. */
+export function OrderContact({ form }: { form: PlacedOrder['form'] }) {
+  const { t, terms } = useWords();
+  const facts = [
+    ['name', form.customerName],
+    ['phone', formatPhone(form.phone)],
+    ['email', form.email],
+    ['city', terms.city[form.city]],
+    ['way', terms.fulfilment[form.fulfilment]],
+    ['address', form.address],
+    ['comment', form.comment],
+  ] as const;
+  return facts.map(([key, value]) => (value ? <Fact key={key} label={t(`checkout.${key}`)} value={value} /> : null));
+}

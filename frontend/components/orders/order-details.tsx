@@ -1,0 +1,70 @@
+import { Fragment } from 'react';
+import { ActionButton } from '@/components/ui/buttons';
+import { Page } from '@/components/ui/page';
+import { Fact, Panel, Rule } from '@/components/ui/surfaces';
+import { toast } from '@/components/ui/toast';
+import { useBusy } from '@/hooks/use-busy';
+import { useOrderTracking } from '@/hooks/use-order-tracking';
+import { useRefusalToast } from '@/hooks/use-refusal-toast';
+import { useOpenTab } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { dateAndTime } from '@/locales/dates';
+import { addAllToBasket } from '@/stores/basket';
+import { statusOf } from '@/stores/order-book';
+import type { PlacedOrder } from '@/stores/shopper-schema';
+import { useOrderTitle } from './order-card';
+import { OrderContact } from './order-contact';
+import { OrderRemedy } from './order-remedy';
+import { OrderTotals } from './order-totals';
+import { OrderedLine } from './ordered-line';
+import { Section } from './section';
+import { StatusTag } from './status-tag';
+import { StatusTimeline } from './status-timeline';
+
+export function OrderDetails({ order }: { order: PlacedOrder }) {
+  const { t, language } = useWords();
+  const title = useOrderTitle(order);
+  const openTab = useOpenTab();
+  const wentThrough = useRefusalToast();
+  const refresh = useOrderTracking();
+  const [, run] = useBusy();
+
+  // The lines go in as they were ordered, so the basket shows which have changed in price or are gone.
+  const orderAgain = async () => {
+    const outcome = await addAllToBasket(order.lines);
+    if (!wentThrough(outcome)) return;
+    toast({ text: t(`common.basketOutcome.${outcome === 'capped' ? outcome : 'added'}`), tone: 'good' });
+    openTab('Basket');
+  };
+  const footer = order.tracked && (
+    <ActionButton look="soft" icon="repeat" label={t('orders.again')} onPress={() => run(orderAgain)} />
+  );
+
+  return (
+    <Page title={title} footer={footer} refresh={refresh}>
+      <Panel>
+        {order.tracked ? (
+          <StatusTimeline tracked={order.tracked} />
+        ) : (
+          <>
+            <StatusTag status={statusOf(order)} />
+            <Fact label={t('orders.created')} value={dateAndTime(order.createdAt, language)} />
+          </>
+        )}
+        <OrderRemedy order={order} />
+      </Panel>
+      <Section title={t('checkout.summary')}>
+        {order.lines.map((line, at) => (
+          <Fragment key={line.id}>
+            <OrderedLine withBreakdown line={line} fault={order.faults[`lines.${at}`]} />
+            <Rule />
+          </Fragment>
+        ))}
+        <OrderTotals order={order} />
+      </Section>
+      <Section title={t('orders.details')}>
+        <OrderContact form={order.form} />
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useCardSheet } from '@/components/basket/card-sheet';
+import { ActionButton } from '@/components/ui/buttons';
+import { Sheet } from '@/components/ui/sheet';
+import { Note, Row } from '@/components/ui/surfaces';
+import { Txt } from '@/components/ui/txt';
+import { useBusy } from '@/hooks/use-busy';
+import { useRefusalToast } from '@/hooks/use-refusal-toast';
+import { useOpenTab, useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { refreshCatalog } from '@/stores/catalog';
+import { discardOrder, editOrder, retryOrder } from '@/stores/outbox';
+import { currentShopper } from '@/stores/shopper';
+import type { PlacedOrder } from '@/stores/shopper-schema';
+
+function Refusal({ order }: { order: PlacedOrder }) {
+  const sheet = useCardSheet();
+  const { t, fault } = useWords();
+  const stack = useStack();
+  const openTab = useOpenTab();
+  const wentThrough = useRefusalToast();
+  const [asking, setAsking] = useState(false);
+
+  const reasons = Object.entries(order.faults).map(([path, code]) => {
+    const [field, at] = path.split('.');
+    const line = field === 'lines' ? order.lines[Number(at)] : undefined;
+    return line ? `${line.item.name}: ${fault(code)}` : fault(code);
+  });
+  const edit = async () => {
+    const outcome = await editOrder(order.id);
+    if (!wentThrough(outcome) || outcome !== 'reopened') return;
+    void refreshCatalog();
+    const linesAtFault = Object.keys(order.faults).some((path) => path.startsWith('lines'));
+    if (linesAtFault || currentShopper().basket.length !== order.lines.length) openTab('Basket');
+    else stack.navigate('Checkout');
+  };
+  const discard = async () => {
+    setAsking(false);
+    if (wentThrough(await discardOrder(order.id))) openTab('MyOrders');
+  };
+
+  return (
+    <>
+      <Note tone="bad" icon="alert-circle" text={[t('orders.refused'), ...new Set(reasons)].join('\n')} />
+      <Row style={sheet.controls}>
+        <ActionButton compact label={t('orders.edit')} style={sheet.grow} onPress={() => void edit()} />
+        <ActionButton compact look="danger" label={t('orders.discard')} onPress={() => setAsking(true)} />
+      </Row>
+      {asking && (
+        <Sheet title={t('orders.confirmDiscard')} onClose={() => setAsking(false)}>
+          <Txt color="inkSecond">{t('orders.discardHint')}</Txt>
+          <ActionButton look="danger" label={t('orders.discardOrder')} onPress={() => void discard()} />
+          <ActionButton look="soft" label={t('common.cancel')} onPress={() => setAsking(false)} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** What is wrong with an order and what the shopper can do about it. Nothing for one that is on its way. */
+export function OrderRemedy({ order }: { order: PlacedOrder }) {
+  const { t } = useWords();
+  const stack = useStack();
+  const wentThrough = useRefusalToast();
+  const [busy, run] = useBusy();
+
+  if (order.stage === 'refused') return <Refusal order={order} />;
+  if (order.unlisted || order.conflicted) {
+    return (
+      <Note icon="alert-circle" text={t(order.unlisted ? 'orders.unlisted' : 'orders.conflicted')}>
+        <ActionButton
+          look="plain"
+          label={t('orders.contactUs')}
+          onPress={() => stack.navigate('Feedback', { topic: 'question' })}
+        />
+      </Note>
+    );
+  }
+  if (order.stage === 'taken') return null;
+
+  const failed = order.stage === 'unanswered';
+  return (
+    <>
+      <Txt kind="small" color="inkSecond">
+        {t(failed ? 'orders.unanswered' : 'orders.waiting')}
+      </Txt>
+      <ActionButton
+        compact
+        look={failed ? 'main' : 'soft'}
+        icon="refresh"
+        label={t(failed ? 'common.retry' : 'orders.sendNow')}
+        busy={busy}
+        onPress={() => run(() => retryOrder(order.id).then(wentThrough))}
+      />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { Spaced } from '@/components/basket/card-list';
+import { ActionButton } from '@/components/ui/buttons';
+import { Note } from '@/components/ui/surfaces';
+import { Txt } from '@/components/ui/txt';
+import { useRefusalToast } from '@/hooks/use-refusal-toast';
+import { useWords } from '@/hooks/use-words';
+import { discardMessage, useQueuedMessages } from '@/stores/outbox';
+
+/** Feedback that has not reached the shop. A refused message shows its text, so that it can be copied and resent. */
+export function QueuedMessages() {
+  const { t } = useWords();
+  const wentThrough = useRefusalToast();
+  const messages = useQueuedMessages();
+  const refused = messages.filter((message) => message.refused);
+  const count = messages.length - refused.length;
+  return (
+    <>
+      {count > 0 && (
+        <Spaced>
+          <Note icon="mail" text={t('orders.messagesWaiting', { count })} />
+        </Spaced>
+      )}
+      {refused.map(({ id, text }) => (
+        <Spaced key={id}>
+          <Note tone="bad" icon="mail" text={t('orders.messageRefused')}>
+            <Txt kind="small" selectable>
+              {text}
+            </Txt>
+            <ActionButton
+              look="plain"
+              label={t('orders.discard')}
+              onPress={() => void discardMessage(id).then(wentThrough)}
+            />
+          </Note>
+        </Spaced>
+      ))}
+    </>
+  );
+}

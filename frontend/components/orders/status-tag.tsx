@@ -1,0 +1,18 @@
+import type { OrderStatus } from '@doors/domain';
+import type { GlyphName } from '@/components/ui/glyph';
+import { Tag, type Tone } from '@/components/ui/surfaces';
+import { useWords } from '@/hooks/use-words';
+
+const LOOKS: Record<OrderStatus, { tone: Tone; icon: GlyphName }> = {
+  sending: { tone: 'notice', icon: 'time' },
+  failed: { tone: 'bad', icon: 'alert-circle' },
+  submitted: { tone: 'accent', icon: 'paper-plane' },
+  confirmed: { tone: 'accent', icon: 'checkmark-circle' },
+  in_production: { tone: 'accent', icon: 'hammer' },
+  delivered: { tone: 'good', icon: 'checkmark-done' },
+  cancelled: { tone: 'neutral', icon: 'close-circle' },
+};
+
+export const StatusTag = ({ status }: { status: OrderStatus }) => (
+  <Tag {...LOOKS[status]} label={useWords().terms.orderStatus[status]} />
+);

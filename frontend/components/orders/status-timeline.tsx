@@ -1,0 +1,63 @@
+import { NEXT_STATUSES, type ServerStatus, type TrackedOrder } from '@doors/domain';
+import { View } from 'react-native';
+import { Glyph } from '@/components/ui/glyph';
+import { SPACE, themed } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+import { dateAndTime } from '@/locales/dates';
+
+const useSheet = themed((colors) => ({
+  step: { flexDirection: 'row', gap: SPACE.m },
+  rail: { alignItems: 'center' },
+  track: { flex: 1, width: 2, minHeight: SPACE.m, borderRadius: 1, backgroundColor: colors.line },
+  travelled: { backgroundColor: colors.link },
+  text: { flex: 1, paddingTop: 1 },
+  spaced: { paddingBottom: SPACE.m },
+}));
+
+function stepsAfter(status: ServerStatus): ServerStatus[] {
+  const next = NEXT_STATUSES[status].find((candidate) => candidate !== 'cancelled');
+  return next ? [next, ...stepsAfter(next)] : [];
+}
+
+/** The statuses that an order has passed, with their dates, and those still ahead of it. */
+export function StatusTimeline({ tracked }: { tracked: TrackedOrder }) {
+  const sheet = useSheet();
+  const { t, terms, language } = useWords();
+  const passed = tracked.history.some((step) => step.status === tracked.status)
+    ? tracked.history
+    : [...tracked.history, { status: tracked.status, at: null }];
+  const steps = [...passed, ...stepsAfter(tracked.status).map((status) => ({ status, at: null }))];
+
+  return (
+    <View role="list" aria-label={t('orders.progress')}>
+      {steps.map(({ status, at }, index) => {
+        const done = index < passed.length;
+        const last = index === steps.length - 1;
+        const cancelled = status === 'cancelled';
+        return (
+          <View key={index} accessible role="listitem" style={sheet.step}>
+            <View style={sheet.rail}>
+              <Glyph
+                size={24}
+                name={cancelled ? 'close-circle' : done ? 'checkmark-circle' : 'ellipse-outline'}
+                color={done && !cancelled ? 'link' : 'inkFaint'}
+              />
+              {!last && <View style={[sheet.track, index < passed.length - 1 && sheet.travelled]} />}
+            </View>
+            <View style={[sheet.text, !last && sheet.spaced]}>
+              <Txt kind={done ? 'strong' : 'body'} color={done ? 'ink' : 'inkFaint'}>
+                {terms.orderStatus[status]}
+              </Txt>
+              {at ? (
+                <Txt kind="caption" color="inkSecond">
+                  {dateAndTime(at, language)}
+                </Txt>
+              ) : null}
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Page } from '@/components/ui/page';
+import { LoadingRows } from '@/components/ui/skeleton';
+import { Vacancy } from '@/components/ui/vacancy';
+import { useOpenTab, useParams } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { useOrder } from '@/stores/outbox';
+import { useShopperLoaded } from '@/stores/shopper';
+import type { PlacedOrder } from '@/stores/shopper-schema';
+
+/** Renders a screen for the order that its route names, or says that this device has no such order. */
+export function WithOrder({ children }: { children: (order: PlacedOrder) => ReactNode }) {
+  const { t } = useWords();
+  const openTab = useOpenTab();
+  const order = useOrder(useParams<'OrderDetail' | 'OrderPlaced'>().orderId);
+  const loaded = useShopperLoaded();
+  if (order) return children(order);
+  return (
+    <Page title={t('orders.order')}>
+      {loaded ? (
+        <Vacancy
+          icon="receipt-outline"
+          title={t('orders.missing')}
+          hint={t('orders.missingHint')}
+          action={{ label: t('orders.open'), onPress: () => openTab('MyOrders') }}
+        />
+      ) : (
+        <LoadingRows rows={3} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,68 @@
+import { doorParams } from '@doors/domain';
+import { useCardSheet } from '@/components/basket/card-sheet';
+import { ItemRow, ItemStanding } from '@/components/basket/item-row';
+import { ActionButton, RoundButton } from '@/components/ui/buttons';
+import { Panel, Row } from '@/components/ui/surfaces';
+import { useAddToOrder } from '@/hooks/use-add-to-order';
+import { useReviewedItem } from '@/hooks/use-reviewed';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import type { SavedDesign } from '@/stores/designs';
+import { SwipeToDelete } from './swipe-to-delete';
+
+export interface DesignQuestion {
+  ask: 'rename' | 'delete';
+  design: SavedDesign;
+}
+
+export function DesignCard({ design, onAsk }: { design: SavedDesign; onAsk: (question: DesignQuestion) => void }) {
+  const sheet = useCardSheet();
+  const stack = useStack();
+  const { t } = useWords();
+  const addToOrder = useAddToOrder();
+  const reviewed = useReviewedItem(design.item);
+  const { item, fault } = reviewed;
+  const gone = fault === 'model_removed';
+
+  const reopen = () => stack.navigate('Configurator', { ...doorParams(design), designId: design.id });
+  const askToDelete = () => onAsk({ ask: 'delete', design });
+
+  return (
+    <SwipeToDelete onAsk={askToDelete}>
+      <Panel testID="design" style={sheet.card}>
+        <ItemRow
+          item={item}
+          title={design.name}
+          faded={Boolean(fault)}
+          open={gone ? undefined : { hint: t('basket.editHint'), onPress: reopen }}
+        >
+          <ItemStanding reviewed={reviewed} />
+        </ItemRow>
+        <Row style={sheet.controls}>
+          <ActionButton
+            compact
+            look="soft"
+            label={fault && !gone ? t('basket.mend') : t('common.addToOrder')}
+            disabled={gone}
+            style={sheet.grow}
+            onPress={fault ? reopen : () => void addToOrder(item, 1)}
+          />
+          <RoundButton
+            icon="pencil-outline"
+            color="inkSecond"
+            label={t('saved.renameNamed', { name: design.name })}
+            style={sheet.tool}
+            onPress={() => onAsk({ ask: 'rename', design })}
+          />
+          <RoundButton
+            icon="trash-outline"
+            color="inkSecond"
+            label={t('saved.deleteNamed', { name: design.name })}
+            style={sheet.tool}
+            onPress={askToDelete}
+          />
+        </Row>
+      </Panel>
+    </SwipeToDelete>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { ItemRow } from '@/components/basket/item-row';
+import { ActionButton } from '@/components/ui/buttons';
+import { Field } from '@/components/ui/field';
+import { Sheet } from '@/components/ui/sheet';
+import { Note } from '@/components/ui/surfaces';
+import { toast } from '@/components/ui/toast';
+import { useWords } from '@/hooks/use-words';
+import { deleteDesign, DESIGN_NAME_MAX, renameDesign, type SavedDesign } from '@/stores/designs';
+
+interface DesignSheetProps {
+  design: SavedDesign;
+  onClose: () => void;
+}
+
+export function RenameSheet({ design, onClose }: DesignSheetProps) {
+  const { t } = useWords();
+  const [name, setName] = useState(design.name);
+  const [error, setError] = useState<string>();
+  const save = async () => {
+    if (name.trim() === '') setError(t('saved.nameNeeded'));
+    else if (await renameDesign(design.id, name)) onClose();
+    else setError(t('common.notStored'));
+  };
+  return (
+    <Sheet title={t('saved.rename')} onClose={onClose}>
+      <Field
+        autoFocus
+        selectTextOnFocus
+        label={t('saved.name')}
+        value={name}
+        error={error}
+        maxLength={DESIGN_NAME_MAX}
+        returnKeyType="done"
+        onChangeText={setName}
+        onSubmitEditing={() => void save()}
+      />
+      <ActionButton label={t('saved.save')} onPress={() => void save()} />
+    </Sheet>
+  );
+}
+
+export function DeleteSheet({ design, onClose }: DesignSheetProps) {
+  const { t } = useWords();
+  const [failed, setFailed] = useState(false);
+  const confirm = async () => {
+    if (!(await deleteDesign(design.id))) return setFailed(true);
+    onClose();
+    toast({ text: t('saved.deleted'), tone: 'good' });
+  };
+  return (
+    <Sheet title={t('saved.confirmDelete')} onClose={onClose}>
+      <ItemRow item={design.item} title={design.name} />
+      {failed && <Note tone="bad" icon="alert-circle" text={t('common.notStored')} />}
+      <ActionButton look="danger" label={t('saved.delete')} onPress={() => void confirm()} />
+      <ActionButton look="soft" label={t('common.cancel')} onPress={onClose} />
+    </Sheet>
+  );
+}

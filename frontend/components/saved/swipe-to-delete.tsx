@@ -1,0 +1,52 @@
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { Glyph } from '@/components/ui/glyph';
+import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+
+const useSheet = themed((colors) => ({
+  frame: { borderRadius: ROUND.l },
+  behind: {
+    minWidth: 96,
+    marginLeft: SPACE.s,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    borderRadius: ROUND.l,
+    backgroundColor: colors.bad,
+  },
+}));
+
+/** A swipe to the left calls `onAsk`, and the card springs back while the question is open. */
+export function SwipeToDelete({ onAsk, children }: { onAsk: () => void; children: ReactNode }) {
+  const sheet = useSheet();
+  const { t } = useWords();
+  const swipeable = useRef<SwipeableMethods>(null);
+  return (
+    <GestureHandlerRootView style={sheet.frame}>
+      <Swipeable
+        ref={swipeable}
+        containerStyle={sheet.frame}
+        rightThreshold={64}
+        overshootFriction={6}
+        onSwipeableWillOpen={() => {
+          swipeable.current?.close();
+          onAsk();
+        }}
+        renderRightActions={() => (
+          <View aria-hidden style={sheet.behind}>
+            <Glyph name="trash-outline" color="card" />
+            <Txt kind="label" color="card">
+              {t('saved.delete')}
+            </Txt>
+          </View>
+        )}
+      >
+        {children}
+      </Swipeable>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,15 @@
+import { toast } from '@/components/ui/toast';
+import { useWords } from './use-words';
+
+/** Gives a function that tells the shopper if a store turned a change down, and says whether it went through. */
+export function useRefusalToast() {
+  const { t } = useWords();
+  return (outcome: unknown): boolean => {
+    let text: string;
+    if (outcome === 'not_stored' || outcome === false) text = t('common.notStored');
+    else if (outcome === 'locked' || outcome === 'full') text = t(`common.basketOutcome.${outcome}`);
+    else return true;
+    toast({ text, tone: 'bad' });
+    return false;
+  };
+}
