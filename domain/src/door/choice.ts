@@ -41,6 +41,10 @@ export const takesCustomSize = (model: DoorModel) => model.allowsCustomSize || m
 export const isStandardSize = (model: DoorModel, size: Size) =>
   model.standardSizes.some((standard) => sameSize(standard, size));
 
+/** For display. The model's own order only says which size is the default. */
+export const sizesInOrder = (model: DoorModel) =>
+  [...model.standardSizes].sort((a, b) => a.heightMm - b.heightMm || a.widthMm - b.widthMm);
+
 export function allowsNone(model: DoorModel, kind: OptionKind): boolean {
   if (kind === 'color' || kind === 'casing') return false;
   return !model.glazed || model[`${kind}Ids`].includes(NONE_ID);
@@ -70,6 +74,12 @@ export function customSizeFaults(size: Size): { widthMm?: FieldCode; heightMm?: 
     ...(fits(size.widthMm, CUSTOM_WIDTH) ? {} : { widthMm: 'width_range' }),
     ...(fits(size.heightMm, CUSTOM_HEIGHT) ? {} : { heightMm: 'height_range' }),
   };
+}
+
+/** Where a custom size starts from. Staff may list a standard size that lies outside the custom range. */
+export function nearestCustomSize({ widthMm, heightMm }: Size): Size {
+  const clamp = (value: number, { min, max }: Span) => Math.min(Math.max(value, min), max);
+  return { widthMm: clamp(widthMm, CUSTOM_WIDTH), heightMm: clamp(heightMm, CUSTOM_HEIGHT) };
 }
 
 function sizeFault(model: DoorModel, choice: DoorChoice): FieldCode | null {

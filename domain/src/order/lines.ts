@@ -1,5 +1,5 @@
 import type { CatalogIndex } from '../catalog/catalog';
-import { choiceOf, designSchema, doorChoiceSchema, resolveDoor } from '../door/choice';
+import { choiceOf, designSchema, doorChoiceSchema, resolveDoor, type ResolvedDoor } from '../door/choice';
 import { doorLookSchema, lookOf } from '../door/layers';
 import { priceDoor, pricePartSchema } from '../door/price';
 import { recordId, type Span } from '../fields';
@@ -37,6 +37,13 @@ export type PricedLine = z.infer<typeof pricedLineSchema>;
 
 export type Quote = { ok: true; item: PricedItem } | { ok: false; fault: FieldCode };
 
+export function itemOfDoor(resolved: ResolvedDoor) {
+  const { unitPrice, parts } = priceDoor(resolved);
+  const door = { choice: resolved.choice, parts, look: lookOf(resolved) };
+  return { name: resolved.model.name, unitPrice, door, product: null } satisfies PricedItem;
+}
+export type DoorItem = ReturnType<typeof itemOfDoor>;
+
 /** Prices a door or a product from the current catalog, or says why it cannot be ordered. */
 export function quoteItem(
   wanted: Pick<OrderLine, 'type' | 'designSnapshot' | 'productId'>,
@@ -52,9 +59,7 @@ export function quoteItem(
   if (wanted.designSnapshot === null) return { ok: false, fault: 'required' };
   const resolved = resolveDoor(choiceOf(wanted.designSnapshot), index);
   if (!resolved.ok) return resolved;
-  const { unitPrice, parts } = priceDoor(resolved);
-  const door = { choice: resolved.choice, parts, look: lookOf(resolved) };
-  return { ok: true, item: { name: resolved.model.name, unitPrice, door, product: null } };
+  return { ok: true, item: itemOfDoor(resolved) };
 }
 
 /** Prices a whole order. Each line that cannot be ordered is named as `lines.N`. */

@@ -1,3 +1,8 @@
-import { Page } from '@/components/ui/page';
+import { ModelDetail } from '@/components/catalog/model-detail';
+import { WithModel } from '@/components/catalog/with-model';
+import { useParams } from '@/hooks/use-routing';
 
-export const DoorDetailRoute = () => <Page title="DoorDetail" />;
+export function DoorDetailRoute() {
+  const { modelId } = useParams<'DoorDetail'>();
+  return <WithModel modelId={modelId}>{(model, index) => <ModelDetail model={model} index={index} />}</WithModel>;
+}

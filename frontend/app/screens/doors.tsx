@@ -1,3 +1,8 @@
-import { Page } from '@/components/ui/page';
+import { DoorCatalog } from '@/components/catalog/door-catalog';
+import { WithCatalog } from '@/components/shell/catalog-page';
+import { useWords } from '@/hooks/use-words';
 
-export const DoorsRoute = () => <Page title="Doors" />;
+export function DoorsRoute() {
+  const title = useWords().t('common.tabs.Doors');
+  return <WithCatalog title={title}>{(loaded) => <DoorCatalog title={title} loaded={loaded} />}</WithCatalog>;
+}

@@ -1,3 +1,8 @@
-import { Page } from '@/components/ui/page';
+import { DoorCatalog } from '@/components/catalog/door-catalog';
+import { WithCatalog } from '@/components/shell/catalog-page';
+import { useWords } from '@/hooks/use-words';
 
-export const PremiumRoute = () => <Page title="Premium" />;
+export function PremiumRoute() {
+  const title = useWords().t('doors.premiumLine');
+  return <WithCatalog title={title}>{(loaded) => <DoorCatalog title={title} loaded={loaded} premiumOnly />}</WithCatalog>;
+}

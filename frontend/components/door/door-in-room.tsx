@@ -13,12 +13,13 @@ const sheet = StyleSheet.create({ shadow: { boxShadow: '3px 0 8px rgba(60, 45, 2
 interface DoorInRoomProps {
   look: DoorLook;
   height: number;
+  maxDoorWidth?: number;
   label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function DoorInRoom({ look, height, label, style }: DoorInRoomProps) {
-  const scale = (height * (0.95 - FLOOR_SHARE)) / Math.max(look.heightMm + look.casingMm, USUAL_HEIGHT_MM);
+export function DoorInRoom({ look, height, maxDoorWidth = Infinity, label, style }: DoorInRoomProps) {
+  const scale = Math.min((height * (0.95 - FLOOR_SHARE)) / Math.max(look.heightMm + look.casingMm, USUAL_HEIGHT_MM), maxDoorWidth / (look.widthMm + 2 * look.casingMm));
   return (
     <Room height={height} accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={style}>
       <View style={sheet.shadow}>

@@ -4,7 +4,7 @@ import { Press, type PressProps } from './press';
 import { ROUND, SPACE, TARGET, themed, usePalette } from './tokens';
 import { Txt } from './txt';
 
-const INKS = { main: 'onFill', soft: 'onWash', plain: 'link', danger: 'bad' } as const;
+const INKS = { main: 'onFill', soft: 'onWash', plain: 'onWash', danger: 'bad' } as const;
 
 const useSheet = themed((colors) => ({
   button: {

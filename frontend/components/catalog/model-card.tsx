@@ -1,0 +1,40 @@
+import { fromPrice, type CatalogIndex, type DoorModel } from '@doors/domain';
+import { View } from 'react-native';
+import { ModelPicture } from '@/components/door/model-picture';
+import { Press } from '@/components/ui/press';
+import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+
+const useSheet = themed((colors) => ({
+  card: { flex: 1, margin: SPACE.m / 2, overflow: 'hidden', borderRadius: ROUND.l, backgroundColor: colors.card },
+  words: { flex: 1, gap: 1, padding: SPACE.m },
+  price: { marginTop: 'auto', paddingTop: 2 },
+}));
+
+interface ModelCardProps {
+  model: DoorModel;
+  index: CatalogIndex;
+  pictureHeight: number;
+  onOpen: (modelId: string) => void;
+}
+
+export function ModelCard({ model, index, pictureHeight, onOpen }: ModelCardProps) {
+  const sheet = useSheet();
+  const { t, money } = useWords();
+  const price = fromPrice(model, index);
+  return (
+    <Press testID="model-card" style={sheet.card} onPress={() => onOpen(model.id)}>
+      <ModelPicture model={model} index={index} height={pictureHeight} />
+      <View style={sheet.words}>
+        <Txt kind="strong">{model.name}</Txt>
+          <Txt kind="caption" color="inkSecond">
+            {model.isPremium ? `${model.collection} · ${t('doors.premium')}` : model.collection}
+          </Txt>
+        <Txt kind="label" color="link" style={sheet.price}>
+          {price === null ? t('doors.gone') : t('doors.from', { price: money(price) })}
+        </Txt>
+      </View>
+    </Press>
+  );
+}

@@ -1,0 +1,99 @@
+import {
+  CUSTOM_HEIGHT,
+  CUSTOM_WIDTH,
+  customSizeSurcharge,
+  formatSize,
+  offeredOptions,
+  OPTION_KINDS,
+  sizesInOrder,
+  takesCustomSize,
+  type CatalogIndex,
+  type DoorModel,
+} from '@doors/domain';
+import { View } from 'react-native';
+import { ModelPicture } from '@/components/door/model-picture';
+import { ActionButton } from '@/components/ui/buttons';
+import { Gallery } from '@/components/ui/gallery';
+import { Page } from '@/components/ui/page';
+import { Note, Panel, Row, Tag } from '@/components/ui/surfaces';
+import { ROUND, themed, useContentWidth } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+
+const useSheet = themed(() => ({
+  drawn: { overflow: 'hidden', borderRadius: ROUND.l },
+  wrap: { flexWrap: 'wrap' },
+  price: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  link: { alignSelf: 'flex-start' },
+}));
+
+export function ModelDetail({ model, index }: { model: DoorModel; index: CatalogIndex }) {
+  const sheet = useSheet();
+  const { t, terms, language, money } = useWords();
+  const stack = useStack();
+  const width = useContentWidth();
+  const footer = (
+    <>
+      <Row accessible style={sheet.price}>
+        <Txt kind="small" color="inkSecond">
+          {t('doors.basePrice')}
+        </Txt>
+        <Txt kind="title">{money(model.basePrice)}</Txt>
+      </Row>
+      <ActionButton label={t('doors.configure')} onPress={() => stack.navigate('Configurator', { modelId: model.id })} />
+    </>
+  );
+
+  return (
+    <Page title={model.name} footer={footer}>
+      {model.images.length > 0 ? (
+        <Gallery urls={model.images} aspect={0.92} label={model.name} />
+      ) : (
+        <View accessible role="img" aria-label={model.name} style={sheet.drawn}>
+          <ModelPicture model={model} index={index} height={width} />
+        </View>
+      )}
+      <Row style={sheet.wrap}>
+        {model.isPremium && <Tag icon="diamond" label={t('doors.premium')} />}
+        <Tag label={model.collection} />
+        <Tag label={terms.style[model.style]} />
+        {model.glazed && <Tag label={t('doors.glazed')} />}
+      </Row>
+      {model.description !== '' && <Txt>{model.description}</Txt>}
+      <Panel>
+        <Txt kind="heading" role="heading" aria-level={2}>
+          {t('doors.sizes')}
+        </Txt>
+        <Row style={sheet.wrap}>
+          {sizesInOrder(model).map((size, at) => (
+            <Tag key={at} tone="neutral" label={formatSize(size, language)} />
+          ))}
+        </Row>
+        {takesCustomSize(model) ? (
+          <Note tone="accent" icon="resize" text={t('doors.customSizes', { width: CUSTOM_WIDTH, height: CUSTOM_HEIGHT, price: money(customSizeSurcharge(model)) })} />
+        ) : (
+          <ActionButton look="plain" label={t('doors.needCustom')} style={sheet.link} onPress={() => stack.navigate('Feedback', { topic: 'custom_project' })} />
+        )}
+      </Panel>
+      <Panel>
+        <Txt kind="heading" role="heading" aria-level={2}>
+          {t('doors.options')}
+        </Txt>
+        {OPTION_KINDS.map((kind) => {
+          const names = offeredOptions(model, kind, index).flatMap((option) => option?.name ?? []);
+          return (
+            names.length > 0 && (
+              <View key={kind} accessible>
+                <Txt kind="label">{terms.optionKind[kind]}</Txt>
+                <Txt kind="small" color="inkSecond">
+                  {names.join(', ')}
+                </Txt>
+              </View>
+            )
+          );
+        })}
+      </Panel>
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import { fromPrice, type CatalogIndex, type DoorModel } from '@doors/domain';
+import { useEffect, type ReactNode } from 'react';
+import { CatalogPending } from '@/components/shell/catalog-page';
+import { Page } from '@/components/ui/page';
+import { Vacancy } from '@/components/ui/vacancy';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useOpenTab } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { keepMedia } from '@/services/media';
+
+interface WithModelProps {
+  modelId: string;
+  children: (model: DoorModel, index: CatalogIndex) => ReactNode;
+}
+
+/** Renders a screen about one model that can be ordered, and keeps that model's art for offline use. */
+export function WithModel({ modelId, children }: WithModelProps) {
+  const { t } = useWords();
+  const openTab = useOpenTab();
+  const index = useCatalog()?.index;
+  const model = index?.models.get(modelId);
+  useEffect(() => {
+    if (model) keepMedia([model.reliefUrl, ...model.images]);
+  }, [model]);
+
+  if (index && model && fromPrice(model, index) !== null) return children(model, index);
+  return (
+    <Page title={t('common.tabs.Doors')}>
+      {index ? (
+        <Vacancy icon="albums-outline" title={t('doors.gone')} hint={t('doors.goneHint')} action={{ label: t('doors.browse'), onPress: () => openTab('Doors') }} />
+      ) : (
+        <CatalogPending />
+      )}
+    </Page>
+  );
+}

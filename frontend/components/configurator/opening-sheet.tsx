@@ -1,0 +1,80 @@
+import { adviseSize, CUSTOM_HEIGHT, CUSTOM_WIDTH, customSizeSurcharge, formatSize, openingFor, readMillimetres, type DoorModel, type Size } from '@doors/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ActionButton } from '@/components/ui/buttons';
+import { LengthField } from '@/components/ui/length-field';
+import { Sheet } from '@/components/ui/sheet';
+import { Note, Row } from '@/components/ui/surfaces';
+import { Txt } from '@/components/ui/txt';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { setPreference, usePreference } from '@/stores/preferences';
+
+interface OpeningSheetProps {
+  model: DoorModel;
+  onChoose: (size: Size, isCustomSize: boolean) => void;
+  onClose: () => void;
+}
+
+function Advice({ model, opening, onChoose, onClose }: OpeningSheetProps & { opening: Size }) {
+  const { t, language, money } = useWords();
+  const stack = useStack();
+  const settings = useCatalog()?.catalog.settings;
+  if (!settings) return null;
+  const advice = adviseSize(model, opening, settings);
+  const closeAnd = (next: () => void) => () => {
+    onClose();
+    next();
+  };
+
+  if ('size' in advice) {
+    const values = { size: formatSize(advice.size, language), price: money(customSizeSurcharge(model)) };
+    return (
+      <>
+        <Note tone="good" icon="checkmark-circle" text={t(`configurator.opening.${advice.kind}`, values)} />
+        <ActionButton label={t('configurator.opening.use')} onPress={closeAnd(() => onChoose(advice.size, advice.kind === 'custom'))} />
+      </>
+    );
+  }
+  const { kind, needed, nearest } = advice;
+  const why = t(`configurator.opening.${kind}`, { size: formatSize(needed, language), width: CUSTOM_WIDTH, height: CUSTOM_HEIGHT });
+  const closest = nearest && t('configurator.opening.nearest', { size: formatSize(nearest, language), ...openingFor(nearest, settings) });
+  return (
+    <>
+      <Note text={closest ? `${why} ${closest}` : why} />
+      {kind === 'no_custom_size' && <ActionButton look="soft" label={t('configurator.opening.seePremium')} onPress={closeAnd(() => stack.navigate('Premium'))} />}
+      <ActionButton look="soft" label={t('configurator.opening.askUs')} onPress={closeAnd(() => stack.navigate('Feedback', { topic: 'custom_project' }))} />
+    </>
+  );
+}
+
+/** Turns a measured wall opening into the size to order. The opening is shared with the door systems' fit check. */
+export function OpeningSheet({ model, onChoose, onClose }: OpeningSheetProps) {
+  const { t, terms } = useWords();
+  const remembered = usePreference('opening');
+  const [typed, setTyped] = useState({ widthMm: String(remembered.widthMm ?? ''), heightMm: String(remembered.heightMm ?? '') });
+  const widthMm = readMillimetres(typed.widthMm);
+  const heightMm = readMillimetres(typed.heightMm);
+  const close = () => {
+    void setPreference('opening', { ...remembered, widthMm, heightMm });
+    onClose();
+  };
+  const field = (side: keyof Size, smallestMm: number) => (
+    <View style={{ flex: 1 }}>
+      <LengthField label={terms.measurement[side]} value={typed[side]} smallestMm={smallestMm} onChangeText={(text) => setTyped({ ...typed, [side]: text })} />
+    </View>
+  );
+  return (
+    <Sheet title={t('configurator.opening.title')} onClose={close}>
+      <Txt kind="small" color="inkSecond">
+        {t('configurator.opening.how')}
+      </Txt>
+      <Row style={{ alignItems: 'flex-start' }}>
+        {field('widthMm', CUSTOM_WIDTH.min)}
+        {field('heightMm', CUSTOM_HEIGHT.min)}
+      </Row>
+      {widthMm !== null && heightMm !== null && <Advice model={model} opening={{ widthMm, heightMm }} onChoose={onChoose} onClose={close} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { itemSummary, type DoorItem } from '@doors/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { DoorInRoom } from '@/components/door/door-in-room';
+import { Glyph, type GlyphName } from '@/components/ui/glyph';
+import { Press } from '@/components/ui/press';
+import { GUTTER, ROUND, SchemeContext, SPACE, TARGET, themed, useContentWidth } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+import { ZoomView } from './zoom-view';
+
+/** The controls stand on the wall at each side, and the door never reaches them. */
+const SIDE_WIDTH = 88;
+
+const useSheet = themed((colors) => ({
+  frame: { marginHorizontal: GUTTER, marginBottom: SPACE.s, overflow: 'hidden', borderRadius: ROUND.l },
+  side: { position: 'absolute', top: SPACE.s, width: SIDE_WIDTH, gap: SPACE.xs, alignItems: 'center' },
+  left: { left: 0 },
+  right: { right: 0 },
+  control: { alignItems: 'center', gap: 1 },
+  disc: { width: TARGET, height: TARGET, borderRadius: ROUND.pill, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.card },
+  caption: { fontSize: 12, lineHeight: 15 },
+}));
+
+function WallControl({ icon, label, onPress }: { icon: GlyphName; label: string; onPress: () => void }) {
+  const sheet = useSheet();
+  return (
+    <Press style={sheet.control} onPress={onPress}>
+      <View style={sheet.disc}>
+        <Glyph name={icon} color="link" />
+      </View>
+      <Txt kind="tag" color="inkSecond" center maxFontSizeMultiplier={1.15} style={sheet.caption}>
+        {label}
+      </Txt>
+    </Press>
+  );
+}
+
+interface PreviewProps {
+  item: DoorItem;
+  height: number;
+  onTryOn: () => void;
+  onSave: () => void;
+}
+
+export function Preview({ item, height, onTryOn, onSave }: PreviewProps) {
+  const sheet = useSheet();
+  const { t, language } = useWords();
+  const [zoomed, setZoomed] = useState(false);
+  const doorRoom = useContentWidth() - 2 * SIDE_WIDTH;
+  const label = `${item.name}: ${itemSummary(item, language)}`;
+  return (
+    <View testID="door-preview" style={sheet.frame}>
+      {/* The room is a lit picture in both themes. */}
+      <SchemeContext value="light">
+        <DoorInRoom look={item.door.look} height={height} maxDoorWidth={doorRoom} label={label} />
+        <View style={[sheet.side, sheet.left]}>
+          <WallControl icon="expand-outline" label={t('configurator.enlarge')} onPress={() => setZoomed(true)} />
+        </View>
+        <View style={[sheet.side, sheet.right]}>
+          <WallControl icon="scan-outline" label={t('configurator.tryOn')} onPress={onTryOn} />
+          <WallControl icon="bookmark-outline" label={t('configurator.save.title')} onPress={onSave} />
+        </View>
+        {zoomed && <ZoomView look={item.door.look} label={label} onClose={() => setZoomed(false)} />}
+      </SchemeContext>
+    </View>
+  );
+}

@@ -1,0 +1,65 @@
+import { lineTotal, type DoorItem } from '@doors/domain';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { PriceParts } from '@/components/door/price-parts';
+import { ActionButton } from '@/components/ui/buttons';
+import { Glyph } from '@/components/ui/glyph';
+import { Press } from '@/components/ui/press';
+import { Sheet } from '@/components/ui/sheet';
+import { QuantityStepper } from '@/components/ui/stepper';
+import { Fact, Row, Rule } from '@/components/ui/surfaces';
+import { TARGET } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+
+const sheet = StyleSheet.create({
+  price: { flex: 1, minHeight: TARGET },
+  details: { gap: 2 },
+  shrink: { flexShrink: 1 },
+});
+
+interface PriceBarProps {
+  item: DoorItem;
+  quantity: number;
+  /** The door is a basket line that is being changed. */
+  editing: boolean;
+  onQuantity: (quantity: number) => void;
+  onAdd: () => void;
+}
+
+export function PriceBar({ item, quantity, editing, onQuantity, onAdd }: PriceBarProps) {
+  const { t, money } = useWords();
+  const [open, setOpen] = useState(false);
+  const unit = money(item.unitPrice);
+  const total = money(lineTotal({ unitPrice: item.unitPrice, quantity }));
+  return (
+    <>
+      <Row>
+        <Press aria-label={`${t('configurator.priceDetails')}, ${total}`} style={sheet.price} onPress={() => setOpen(true)}>
+          <Txt kind="title" testID="live-price" aria-live="polite" maxFontSizeMultiplier={1.3}>
+            {total}
+          </Txt>
+          <Row style={sheet.details}>
+            <Txt kind="tag" color="link" maxFontSizeMultiplier={1.4} style={sheet.shrink}>
+              {quantity > 1 ? t('configurator.each', { price: unit }) : t('configurator.priceDetails')}
+            </Txt>
+            <Glyph name="chevron-up" size={14} color="link" />
+          </Row>
+        </Press>
+        <QuantityStepper value={quantity} onChange={onQuantity} />
+      </Row>
+      <ActionButton label={t(editing ? 'configurator.updateOrder' : 'common.addToOrder')} onPress={onAdd} />
+      {open && (
+        <Sheet title={t('configurator.priceDetails')} onClose={() => setOpen(false)}>
+          <PriceParts parts={item.door.parts} />
+          <Rule />
+          <Fact label={t('configurator.oneDoor')} value={unit} strong={quantity === 1} />
+          {quantity > 1 && <Fact label={t('configurator.total', { count: quantity })} value={total} strong />}
+          <Txt kind="caption" color="inkFaint">
+            {t('configurator.indicative')}
+          </Txt>
+        </Sheet>
+      )}
+    </>
+  );
+}

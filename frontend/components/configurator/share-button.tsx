@@ -1,0 +1,18 @@
+import { doorPath, itemSummary, type DoorItem } from '@doors/domain';
+import { RoundButton } from '@/components/ui/buttons';
+import { toast } from '@/components/ui/toast';
+import { API_URL } from '@/config/api';
+import { useWords } from '@/hooks/use-words';
+import { shareLink } from '@/services/device/share';
+
+export function ShareButton({ item, mayShare }: { item: DoorItem; mayShare: () => boolean }) {
+  const { t, language } = useWords();
+  const share = () => {
+    if (!mayShare()) return;
+    shareLink(`${item.name}: ${itemSummary(item, language)}`, API_URL + doorPath(item.door.choice)).then(
+      (how) => how === 'copied' && toast({ text: t('configurator.linkCopied'), tone: 'good' }),
+      () => toast({ text: t('configurator.shareFailed'), tone: 'bad' }),
+    );
+  };
+  return <RoundButton icon="share-outline" label={t('configurator.share')} onPress={share} />;
+}

@@ -1,0 +1,67 @@
+import type { DoorLook } from '@doors/domain';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DoorInRoom } from '@/components/door/door-in-room';
+import { RoundButton } from '@/components/ui/buttons';
+import { Row } from '@/components/ui/surfaces';
+import { GUTTER, SPACE } from '@/components/ui/tokens';
+import { useWords } from '@/hooks/use-words';
+
+const MAX_ZOOM = 3;
+
+const sheet = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  controls: { position: 'absolute', left: GUTTER, right: GUTTER, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  close: { marginRight: 'auto' },
+});
+
+/** The door on the whole screen: pinch, drag, double-tap, or use the buttons. */
+export function ZoomView({ look, label, onClose }: { look: DoorLook; label: string; onClose: () => void }) {
+  const { t } = useWords();
+  const { width, height } = useWindowDimensions();
+  const { top } = useSafeAreaInsets();
+  const zoom = useSharedValue(1);
+  const shift = useSharedValue({ x: 0, y: 0 });
+
+  const onScreen = ({ x, y }: { x: number; y: number }) => {
+    'worklet';
+    const slack = (zoom.get() - 1) / 2;
+    return { x: clamp(x, -slack * width, slack * width), y: clamp(y, -slack * height, slack * height) };
+  };
+  const gestures = Gesture.Simultaneous(
+    Gesture.Pinch().onChange((pinch) => zoom.set(clamp(zoom.get() * pinch.scaleChange, 1, MAX_ZOOM))),
+    Gesture.Pan().onChange((pan) => shift.set(onScreen({ x: shift.get().x + pan.changeX, y: shift.get().y + pan.changeY }))),
+    Gesture.Tap()
+      .numberOfTaps(2)
+      .onEnd((tap) => {
+        shift.set({ x: width / 2 - tap.x, y: height / 2 - tap.y });
+        zoom.set(withTiming(zoom.get() > 1 ? 1 : 2));
+      }),
+  );
+  const placed = useAnimatedStyle(() => {
+    const { x, y } = onScreen(shift.get());
+    return { transform: [{ translateX: x }, { translateY: y }, { scale: zoom.get() }] };
+  });
+  const step = (by: number) => zoom.set(withTiming(clamp(zoom.get() + by, 1, MAX_ZOOM)));
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
+      <GestureHandlerRootView style={sheet.fill}>
+        <GestureDetector gesture={gestures}>
+          <View collapsable={false} style={sheet.fill}>
+            <Animated.View testID="zoomed-door" style={placed}>
+              <DoorInRoom look={look} height={height} maxDoorWidth={width * 0.8} label={label} />
+            </Animated.View>
+          </View>
+        </GestureDetector>
+        <Row style={[sheet.controls, { top: top + SPACE.s }]}>
+          <RoundButton icon="close" label={t('common.close')} style={sheet.close} onPress={onClose} />
+          <RoundButton icon="remove" label={t('configurator.zoomOut')} onPress={() => step(-1)} />
+          <RoundButton icon="add" label={t('configurator.zoomIn')} onPress={() => step(1)} />
+        </Row>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

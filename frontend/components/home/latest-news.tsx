@@ -1,0 +1,27 @@
+import { newestFirst, type NewsItem } from '@doors/domain';
+import { NewsRow } from '@/components/news/news-row';
+import { ActionButton } from '@/components/ui/buttons';
+import { Row } from '@/components/ui/surfaces';
+import { TARGET } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+
+export function LatestNews({ news }: { news: NewsItem[] }) {
+  const { t } = useWords();
+  const stack = useStack();
+  if (news.length === 0) return null;
+  return (
+    <>
+      <Row style={{ justifyContent: 'space-between' }}>
+        <Txt kind="title" role="heading" aria-level={2}>
+          {t('home.news')}
+        </Txt>
+        <ActionButton look="plain" label={t('home.seeAll')} style={{ minWidth: TARGET }} onPress={() => stack.navigate('NewsList')} />
+      </Row>
+      {newestFirst(news).slice(0, 3).map((item) => (
+        <NewsRow key={item.id} item={item} />
+      ))}
+    </>
+  );
+}

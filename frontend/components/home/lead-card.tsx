@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { ModelPicture } from '@/components/door/model-picture';
+import { Glyph } from '@/components/ui/glyph';
+import { Press } from '@/components/ui/press';
+import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useCatalog } from '@/hooks/use-catalog';
+import { useOpenTab, useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+
+const HEIGHT = 136;
+
+const useSheet = themed((colors) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, paddingRight: SPACE.m, overflow: 'hidden', borderRadius: ROUND.l, backgroundColor: colors.card },
+  picture: { width: 110, height: HEIGHT, backgroundColor: colors.inset },
+  words: { flex: 1, gap: 2, paddingVertical: SPACE.m },
+}));
+
+/** Shows the finest door in the catalog, and opens it in the configurator. */
+export function LeadCard() {
+  const sheet = useSheet();
+  const { t } = useWords();
+  const stack = useStack();
+  const openTab = useOpenTab();
+  const loaded = useCatalog();
+  const models = loaded?.catalog.models;
+  const model = models?.find((each) => each.isPremium && each.glazed) ?? models?.[0];
+  return (
+    <Press style={sheet.card} onPress={() => (model ? stack.navigate('Configurator', { modelId: model.id }) : openTab('Doors'))}>
+      <View style={sheet.picture}>{loaded && model && <ModelPicture model={model} index={loaded.index} height={HEIGHT} />}</View>
+      <View style={sheet.words}>
+        <Txt kind="heading">{t('home.lead')}</Txt>
+        <Txt kind="small" color="inkSecond">
+          {t('home.leadHint')}
+        </Txt>
+      </View>
+      <Glyph name="chevron-forward" size={20} color="inkSecond" />
+    </Press>
+  );
+}

@@ -1,0 +1,39 @@
+import { foldText, type SocialLink } from '@doors/domain';
+import { RoundButton } from '@/components/ui/buttons';
+import type { GlyphName } from '@/components/ui/glyph';
+import { Row } from '@/components/ui/surfaces';
+import { SPACE } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useOpenLink } from '@/hooks/use-open-link';
+import { useWords } from '@/hooks/use-words';
+
+/** Staff type a network's name freely, in either script. */
+const LOGOS: [RegExp, GlyphName][] = [
+  [/^(vk|вк)/, 'logo-vk'],
+  [/telegram|телеграм/, 'paper-plane'],
+  [/youtube|ютуб/, 'logo-youtube'],
+  [/instagram|инстаграм/, 'logo-instagram'],
+  [/pinterest|пинтерест/, 'logo-pinterest'],
+  [/whatsapp|ватсап/, 'logo-whatsapp'],
+  [/facebook|фейсбук/, 'logo-facebook'],
+];
+
+const logoOf = (network: string) => LOGOS.find(([name]) => name.test(foldText(network)))?.[1] ?? 'globe-outline';
+
+export function SocialIcons({ links }: { links: SocialLink[] }) {
+  const { t } = useWords();
+  const openLink = useOpenLink();
+  if (links.length === 0) return null;
+  return (
+    <>
+      <Txt kind="small" color="inkSecond" center style={{ marginTop: SPACE.s }}>
+        {t('home.follow')}
+      </Txt>
+      <Row style={{ flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.m }}>
+        {links.map(({ id, network, url }) => (
+          <RoundButton key={id} role="link" icon={logoOf(network)} color="link" label={network} onPress={() => openLink(url)} />
+        ))}
+      </Row>
+    </>
+  );
+}
