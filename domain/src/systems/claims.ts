@@ -42,3 +42,19 @@ export const expiresSoon = (patent: Patent, today: string) =>
 
 /** Whole years of use that a cycle count stands for, rounded down so that it never overstates. */
 export const yearsOfUse = (cycles: number) => Math.floor(cycles / OPENINGS_A_DAY / 365);
+
+export interface ClaimBadge {
+  kind: 'patented' | 'applied' | 'tested';
+  /** True unless a real record stands behind it. */
+  isSample: boolean;
+}
+
+/** An application has a badge of its own only until a patent is in force. */
+export function badgesOf({ patents, applications, tests }: Claims): ClaimBadge[] {
+  const badge = (kind: ClaimBadge['kind'], records: (Patent | TestReport)[]) =>
+    records.length > 0 ? [{ kind, isSample: records.every((record) => record.isSample) }] : [];
+  return [
+    ...(patents.length > 0 ? badge('patented', patents) : badge('applied', applications)),
+    ...badge('tested', tests),
+  ];
+}
