@@ -43,9 +43,12 @@ export const configurator = pair(
       how: 'Measure the bare opening at its narrowest, and its height from the finished floor.',
       standard: 'Order the standard {{size}} door.',
       custom: 'No standard size fits. Order a custom {{size}} door, for {{price}} more.',
-      no_custom_size: 'None of this model’s sizes fits. Your opening needs a {{size}} door, and this model has no custom sizes.',
-      out_of_range: 'None fits: our doors are {{width.min}}–{{width.max}} mm wide and {{height.min}}–{{height.max}} mm high.',
-      nearest: 'The nearest, {{size}}, needs an opening of {{width.min}}–{{width.max}} × {{height.min}}–{{height.max}} mm.',
+      no_custom_size:
+        'None of this model’s sizes fits. Your opening needs a {{size}} door, and this model has no custom sizes.',
+      out_of_range:
+        'None fits: our doors are {{width.min}}–{{width.max}} mm wide and {{height.min}}–{{height.max}} mm high.',
+      nearest:
+        'The nearest, {{size}}, needs an opening of {{width.min}}–{{width.max}} × {{height.min}}–{{height.max}} mm.',
       use: 'Use this size',
       seePremium: 'See doors made to size',
       askUs: 'Ask for a custom project',
@@ -93,8 +96,10 @@ export const configurator = pair(
       how: 'Измерьте голый проём в самом узком месте, а высоту — от чистового пола.',
       standard: 'Закажите стандартную дверь {{size}}.',
       custom: 'Стандартные размеры не подходят. Закажите дверь {{size}} с доплатой {{price}}.',
-      no_custom_size: 'Размеры этой модели не подходят. Нужна дверь {{size}}, а по своим размерам эту модель не делают.',
-      out_of_range: 'Ничего не подходит: наши двери шириной {{width.min}}–{{width.max}} мм и высотой {{height.min}}–{{height.max}} мм.',
+      no_custom_size:
+        'Размеры этой модели не подходят. Нужна дверь {{size}}, а по своим размерам эту модель не делают.',
+      out_of_range:
+        'Ничего не подходит: наши двери шириной {{width.min}}–{{width.max}} мм и высотой {{height.min}}–{{height.max}} мм.',
       nearest: 'Ближайшей, {{size}}, нужен проём {{width.min}}–{{width.max}} × {{height.min}}–{{height.max}} мм.',
       use: 'Выбрать этот размер',
       seePremium: 'Двери по вашим размерам',

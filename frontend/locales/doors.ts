@@ -53,7 +53,8 @@ export const doors = pair(
     from: 'от {{price}}',
     basePrice: 'Базовая цена',
     sizes: 'Размеры',
-    customSizes: 'По вашим размерам: {{width.min}}–{{width.max}} × {{height.min}}–{{height.max}} мм, доплата {{price}}.',
+    customSizes:
+      'По вашим размерам: {{width.min}}–{{width.max}} × {{height.min}}–{{height.max}} мм, доплата {{price}}.',
     needCustom: 'Нужен другой размер? Закажите свой проект',
     options: 'Варианты для этой модели',
     configure: 'Настроить',

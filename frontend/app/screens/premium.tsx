@@ -4,5 +4,7 @@ import { useWords } from '@/hooks/use-words';
 
 export function PremiumRoute() {
   const title = useWords().t('doors.premiumLine');
-  return <WithCatalog title={title}>{(loaded) => <DoorCatalog title={title} loaded={loaded} premiumOnly />}</WithCatalog>;
+  return (
+    <WithCatalog title={title}>{(loaded) => <DoorCatalog title={title} loaded={loaded} premiumOnly />}</WithCatalog>
+  );
 }

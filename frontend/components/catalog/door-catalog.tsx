@@ -44,9 +44,22 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
 
   const nothing =
     range.length > 0 ? (
-      <Vacancy icon="search-outline" title={t('doors.noMatch')} hint={t('doors.noMatchHint')} action={{ label: t('doors.reset'), onPress: () => narrow(NO_FILTER) }} />
+      <Vacancy
+        icon="search-outline"
+        title={t('doors.noMatch')}
+        hint={t('doors.noMatchHint')}
+        action={{ label: t('doors.reset'), onPress: () => narrow(NO_FILTER) }}
+      />
     ) : (
-      <Vacancy icon="albums-outline" title={t('doors.none')} hint={t('doors.noneHint')} action={{ label: t('home.tiles.Feedback'), onPress: () => stack.navigate('Feedback', { topic: 'custom_project' }) }} />
+      <Vacancy
+        icon="albums-outline"
+        title={t('doors.none')}
+        hint={t('doors.noneHint')}
+        action={{
+          label: t('home.tiles.Feedback'),
+          onPress: () => stack.navigate('Feedback', { topic: 'custom_project' }),
+        }}
+      />
     );
 
   return (

@@ -18,7 +18,13 @@ export function FilterChips({ models, filter, offerPremium, onChange }: FilterCh
   const [picking, setPicking] = useState(false);
 
   const toggle = <Key extends keyof DoorFilter>(label: string, key: Key, value: DoorFilter[Key]) => (
-    <Chip key={label} role="checkbox" label={label} chosen={filter[key] === value} onPress={() => onChange({ [key]: filter[key] === value ? null : value })} />
+    <Chip
+      key={label}
+      role="checkbox"
+      label={label}
+      chosen={filter[key] === value}
+      onPress={() => onChange({ [key]: filter[key] === value ? null : value })}
+    />
   );
   const pick = (collection: string | null) => {
     setPicking(false);
@@ -28,7 +34,13 @@ export function FilterChips({ models, filter, offerPremium, onChange }: FilterCh
   return (
     <>
       <Rail role="group" aria-label={t('doors.filters')}>
-        <Chip role="button" icon="chevron-down" label={filter.collection ?? t('doors.collection')} chosen={filter.collection !== null} onPress={() => setPicking(true)} />
+        <Chip
+          role="button"
+          icon="chevron-down"
+          label={filter.collection ?? t('doors.collection')}
+          chosen={filter.collection !== null}
+          onPress={() => setPicking(true)}
+        />
         {DOOR_STYLES.map((style) => toggle(terms.style[style], 'style', style))}
         {offerPremium && toggle(t('doors.premiumLine'), 'premium', true)}
         {toggle(t('doors.glazed'), 'glazed', true)}
@@ -38,7 +50,12 @@ export function FilterChips({ models, filter, offerPremium, onChange }: FilterCh
         <Sheet title={t('doors.collection')} onClose={() => setPicking(false)}>
           <Row role="radiogroup" aria-label={t('doors.collection')} style={{ flexWrap: 'wrap' }}>
             {[null, ...collectionsOf(models)].map((collection) => (
-              <Chip key={collection ?? ''} label={collection ?? t('doors.allCollections')} chosen={filter.collection === collection} onPress={() => pick(collection)} />
+              <Chip
+                key={collection ?? ''}
+                label={collection ?? t('doors.allCollections')}
+                chosen={filter.collection === collection}
+                onPress={() => pick(collection)}
+              />
             ))}
           </Row>
         </Sheet>

@@ -28,9 +28,9 @@ export function ModelCard({ model, index, pictureHeight, onOpen }: ModelCardProp
       <ModelPicture model={model} index={index} height={pictureHeight} />
       <View style={sheet.words}>
         <Txt kind="strong">{model.name}</Txt>
-          <Txt kind="caption" color="inkSecond">
-            {model.isPremium ? `${model.collection} · ${t('doors.premium')}` : model.collection}
-          </Txt>
+        <Txt kind="caption" color="inkSecond">
+          {model.isPremium ? `${model.collection} · ${t('doors.premium')}` : model.collection}
+        </Txt>
         <Txt kind="label" color="link" style={sheet.price}>
           {price === null ? t('doors.gone') : t('doors.from', { price: money(price) })}
         </Txt>

@@ -41,7 +41,10 @@ export function ModelDetail({ model, index }: { model: DoorModel; index: Catalog
         </Txt>
         <Txt kind="title">{money(model.basePrice)}</Txt>
       </Row>
-      <ActionButton label={t('doors.configure')} onPress={() => stack.navigate('Configurator', { modelId: model.id })} />
+      <ActionButton
+        label={t('doors.configure')}
+        onPress={() => stack.navigate('Configurator', { modelId: model.id })}
+      />
     </>
   );
 
@@ -71,9 +74,22 @@ export function ModelDetail({ model, index }: { model: DoorModel; index: Catalog
           ))}
         </Row>
         {takesCustomSize(model) ? (
-          <Note tone="accent" icon="resize" text={t('doors.customSizes', { width: CUSTOM_WIDTH, height: CUSTOM_HEIGHT, price: money(customSizeSurcharge(model)) })} />
+          <Note
+            tone="accent"
+            icon="resize"
+            text={t('doors.customSizes', {
+              width: CUSTOM_WIDTH,
+              height: CUSTOM_HEIGHT,
+              price: money(customSizeSurcharge(model)),
+            })}
+          />
         ) : (
-          <ActionButton look="plain" label={t('doors.needCustom')} style={sheet.link} onPress={() => stack.navigate('Feedback', { topic: 'custom_project' })} />
+          <ActionButton
+            look="plain"
+            label={t('doors.needCustom')}
+            style={sheet.link}
+            onPress={() => stack.navigate('Feedback', { topic: 'custom_project' })}
+          />
         )}
       </Panel>
       <Panel>

@@ -27,7 +27,12 @@ export function WithModel({ modelId, children }: WithModelProps) {
   return (
     <Page title={t('common.tabs.Doors')}>
       {index ? (
-        <Vacancy icon="albums-outline" title={t('doors.gone')} hint={t('doors.goneHint')} action={{ label: t('doors.browse'), onPress: () => openTab('Doors') }} />
+        <Vacancy
+          icon="albums-outline"
+          title={t('doors.gone')}
+          hint={t('doors.goneHint')}
+          action={{ label: t('doors.browse'), onPress: () => openTab('Doors') }}
+        />
       ) : (
         <CatalogPending />
       )}

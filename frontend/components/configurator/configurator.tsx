@@ -84,12 +84,28 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
           />
         )}
         <ScrollView ref={choices} keyboardShouldPersistTaps="handled" contentContainerStyle={sheet.choices}>
-          {replaced.length > 0 && <Note text={t('configurator.replaced', { parts: replacedParts.join(', ').toLowerCase() })} />}
+          {replaced.length > 0 && (
+            <Note text={t('configurator.replaced', { parts: replacedParts.join(', ').toLowerCase() })} />
+          )}
           {OPTION_KINDS.map((kind) => (
-            <OptionRow key={kind} kind={kind} model={model} index={index} chosenId={choice[`${kind}Id`]} onChoose={chooseOption} />
+            <OptionRow
+              key={kind}
+              kind={kind}
+              model={model}
+              index={index}
+              chosenId={choice[`${kind}Id`]}
+              onChoose={chooseOption}
+            />
           ))}
           <View onLayout={(event) => (sizeTop.current = event.nativeEvent.layout.y)}>
-            <SizePicker model={model} widthMm={choice.widthMm} heightMm={choice.heightMm} typed={typed} onChoose={chooseSize} onType={typeSize} />
+            <SizePicker
+              model={model}
+              widthMm={choice.widthMm}
+              heightMm={choice.heightMm}
+              typed={typed}
+              onChoose={chooseSize}
+              onType={typeSize}
+            />
           </View>
           <ListRow
             lead={<GlyphTile name="swap-horizontal" tint="green" />}

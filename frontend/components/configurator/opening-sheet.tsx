@@ -1,4 +1,14 @@
-import { adviseSize, CUSTOM_HEIGHT, CUSTOM_WIDTH, customSizeSurcharge, formatSize, openingFor, readMillimetres, type DoorModel, type Size } from '@doors/domain';
+import {
+  adviseSize,
+  CUSTOM_HEIGHT,
+  CUSTOM_WIDTH,
+  customSizeSurcharge,
+  formatSize,
+  openingFor,
+  readMillimetres,
+  type DoorModel,
+  type Size,
+} from '@doors/domain';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
@@ -33,18 +43,37 @@ function Advice({ model, opening, onChoose, onClose }: OpeningSheetProps & { ope
     return (
       <>
         <Note tone="good" icon="checkmark-circle" text={t(`configurator.opening.${advice.kind}`, values)} />
-        <ActionButton label={t('configurator.opening.use')} onPress={closeAnd(() => onChoose(advice.size, advice.kind === 'custom'))} />
+        <ActionButton
+          label={t('configurator.opening.use')}
+          onPress={closeAnd(() => onChoose(advice.size, advice.kind === 'custom'))}
+        />
       </>
     );
   }
   const { kind, needed, nearest } = advice;
-  const why = t(`configurator.opening.${kind}`, { size: formatSize(needed, language), width: CUSTOM_WIDTH, height: CUSTOM_HEIGHT });
-  const closest = nearest && t('configurator.opening.nearest', { size: formatSize(nearest, language), ...openingFor(nearest, settings) });
+  const why = t(`configurator.opening.${kind}`, {
+    size: formatSize(needed, language),
+    width: CUSTOM_WIDTH,
+    height: CUSTOM_HEIGHT,
+  });
+  const closest =
+    nearest &&
+    t('configurator.opening.nearest', { size: formatSize(nearest, language), ...openingFor(nearest, settings) });
   return (
     <>
       <Note text={closest ? `${why} ${closest}` : why} />
-      {kind === 'no_custom_size' && <ActionButton look="soft" label={t('configurator.opening.seePremium')} onPress={closeAnd(() => stack.navigate('Premium'))} />}
-      <ActionButton look="soft" label={t('configurator.opening.askUs')} onPress={closeAnd(() => stack.navigate('Feedback', { topic: 'custom_project' }))} />
+      {kind === 'no_custom_size' && (
+        <ActionButton
+          look="soft"
+          label={t('configurator.opening.seePremium')}
+          onPress={closeAnd(() => stack.navigate('Premium'))}
+        />
+      )}
+      <ActionButton
+        look="soft"
+        label={t('configurator.opening.askUs')}
+        onPress={closeAnd(() => stack.navigate('Feedback', { topic: 'custom_project' }))}
+      />
     </>
   );
 }
@@ -53,7 +82,10 @@ function Advice({ model, opening, onChoose, onClose }: OpeningSheetProps & { ope
 export function OpeningSheet({ model, onChoose, onClose }: OpeningSheetProps) {
   const { t, terms } = useWords();
   const remembered = usePreference('opening');
-  const [typed, setTyped] = useState({ widthMm: String(remembered.widthMm ?? ''), heightMm: String(remembered.heightMm ?? '') });
+  const [typed, setTyped] = useState({
+    widthMm: String(remembered.widthMm ?? ''),
+    heightMm: String(remembered.heightMm ?? ''),
+  });
   const widthMm = readMillimetres(typed.widthMm);
   const heightMm = readMillimetres(typed.heightMm);
   const close = () => {
@@ -62,7 +94,12 @@ export function OpeningSheet({ model, onChoose, onClose }: OpeningSheetProps) {
   };
   const field = (side: keyof Size, smallestMm: number) => (
     <View style={{ flex: 1 }}>
-      <LengthField label={terms.measurement[side]} value={typed[side]} smallestMm={smallestMm} onChangeText={(text) => setTyped({ ...typed, [side]: text })} />
+      <LengthField
+        label={terms.measurement[side]}
+        value={typed[side]}
+        smallestMm={smallestMm}
+        onChangeText={(text) => setTyped({ ...typed, [side]: text })}
+      />
     </View>
   );
   return (
@@ -74,7 +111,9 @@ export function OpeningSheet({ model, onChoose, onClose }: OpeningSheetProps) {
         {field('widthMm', CUSTOM_WIDTH.min)}
         {field('heightMm', CUSTOM_HEIGHT.min)}
       </Row>
-      {widthMm !== null && heightMm !== null && <Advice model={model} opening={{ widthMm, heightMm }} onChoose={onChoose} onClose={close} />}
+      {widthMm !== null && heightMm !== null && (
+        <Advice model={model} opening={{ widthMm, heightMm }} onChoose={onChoose} onClose={close} />
+      )}
     </Sheet>
   );
 }

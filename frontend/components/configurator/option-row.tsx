@@ -32,8 +32,16 @@ export const OptionRow = memo(function OptionRow({ kind, model, index, chosenId,
   const name = chosen?.name ?? t('configurator.none');
   return (
     <View>
-      <ChoiceTitle title={terms.optionKind[kind]} chosen={chosen?.isStainedGlass ? t('configurator.stained', { name }) : name} />
-      <Rail ref={rail} role="radiogroup" aria-label={terms.optionKind[kind]} contentContainerStyle={{ gap: 0, paddingHorizontal: 10 }}>
+      <ChoiceTitle
+        title={terms.optionKind[kind]}
+        chosen={chosen?.isStainedGlass ? t('configurator.stained', { name }) : name}
+      />
+      <Rail
+        ref={rail}
+        role="radiogroup"
+        aria-label={terms.optionKind[kind]}
+        contentContainerStyle={{ gap: 0, paddingHorizontal: 10 }}
+      >
         {offered.map((option) => (
           <Swatch key={option?.id ?? ''} kind={kind} option={option} chosen={isChosen(option)} onChoose={onChoose} />
         ))}

@@ -18,7 +18,14 @@ const useSheet = themed((colors) => ({
   left: { left: 0 },
   right: { right: 0 },
   control: { alignItems: 'center', gap: 1 },
-  disc: { width: TARGET, height: TARGET, borderRadius: ROUND.pill, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.card },
+  disc: {
+    width: TARGET,
+    height: TARGET,
+    borderRadius: ROUND.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.card,
+  },
   caption: { fontSize: 12, lineHeight: 15 },
 }));
 

@@ -35,7 +35,11 @@ export function PriceBar({ item, quantity, editing, onQuantity, onAdd }: PriceBa
   return (
     <>
       <Row>
-        <Press aria-label={`${t('configurator.priceDetails')}, ${total}`} style={sheet.price} onPress={() => setOpen(true)}>
+        <Press
+          aria-label={`${t('configurator.priceDetails')}, ${total}`}
+          style={sheet.price}
+          onPress={() => setOpen(true)}
+        >
           <Txt kind="title" testID="live-price" aria-live="polite" maxFontSizeMultiplier={1.3}>
             {total}
           </Txt>

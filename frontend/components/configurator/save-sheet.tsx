@@ -31,7 +31,11 @@ export function SaveSheet({ item, designId, onSaved, onClose }: SaveSheetProps) 
     if (!(await saveDesign(item, name, id))) return setFailed(true);
     onClose();
     onSaved(id);
-    toast({ text: t('configurator.save.done'), tone: 'good', action: { label: t('configurator.save.view'), onPress: () => openTab('Saved') } });
+    toast({
+      text: t('configurator.save.done'),
+      tone: 'good',
+      action: { label: t('configurator.save.view'), onPress: () => openTab('Saved') },
+    });
   };
   const save = () => saveAs(existing?.id ?? freshId);
 

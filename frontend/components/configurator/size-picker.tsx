@@ -55,12 +55,26 @@ export function SizePicker({ model, widthMm, heightMm, typed, onChoose, onType }
 
   return (
     <View style={sheet.picker}>
-      <ChoiceTitle title={t('configurator.size')} chosen={typed ? t('configurator.customSize') : formatSize(size, language)} />
+      <ChoiceTitle
+        title={t('configurator.size')}
+        chosen={typed ? t('configurator.customSize') : formatSize(size, language)}
+      />
       <Row role="radiogroup" aria-label={t('configurator.size')} style={sheet.chips}>
         {sizesInOrder(model).map((standard, at) => (
-          <Chip key={at} label={`${standard.widthMm} × ${standard.heightMm}`} chosen={!typed && sameSize(standard, size)} onPress={() => onChoose(standard, false)} />
+          <Chip
+            key={at}
+            label={`${standard.widthMm} × ${standard.heightMm}`}
+            chosen={!typed && sameSize(standard, size)}
+            onPress={() => onChoose(standard, false)}
+          />
         ))}
-        {takesCustomSize(model) && <Chip label={t('configurator.customSize')} chosen={typed !== null} onPress={() => onChoose(nearestCustomSize(size), true)} />}
+        {takesCustomSize(model) && (
+          <Chip
+            label={t('configurator.customSize')}
+            chosen={typed !== null}
+            onPress={() => onChoose(nearestCustomSize(size), true)}
+          />
+        )}
       </Row>
       {typed && (
         <>
@@ -81,7 +95,12 @@ export function SizePicker({ model, widthMm, heightMm, typed, onChoose, onType }
           </Row>
           {couldBeStandard ? (
             <Note tone="accent" text={t('configurator.sameAsStandard', { price })}>
-              <ActionButton look="plain" icon="return-down-back" label={t('configurator.switchToStandard')} onPress={() => onChoose(size, false)} />
+              <ActionButton
+                look="plain"
+                icon="return-down-back"
+                label={t('configurator.switchToStandard')}
+                onPress={() => onChoose(size, false)}
+              />
             </Note>
           ) : (
             <Txt kind="small" color="inkSecond">
@@ -90,7 +109,13 @@ export function SizePicker({ model, widthMm, heightMm, typed, onChoose, onType }
           )}
         </>
       )}
-      <ActionButton look="plain" icon="resize" label={t('configurator.opening.title')} style={sheet.link} onPress={() => setMeasuring(true)} />
+      <ActionButton
+        look="plain"
+        icon="resize"
+        label={t('configurator.opening.title')}
+        style={sheet.link}
+        onPress={() => setMeasuring(true)}
+      />
       {measuring && <OpeningSheet model={model} onChoose={onChoose} onClose={() => setMeasuring(false)} />}
     </View>
   );

@@ -13,10 +13,35 @@ export const SWATCH_WIDTH = 78;
 
 const useSheet = themed((colors) => ({
   swatch: { alignItems: 'center', paddingTop: SPACE.s },
-  ring: { width: 62, height: 62, padding: 2, marginBottom: 2, borderRadius: ROUND.m + 2, borderWidth: 2, borderColor: colors.card, backgroundColor: colors.card },
+  ring: {
+    width: 62,
+    height: 62,
+    padding: 2,
+    marginBottom: 2,
+    borderRadius: ROUND.m + 2,
+    borderWidth: 2,
+    borderColor: colors.card,
+    backgroundColor: colors.card,
+  },
   chosen: { borderColor: colors.link },
-  face: { flex: 1, borderRadius: ROUND.m - 2, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.inset },
-  tick: { position: 'absolute', top: -6, right: -6, width: 20, height: 20, borderRadius: ROUND.pill, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.fill },
+  face: {
+    flex: 1,
+    borderRadius: ROUND.m - 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.inset,
+  },
+  tick: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    width: 20,
+    height: 20,
+    borderRadius: ROUND.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.fill,
+  },
   hidden: { opacity: 0 },
 }));
 

@@ -13,7 +13,13 @@ const MAX_ZOOM = 3;
 
 const sheet = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
-  controls: { position: 'absolute', left: GUTTER, right: GUTTER, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  controls: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
   close: { marginRight: 'auto' },
 });
 
@@ -32,7 +38,9 @@ export function ZoomView({ look, label, onClose }: { look: DoorLook; label: stri
   };
   const gestures = Gesture.Simultaneous(
     Gesture.Pinch().onChange((pinch) => zoom.set(clamp(zoom.get() * pinch.scaleChange, 1, MAX_ZOOM))),
-    Gesture.Pan().onChange((pan) => shift.set(onScreen({ x: shift.get().x + pan.changeX, y: shift.get().y + pan.changeY }))),
+    Gesture.Pan().onChange((pan) =>
+      shift.set(onScreen({ x: shift.get().x + pan.changeX, y: shift.get().y + pan.changeY })),
+    ),
     Gesture.Tap()
       .numberOfTaps(2)
       .onEnd((tap) => {

@@ -19,7 +19,10 @@ interface DoorInRoomProps {
 }
 
 export function DoorInRoom({ look, height, maxDoorWidth = Infinity, label, style }: DoorInRoomProps) {
-  const scale = Math.min((height * (0.95 - FLOOR_SHARE)) / Math.max(look.heightMm + look.casingMm, USUAL_HEIGHT_MM), maxDoorWidth / (look.widthMm + 2 * look.casingMm));
+  const scale = Math.min(
+    (height * (0.95 - FLOOR_SHARE)) / Math.max(look.heightMm + look.casingMm, USUAL_HEIGHT_MM),
+    maxDoorWidth / (look.widthMm + 2 * look.casingMm),
+  );
   return (
     <Room height={height} accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={style}>
       <View style={sheet.shadow}>

@@ -6,5 +6,9 @@ import { DoorInRoom } from './door-in-room';
 export function ModelPicture({ model, index, height }: { model: DoorModel; index: CatalogIndex; height: number }) {
   const [url] = model.images;
   const door = url ? null : mendDoor(model, index);
-  return door ? <DoorInRoom key={model.id} look={lookOf(door)} height={height} /> : <Picture url={url} style={{ height }} />;
+  return door ? (
+    <DoorInRoom key={model.id} look={lookOf(door)} height={height} />
+  ) : (
+    <Picture url={url} style={{ height }} />
+  );
 }

@@ -9,8 +9,22 @@ import { useWords } from '@/hooks/use-words';
 
 const useSheet = themed((colors) => ({
   header: { gap: SPACE.m, paddingTop: SPACE.xl },
-  logo: { width: 56, height: 56, borderRadius: ROUND.pill, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.wash },
-  leaf: { width: 18, height: 28, borderRadius: 3, justifyContent: 'center', paddingLeft: 3, backgroundColor: colors.link },
+  logo: {
+    width: 56,
+    height: 56,
+    borderRadius: ROUND.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.wash,
+  },
+  leaf: {
+    width: 18,
+    height: 28,
+    borderRadius: 3,
+    justifyContent: 'center',
+    paddingLeft: 3,
+    backgroundColor: colors.link,
+  },
   knob: { width: 4, height: 4, borderRadius: 2, backgroundColor: colors.card },
   names: { flex: 1 },
 }));
@@ -38,7 +52,12 @@ export function HomeHeader() {
           {t('home.tagline')}
         </Txt>
       </View>
-      <RoundButton icon={dark ? 'sunny' : 'moon'} color="inkSecond" label={t(dark ? 'home.toLight' : 'home.toDark')} onPress={onSwitch} />
+      <RoundButton
+        icon={dark ? 'sunny' : 'moon'}
+        color="inkSecond"
+        label={t(dark ? 'home.toLight' : 'home.toDark')}
+        onPress={onSwitch}
+      />
     </Row>
   );
 }

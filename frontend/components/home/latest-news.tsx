@@ -17,11 +17,18 @@ export function LatestNews({ news }: { news: NewsItem[] }) {
         <Txt kind="title" role="heading" aria-level={2}>
           {t('home.news')}
         </Txt>
-        <ActionButton look="plain" label={t('home.seeAll')} style={{ minWidth: TARGET }} onPress={() => stack.navigate('NewsList')} />
+        <ActionButton
+          look="plain"
+          label={t('home.seeAll')}
+          style={{ minWidth: TARGET }}
+          onPress={() => stack.navigate('NewsList')}
+        />
       </Row>
-      {newestFirst(news).slice(0, 3).map((item) => (
-        <NewsRow key={item.id} item={item} />
-      ))}
+      {newestFirst(news)
+        .slice(0, 3)
+        .map((item) => (
+          <NewsRow key={item.id} item={item} />
+        ))}
     </>
   );
 }

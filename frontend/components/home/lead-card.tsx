@@ -11,7 +11,15 @@ import { useWords } from '@/hooks/use-words';
 const HEIGHT = 136;
 
 const useSheet = themed((colors) => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m, paddingRight: SPACE.m, overflow: 'hidden', borderRadius: ROUND.l, backgroundColor: colors.card },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingRight: SPACE.m,
+    overflow: 'hidden',
+    borderRadius: ROUND.l,
+    backgroundColor: colors.card,
+  },
   picture: { width: 110, height: HEIGHT, backgroundColor: colors.inset },
   words: { flex: 1, gap: 2, paddingVertical: SPACE.m },
 }));
@@ -26,8 +34,13 @@ export function LeadCard() {
   const models = loaded?.catalog.models;
   const model = models?.find((each) => each.isPremium && each.glazed) ?? models?.[0];
   return (
-    <Press style={sheet.card} onPress={() => (model ? stack.navigate('Configurator', { modelId: model.id }) : openTab('Doors'))}>
-      <View style={sheet.picture}>{loaded && model && <ModelPicture model={model} index={loaded.index} height={HEIGHT} />}</View>
+    <Press
+      style={sheet.card}
+      onPress={() => (model ? stack.navigate('Configurator', { modelId: model.id }) : openTab('Doors'))}
+    >
+      <View style={sheet.picture}>
+        {loaded && model && <ModelPicture model={model} index={loaded.index} height={HEIGHT} />}
+      </View>
       <View style={sheet.words}>
         <Txt kind="heading">{t('home.lead')}</Txt>
         <Txt kind="small" color="inkSecond">

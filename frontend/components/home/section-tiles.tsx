@@ -17,7 +17,16 @@ const SECTIONS = [
 
 const useSheet = themed((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
-  tile: { flexGrow: 1, flexBasis: '40%', alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.m, paddingHorizontal: SPACE.xs, borderRadius: ROUND.l, backgroundColor: colors.card },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingVertical: SPACE.m,
+    paddingHorizontal: SPACE.xs,
+    borderRadius: ROUND.l,
+    backgroundColor: colors.card,
+  },
 }));
 
 export function SectionTiles() {
@@ -28,7 +37,11 @@ export function SectionTiles() {
   return (
     <View style={sheet.grid}>
       {SECTIONS.map(({ route, icon, tint }) => (
-        <Press key={route} style={sheet.tile} onPress={() => (route === 'Doors' ? openTab(route) : stack.navigate(route))}>
+        <Press
+          key={route}
+          style={sheet.tile}
+          onPress={() => (route === 'Doors' ? openTab(route) : stack.navigate(route))}
+        >
           <GlyphTile name={icon} tint={tint} />
           <Txt kind="label" center maxFontSizeMultiplier={1.6}>
             {t(`home.tiles.${route}`)}

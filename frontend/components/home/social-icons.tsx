@@ -31,7 +31,14 @@ export function SocialIcons({ links }: { links: SocialLink[] }) {
       </Txt>
       <Row style={{ flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.m }}>
         {links.map(({ id, network, url }) => (
-          <RoundButton key={id} role="link" icon={logoOf(network)} color="link" label={network} onPress={() => openLink(url)} />
+          <RoundButton
+            key={id}
+            role="link"
+            icon={logoOf(network)}
+            color="link"
+            label={network}
+            onPress={() => openLink(url)}
+          />
         ))}
       </Row>
     </>

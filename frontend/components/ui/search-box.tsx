@@ -18,7 +18,13 @@ export function SearchBox({ value, onChange }: { value: string; onChange: (text:
       before={<Glyph name="search" size={20} color="inkFaint" />}
       after={
         value !== '' && (
-          <RoundButton icon="close-circle" color="inkFaint" label={t('doors.clearSearch')} style={{ marginRight: -12 }} onPress={() => onChange('')} />
+          <RoundButton
+            icon="close-circle"
+            color="inkFaint"
+            label={t('doors.clearSearch')}
+            style={{ marginRight: -12 }}
+            onPress={() => onChange('')}
+          />
         )
       }
     />

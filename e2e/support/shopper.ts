@@ -1,0 +1,48 @@
+import { expect, type Page } from '@playwright/test';
+
+export const livePrice = (page: Page) => page.getByTestId('live-price');
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
+
+/** Loads the configurator afresh. `origin` is for a test with a shop of its own. */
+export async function openConfigurator(page: Page, modelId: string, origin = '') {
+  await page.goto(`${origin}/doors/${modelId}/configure`);
+  await expect(livePrice(page)).toBeVisible();
+}
+
+/** Reaches the configurator from a tab by tapping, with no page load, so that it also works offline. */
+export async function browseToConfigurator(page: Page, modelName: string) {
+  await openTab(page, 'Doors');
+  await page.getByRole('textbox', { name: 'Search by name' }).fill(modelName);
+  await page.getByTestId('model-card').getByText(modelName, { exact: true }).click();
+  await button(page, 'Configure').click();
+  await expect(livePrice(page)).toBeVisible();
+}
+
+export const option = (page: Page, kind: string, name: string) =>
+  page.getByRole('radiogroup', { name: kind }).getByRole('radio', { name: new RegExp(`^${name}(,|$)`) });
+
+export const chooseOption = (page: Page, kind: string, name: string) => option(page, kind, name).click();
+
+export async function enterCustomSize(page: Page, width: string, height: string) {
+  await chooseOption(page, 'Size', 'Custom size');
+  await page.getByRole('textbox', { name: 'Width', exact: true }).fill(width);
+  await page.getByRole('textbox', { name: 'Height', exact: true }).fill(height);
+}
+
+export async function addToOrder(page: Page) {
+  await button(page, 'Add to order').click();
+  await expect(page.getByText('Added to your order')).toBeVisible();
+}
+
+/** Follows the toast that `addToOrder` raised. */
+export const viewBasket = (page: Page) => button(page, 'View basket').click();
+
+export async function saveDesign(page: Page, name?: string) {
+  await button(page, 'Save design').click();
+  if (name) await page.getByRole('textbox', { name: 'Design name' }).fill(name);
+  await button(page, 'Save').click();
+  await expect(page.getByText('Design saved')).toBeVisible();
+}
