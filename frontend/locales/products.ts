@@ -1,3 +1,30 @@
 import { pair } from './pair';
 
-export const products = pair({}, {});
+export const products = pair(
+  {
+    title: 'Interior products',
+    all: 'All products',
+    count_one: '{{count}} product',
+    count_other: '{{count}} products',
+    from: 'from {{price}}',
+    each: '{{price}} each',
+    empty: 'No products yet',
+    emptyHint: 'They will appear here as we add them.',
+    gone: 'No longer available',
+    goneHint: 'We have taken this out of the catalog.',
+  },
+  {
+    title: 'Товары для интерьера',
+    all: 'Все товары',
+    count_one: '{{count}} товар',
+    count_few: '{{count}} товара',
+    count_many: '{{count}} товаров',
+    count_other: '{{count}} товара',
+    from: 'от {{price}}',
+    each: '{{price}} за штуку',
+    empty: 'Товаров пока нет',
+    emptyHint: 'Они появятся здесь, как только мы их добавим.',
+    gone: 'Больше недоступно',
+    goneHint: 'Мы убрали это из каталога.',
+  },
+);

@@ -1,3 +1,40 @@
 import { pair } from './pair';
 
-export const stores = pair({}, {});
+export const stores = pair(
+  {
+    title: 'Stores',
+    empty: 'No stores yet',
+    emptyHint: 'Their addresses and hours will appear here.',
+    locationOff: 'Location is off, so stores are sorted by city. Enable it to see the nearest first.',
+    enable: 'Enable location',
+    locating: 'Finding the nearest store…',
+    lost: 'We could not find where you are, so stores are sorted by city.',
+    nearestFirst: 'Nearest first',
+    km: '{{distance}}\u00a0km',
+    mapFailed: 'The map did not load. The list works without it.',
+    address: 'Address',
+    hours: 'Hours',
+    phone: 'Phone',
+    route: 'Route',
+    call: 'Call',
+    sampleNote: 'This store and its phone number are samples.',
+  },
+  {
+    title: 'Салоны',
+    empty: 'Салонов пока нет',
+    emptyHint: 'Здесь появятся их адреса и часы работы.',
+    locationOff: 'Геолокация выключена, поэтому салоны показаны по городам. Включите её, чтобы найти ближайший.',
+    enable: 'Включить геолокацию',
+    locating: 'Ищем ближайший салон…',
+    lost: 'Не удалось определить, где вы, поэтому салоны показаны по городам.',
+    nearestFirst: 'Сначала ближайшие',
+    km: '{{distance}}\u00a0км',
+    mapFailed: 'Карта не загрузилась. Список работает и без неё.',
+    address: 'Адрес',
+    hours: 'Часы работы',
+    phone: 'Телефон',
+    route: 'Маршрут',
+    call: 'Позвонить',
+    sampleNote: 'Этот салон и его телефон — образцы.',
+  },
+);

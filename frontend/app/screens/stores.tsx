@@ -1,3 +1,10 @@
-import { Page } from '@/components/ui/page';
+import { WithCatalog } from '@/components/shell/catalog-page';
+import { StoreFinder } from '@/components/stores/store-finder';
+import { useWords } from '@/hooks/use-words';
 
-export const StoresRoute = () => <Page title="Stores" />;
+export function StoresRoute() {
+  const { t } = useWords();
+  return (
+    <WithCatalog title={t('stores.title')}>{({ catalog }) => <StoreFinder stores={catalog.stores} />}</WithCatalog>
+  );
+}

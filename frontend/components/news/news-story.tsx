@@ -1,0 +1,39 @@
+import type { NewsItem } from '@doors/domain';
+import { StyleSheet } from 'react-native';
+import { Page } from '@/components/ui/page';
+import { Picture } from '@/components/ui/picture';
+import { Panel, Row, Tag } from '@/components/ui/surfaces';
+import { ROUND } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useKeptPictures } from '@/hooks/use-kept-pictures';
+import { useWords } from '@/hooks/use-words';
+import { longDate } from '@/locales/dates';
+
+const sheet = StyleSheet.create({
+  cover: { aspectRatio: 3 / 2, borderRadius: ROUND.l },
+  dateline: { flexWrap: 'wrap', justifyContent: 'space-between' },
+});
+
+export function NewsStory({ item }: { item: NewsItem }) {
+  const { t, language } = useWords();
+  useKeptPictures([item.coverUrl]);
+  return (
+    <Page title={t('news.title')}>
+      <Picture url={item.coverUrl} style={sheet.cover} />
+      <Panel>
+        <Row style={sheet.dateline}>
+          <Txt kind="small" color="inkFaint">
+            {longDate(item.date, language)}
+          </Txt>
+          {item.isSample && <Tag tone="notice" label={t('common.sample')} />}
+        </Row>
+        <Txt kind="title" role="heading" aria-level={2}>
+          {item.title}
+        </Txt>
+        <Txt selectable color="inkSecond">
+          {item.body}
+        </Txt>
+      </Panel>
+    </Page>
+  );
+}

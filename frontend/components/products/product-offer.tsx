@@ -1,0 +1,57 @@
+import { lineTotal, QUANTITY, quoteItem, type Product } from '@doors/domain';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '@/components/ui/buttons';
+import { Gallery } from '@/components/ui/gallery';
+import { Page } from '@/components/ui/page';
+import { QuantityStepper } from '@/components/ui/stepper';
+import { Panel, Row, Tag } from '@/components/ui/surfaces';
+import { Txt } from '@/components/ui/txt';
+import { useAddToOrder } from '@/hooks/use-add-to-order';
+import { useKeptPictures } from '@/hooks/use-kept-pictures';
+import { useWords } from '@/hooks/use-words';
+import type { LoadedCatalog } from '@/stores/catalog';
+
+const sheet = StyleSheet.create({ apart: { flexWrap: 'wrap', justifyContent: 'space-between' } });
+
+export function ProductOffer({ product, catalog, index }: { product: Product } & LoadedCatalog) {
+  const { t, money } = useWords();
+  const addToOrder = useAddToOrder();
+  const [quantity, setQuantity] = useState(QUANTITY.min);
+  useKeptPictures(product.images);
+
+  const add = () => {
+    const quote = quoteItem({ type: 'product', productId: product.id, designSnapshot: null }, index);
+    if (quote.ok) void addToOrder(quote.item, quantity);
+  };
+  const footer = (
+    <>
+      <Row style={sheet.apart}>
+        <Txt kind="title" testID="product-total" aria-live="polite">
+          {money(lineTotal({ unitPrice: product.price, quantity }))}
+        </Txt>
+        <QuantityStepper value={quantity} onChange={setQuantity} />
+      </Row>
+      <ActionButton label={t('common.addToOrder')} onPress={add} />
+    </>
+  );
+
+  const category = catalog.categories.find(({ id }) => id === product.categoryId);
+  return (
+    <Page title={category?.name ?? t('products.title')} footer={footer}>
+      <Gallery urls={product.images} aspect={4 / 3} label={product.name} />
+      <Panel>
+        <Txt kind="title" role="heading" aria-level={2}>
+          {product.name}
+        </Txt>
+        <Row style={sheet.apart}>
+          <Txt kind="strong" color="link">
+            {t('products.each', { price: money(product.price) })}
+          </Txt>
+          {product.isSample && <Tag tone="notice" label={t('common.sample')} />}
+        </Row>
+        {product.description ? <Txt color="inkSecond">{product.description}</Txt> : null}
+      </Panel>
+    </Page>
+  );
+}

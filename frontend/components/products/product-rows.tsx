@@ -1,0 +1,41 @@
+import type { Product, ProductCategory } from '@doors/domain';
+import { Picture, THUMBNAIL } from '@/components/ui/picture';
+import { ListRow } from '@/components/ui/surfaces';
+import { Txt } from '@/components/ui/txt';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+
+export function CategoryRow({ category, products }: { category: ProductCategory; products: Product[] }) {
+  const stack = useStack();
+  const { t, money } = useWords();
+  return (
+    <ListRow
+      lead={<Picture url={products.flatMap((product) => product.images)[0]} style={THUMBNAIL} />}
+      title={category.name}
+      detail={t('products.count', { count: products.length })}
+      onPress={() => stack.navigate('ProductList', { categoryId: category.id })}
+    >
+      {products.length > 0 && (
+        <Txt kind="label" color="link">
+          {t('products.from', { price: money(Math.min(...products.map((product) => product.price))) })}
+        </Txt>
+      )}
+    </ListRow>
+  );
+}
+
+export function ProductRow({ product }: { product: Product }) {
+  const stack = useStack();
+  const { money } = useWords();
+  return (
+    <ListRow
+      lead={<Picture url={product.images[0]} style={THUMBNAIL} />}
+      title={product.name}
+      onPress={() => stack.navigate('ProductDetail', { productId: product.id })}
+    >
+      <Txt kind="strong" color="link">
+        {money(product.price)}
+      </Txt>
+    </ListRow>
+  );
+}

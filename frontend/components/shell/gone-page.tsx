@@ -1,0 +1,19 @@
+import { Page } from '@/components/ui/page';
+import { Vacancy } from '@/components/ui/vacancy';
+import { useWords } from '@/hooks/use-words';
+
+interface GonePageProps {
+  title: string;
+  hint: string;
+  action: { label: string; onPress: () => void };
+}
+
+/** Stands for a record that a link or an open screen names, but the catalog no longer has. */
+export function GonePage({ title, hint, action }: GonePageProps) {
+  const { t } = useWords();
+  return (
+    <Page title={title}>
+      <Vacancy icon="file-tray-outline" title={t('products.gone')} hint={hint} action={action} />
+    </Page>
+  );
+}

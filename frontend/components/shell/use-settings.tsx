@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { Linking, Platform } from 'react-native';
+import { ActionButton } from '@/components/ui/buttons';
+import { Sheet } from '@/components/ui/sheet';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+
+/**
+ * Leads to where a refused permission can be given. A page cannot open the browser's settings, so there, and on a
+ * phone whose settings will not open, `directions` is a sheet that tells the way.
+ */
+export function useSettings(onCheckAgain: () => void) {
+  const { t } = useWords();
+  const [told, setTold] = useState(false);
+  const inBrowser = Platform.OS === 'web';
+
+  const openSettings = () => (inBrowser ? setTold(true) : void Linking.openSettings().catch(() => setTold(true)));
+  const checkAgain = () => {
+    setTold(false);
+    onCheckAgain();
+  };
+  const directions = told && (
+    <Sheet title={t('tryOn.settings.title')} onClose={() => setTold(false)}>
+      <Txt color="inkSecond">{t(inBrowser ? 'tryOn.settings.inBrowser' : 'tryOn.settings.onPhone')}</Txt>
+      <ActionButton label={t('common.checkAgain')} onPress={checkAgain} />
+    </Sheet>
+  );
+  return { openSettings, directions };
+}

@@ -1,0 +1,50 @@
+import { formatPhone, type Store } from '@doors/domain';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '@/components/ui/buttons';
+import { Sheet } from '@/components/ui/sheet';
+import { Fact, Note, Row, Rule } from '@/components/ui/surfaces';
+import { SPACE } from '@/components/ui/tokens';
+import { useOpenLink } from '@/hooks/use-open-link';
+import { useWords } from '@/hooks/use-words';
+import { routeUrl } from '@/services/device/map-link';
+import { fullAddress } from './store-row';
+
+const sheet = StyleSheet.create({
+  actions: { flexWrap: 'wrap', gap: SPACE.m, marginTop: SPACE.xs },
+  action: { flexGrow: 1 },
+});
+
+export function StoreSheet({ store, onClose }: { store: Store; onClose: () => void }) {
+  const { t } = useWords();
+  const openLink = useOpenLink();
+  // The sheet closes first, since it would hide the message that nothing can open the link.
+  const leadTo = (url: string) => () => {
+    onClose();
+    openLink(url);
+  };
+  return (
+    <Sheet title={store.name} onClose={onClose}>
+      <Fact label={t('stores.address')} value={fullAddress(store)} />
+      <Rule />
+      <Fact label={t('stores.hours')} value={store.hours} />
+      <Rule />
+      <Fact label={t('stores.phone')} value={formatPhone(store.phone)} />
+      {store.isSample && <Note text={t('stores.sampleNote')} />}
+      <Row style={sheet.actions}>
+        <ActionButton
+          icon="navigate"
+          label={t('stores.route')}
+          style={sheet.action}
+          onPress={leadTo(routeUrl(store))}
+        />
+        <ActionButton
+          look="soft"
+          icon="call"
+          label={t('stores.call')}
+          style={sheet.action}
+          onPress={leadTo(`tel:${store.phone}`)}
+        />
+      </Row>
+    </Sheet>
+  );
+}

@@ -1,0 +1,104 @@
+import type { ScreenPoint } from '@doors/domain';
+import { ActivityIndicator, View } from 'react-native';
+import { RoundButton } from '@/components/ui/buttons';
+import { Press } from '@/components/ui/press';
+import { Row } from '@/components/ui/surfaces';
+import { ROUND, SPACE, TARGET, themed, usePalette } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+
+const SHUTTER = 80;
+const MARK = 24;
+const ZOOM_STEP = 1.1;
+
+const useSheet = themed((colors) => ({
+  bar: { alignItems: 'flex-start', pointerEvents: 'box-none' },
+  glass: { backgroundColor: colors.scrim },
+  // Taps go through the hint, since a corner of the doorway may lie under it.
+  hint: {
+    flex: 1,
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.s,
+    borderRadius: TARGET / 2,
+    backgroundColor: colors.card,
+    pointerEvents: 'none',
+  },
+  controls: { pointerEvents: 'box-none' },
+  side: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
+  ring: {
+    width: SHUTTER,
+    height: SHUTTER,
+    padding: SPACE.xs,
+    borderRadius: ROUND.pill,
+    borderWidth: SPACE.xs,
+    borderColor: colors.onFill,
+    backgroundColor: colors.scrim,
+  },
+  disc: { flex: 1, justifyContent: 'center', borderRadius: ROUND.pill, backgroundColor: colors.onFill },
+  mark: {
+    position: 'absolute',
+    width: MARK,
+    height: MARK,
+    margin: -MARK / 2,
+    borderRadius: ROUND.pill,
+    borderWidth: SPACE.xs,
+    borderColor: colors.onFill,
+    backgroundColor: colors.fill,
+  },
+}));
+
+function GlassButton(button: Parameters<typeof RoundButton>[0]) {
+  return <RoundButton color="onFill" style={useSheet().glass} {...button} />;
+}
+
+export function CornerMark({ at }: { at: ScreenPoint }) {
+  return <View testID="corner-mark" style={[useSheet().mark, { left: at.x, top: at.y }]} />;
+}
+
+export function HintBar({ hint, wrong }: { hint: string; wrong: boolean }) {
+  const sheet = useSheet();
+  const stack = useStack();
+  const { t } = useWords();
+  return (
+    <Row style={sheet.bar}>
+      <GlassButton icon="chevron-back" label={t('common.back')} onPress={() => stack.goBack()} />
+      <View aria-live="polite" style={sheet.hint}>
+        <Txt kind="label" center color={wrong ? 'bad' : 'ink'}>
+          {hint}
+        </Txt>
+      </View>
+    </Row>
+  );
+}
+
+interface ShutterBarProps {
+  ready: boolean;
+  busy: boolean;
+  onShoot: () => void;
+  onMarkAgain: () => void;
+  /** Does what a pinch does, for one hand or a mouse. */
+  onZoom: (factor: number) => void;
+}
+
+export function ShutterBar({ ready, busy, onShoot, onMarkAgain, onZoom }: ShutterBarProps) {
+  const sheet = useSheet();
+  const colors = usePalette();
+  const { t } = useWords();
+  return (
+    <Row style={sheet.controls}>
+      <Row style={sheet.side}>
+        <GlassButton icon="scan-outline" label={t('tryOn.markAgain')} disabled={busy} onPress={onMarkAgain} />
+      </Row>
+      <Press aria-label={t('tryOn.shoot')} aria-busy={busy} disabled={!ready} style={sheet.ring} onPress={onShoot}>
+        <View style={sheet.disc}>{busy && <ActivityIndicator aria-hidden color={colors.fill} />}</View>
+      </Press>
+      <Row style={sheet.side}>
+        <GlassButton icon="remove" label={t('tryOn.smaller')} disabled={busy} onPress={() => onZoom(1 / ZOOM_STEP)} />
+        <GlassButton icon="add" label={t('tryOn.larger')} disabled={busy} onPress={() => onZoom(ZOOM_STEP)} />
+      </Row>
+    </Row>
+  );
+}

@@ -1,0 +1,45 @@
+import type { MendedDoor } from '@doors/domain';
+import { useState } from 'react';
+import { useSettings } from '@/components/shell/use-settings';
+import { Page } from '@/components/ui/page';
+import { Vacancy } from '@/components/ui/vacancy';
+import { useAccess } from '@/hooks/use-access';
+import { useWords } from '@/hooks/use-words';
+import { cameraAccess } from '@/services/device/camera';
+import { FittingRoom } from './fitting-room';
+
+/** The try-on once the camera may be used and works; until then, why not. */
+export function CameraGate({ door }: { door: MendedDoor }) {
+  const { t } = useWords();
+  const { access, ask } = useAccess(cameraAccess);
+  const { openSettings, directions } = useSettings(ask);
+  const [failed, setFailed] = useState(false);
+  if (access === 'granted' && !failed) return <FittingRoom door={door} onCameraFail={() => setFailed(true)} />;
+
+  const retry = () => {
+    setFailed(false);
+    ask();
+  };
+  return (
+    <Page title={t('tryOn.title')}>
+      {access === null && <Vacancy icon="camera-outline" title={t('tryOn.asking')} hint={t('tryOn.deniedHint')} />}
+      {(access === 'denied' || access === 'askable') && (
+        <Vacancy
+          icon="camera-outline"
+          title={t('tryOn.denied')}
+          hint={t('tryOn.deniedHint')}
+          action={{ label: t('tryOn.openSettings'), onPress: openSettings }}
+        />
+      )}
+      {(access === 'absent' || access === 'granted') && (
+        <Vacancy
+          icon="videocam-off-outline"
+          title={t('tryOn.absent')}
+          hint={t('tryOn.absentHint')}
+          action={{ label: t('common.checkAgain'), onPress: retry }}
+        />
+      )}
+      {directions}
+    </Page>
+  );
+}

@@ -1,0 +1,102 @@
+import { lookOf, PALETTES, type Extent, type MendedDoor } from '@doors/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSettings } from '@/components/shell/use-settings';
+import { Bitmap } from '@/components/ui/bitmap';
+import { toast, ToastSlot } from '@/components/ui/toast';
+import { GUTTER, SPACE } from '@/components/ui/tokens';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { Viewfinder, type Lens } from '@/services/device/camera';
+import { CornerMark, HintBar, ShutterBar } from './camera-controls';
+import { DoorOverlay } from './door-overlay';
+import { useDoorway } from './use-doorway';
+import { usePhoto } from './use-photo';
+
+const sheet = StyleSheet.create({
+  room: { flex: 1, overflow: 'hidden', backgroundColor: PALETTES.dark.page },
+  controls: { flex: 1, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
+  toasts: { flex: 1, marginHorizontal: -GUTTER, pointerEvents: 'box-none' },
+});
+
+/** From the bottom: the live camera, the scene that a photo saves (a still and the door), touches, then controls. */
+export function FittingRoom({ door, onCameraFail }: { door: MendedDoor; onCameraFail: () => void }) {
+  const { t } = useWords();
+  const stack = useStack();
+  const insets = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const lens = useRef<Lens>(null);
+  const scene = useRef<View>(null);
+  const [view, setView] = useState<Extent>({ width: 0, height: 0 });
+  const [cameraReady, setCameraReady] = useState(false);
+  const [doorReady, setDoorReady] = useState(false);
+
+  const look = lookOf(door);
+  const { openSettings, directions } = useSettings(() => undefined);
+  const { still, busy, shoot } = usePhoto(lens, scene, openSettings);
+  const { marking, pose, touches, zoom, markAgain } = useDoorway(look, view, busy);
+  const step = marking.step === 'adjust' && !doorReady ? 'loading' : marking.step;
+
+  useEffect(() => {
+    // On iOS, dragging the door to the right would otherwise swipe the screen away.
+    stack.setOptions({ title: t('tryOn.title'), gestureEnabled: false });
+    return () => stack.setOptions({ gestureEnabled: true });
+  }, [stack, t]);
+
+  const altered = door.replaced.length > 0;
+  useEffect(() => {
+    if (altered) toast({ text: t('tryOn.replaced') });
+  }, [altered, t]);
+
+  const startOver = () => {
+    setDoorReady(false);
+    markAgain();
+  };
+
+  return (
+    <GestureHandlerRootView style={sheet.room}>
+      {focused && <StatusBar style="light" />}
+      {focused && <Viewfinder ref={lens} onReady={() => setCameraReady(true)} onFail={onCameraFail} />}
+      <View ref={scene} testID="scene" collapsable={false} style={StyleSheet.absoluteFill}>
+        {still && <Bitmap fit="cover" {...still} />}
+        {marking.step === 'adjust' && (
+          <DoorOverlay
+            look={look}
+            fitted={marking}
+            pose={pose}
+            label={t('tryOn.door', { name: door.model.name })}
+            onReady={() => setDoorReady(true)}
+          />
+        )}
+      </View>
+      <GestureDetector gesture={touches}>
+        <View
+          testID="doorway"
+          collapsable={false}
+          style={StyleSheet.absoluteFill}
+          onLayout={({ nativeEvent: { layout } }) => setView({ width: layout.width, height: layout.height })}
+        >
+          {marking.step === 'second' && <CornerMark at={marking.corner} />}
+        </View>
+      </GestureDetector>
+      <View style={[sheet.controls, { paddingTop: insets.top + SPACE.s, paddingBottom: insets.bottom + SPACE.xl }]}>
+        <HintBar hint={t(`tryOn.hints.${step}`)} wrong={step === 'tooClose'} />
+        <View style={sheet.toasts}>{focused && <ToastSlot />}</View>
+        {marking.step === 'adjust' && (
+          <ShutterBar
+            ready={cameraReady && doorReady}
+            busy={busy}
+            onShoot={shoot}
+            onMarkAgain={startOver}
+            onZoom={zoom}
+          />
+        )}
+      </View>
+      {directions}
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,44 @@
+import { useRef, useState, type RefObject } from 'react';
+import type { View } from 'react-native';
+import type { BitmapProps } from '@/components/ui/bitmap';
+import { toast } from '@/components/ui/toast';
+import { useWords } from '@/hooks/use-words';
+import type { Lens } from '@/services/device/camera';
+import { mayAddPhotos, savePhotoOf } from '@/services/device/photos';
+
+type Still = Pick<BitmapProps, 'uri' | 'onLoad' | 'onError'>;
+
+const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve));
+
+/** A live camera cannot be captured, so a photo is made by laying a `still` under the door and saving the scene. */
+export function usePhoto(lens: RefObject<Lens | null>, scene: RefObject<View | null>, openSettings: () => void) {
+  const { t } = useWords();
+  const [still, setStill] = useState<Still | null>(null);
+  const [busy, setBusy] = useState(false);
+  const shooting = useRef(false);
+
+  async function makePhoto() {
+    // The still comes first: the room must be caught at the press, not after the system's question.
+    const uri = await lens.current?.takeStill();
+    if (!uri) return;
+    await new Promise<void>((onLoad, onError) => setStill({ uri, onLoad: () => onLoad(), onError }));
+    if (!(await mayAddPhotos())) {
+      const action = { label: t('tryOn.openSettings'), onPress: openSettings };
+      return toast({ text: t('tryOn.galleryDenied'), tone: 'bad', action });
+    }
+    await nextFrame();
+    if (scene.current) toast({ text: t(`tryOn.${await savePhotoOf(scene.current)}`), tone: 'good' });
+  }
+
+  const shoot = async () => {
+    if (shooting.current) return;
+    shooting.current = true;
+    setBusy(true);
+    await makePhoto().catch(() => toast({ text: t('tryOn.photoFailed'), tone: 'bad' }));
+    shooting.current = false;
+    setBusy(false);
+    setStill(null);
+  };
+
+  return { still, busy, shoot: () => void shoot() };
+}
