@@ -1,6 +1,6 @@
 import { drawDoor, type DoorLayer, type DoorLook } from '@doors/domain';
-import sharp, { type OverlayOptions, type Sharp } from 'sharp';
-import { fromPixels, overlayAt, pixelCache, stackOn, toPixels, type PixelSize } from './pixels';
+import sharp, { type Sharp } from 'sharp';
+import { fromPixels, overlayAt, pixelCache, stackOn, toPixels, type PixelSize, type PlacedPixels } from './pixels';
 import { overlapOf, regionOf, stageDoor, type Placement } from './placement';
 import { renderRoom } from './room';
 
@@ -12,7 +12,7 @@ export async function layerOverlays(
   readMedia: ReadMedia,
   view: Placement & { size: PixelSize },
   cached = pixelCache(),
-): Promise<OverlayOptions[]> {
+): Promise<PlacedPixels[]> {
   const overlays = layers.map(async ({ url, image, clip }) => {
     const whole = regionOf(image, view);
     const shown = overlapOf(whole, regionOf(clip, view), { left: 0, top: 0, ...view.size });

@@ -18,7 +18,15 @@ export async function toPixels(picture: Sharp): Promise<Pixels> {
 
 export const fromPixels = ({ data, raw }: Pixels): Sharp => sharp(data, { raw });
 
-export const overlayAt = ({ data, raw }: Pixels, left = 0, top = 0): OverlayOptions => ({
+/** Pixels at a place in a larger picture, in the shape that `composite` takes. */
+export interface PlacedPixels {
+  input: Buffer;
+  raw: Pixels['raw'];
+  left: number;
+  top: number;
+}
+
+export const overlayAt = ({ data, raw }: Pixels, left = 0, top = 0): PlacedPixels => ({
   input: data,
   raw,
   left,

@@ -1,6 +1,9 @@
 import type { DraftLists } from '@doors/domain';
 import { sampleDoors } from './doors';
 import type { SampleMedia, SaveMedia } from './kit';
+import { sampleNews } from './news';
+import { sampleProducts } from './products';
+import { SAMPLE_LINKS, SAMPLE_STORES } from './stores';
 import { sampleSystems } from './systems';
 
 interface SampleOrder {
@@ -43,14 +46,14 @@ export async function buildSampleCatalog({ modelCount, saveMedia }: SampleOrder)
   }
   const media = remembering(saveMedia);
   const kit = { ...media, ...(await sampleDoors(modelCount, media)) };
+  const [doorSystems, goods, news] = await Promise.all([sampleSystems(kit), sampleProducts(kit), sampleNews(kit)]);
   return {
     models: unstamped(kit.models),
     options: unstamped(kit.options),
-    products: [],
-    categories: [],
-    doorSystems: await sampleSystems(kit),
-    stores: [],
-    news: [],
-    socialLinks: [],
+    ...goods,
+    doorSystems,
+    stores: SAMPLE_STORES,
+    news,
+    socialLinks: SAMPLE_LINKS,
   };
 }

@@ -76,10 +76,12 @@ export function carve(cuts: Cut[], size: PixelSize, scale: number): Sharp {
         if (rise > 0) hidden += min(1, max(0, rise / reach - 0.25));
       }
       const hollow = (heightAt(at - 2) + heightAt(at + 3) + heightAt(at - 2 * stride) + heightAt(at + 3 * stride)) / 4;
-      const tone = lit * (lit > 0 ? 0.4 : 0.2) - hidden * 0.05 - max(-0.4, min(2, hollow - here)) * 0.11;
+      const steep = min(1, slopeX * slopeX + slopeY * slopeY);
+      const tone =
+        lit * (lit > 0 ? 0.56 : 0.26) - steep * 0.04 - hidden * 0.062 - max(-0.5, min(2, hollow - here)) * 0.16;
 
       if (tone > 0) data.writeUIntLE(0xeef8ff, out, 3);
-      data[out + 3] = round(min(0.6, max(tone, -tone)) * 255);
+      data[out + 3] = round(min(0.62, max(tone, -tone)) * 64) * 4;
     }
   }
   return fromPixels({ data, raw: { ...size, channels: 4 } });

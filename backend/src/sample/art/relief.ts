@@ -5,7 +5,7 @@ import { carve, type Cut } from './carving';
 import { handleSvg, type Handle } from './handles';
 import { LAYER_PX, LEAF_MM } from './layer';
 import { metalFills } from './metal';
-import { moved, ramp, rect, stroke } from './svg';
+import { moved, rect, stroke } from './svg';
 
 export interface Joinery {
   cuts: Cut[];
@@ -31,14 +31,11 @@ export const HANDLE_AT = { x: 64, y: 1030 };
 
 export function drawRelief({ cuts, marks = '' }: Joinery, handle: Handle): Promise<Sharp> {
   const { width, height } = LEAF_MM;
-  const daylight =
-    ramp('daylight', ['#FFF8EE12', '#FFF8EE00', '#00000000', '#00000016'], 'x2=".25" y2="1"') +
-    rect(0, 0, width, height, 'url(#daylight)');
   const reveal =
     stroke(`M0 ${height}V0H${width}`, '#000', 20, 'stroke-opacity=".08"') +
     stroke(`M0 ${height}V0H${width}V${height}`, '#000', 7, 'stroke-opacity=".5"') +
     rect(0, height - 7, width, 7, '#0d0905', 'opacity=".8"');
   const hinges = [190, 1700].map((y) => rect(width - 10, y, 10, 100, metalFills(handle[1]).post, 'rx="3"')).join('');
   const hardware = moved(`translate(${HANDLE_AT.x} ${HANDLE_AT.y})`, handleSvg(handle)) + hinges;
-  return drawJoinery({ cuts, marks: marks + daylight + reveal + hardware }, LEAF_MM);
+  return drawJoinery({ cuts, marks: marks + reveal + hardware }, LEAF_MM);
 }

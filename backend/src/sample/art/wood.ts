@@ -53,7 +53,8 @@ export async function drawWood(seed: string, figure: Figure, tones: readonly str
       const year = age + own - floor(age + own);
       const late = year < 0.8 ? (year * year) / 0.64 : (1 - year) / 0.2;
       const tone =
-        0.56 +
+        0.62 -
+        (y / height) * 0.13 +
         own * 0.07 -
         (late - 0.36) * cut.rings * (1.2 + signed(pores, at)) +
         signed(bands, at) * cut.bands +

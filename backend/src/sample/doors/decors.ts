@@ -45,13 +45,14 @@ const scrolls =
   fourCorners(tendril + moved('matrix(0 1 1 0 0 0)', tendril) + disc(46, 46, 10, GOLD)) +
   topAndBottom(repeated(7, (at) => sprig(400, 80, -180 + at * 30)) + disc(400, 82, 7, GOLD));
 
-const fan =
-  repeated(7, (at) =>
-    stroke(`M800 1030L${[0, 0, 260, 560, 560, 260, 0][at]} ${[430, 0, 0, 0, 2000, 2000, 1700][at]}`, GOLD, 6),
-  ) +
-  disc(800, 1030, 150, GOLD) +
-  disc(800, 1030, 186, 'none', `stroke="${GOLD}" stroke-width="6"`) +
-  stroke('M0 150A150 150 0 0 0 150 0M0 110A110 110 0 0 0 110 0', GOLD, 6);
+const ring = (radius: number) => disc(0, 0, radius, 'none', `stroke="${GOLD}" stroke-width="6"`);
+const quarterSun = (rays: number, length: number) =>
+  disc(0, 0, 70, GOLD) +
+  ring(96) +
+  repeated(rays, (at) =>
+    moved(`rotate(${((at + 0.5) * 90) / rays})`, path(`M112-4L${at % 2 ? length * 0.7 : length} 0 112 4z`, GOLD)),
+  );
+const fan = quarterSun(9, 640) + moved('translate(800 2000) rotate(180)', quarterSun(9, 720));
 
 export const DECORS = {
   'gold-line': decor('Gold line', 2400, 'border', stroke(frame(44), GOLD, 6) + stroke(frame(60), GOLD, 2.5)),

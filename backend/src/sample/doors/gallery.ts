@@ -7,42 +7,94 @@ import {
   type DoorLook,
   type DoorModel,
 } from '@doors/domain';
-import { layerOverlays, type ReadMedia } from '../../pictures/door-picture';
-import { fromPixels, pixelCache, toPixels } from '../../pictures/pixels';
+import { layerOverlays } from '../../pictures/door-picture';
+import { fromPixels, fromSvg, overlayAt, pixelCache, toPixels } from '../../pictures/pixels';
 import { stageDoor, type Staging } from '../../pictures/placement';
-import { renderRoom } from '../../pictures/room';
+import { casingShadowSvg, roomSvg } from '../../pictures/room';
+import { interiorSvg, type Interior } from '../art/interior';
 import { encodePicture } from '../art/layer';
+import { pasteAll } from '../art/paste';
+import { inBatches } from '../batches';
+import type { SampleMedia } from '../kit';
+import { COLORS } from './colors';
+import { optionId } from './sample-option';
+
+type OptionIndex = Pick<CatalogIndex, 'options'>;
 
 const PORTRAIT = { width: 640, height: 800 };
-const CLOSE_UP = { scale: 0.6, centreX: 350, floorY: 1290 };
+/** At the layers' own scale, so that nothing is enlarged. */
+const CLOSE_UP = { scale: 0.6, centreX: 392, floorY: 1300 };
 
-export function lookWith(
-  model: DoorModel,
-  index: Pick<CatalogIndex, 'options'>,
-  wanted?: Partial<DoorChoice>,
-): DoorLook {
+export function lookWith(model: DoorModel, index: OptionIndex, wanted?: Partial<DoorChoice>): DoorLook {
   const door = mendDoor(model, index, wanted);
   if (!door) throw new Error(`The sample model ${model.id} cannot be ordered.`);
   return lookOf(door);
 }
 
-/** Returns a function that draws a model's gallery: its defaults, another finish and a close-up. */
-export function galleryPainter(index: Pick<CatalogIndex, 'options'>, readMedia: ReadMedia) {
-  const cached = pixelCache();
-  const paint = async (look: DoorLook, staging: Staging) => {
-    const [room, door] = await Promise.all([
-      cached(`room ${staging.scale} ${look.casingMm}`, () => toPixels(renderRoom(staging))),
-      layerOverlays(drawDoor(look).layers, readMedia, staging, cached),
+const PALE_COLOR_IDS = Object.entries(COLORS).flatMap(([key, { isPale }]) => (isPale ? optionId('color', key) : []));
+
+/** A pale door is shown against a deep wall, and a dark one against a light wall. */
+function interiorFor(model: DoorModel, colorId = ''): Interior {
+  const isPale = PALE_COLOR_IDS.includes(colorId);
+  return model.style === 'classic'
+    ? {
+        wall: isPale ? 'slate' : 'sand',
+        furniture: [
+          ['sconce', -770],
+          ['tree', 810],
+        ],
+      }
+    : {
+        wall: isPale ? 'olive' : 'chalk',
+        furniture: [
+          ['printOverStool', -750],
+          ['tree', 810],
+        ],
+      };
+}
+
+interface Shot {
+  look: DoorLook;
+  staging: Staging;
+  interior?: Interior;
+}
+
+/** Shots that share layers are painted one after another, so that a small cache serves most of them. */
+async function paintShots(shots: Shot[], { readMedia, saveMedia }: SampleMedia): Promise<string[]> {
+  const layers = pixelCache(shots[0]?.staging.scale === CLOSE_UP.scale ? 32 : 96);
+  const rooms = pixelCache(24);
+  const finishOf = ({ look }: Shot) => `${look.colorUrl} ${look.casingMm}`;
+  const queue = [...shots.entries()].sort(([, a], [, b]) => finishOf(a).localeCompare(finishOf(b)));
+  const urls: string[] = [];
+  await inBatches(queue, async ([at, { look, staging, interior }]) => {
+    const draw = (svg: string) => fromSvg(svg, staging.size);
+    const [room, shadow, door] = await Promise.all([
+      rooms(JSON.stringify({ interior }), () =>
+        toPixels(draw(interior ? interiorSvg(staging, interior) : roomSvg(staging)).removeAlpha()),
+      ),
+      rooms(`${look.casingMm}`, () => toPixels(draw(casingShadowSvg(staging)))),
+      layerOverlays(drawDoor(look).layers, readMedia, staging, layers),
     ]);
-    return encodePicture(fromPixels(room).composite(door));
-  };
-  return (model: DoorModel): Promise<Buffer[]> => {
-    const standard = lookWith(model, index);
-    const other = lookWith(model, index, { colorId: model.colorIds[1], glassId: model.glassIds[1] });
-    return Promise.all([
-      paint(standard, stageDoor(standard, PORTRAIT)),
-      paint(other, stageDoor(other, PORTRAIT)),
-      paint(standard, stageDoor(standard, PORTRAIT, CLOSE_UP)),
-    ]);
-  };
+    urls[at] = await saveMedia(await encodePicture(fromPixels(pasteAll(room, [overlayAt(shadow), ...door]))), 'webp');
+  });
+  return urls;
+}
+
+/** Each model's gallery: its defaults, another finish in a furnished room, and a close-up. */
+export async function paintGalleries(models: DoorModel[], index: OptionIndex, media: SampleMedia): Promise<string[][]> {
+  const shot = (look: DoorLook, viewpoint = {}) => ({ look, staging: stageDoor(look, PORTRAIT, viewpoint) });
+  const standard = models.map((model) => lookWith(model, index));
+  const furnished = models.map((model) => {
+    const colorId = model.colorIds[1];
+    const look = lookWith(model, index, { colorId, glassId: model.glassIds[1] });
+    return { ...shot(look), interior: interiorFor(model, colorId) };
+  });
+  const wholeDoors = await paintShots([...standard.map((look) => shot(look)), ...furnished], media);
+  const closeUps = await paintShots(
+    standard.map((look) => shot(look, CLOSE_UP)),
+    media,
+  );
+  return models.map((_, at) =>
+    [wholeDoors[at], wholeDoors[models.length + at], closeUps[at]].flatMap((url) => url ?? []),
+  );
 }

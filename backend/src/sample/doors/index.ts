@@ -5,7 +5,7 @@ import { drawRelief } from '../art/relief';
 import { times } from '../art/svg';
 import { inBatches } from '../batches';
 import type { SampleMedia } from '../kit';
-import { galleryPainter } from './gallery';
+import { paintGalleries } from './gallery';
 import { planModels, SERIES_LENGTH, type ModelPlan } from './model-plans';
 import { SAMPLE_OPTIONS } from './parts';
 import { optionId } from './sample-option';
@@ -58,19 +58,23 @@ export async function sampleDoors(
 ): Promise<{ models: DoorModel[]; options: DoorOption[] }> {
   const plans = planModels().slice(0, count);
   const [options, reliefs] = await Promise.all([drawOptions(plans, media), drawReliefs(plans, media)]);
-  const paintGallery = galleryPainter({ options: indexById(options) }, media.readMedia);
-
-  const drawn = await inBatches(plans, async ({ leaf, series, number, fields }) => {
-    const model: DoorModel = {
+  const bare = plans.map(({ leaf, series, number, fields }) => ({
+    series,
+    number,
+    model: {
       ...titled(series, number),
       reliefUrl: reliefs.get(leaf) ?? null,
       images: [],
       ...fields,
       updatedAt: UNSTAMPED,
-    };
-    for (const picture of await paintGallery(model)) model.images.push(await media.saveMedia(picture, 'webp'));
-    return { model, series, number };
-  });
+    },
+  }));
+  const galleries = await paintGalleries(
+    bare.map(({ model }) => model),
+    { options: indexById(options) },
+    media,
+  );
+  const drawn = bare.map((entry, at) => ({ ...entry, model: { ...entry.model, images: galleries[at] ?? [] } }));
 
   // Models beyond the drawn ones repeat them. A model's repeats stand together, where gzip's short window finds them.
   const repeats = drawn.flatMap(({ model, series, number }, at) =>

@@ -17,7 +17,7 @@ const FROST = tinted('#EEF4F3', '#D5E1E1', '#B9C9CB');
 
 /** The next room, out of focus: a bright window and a floor. */
 const BEYOND =
-  ramp('beyond', ['#DCE3E2', '#D3DAD8', '#CBD0CC', '#C4C6BF', '#C0BFB6', '#B5A288', '#BBA484']) +
+  ramp('beyond', ['#DCE3E2', '#D3DAD8', '#CBD0CC', '#C4C6BF', '#C0BFB6', '#B4ACA0', '#B9AC9A']) +
   rect(0, 0, 480, 1000, 'url(#beyond)') +
   glow('window', ['#fffffff0', '#ffffff90', '#ffffff00']) +
   rect(130, -20, 460, 700, 'url(#window)');
@@ -54,6 +54,6 @@ export const PLAIN_GLASSES = {
     name: 'Rain',
     priceDelta: 2400,
     room: 'sheet',
-    draw: () => rolled(tinted('#D7E4E7', '#B4C8CE', '#9BB1B8') + glint(0.2), [70, 36], 0.6),
+    draw: () => rolled(tinted('#D7E4E7', '#B4C8CE', '#9BB1B8') + glint(0.2), [90, 60], 0.36),
   },
 } satisfies Record<string, SampleGlass>;

@@ -197,7 +197,7 @@ const prairie =
       ) +
       repeated(3, (at) => pane(36, 250 + at * 90, 34, 44, 'amber')) +
       pane(70, 800, 70, 80, 'green') +
-      pane(140, 660, 86, 34, 'amber'),
+      piece('M140 700l86 62v38h-40l-46-34z', 'lime'),
   ) +
   pane(226, 110, 28, 770, 'amber') +
   piece('M240 120l44 56-44 56-44-56z', 'red') +

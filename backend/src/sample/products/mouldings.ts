@@ -1,0 +1,80 @@
+import { bead, facets, ogee, rollOff, rollOn, type Profile } from '../art/profiles';
+import { lifted, moved, path, ramp, times } from '../art/svg';
+import type { SampleProduct, Still } from './studio';
+
+const PAINTED = { face: '#F4F2EC', end: '#C4A57C' };
+const OAK = { face: '#C79C66', end: '#A67A48' };
+const WALNUT = { face: '#7A5033', end: '#58381F' };
+
+/** A sawn length seen from its end, running away to the upper right. */
+function sawnLength(profile: Profile, { face, end }: typeof PAINTED): Still {
+  const width = profile.at(-1)?.[0] ?? 0;
+  const section: Profile = [[0, 0], ...profile, [width, 0]];
+  const seen = ([across, up]: Profile[number]) => `${across * 0.94} ${across * 0.26 - up}`;
+  const [dx, dy] = [width * 2.4, -width * 2.1];
+  const sides = section.slice(1).map((to, at) => {
+    const from = section[at] ?? to;
+    const tilt = Math.atan2(to[1] - from[1], to[0] - from[0]);
+    const light = Math.cos(tilt - 0.7) - 0.84;
+    const outline = `M${seen(from)}l${dx} ${dy}l${(to[0] - from[0]) * 0.94} ${(to[0] - from[0]) * 0.26 - to[1] + from[1]}L${seen(to)}z`;
+    return (
+      path(outline, face, `stroke="${face}" stroke-width=".3"`) +
+      path(outline, light > 0 ? '#fff' : '#20140a', `opacity="${Math.abs(light) * (light > 0 ? 1.3 : 0.3)}"`)
+    );
+  });
+  const cut =
+    ramp('sawn', [face, end, end], 'x1="-2" y1="-3" x2=".6" y2="1"') +
+    path(`M${section.map(seen).join('L')}z`, 'url(#sawn)');
+  return {
+    art: moved(`translate(${-width * 0.64} ${width * 0.3})`, lifted(3, sides.join('') + cut)),
+    span: width * 1.7,
+  };
+}
+
+export const MOULDING_PRODUCTS: SampleProduct[] = [
+  {
+    name: 'Ogee skirting, white',
+    price: 1350,
+    description:
+      'A 120 mm skirting board with a classic curved top, in the same enamel as our white doors. The price is for one 2.4 m length.',
+    still: sawnLength(
+      [...facets(0, 6), ...bead(1, 13, 6, 5), ...ogee(16, 44, 7, 18), ...facets(47, 18, 47, 21, 120, 21)],
+      PAINTED,
+    ),
+  },
+  {
+    name: 'Fluted casing, oak',
+    price: 1900,
+    description:
+      'An 80 mm veneered casing with four flutes, for framing an open doorway to match your doors. The price is for one 2.2 m length.',
+    still: sawnLength(
+      [
+        ...rollOn(0, 3, 12, 15),
+        ...times(4, (at) => bead(9 + at * 16.5, 21.5 + at * 16.5, 15, -5)).flat(),
+        ...rollOff(77, 80, 15, 12),
+      ],
+      OAK,
+    ),
+  },
+  {
+    name: 'Wall panel moulding, white',
+    price: 640,
+    description:
+      'A 40 mm moulding that is glued to the wall in frames, to continue the lines of a panelled door. The price is for one 2 m length.',
+    still: sawnLength([...rollOn(0, 7, 8, 16), ...ogee(9, 28, 16, 6), ...bead(30, 40, 4, 4)], PAINTED),
+  },
+  {
+    name: 'Reeded wall panel, walnut',
+    price: 3200,
+    description:
+      'A 120 mm veneered panel of six reeds. Panels join without a seam, to clad the wall around a door. The price is for one 2.7 m length.',
+    still: sawnLength(times(6, (at) => bead(at * 20, at * 20 + 20, 9, 8)).flat(), WALNUT),
+  },
+  {
+    name: 'Door threshold, oak',
+    price: 980,
+    description:
+      'A low, rounded strip of solid oak that covers the joint between two floors under a door. It is 70 mm wide and 900 mm long.',
+    still: sawnLength([...rollOn(0, 24, 3, 12), ...rollOff(46, 70, 12, 3)], OAK),
+  },
+];

@@ -1,0 +1,28 @@
+import { fromSvg } from '../../pictures/pixels';
+import { encodePicture } from '../art/layer';
+import { glow, moved, rect } from '../art/svg';
+
+const SQUARE = { width: 640, height: 640 };
+
+/** SVG content in millimetres around the origin, and how many millimetres a picture of it should span. */
+export interface Still {
+  art: string;
+  span: number;
+}
+
+export interface SampleProduct {
+  name: string;
+  price: number;
+  description: string;
+  still: Still;
+}
+
+/** On a plain, softly lit ground. */
+export function photograph({ art, span }: Still): Promise<Buffer> {
+  const ground =
+    glow('ground', ['#F5F2EC', '#EAE6DE', '#D9D3C9'], 'cx=".3" cy=".22" r="1"') +
+    rect(0, 0, span, span, 'url(#ground)');
+  return encodePicture(
+    fromSvg(ground + moved(`translate(${span / 2} ${span / 2})`, art), SQUARE, { width: span, height: span }),
+  );
+}
