@@ -3,6 +3,7 @@ import { Command } from 'commander';
 import dotenv from 'dotenv';
 import path from 'node:path';
 import { version } from '../package.json';
+import { DRAW_COMMAND, drawSamples } from './commands/samples';
 import { serve } from './commands/serve';
 import { readConfig } from './config';
 import { messageOf } from './refusal';
@@ -18,7 +19,7 @@ const DIST_DIR = path.join(__dirname, __filename.endsWith('.ts') ? '../../dist' 
 const program = new Command('door-catalog')
   .description('Serves the shop, its API and its admin page. Settings come from the environment or a .env file.')
   .version(version)
-  .action(() => serve(DIST_DIR));
+  .action(() => serve(__filename, DIST_DIR));
 
 program
   .command('backup <folder>')
@@ -45,6 +46,8 @@ program
     const services = openServices(readConfig(process.env));
     await resetPassword(services, password).finally(services.close);
   });
+
+program.command(DRAW_COMMAND, { hidden: true }).action(() => drawSamples(readConfig(process.env)));
 
 program.parseAsync().catch((error: unknown) => {
   console.error(messageOf(error));

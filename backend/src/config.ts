@@ -1,5 +1,6 @@
 import { isEmail, LANGUAGES, z, type Language } from '@doors/domain';
 import path from 'node:path';
+import querystring from 'node:querystring';
 
 export interface ServerConfig {
   port: number;
@@ -9,7 +10,7 @@ export interface ServerConfig {
   publicUrl: string;
   adminPassword: string | null;
   /** Null unless both SMTP_URL and STAFF_EMAIL are set. */
-  smtp: { url: string; staff: string[] } | null;
+  smtp: { url: string; staff: string[]; sender: string } | null;
   mailLanguage: Language;
   trustProxy: number;
   rateLimitPerMinute: number;
@@ -35,6 +36,10 @@ const addresses = z
 
 const word = z.string().trim().toLowerCase();
 const proxies = z.union([count(20), word.pipe(z.enum(['off', 'false'])).transform(() => 0)]);
+
+/** Most mail servers send only from the account's own address. A relay that has none gets the first staff address. */
+const senderOf = (smtpUrl: string, staff: string[]) =>
+  [querystring.unescape(new URL(smtpUrl).username), ...staff].find(isEmail) ?? '';
 
 /** Where a browser on this machine finds a server that listens on `host`. */
 export function localAddress(host: string, port: number): string {
@@ -69,7 +74,7 @@ export function readConfig(env: Record<string, string | undefined>): ServerConfi
       setting('PUBLIC_URL', siteUrl, 'an address with no path, such as https://doors.example.com') ??
       localAddress(host, port),
     adminPassword: env.ADMIN_PASSWORD || null,
-    smtp: url && staff ? { url, staff } : null,
+    smtp: url && staff ? { url, staff, sender: senderOf(url, staff) } : null,
     mailLanguage: setting('MAIL_LANGUAGE', word.pipe(z.enum(LANGUAGES)), LANGUAGES.join(' or ')) ?? 'en',
     trustProxy: setting('TRUST_PROXY', proxies, 'the number of proxies in front of the server, such as 1') ?? 0,
     rateLimitPerMinute: setting('RATE_LIMIT_PER_MINUTE', count(1e9), 'a whole number, or 0 for no limit') ?? 60,

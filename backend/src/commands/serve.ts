@@ -1,8 +1,10 @@
 import { createApp } from '../app';
 import { localAddress, readConfig } from '../config';
+import { lockFolder } from '../db/folder-lock';
 import { openServices, type Services } from '../services';
 import { ensurePassword } from '../services/admin/password';
 import { listen } from './listener';
+import { fillIfNew } from './samples';
 
 /** A stalled client or mail server holds up a stop for no longer. Whatever was acknowledged is on the disk already. */
 const STOP_WITHIN_MS = 8000;
@@ -18,23 +20,30 @@ function stopOnSignal(stop: () => Promise<void>): void {
   }
 }
 
-function startMail({ config, mail, log }: Services): void {
-  if (!config.smtp)
-    log(`SMTP_URL and STAFF_EMAIL are not both set, so e-mails wait in the queue (${mail.unsent()} now).`);
+async function startMail(services: Services): Promise<void> {
+  const { config, mail, log } = services;
+  if (!config.smtp) {
+    return log(`SMTP_URL and STAFF_EMAIL are not both set, so e-mails wait in the queue (${mail.unsent()} now).`);
+  }
+  // Loaded only now, since sharp and nodemailer take time and memory.
+  const { smtpCourier } = await import('../services/mail/courier');
+  mail.start(smtpCourier(services, config.smtp));
 }
 
-export async function serve(distDir: string): Promise<void> {
+export async function serve(cliFile: string, distDir: string): Promise<void> {
   // A log on a full disk or a closed pipe is no reason to stop serving.
   for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
 
-  const { port, host } = readConfig(process.env);
+  const { port, host, dataFolder } = readConfig(process.env);
   const listener = await listen(port, host);
+  const unlock = lockFolder(dataFolder);
   // With PORT=0 the system has only now chosen the port, which the default PUBLIC_URL needs.
   const services = openServices(readConfig({ ...process.env, PORT: String(listener.port) }));
+  await fillIfNew(services, cliFile);
   await ensurePassword(services);
-  startMail(services);
+  await startMail(services);
   listener.open(createApp(services, distDir));
-  stopOnSignal(() => listener.drain().then(services.close));
+  stopOnSignal(() => listener.drain().then(services.close).then(unlock));
 
   const address = localAddress(host, listener.port);
   services.log(`Door Catalog is at ${address}\nThe admin page is at ${address}/admin`);

@@ -1,6 +1,5 @@
 import { simpleParser } from 'mailparser';
 import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { SMTPServer } from 'smtp-server';
 import { until } from './until';
 
@@ -12,14 +11,13 @@ export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
 export async function startMailbox() {
   let server;
   let port = 0;
+  let held: Promise<void> | undefined;
 
   async function receive(stream) {
     const message = await simpleParser(stream, { keepCidLinks: true, skipTextToHtml: true });
-    await sleep(mailbox.delayMs);
-    if (mailbox.refuses(message)) {
-      mailbox.refused += 1;
-      throw Object.assign(new Error('Refused by the mailbox'), { responseCode: 550 });
-    }
+    mailbox.arrived += 1;
+    await held;
+    if (mailbox.refuses(message)) throw Object.assign(new Error('Refused by the mailbox'), { responseCode: 550 });
     mailbox.messages.push(message);
   }
 
@@ -27,11 +25,17 @@ export async function startMailbox() {
     /** For the server's settings. */
     env: { SMTP_URL: '', STAFF_EMAIL },
     messages: [] as any[],
-    /** How long each message takes to be accepted. */
-    delayMs: 0,
+    /** How many have come in, answered or not. */
+    arrived: 0,
     /** Which messages get a 550. */
     refuses: (_message: any): boolean => false,
-    refused: 0,
+
+    /** Makes it slow: no message gets an answer until the returned function is called. */
+    hold(): () => void {
+      let release;
+      held = new Promise((resolve) => (release = resolve));
+      return release;
+    },
 
     /** Waits for a message whose subject or text holds `text`. */
     waitFor: (text: string) =>

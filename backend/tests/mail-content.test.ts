@@ -1,0 +1,118 @@
+import sharp from 'sharp';
+import { anOrder, doorLine, plainDoor, smallCatalog } from '../../domain/testing/shop';
+import { aMessage, post } from './support/requests';
+import { openMailbox, standIn, startMail } from './support/teardown';
+
+async function mailingShop(env = {}) {
+  const mailbox = await openMailbox();
+  const shop = await standIn({ env: { ...mailbox.env, PUBLIC_URL: 'https://doors.test/', ...env } });
+  startMail(shop.services);
+  return { shop, mailbox };
+}
+
+/** Gives Neva 1 and the lever real pictures; the other records name files that do not exist. */
+async function addPictures({ catalog, services }) {
+  const plain = async (background: string) =>
+    services.media.saveMedia(
+      await sharp({ create: { width: 8, height: 8, channels: 4, background } })
+        .webp()
+        .toBuffer(),
+      'webp',
+    );
+  const { models, options, products } = smallCatalog();
+  const layers = { white: await plain('white'), oak: await plain('red'), flat: await plain('#0001') };
+  catalog.write({
+    put: {
+      models: [{ ...models[0], reliefUrl: null }],
+      options: options.filter(({ id }) => id in layers).map((each) => ({ ...each, layerUrl: layers[each.id] })),
+      products: [{ ...products[0], images: [layers.white] }],
+    },
+  });
+}
+
+const spaced = (text: string) => text.replaceAll('\u00a0', ' ');
+const custom = plainDoor({ modelId: 'verona', glassId: 'iris', widthMm: 900, heightMm: 2100, isCustomSize: true });
+
+test('an order’s e-mail holds all that a manager needs to ring back', async () => {
+  const { shop, mailbox } = await mailingShop();
+  const lines = [doorLine({ designSnapshot: custom, quantity: 2 })];
+  const order = anOrder({ lines, total: 130_000, email: 'anna@example.test', comment: 'After six' });
+  const { number } = (await post(shop, '/orders', order)).body;
+  const mail = await mailbox.waitFor(number);
+
+  expect(spaced(mail.subject)).toBe(`Order ${number} · 136,368 ₽ · Anna Sample`);
+  expect([mail.to.text, mail.replyTo.text]).toEqual(['staff@shop.test', 'anna@example.test']);
+  const contacts = ['+7 900 000-00-01', 'anna@example.test', 'Moscow', 'Delivery', '1 Sample Street', 'After six'];
+  const door = ['Верона Ёлка', '900 × 2100 mm, custom size', 'Decor: none', 'Glass: Iris', '9,500 ₽', '9,781 ₽'];
+  const sums = ['2 × 68,184 ₽', '136,368 ₽', 'The shopper saw a total of 130,000 ₽'];
+  for (const part of [mail.text, mail.html]) {
+    for (const said of [...contacts, ...door, ...sums, `https://doors.test/admin#/orders/${order.id}`]) {
+      expect(spaced(part)).toContain(said);
+    }
+    expect(part).not.toContain(order.deviceId);
+  }
+});
+
+test('each line shows its own picture, and a missing one does not stop the e-mail', async () => {
+  const { shop, mailbox } = await mailingShop();
+  await addPictures(shop);
+  const doors = [plainDoor({ colorId: 'oak' }), custom, plainDoor(), plainDoor()];
+  const lever = doorLine({ type: 'product', designSnapshot: null, productId: 'lever' });
+  await post(shop, '/orders', anOrder({ lines: [...doors.map((door) => doorLine({ designSnapshot: door })), lever] }));
+  const mail = await mailbox.waitFor('Верона');
+
+  const [oak, white, handle] = mail.attachments.map((attachment) => attachment.cid);
+  expect([...mail.html.matchAll(/src="cid:(.*?)"/g)].map(([, cid]) => cid)).toEqual([oak, white, white, handle]);
+  expect(mail.attachments).toMatchObject(Array(3).fill({ contentType: 'image/jpeg', related: true }));
+  const [red, green] = await sharp(mail.attachments[0].content)
+    .extract({ left: 96, top: 160, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
+  expect(red - green).toBeGreaterThan(200);
+});
+
+test('MAIL_LANGUAGE=ru writes it in Russian, and says nothing of a total that agrees', async () => {
+  const { shop, mailbox } = await mailingShop({ MAIL_LANGUAGE: 'ru' });
+  await post(shop, '/orders', anOrder());
+  const { text } = await mailbox.waitFor('Заказ');
+  for (const said of ['Город: Москва', 'Цвет: White', 'Итого: 12 000 ₽']) expect(spaced(text)).toContain(said);
+  expect(text).not.toContain('Покупатель видел');
+});
+
+test('what a shopper types stays text', async () => {
+  const { shop, mailbox } = await mailingShop();
+  const typed = {
+    customerName: 'Anna\r\nBcc: other@example.test',
+    email: 'a?cc=b@example.test',
+    comment: '<script>alert("x")</script>\n.\nTotal: 1 ₽',
+  };
+  await post(shop, '/orders', anOrder(typed));
+  const mail = await mailbox.waitFor('Anna');
+
+  expect(mail.headers.has('bcc')).toBe(false);
+  expect(mail.subject).toMatch(/Anna Bcc: other@example.test$/);
+  expect(mail.html).not.toContain('<script');
+  expect(mail.html).toContain('&#60;/script&#62;<br>.<br>Total');
+  expect(mail.html).toContain('href="mailto:a%3Fcc%3Db@example.test"');
+  expect(spaced(mail.text).match(/^Total: .*/gm)).toEqual(['Total: 12,000 ₽']);
+});
+
+test('a project request gives the system, what was measured and the door', async () => {
+  const { shop, mailbox } = await mailingShop();
+  const measurements = { widthMm: 890, heightMm: 2070, wallThicknessMm: null, freeWallMm: 0 };
+  const about = (name: string, choice) =>
+    aMessage({
+      topic: 'door_system',
+      attachment: { systemId: 'roto', systemName: 'Roto 90', measurements, door: { name, choice } },
+    });
+  const message = about('Hall door', plainDoor({ colorId: 'oak' }));
+  await post(shop, '/feedback', message);
+  await post(shop, '/feedback', about('Old door', plainDoor({ modelId: 'gone' })));
+
+  const { subject, text } = await mailbox.waitFor('Hall door');
+  expect(subject).toBe('Door system · Roto 90 · Anna Sample');
+  const facts = [message.message, 'Opening width: 890 mm', 'opening: 0 mm', 'Color: Oak', '13,500 ₽'];
+  for (const said of [...facts, `/admin#/feedback/${message.id}`]) expect(spaced(text)).toContain(said);
+  expect(text).not.toContain('Wall thickness');
+  expect(spaced((await mailbox.waitFor('Old door')).text)).toContain('800 × 2000 mm (no longer in the catalog');
+});
