@@ -1,5 +1,6 @@
 import { Platform } from 'react-native';
 
+const { OS } = Platform;
 const ANDROID_ROW_BYTES = 2 * 1024 * 1024;
 
 /**
@@ -17,12 +18,12 @@ export function createPhoneStorage(rows = new Map<string, string>()) {
     },
     async multiGet(keys: string[]) {
       const tooBig = keys.some((key) => Buffer.byteLength(rows.get(key) ?? '') > ANDROID_ROW_BYTES);
-      if (tooBig && Platform.OS === 'android') throw new Error('Row too big to fit into CursorWindow');
+      if (tooBig && OS === 'android') throw new Error('Row too big to fit into CursorWindow');
       return keys.map((key) => [key, rows.get(key) ?? null]);
     },
     async multiSet(pairs: [string, string][]) {
       if (storage.failWrites) throw new Error('database or disk is full');
-      if (pairs.length > 1 && Platform.OS === 'ios') throw new Error('iOS would not write these rows atomically');
+      if (pairs.length > 1 && OS === 'ios') throw new Error('iOS would not write these rows atomically');
       for (const [key, value] of pairs) rows.set(key, Buffer.from(value).toString());
     },
   };

@@ -1,0 +1,137 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { FORM, measured } from '@/testing/orders';
+import { settle } from '@/testing/phone';
+import { eventually, withShopAndPhone } from '@/testing/shop-and-phone';
+import { doorItem } from '@/testing/state';
+
+const scene = withShopAndPhone();
+const ROW = 'doors.state.0';
+const health = (app) => app.useShopperStore.getState().health;
+const setAside = () => [...scene.phone.storage.rows].filter(([key]) => key.includes('damaged')).map(([, text]) => text);
+
+async function reopened() {
+  const app = scene.phone.launch();
+  await app.loadShopper();
+  return app;
+}
+
+/** What version 1.0.0 stored. It must never be edited: every later release has to open it whole. */
+const RELEASE_1 = readFileSync(path.join(__dirname, '../testing/stored-by-1.0.0.json'), 'utf8');
+
+test('what the first release stored opens whole, and its queue is sent', async () => {
+  const { phone, server } = scene;
+  phone.storage.rows.set(ROW, RELEASE_1);
+  server.setMode({ offline: true });
+  const app = await reopened();
+  const { version: _, ...stored } = JSON.parse(RELEASE_1);
+  expect(health(app)).toBe('sound');
+  expect(app.currentShopper()).toMatchObject(stored);
+
+  server.setMode();
+  await eventually(() => {
+    app.reconnect();
+    expect([server.orders().length, server.feedback().length]).toEqual([1, 1]);
+  });
+  expect(server.orders()[0].id).toBe(stored.orders.find((order) => order.stage === 'sending').id);
+});
+
+test('a tap before the stored state has loaded wipes nothing', async () => {
+  const first = await reopened();
+  await first.saveDesign(doorItem(), 'Hall');
+  await first.addToBasket(doorItem(), 1);
+
+  const app = scene.phone.launch();
+  expect(health(app)).toBe('loading');
+  await Promise.all([app.addToBasket(doorItem({ colorId: 'oak' }), 1), app.setPreference('theme', 'dark')]);
+  const { designs, basket, theme } = (await reopened()).currentShopper();
+  expect([designs.length, basket.length, theme]).toEqual([1, 2, 'dark']);
+});
+
+test('quick taps all count', async () => {
+  const app = await reopened();
+  await app.addToBasket(doorItem(), 1);
+  const [{ id }] = app.currentShopper().basket;
+  await Promise.all([1, 1, 1, -1].map((step) => app.stepQuantity(id, step)));
+  expect((await reopened()).currentShopper().basket[0].quantity).toBe(3);
+});
+
+test('a change that cannot be stored is reported and not shown', async () => {
+  const app = await reopened();
+  const before = app.currentShopper();
+  scene.phone.storage.failWrites = true;
+  expect(await app.saveDesign(doorItem(), 'Hall')).toBeNull();
+  expect(await app.addToBasket(doorItem(), 1)).toBe('not_stored');
+  expect(await app.setPreference('theme', 'dark')).toBe(false);
+  expect(app.currentShopper()).toBe(before);
+});
+
+test('state that cannot be read is not taken for empty', async () => {
+  await (await reopened()).saveDesign(doorItem(), 'Hall');
+  scene.phone.storage.failReads = true;
+  const app = await reopened();
+  expect([health(app), await app.addToBasket(doorItem(), 1)]).toEqual(['unreadable', 'not_stored']);
+
+  scene.phone.storage.failReads = false;
+  expect(await app.addToBasket(doorItem(), 1)).toBe('added');
+  expect(app.currentShopper().designs).toMatchObject([{ name: 'Hall' }]);
+});
+
+test('one damaged entry costs only itself, and the original is set aside once', async () => {
+  const stored = JSON.parse(RELEASE_1);
+  const damaged = JSON.stringify({ ...stored, designs: [{ id: 7 }, ...stored.designs], theme: 'sepia' });
+  scene.phone.storage.rows.set(ROW, damaged);
+  scene.server.setMode({ offline: true });
+  const app = await reopened();
+  expect(health(app)).toBe('damaged');
+  expect(app.currentShopper()).toMatchObject({ designs: stored.designs, basket: stored.basket, theme: null });
+  expect(health(await reopened())).toBe('sound');
+  expect(setAside()).toEqual([damaged]);
+});
+
+test.each([RELEASE_1.slice(0, 900), 'null', '[]'])(
+  'unreadable text %# is set aside before a fresh start',
+  async (text) => {
+    scene.phone.storage.rows.set(ROW, text);
+    scene.phone.storage.failWrites = true;
+    const app = await reopened();
+    expect(scene.phone.storage.rows.get(ROW)).toBe(text);
+    scene.phone.storage.failWrites = false;
+    expect(await app.addToBasket(doorItem(), 1)).toBe('added');
+    expect(setAside()).toEqual([text]);
+  },
+);
+
+test('what a newer app stored is left as it is', async () => {
+  const newer = JSON.stringify({ version: 2, wishlist: ['neva'] });
+  scene.phone.storage.rows.set(ROW, newer);
+  const app = await reopened();
+  expect([health(app), await app.addToBasket(doorItem(), 1)]).toEqual(['newer', 'not_stored']);
+  expect([...scene.phone.storage.rows]).toEqual([[ROW, newer]]);
+});
+
+test('a history of over 2 MB, with emoji across the row ends, reopens, and so does a shorter one after it', async () => {
+  const app = await reopened();
+  await app.addToBasket(doorItem(measured(1)), 1);
+  await app.placeOrder({ ...FORM, comment: '🚪'.repeat(2000) }, app.currentShopper().basket);
+  const [order] = app.currentShopper().orders;
+  const orders = Array.from({ length: 400 }, (_, n) => ({ ...order, id: `order-${n}` }));
+  await app.updateShopper((shopper) => ({ ...shopper, orders }));
+  expect(Buffer.byteLength([...scene.phone.storage.rows.values()].join(''))).toBeGreaterThan(3_000_000);
+
+  const later = await reopened();
+  expect(later.currentShopper().orders).toEqual(orders);
+  await later.updateShopper((shopper) => ({ ...shopper, orders: [order] }));
+  await settle();
+  expect((await reopened()).currentShopper().orders).toEqual([order]);
+});
+
+test('the custom-size surcharge survives saving, a restart and checkout', async () => {
+  await (await reopened()).saveDesign(doorItem(measured(400)), ' Wide   hall ');
+  const app = await reopened();
+  const [design] = app.currentShopper().designs;
+  expect(design).toMatchObject({ name: 'Wide hall', isCustomSize: true, widthMm: 900, unitPrice: 59_184 });
+  await app.addToBasket(design.item, 1);
+  await app.placeOrder(FORM, app.currentShopper().basket);
+  expect(scene.server.orders()).toMatchObject([{ total: 59_184, shownTotal: 59_184 }]);
+});
