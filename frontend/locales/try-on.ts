@@ -9,8 +9,6 @@ export const tryOn = pair(
     openSettings: 'Open settings',
     absent: 'Try-on is not available on this device',
     absentHint: 'It needs a camera that no other app is using.',
-    goneHint: 'This door is no longer in the catalog.',
-    toDoors: 'Browse doors',
     replaced: 'Part of this design is no longer offered, so the model’s default is shown.',
     hints: {
       first: 'Tap one corner of the doorway',
@@ -42,8 +40,6 @@ export const tryOn = pair(
     openSettings: 'Открыть настройки',
     absent: 'Примерка недоступна на этом устройстве',
     absentHint: 'Нужна камера, не занятая другим приложением.',
-    goneHint: 'Этой двери больше нет в каталоге.',
-    toDoors: 'К дверям',
     replaced: 'Часть этого эскиза больше недоступна, поэтому показан стандартный вариант.',
     hints: {
       first: 'Коснитесь одного угла проёма',

@@ -1,24 +1,16 @@
 import { mendDoor, wantedByParams } from '@doors/domain';
-import { WithCatalog } from '@/components/shell/catalog-page';
-import { GonePage } from '@/components/shell/gone-page';
+import { WithModel } from '@/components/catalog/with-model';
 import { CameraGate } from '@/components/try-on/camera-gate';
-import { useOpenTab, useParams } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
+import { useParams } from '@/hooks/use-routing';
 
 export function TryOnRoute() {
-  const { t } = useWords();
-  const openTab = useOpenTab();
   const params = useParams<'TryOn'>();
-  const title = t('tryOn.title');
-  const toDoors = { label: t('tryOn.toDoors'), onPress: () => openTab('Doors') };
   return (
-    <WithCatalog title={title}>
-      {({ index }) => {
-        const model = index.models.get(params.modelId);
-        const door = model && mendDoor(model, index, wantedByParams(params));
-        if (!door) return <GonePage title={title} hint={t('tryOn.goneHint')} action={toDoors} />;
-        return <CameraGate key={JSON.stringify(door.choice)} door={door} />;
+    <WithModel modelId={params.modelId}>
+      {(model, index) => {
+        const door = mendDoor(model, index, wantedByParams(params));
+        return door && <CameraGate key={JSON.stringify(door.choice)} door={door} />;
       }}
-    </WithCatalog>
+    </WithModel>
   );
 }

@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, RefreshControl, StyleSheet } from 'react-native';
 import type { GlyphName } from '@/components/ui/glyph';
 import { Page } from '@/components/ui/page';
 import { GUTTER, SPACE, usePalette } from '@/components/ui/tokens';
 import { Vacancy } from '@/components/ui/vacancy';
+import { useBusy } from '@/hooks/use-busy';
 import { useCatalogStatus } from '@/hooks/use-catalog';
 import { useWords } from '@/hooks/use-words';
 
@@ -28,11 +29,8 @@ export function ListPage<Item>({ title, items, keyOf, rowOf, empty, lead, childr
   const { t } = useWords();
   const colors = usePalette();
   const { refresh } = useCatalogStatus();
-  const [busy, setBusy] = useState(false);
-  const reload = () => {
-    setBusy(true);
-    void refresh().then(() => setBusy(false));
-  };
+  const [busy, run] = useBusy();
+  const reload = () => run(refresh);
   return (
     <Page title={title} scroll={false}>
       {children}

@@ -50,12 +50,14 @@ export function useDoorway(look: DoorLook, view: Extent, held: boolean) {
     .minDistance(1)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
+      'worklet';
       if (box) pose.set(draggedBy(pose.get(), { x: changeX, y: changeY }, box, view));
     });
   const pinch = Gesture.Pinch()
     .withTestId('pinch')
     .enabled(box !== null && !held)
     .onChange(({ scaleChange }) => {
+      'worklet';
       pose.set(zoomedBy(pose.get(), scaleChange));
     });
 

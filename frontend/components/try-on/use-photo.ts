@@ -1,7 +1,8 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useState, type RefObject } from 'react';
 import type { View } from 'react-native';
 import type { BitmapProps } from '@/components/ui/bitmap';
 import { toast } from '@/components/ui/toast';
+import { useBusy } from '@/hooks/use-busy';
 import { useWords } from '@/hooks/use-words';
 import type { Lens } from '@/services/device/camera';
 import { mayAddPhotos, savePhotoOf } from '@/services/device/photos';
@@ -14,8 +15,7 @@ const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve))
 export function usePhoto(lens: RefObject<Lens | null>, scene: RefObject<View | null>, openSettings: () => void) {
   const { t } = useWords();
   const [still, setStill] = useState<Still | null>(null);
-  const [busy, setBusy] = useState(false);
-  const shooting = useRef(false);
+  const [busy, run] = useBusy();
 
   async function makePhoto() {
     // The still comes first: the room must be caught at the press, not after the system's question.
@@ -30,15 +30,11 @@ export function usePhoto(lens: RefObject<Lens | null>, scene: RefObject<View | n
     if (scene.current) toast({ text: t(`tryOn.${await savePhotoOf(scene.current)}`), tone: 'good' });
   }
 
-  const shoot = async () => {
-    if (shooting.current) return;
-    shooting.current = true;
-    setBusy(true);
-    await makePhoto().catch(() => toast({ text: t('tryOn.photoFailed'), tone: 'bad' }));
-    shooting.current = false;
-    setBusy(false);
-    setStill(null);
-  };
+  const shoot = () =>
+    run(async () => {
+      await makePhoto().catch(() => toast({ text: t('tryOn.photoFailed'), tone: 'bad' }));
+      setStill(null);
+    });
 
-  return { still, busy, shoot: () => void shoot() };
+  return { still, busy, shoot };
 }
