@@ -6,6 +6,7 @@ export * from './catalog/door-records';
 export * from './catalog/name-order';
 export * from './catalog/news';
 export * from './catalog/products';
+export * from './catalog/record-faults';
 export * from './catalog/stores';
 export * from './door/choice';
 export * from './door/layers';

@@ -1,4 +1,5 @@
 import type { Pane } from './catalog/door-records';
+import type { FieldCode } from './validation';
 
 export const UPLOAD_LIMITS = { bytes: 20 * 1024 * 1024, pixels: 50_000_000 };
 
@@ -8,9 +9,15 @@ export type UploadPurpose = (typeof UPLOAD_PURPOSES)[number];
 
 export interface UploadReply {
   url: string;
-  /** Made for a `layer` upload that names its option kind. */
-  swatchUrl?: string;
 }
+
+export interface ListReply<T> {
+  data: T[];
+  total: number;
+}
+
+/** Faults of a field that only the server can see. */
+export type StaffFieldCode = FieldCode | 'file_unknown' | 'picture_needed' | 'category_unknown' | 'centimetres';
 
 /** A relief and its panes that some model already uses. */
 export interface LeafDesign {
@@ -41,6 +48,14 @@ export interface StaffOverview {
   newOrders: number;
   sampleRecords: number;
   collections: string[];
+  /** Patents in force that `expiresSoon` flags. */
+  expiringPatents: { systemId: string; systemName: string; number: string; expiresOn: string }[];
+}
+
+export interface SampleRemoval {
+  removed: number;
+  /** Samples that the staff's own records use. */
+  kept: number;
 }
 
 /** The `error` of a refused request. */
@@ -61,12 +76,22 @@ export type ErrorCode =
   | 'method_not_allowed'
   | 'upload_missing'
   | 'upload_not_image'
+  | 'upload_heic'
   | 'upload_damaged'
+  | 'upload_bad_pdf'
   | 'upload_too_many_pixels'
   | 'storage_full'
   | 'server_error';
 
-/** With `in_use`: the records that stand in the way. `names` holds the first fifty. */
+/** `names` holds the first fifty. */
+export interface NamedRecords {
+  total: number;
+  names: string[];
+}
+
+/** Sent with `in_use`. */
 export interface InUseDetail {
-  usedBy: { total: number; names: string[] };
+  usedBy: NamedRecords;
+  /** Those that could not do without the record. While there are any, it cannot be deleted. */
+  neededBy: NamedRecords;
 }

@@ -1,7 +1,33 @@
+import cookieParser from 'cookie-parser';
 import { Router } from 'express';
+import { answerWith } from '../../controllers/admin/answer';
+import { sessionController } from '../../controllers/admin/session';
+import { ownOriginWrites, signInLimit, staffOnly } from '../../middleware/admin/guards';
+import { allowOnly } from '../../middleware/errors';
+import { jsonBody } from '../../middleware/json-body';
 import type { Services } from '../../services';
+import { staffSessions } from '../../services/admin/sessions';
+import { staffRoutes, type RouteTable } from './route-table';
 
-/** Mounted at /admin/api with no write limit and no body parser: see `writeLimit` and `jsonBody` in middleware/. */
-export function adminRoutes(_services: Services): Router {
-  return Router();
+/** Mounted at /admin/api. Only signing in comes before the guard, so no route can be left open by mistake. */
+export function adminRoutes(services: Services): Router {
+  const { publicUrl } = services.config;
+  const sessions = staffSessions(services);
+  const { signIn, signOut } = sessionController(sessions, publicUrl);
+
+  const router = Router();
+  router.use(ownOriginWrites(publicUrl));
+  router.post('/session', signInLimit(), jsonBody, signIn);
+  router.use(cookieParser(), staffOnly(sessions));
+
+  const table: RouteTable = {
+    '/session': { get: answerWith(() => ({ signedIn: true })), delete: signOut },
+    ...staffRoutes(services),
+  };
+  for (const [path, methods] of Object.entries(table)) {
+    const route = router.route(path);
+    for (const [method, handlers] of Object.entries(methods)) route[method as keyof typeof methods](handlers);
+    route.all(allowOnly(Object.keys(methods).join(', ').toUpperCase()));
+  }
+  return router;
 }
