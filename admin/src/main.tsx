@@ -1,5 +1,8 @@
+import '@fontsource/inter/400.css';
+import '@fontsource/inter/600.css';
+import '@fontsource/inter/700.css';
 import { createRoot } from 'react-dom/client';
-import { Admin } from 'react-admin';
+import { StaffApp } from './staff-app';
 
 const root = document.getElementById('root');
-if (root) createRoot(root).render(<Admin disableTelemetry />);
+if (root) createRoot(root).render(<StaffApp />);

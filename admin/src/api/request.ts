@@ -1,0 +1,55 @@
+import {
+  UPLOAD_LIMITS,
+  type ErrorCode,
+  type InUseDetail,
+  type StaffFieldCode,
+  type UploadPurpose,
+  type UploadReply,
+} from '@doors/domain';
+import { waitForSignIn } from './session';
+
+export type FailureCode = ErrorCode | 'unreachable';
+
+export class Refusal extends Error {
+  constructor(
+    readonly code: FailureCode,
+    readonly detail: Partial<InUseDetail> & { fields?: Record<string, StaffFieldCode> } = {},
+  ) {
+    super(code);
+  }
+}
+
+export const asRefusal = (error: unknown) => (error instanceof Refusal ? error : new Refusal('server_error'));
+
+type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
+
+/** Calls the admin API. When the session has ended, it waits for the password and then sends the same request again. */
+export async function send<T>(method: Method, path: string, body?: unknown): Promise<T> {
+  const content =
+    body instanceof FormData || body === undefined
+      ? { body }
+      : { body: JSON.stringify(body), headers: { 'Content-Type': 'application/json' } };
+  const response = await fetch(`/admin/api/${path}`, { method, ...content }).catch(() => null);
+  const reply = await response?.json().catch(() => null);
+  if (response?.ok && reply) return reply;
+  if (reply?.error !== 'unauthorized') {
+    // A proxy in front answers with a page of its own, which has no code.
+    throw new Refusal(reply?.error ?? (response?.status === 413 ? 'too_large' : 'unreachable'), reply ?? {});
+  }
+  await waitForSignIn();
+  return send(method, path, body);
+}
+
+export function withQuery(path: string, query: Record<string, unknown>): string {
+  const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== null && value !== '');
+  return `${path}?${new URLSearchParams(given.map(([name, value]) => [name, String(value)]))}`;
+}
+
+export const recordPath = (list: string, id: string | number) => `${list}/${encodeURIComponent(id)}`;
+
+export async function uploadFile(file: File, purpose: UploadPurpose): Promise<string> {
+  if (file.size > UPLOAD_LIMITS.bytes) throw new Refusal('too_large');
+  const form = new FormData();
+  form.set('file', file);
+  return (await send<UploadReply>('POST', withQuery('uploads', { purpose }), form)).url;
+}

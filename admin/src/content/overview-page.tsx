@@ -1,0 +1,88 @@
+import type { SampleRemoval } from '@doors/domain';
+import { Alert, Button, Card, CardActionArea, Link, Typography } from '@mui/material';
+import { useState } from 'react';
+import { Link as RouterLink } from 'react-router-dom';
+import { useOverview, useWrite } from '../api/queries';
+import { recordPath, send, withQuery } from '../api/request';
+import { SmtpNotice } from '../inbox/mail-list';
+import { Failure, Waiting } from '../parts/failure';
+import { Columns, Hint, Page, Panel } from '../parts/page';
+import { Question } from '../parts/question';
+import { useClaimWords } from '../systems/words';
+import { useFormats } from '../words/wording';
+import { useOverviewWords } from './words';
+
+const Tally = ({ to, caption, count }: { to: string; caption: string; count: number }) => (
+  <Card>
+    <CardActionArea component={RouterLink} to={to} sx={{ p: 3 }}>
+      <Typography fontSize={34} fontWeight={700} color={count ? 'primary' : 'text.secondary'}>
+        {count}
+      </Typography>
+      <Hint>{caption}</Hint>
+    </CardActionArea>
+  </Card>
+);
+
+function Samples({ count }: { count: number }) {
+  const words = useOverviewWords();
+  const [asking, setAsking] = useState(false);
+  const removal = useWrite(() => send<SampleRemoval>('DELETE', 'samples'));
+  if (removal.data) return <Alert severity="info">{words.removed(removal.data.removed, removal.data.kept)}</Alert>;
+  if (count === 0) return null;
+  return (
+    <Panel title={words.samples} hint={words.samplesHint(count)}>
+      <div>
+        <Button variant="outlined" color="error" onClick={() => setAsking(true)}>
+          {words.removeSamples}
+        </Button>
+      </div>
+      {asking && (
+        <Question
+          title={`${words.removeSamples}?`}
+          action={words.removeSamples}
+          busy={removal.isPending}
+          onConfirm={() => removal.mutate()}
+          onClose={() => setAsking(false)}
+        >
+          {words.removeNote}
+          <Failure error={removal.error} />
+        </Question>
+      )}
+    </Panel>
+  );
+}
+
+const NEW_ORDERS = withQuery('/orders', { filter: JSON.stringify({ status: 'submitted' }) });
+
+export function OverviewPage() {
+  const words = useOverviewWords();
+  const claimWords = useClaimWords();
+  const { day } = useFormats();
+  const query = useOverview();
+  const overview = query.data;
+  if (!overview) return <Waiting query={query} />;
+  return (
+    <Page section="">
+      <SmtpNotice />
+      <Columns>
+        <Tally to={NEW_ORDERS} caption={words.newOrders} count={overview.newOrders} />
+        <Tally to="/mail" caption={words.unsentMail} count={overview.unsentMail} />
+        <Tally to="/doorSystems" caption={words.expiring} count={overview.expiringPatents.length} />
+      </Columns>
+      {overview.expiringPatents.map(({ systemId, systemName, number, expiresOn }, at) => (
+        <Alert key={at} severity="warning">
+          <Link
+            component={RouterLink}
+            to={`/${recordPath('doorSystems', systemId)}`}
+            color="inherit"
+            underline="always"
+          >
+            {systemName}
+          </Link>
+          : {claimWords.expiring(number, day(expiresOn))}
+        </Alert>
+      ))}
+      <Samples count={overview.sampleRecords} />
+    </Page>
+  );
+}

@@ -1,0 +1,29 @@
+import { useController } from 'react-hook-form';
+import { useFaultText } from '../words/faults';
+
+export interface FieldProps {
+  name: string;
+  label: string;
+  hint?: string;
+}
+
+/** A list's faults sit on its items, and the one control that edits the list shows the first. */
+function firstCode(error: unknown): string | undefined {
+  if (typeof error !== 'object' || error === null) return undefined;
+  if ('message' in error && typeof error.message === 'string') return error.message;
+  return Object.values(error).map(firstCode).find(Boolean);
+}
+
+export function useField<Value>(name: string) {
+  const faultText = useFaultText();
+  const { field, fieldState } = useController({ name });
+  const code = firstCode(fieldState.error);
+  return {
+    value: field.value as Value,
+    set: field.onChange as (value: Value) => void,
+    /** Lets the form move the focus to the first fault. */
+    control: { onBlur: field.onBlur, inputRef: field.ref },
+    code,
+    fault: code && faultText(code),
+  };
+}

@@ -1,0 +1,73 @@
+import { drawDoor, pricePartLabel, ROOM_COLORS, type DoorLook, type PricePart } from '@doors/domain';
+import { Box } from '@mui/material';
+import type { ReactNode } from 'react';
+import { useFormats } from '../words/wording';
+import { Facts } from './page';
+
+/** The domain's layers, as SVG content in millimetres. A nested `svg` clips what it holds. */
+export const DoorLayers = ({ look }: { look: DoorLook }) =>
+  drawDoor(look).layers.map(({ key, url, image, clip }) => (
+    <svg key={key} {...clip} viewBox={`${clip.x} ${clip.y} ${clip.width} ${clip.height}`}>
+      <image href={url} {...image} preserveAspectRatio="none" />
+    </svg>
+  ));
+
+interface DoorPictureProps {
+  look: DoorLook;
+  height: number;
+  width?: number | string;
+  /** Without one, the picture is decoration. */
+  label?: string;
+}
+
+const { wallLit, wallShade, floorFar, floorNear, skirting } = ROOM_COLORS;
+const ROOM = `linear-gradient(transparent 89%, ${skirting} 0 92%, ${floorFar} 0, ${floorNear}),
+  linear-gradient(110deg, ${wallLit}, ${wallShade})`;
+
+export function DoorPicture({ look, height, width = '100%', label }: DoorPictureProps) {
+  const door = drawDoor(look);
+  return (
+    <Box borderRadius={1} flexShrink={0} sx={{ width, height, background: ROOM, py: `${height * 0.07}px` }}>
+      <svg
+        viewBox={`0 0 ${door.width} ${door.height}`}
+        width="100%"
+        height="100%"
+        display="block"
+        {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
+      >
+        <rect width={door.width} height={door.height} fill={skirting} />
+        <DoorLayers look={look} />
+      </svg>
+    </Box>
+  );
+}
+
+interface ThumbProps {
+  url: string | null | undefined;
+  size?: number;
+  fit?: 'cover' | 'contain';
+  children?: ReactNode;
+}
+
+export const Thumb = ({ url, size = 56, fit = 'cover', children }: ThumbProps) => (
+  <Box
+    display="grid"
+    flexShrink={0}
+    borderRadius={1}
+    border={1}
+    borderColor="divider"
+    overflow="hidden"
+    sx={{ width: size, height: size, placeItems: 'center', bgcolor: url ? wallShade : 'action.hover' }}
+  >
+    {url ? (
+      <img src={url} alt="" loading="lazy" width={size - 2} height={size - 2} style={{ objectFit: fit }} />
+    ) : (
+      children
+    )}
+  </Box>
+);
+
+export function PriceParts({ parts }: { parts: PricePart[] }) {
+  const { language, price } = useFormats();
+  return <Facts rows={parts.map((part) => [pricePartLabel(part, language), price(part.amount)])} />;
+}

@@ -1,0 +1,75 @@
+import { LIST_SCHEMAS, type ListName } from '@doors/domain';
+import ContentCopy from '@mui/icons-material/ContentCopy';
+import { Alert, Button } from '@mui/material';
+import { useState } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { Link, Navigate, useLocation, useParams, useSearchParams } from 'react-router-dom';
+import { useSnapshot } from '../api/queries';
+import { recordPath, withQuery } from '../api/request';
+import { Waiting } from '../parts/failure';
+import { Page } from '../parts/page';
+import { useCommonWords } from '../words/common';
+import { DeleteRecord } from './delete-record';
+import { RecordForm, type RecordFormProps } from './record-form';
+
+interface RecordEditorProps extends Omit<RecordFormProps, 'schema'> {
+  list: ListName;
+  newTitle: string;
+  /** What a new record starts with. */
+  blank: FieldValues;
+  canDuplicate?: boolean;
+  deleteNote?: string;
+}
+
+export const captionOf = (record: FieldValues): string => record.name ?? record.title ?? record.network;
+
+function Editor({ list, newTitle, blank, canDuplicate, deleteNote, ...form }: RecordEditorProps) {
+  const words = useCommonWords();
+  const { id } = useParams();
+  const sourceId = useSearchParams()[0].get('copy') ?? id;
+  const source = useSnapshot<FieldValues>(sourceId ? recordPath(list, sourceId) : null);
+  const [finished, setFinished] = useState(false);
+  const finish = () => setFinished(true);
+
+  // Leaving with the form unmounted keeps it from asking about changes to a record that is gone.
+  if (finished) return <Navigate to={`/${list}`} />;
+  if (sourceId && !source.data) {
+    return (
+      <Page section={list} title="…">
+        <Waiting query={source} />
+      </Page>
+    );
+  }
+
+  const stored = id ? source.data : undefined;
+  const copy = source.data && { ...source.data, id: null, updatedAt: null, name: words.copyOf(captionOf(source.data)) };
+  const actions = stored && (
+    <>
+      {canDuplicate && (
+        <Button component={Link} to={withQuery(`/${list}/create`, { copy: id })} startIcon={<ContentCopy />}>
+          {words.duplicate}
+        </Button>
+      )}
+      <DeleteRecord list={list} id={stored.id} name={captionOf(stored)} note={deleteNote} onDeleted={finish} />
+    </>
+  );
+  return (
+    <Page section={list} title={stored ? captionOf(stored) : newTitle} actions={actions}>
+      {stored?.isSample && <Alert severity="warning">{words.sampleNote}</Alert>}
+      <RecordForm
+        {...form}
+        schema={LIST_SCHEMAS[list]}
+        initial={stored ?? copy ?? blank}
+        method={stored ? 'PUT' : 'POST'}
+        path={stored ? recordPath(list, stored.id) : list}
+        onSaved={finish}
+      />
+    </Page>
+  );
+}
+
+/** The page for a stored record (`/LIST/ID`), a new one (`/LIST/create`) or a copy (`/LIST/create?copy=ID`). */
+export function RecordEditor(props: RecordEditorProps) {
+  const { pathname, search } = useLocation();
+  return <Editor key={pathname + search} {...props} />;
+}

@@ -1,0 +1,111 @@
+import type { z } from '@doors/domain';
+import { Alert, Button, Card, Stack } from '@mui/material';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Form, useEvent, useNotify } from 'react-admin';
+import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
+import { useWrite } from '../api/queries';
+import { asRefusal, Refusal, send } from '../api/request';
+import { UPLOADING } from '../fields/upload-button';
+import { Failure } from '../parts/failure';
+import { WithAside } from '../parts/page';
+import { useCommonWords } from '../words/common';
+import { mergeEdits, resolverFor, type MoreFaults } from './checking';
+
+export interface RecordFormProps {
+  schema: z.ZodType;
+  moreFaults?: MoreFaults;
+  aside?: ReactNode;
+  children: ReactNode;
+}
+
+interface Saving {
+  method: 'POST' | 'PUT';
+  path: string;
+  initial: FieldValues;
+  onSaved: () => void;
+}
+
+interface SaveBarProps extends Omit<Saving, 'method'> {
+  error: unknown;
+  forgetError: () => void;
+}
+
+function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
+  const words = useCommonWords();
+  const form = useFormContext();
+  const { errors, isSubmitting, isSubmitSuccessful } = useFormState();
+  const uploading = useIsMutating(UPLOADING) > 0;
+  const opened = useRef(initial);
+
+  // Only now does the form stop warning about unsaved changes, so only now may the page be left.
+  const finish = useEvent(onSaved);
+  useEffect(() => {
+    if (isSubmitSuccessful) finish();
+  }, [isSubmitSuccessful, finish]);
+
+  const catchUp = useMutation({
+    mutationFn: (_keepMine: boolean) => send<FieldValues>('GET', path),
+    onSuccess: (theirs, keepMine) => {
+      const values = keepMine ? mergeEdits(opened.current, form.getValues(), theirs) : theirs;
+      form.reset(values, { keepDefaultValues: keepMine });
+      opened.current = theirs;
+      forgetError();
+    },
+  });
+
+  const hasFaults = Object.keys(errors).some((name) => name !== 'root');
+  const failure = hasFaults ? new Refusal('invalid') : asRefusal(error).code !== 'invalid' && error;
+  return (
+    <Card sx={{ position: 'sticky', bottom: 8, zIndex: 2, p: 1.5, boxShadow: '0 0 16px rgba(0, 0, 0, 0.12)' }}>
+      <Stack direction={{ sm: 'row' }} gap={1.5} alignItems={{ sm: 'center' }}>
+        <Button type="submit" variant="contained" disabled={isSubmitting || uploading} sx={{ px: 5, flexShrink: 0 }}>
+          {words.save}
+        </Button>
+        <Failure error={failure || catchUp.error}>
+          {asRefusal(failure).code === 'edit_conflict' &&
+            [true, false].map((keepMine) => (
+              <Button
+                key={String(keepMine)}
+                color="inherit"
+                variant="outlined"
+                sx={{ mr: 1, mt: 0.5 }}
+                onClick={() => catchUp.mutate(keepMine)}
+              >
+                {keepMine ? words.keepMine : words.takeTheirs}
+              </Button>
+            ))}
+        </Failure>
+        {!failure && catchUp.isSuccess && catchUp.variables && <Alert severity="info">{words.merged}</Alert>}
+      </Stack>
+    </Card>
+  );
+}
+
+/** A form that keeps what was typed through every refusal. */
+export function RecordForm({ schema, moreFaults, aside, children, method, ...saving }: RecordFormProps & Saving) {
+  const words = useCommonWords();
+  const notify = useNotify();
+  const save = useWrite((values: FieldValues) => send(method, saving.path, values));
+  const submit = (values: FieldValues) =>
+    save.mutateAsync(values).then(
+      () => notify(words.saved, { messageArgs: { _: words.saved } }),
+      // The root error tells the form that it is still unsaved.
+      (error: unknown) => ({ ...asRefusal(error).detail.fields, root: 'refused' }),
+    );
+  return (
+    <Form
+      noValidate
+      warnWhenUnsavedChanges
+      disableInvalidFormNotification
+      defaultValues={saving.initial}
+      resolver={resolverFor(schema, moreFaults)}
+      onSubmit={submit}
+    >
+      <Stack gap={2} maxWidth={aside ? undefined : 800}>
+        <WithAside aside={aside}>{children}</WithAside>
+        <SaveBar {...saving} error={save.error} forgetError={save.reset} />
+      </Stack>
+    </Form>
+  );
+}

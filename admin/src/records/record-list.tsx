@@ -1,0 +1,169 @@
+import Add from '@mui/icons-material/Add';
+import SearchIcon from '@mui/icons-material/Search';
+import { Box, Button, Card, Chip, Link, MenuItem, Stack, TextField, Typography } from '@mui/material';
+import { useState, type ReactNode } from 'react';
+import { DataTable, ListBase, Pagination, useListContext, useResourceContext, type SortPayload } from 'react-admin';
+import { Link as RouterLink } from 'react-router-dom';
+import { recordPath } from '../api/request';
+import { Waiting } from '../parts/failure';
+import { Hint, Page } from '../parts/page';
+import type { SectionName } from '../shell/words';
+import { useCommonWords } from '../words/common';
+
+export interface ListFilter {
+  name: string;
+  label: string;
+  choices: [value: string, caption: string][];
+  /** What the list shows while nothing is chosen, if that is not everything. */
+  unset?: string;
+}
+
+interface RecordListProps {
+  section: SectionName;
+  sort?: SortPayload;
+  /** For what arrives from outside: the newest comes first, and the list keeps itself up to date. */
+  received?: boolean;
+  /** The search field's label; false for a list without one. */
+  search?: string | false;
+  filters?: ListFilter[];
+  /** The caption of the button that adds a record, where staff can. */
+  addCaption?: string;
+  emptyHint: string;
+  action?: ReactNode;
+  notice?: ReactNode;
+  /** False where the rows have no page of their own. */
+  opensRows?: boolean;
+  children: ReactNode;
+}
+
+const REFRESH_MS = 10_000;
+
+const FILTER_LOOK = {
+  '& .MuiInputBase-root': { bgcolor: 'background.paper' },
+  '& fieldset': { borderColor: 'divider' },
+};
+
+function Narrowing({ search, filters = [] }: Pick<RecordListProps, 'search' | 'filters'>) {
+  const words = useCommonWords();
+  const { filterValues, setFilters } = useListContext();
+  // The list takes the text only after a pause in typing.
+  const [typed, setTyped] = useState<string | null>(null);
+  const q = typed ?? filterValues.q ?? '';
+  return (
+    <Stack direction="row" gap={1.5} flexWrap="wrap">
+      {search !== false && (
+        <TextField
+          type="search"
+          label={search ?? words.search}
+          value={q}
+          onChange={({ target }) => {
+            setTyped(target.value);
+            setFilters({ ...filterValues, q: target.value }, undefined, true);
+          }}
+          onBlur={() => setTyped(null)}
+          slotProps={{ input: { endAdornment: <SearchIcon color="action" /> }, htmlInput: { maxLength: 200 } }}
+          sx={{ ...FILTER_LOOK, flex: '2 1 240px' }}
+        />
+      )}
+      {filters.map(({ name, label, choices, unset = words.any }) => (
+        <TextField
+          key={name}
+          select
+          slotProps={{ select: { displayEmpty: true }, inputLabel: { shrink: true } }}
+          label={label}
+          value={filterValues[name] ?? ''}
+          onChange={({ target }) => setFilters({ ...filterValues, q, [name]: target.value })}
+          sx={{ ...FILTER_LOOK, flex: '1 1 136px', maxWidth: 280 }}
+        >
+          {[['', unset], ...choices].map(([value, caption]) => (
+            <MenuItem key={value} value={value}>
+              {caption}
+            </MenuItem>
+          ))}
+        </TextField>
+      ))}
+    </Stack>
+  );
+}
+
+function Rows({ section, emptyHint, opensRows = true, children }: RecordListProps) {
+  const words = useCommonWords();
+  const list = useListContext();
+  if (list.isPending || list.error) return <Waiting query={list} />;
+  if (list.total === 0) {
+    const narrowed = Object.keys(list.filterValues).length > 0;
+    return (
+      <Card sx={{ p: 6, textAlign: 'center' }}>
+        <Typography variant="h2">{narrowed ? words.noMatches : words.emptyList}</Typography>
+        {narrowed ? (
+          <Button onClick={() => list.setFilters({})}>{words.clearFilters}</Button>
+        ) : (
+          <Hint>{emptyHint}</Hint>
+        )}
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <Box overflow="auto">
+        <DataTable bulkActionButtons={false} rowClick={opensRows && ((id) => `/${recordPath(section, id)}`)}>
+          {children}
+        </DataTable>
+      </Box>
+      <Pagination rowsPerPageOptions={[25, 50, 100]} />
+    </Card>
+  );
+}
+
+export function RecordList(props: RecordListProps) {
+  const { section, received, addCaption } = props;
+  const sort = props.sort ?? { field: received ? 'createdAt' : 'updatedAt', order: 'DESC' };
+  // The page shows a failure in place of the rows, so the stock notification is turned off.
+  const queryOptions = { onError: () => undefined, refetchInterval: received ? REFRESH_MS : undefined };
+  const add = addCaption && (
+    <Button variant="contained" component={RouterLink} to={`/${section}/create`} startIcon={<Add />}>
+      {addCaption}
+    </Button>
+  );
+  return (
+    <ListBase resource={section} sort={sort} perPage={25} debounce={200} queryOptions={queryOptions}>
+      <Page section={section} actions={add ?? props.action}>
+        {props.notice}
+        <Narrowing search={props.search} filters={props.filters} />
+        <Rows {...props} />
+      </Page>
+    </ListBase>
+  );
+}
+
+interface RowTitleProps {
+  record: { id: string; isSample?: boolean };
+  title: string;
+  picture?: ReactNode;
+  detail?: string;
+}
+
+/** A row's first cell. Its link is the keyboard's way into the record. */
+export function RowTitle({ record, title, picture, detail }: RowTitleProps) {
+  const words = useCommonWords();
+  const to = `/${recordPath(useResourceContext() ?? '', record.id)}`;
+  return (
+    <Stack direction="row" gap={1.5} alignItems="center">
+      {picture}
+      <Box minWidth={110} sx={{ overflowWrap: 'anywhere' }}>
+        <Link
+          component={RouterLink}
+          to={to}
+          color="inherit"
+          fontWeight={600}
+          mr={1}
+          onClick={(event) => event.stopPropagation()}
+        >
+          {title}
+        </Link>
+        {record.isSample && <Chip color="warning" label={words.sample} />}
+        {detail && <Hint>{detail}</Hint>}
+      </Box>
+    </Stack>
+  );
+}

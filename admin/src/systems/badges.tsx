@@ -1,0 +1,58 @@
+import { claimDate, claimsOf, expiresSoon, type DoorSystem } from '@doors/domain';
+import Verified from '@mui/icons-material/VerifiedUser';
+import Award from '@mui/icons-material/WorkspacePremium';
+import { Alert, Chip, Stack } from '@mui/material';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Hint, Panel } from '../parts/page';
+import { useCommonWords } from '../words/common';
+import { useFormats } from '../words/wording';
+import { useClaimWords } from './words';
+
+type Evidence = Pick<DoorSystem, 'patents' | 'tests'>;
+
+export const expiringPatents = (system: Evidence) =>
+  system.patents.filter((patent) => expiresSoon(patent, claimDate()));
+
+export function Badges({ system }: { system: Evidence }) {
+  const words = useClaimWords();
+  const { sample } = useCommonWords();
+  const { patents, applications, tests } = claimsOf(system, claimDate());
+  const badge = (caption: string, records: { isSample: boolean }[], icon?: ReactElement) =>
+    records.length > 0 && (
+      <Chip
+        key={caption}
+        icon={icon}
+        color={icon ? 'primary' : 'default'}
+        label={records.some((record) => record.isSample) ? `${caption} · ${sample}` : caption}
+      />
+    );
+  const badges = [
+    badge(words.patented, patents, <Award />) || badge(words.applied, applications),
+    badge(words.tested, tests, <Verified />),
+  ];
+  return (
+    <Stack direction="row" gap={0.5} flexWrap="wrap" color="text.secondary" fontSize={14}>
+      {badges.some(Boolean) ? badges : words.noBadges}
+    </Stack>
+  );
+}
+
+export function BadgePreview() {
+  const words = useClaimWords();
+  const { day } = useFormats();
+  const system = useWatch() as Evidence;
+  return (
+    <Panel title={words.preview}>
+      <div role="status">
+        <Badges system={system} />
+      </div>
+      {expiringPatents(system).map((patent, at) => (
+        <Alert key={at} severity="warning">
+          {words.expiring(patent.number ?? '', day(patent.expiresOn ?? ''))}
+        </Alert>
+      ))}
+      <Hint>{words.rule}</Hint>
+    </Panel>
+  );
+}
