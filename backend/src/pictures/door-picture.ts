@@ -1,6 +1,6 @@
 import { drawDoor, type DoorLayer, type DoorLook } from '@doors/domain';
 import sharp, { type Sharp } from 'sharp';
-import { fromPixels, overlayAt, pixelCache, stackOn, toPixels, type PixelSize, type PlacedPixels } from './pixels';
+import { cropPixels, overlayAt, pixelCache, stackOn, toPixels, type PixelSize, type PlacedPixels } from './pixels';
 import { overlapOf, regionOf, stageDoor, type Placement } from './placement';
 import { renderRoom } from './room';
 
@@ -20,9 +20,8 @@ export async function layerOverlays(
     const stretched = await cached(`${url} ${whole.width} ${whole.height}`, async () =>
       toPixels(sharp(await readMedia(url)).resize(whole.width, whole.height, { fit: 'fill' })),
     );
-    const isWhole = shown.width === whole.width && shown.height === whole.height;
     const cut = { ...shown, left: shown.left - whole.left, top: shown.top - whole.top };
-    return overlayAt(isWhole ? stretched : await toPixels(fromPixels(stretched).extract(cut)), shown.left, shown.top);
+    return overlayAt(cropPixels(stretched, cut), shown.left, shown.top);
   });
   return (await Promise.all(overlays)).flat();
 }

@@ -1,4 +1,4 @@
-import sharp, { type OverlayOptions, type Sharp } from 'sharp';
+import sharp, { type OverlayOptions, type Region, type Sharp } from 'sharp';
 
 export interface PixelSize {
   width: number;
@@ -17,6 +17,16 @@ export async function toPixels(picture: Sharp): Promise<Pixels> {
 }
 
 export const fromPixels = ({ data, raw }: Pixels): Sharp => sharp(data, { raw });
+
+export function cropPixels({ data, raw }: Pixels, { left, top, width, height }: Region): Pixels {
+  const rowBytes = width * raw.channels;
+  const cropped = Buffer.alloc(rowBytes * height);
+  for (let y = 0; y < height; y++) {
+    const start = ((top + y) * raw.width + left) * raw.channels;
+    data.copy(cropped, y * rowBytes, start, start + rowBytes);
+  }
+  return { data: cropped, raw: { width, height, channels: raw.channels } };
+}
 
 /** Pixels at a place in a larger picture, in the shape that `composite` takes. */
 export interface PlacedPixels {

@@ -97,7 +97,7 @@ const STORIES: { id: string; title: string; date: string; paragraphs: string[]; 
     ],
     cover: {
       modelIds: ['line-5', 'loft-4'],
-      wall: 'olive',
+      wall: 'clay',
       furniture: [
         ['printOverStool', -1500],
         ['tree', 1500],

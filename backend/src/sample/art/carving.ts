@@ -14,6 +14,8 @@ export interface Cut {
 export const cutAll = (profile: Profile, ...outlines: Outline[]): Cut[] =>
   outlines.map((outline) => ({ outline, profile }));
 
+/** Blue, green and red. */
+const WARM_WHITE = 0xe6f4ff;
 const STEPS_PER_MM = 8;
 /** Spare pixels around the height map, so that shadows can look past its edges. */
 const MARGIN = 12;
@@ -52,6 +54,31 @@ function heightMap(cuts: Cut[], size: PixelSize, scale: number): Float32Array {
   return map;
 }
 
+const limited = (value: number, low: number, high: number) => max(low, min(high, value));
+
+/** How much lighter (above zero) or darker than a flat face the pixel at `at` looks. */
+function toneAt(map: Float32Array, at: number, stride: number): number {
+  const corner = map[at] ?? 0;
+  const falling = (map[at + stride + 1] ?? 0) - corner;
+  const rising = (map[at + 1] ?? 0) - (map[at + stride] ?? 0);
+  const here = corner + falling / 2;
+  // A square edge is never quite square, and catches the light as a steep chamfer would.
+  const slopeX = limited((falling + rising) / 2, -3, 1.2);
+  const slopeY = limited((falling - rising) / 2, -3, 1.2);
+  const steepness = slopeX * slopeX + slopeY * slopeY;
+  const lit = (1 + slopeX * 0.85 + slopeY * 1.05) / sqrt(1 + steepness) - 1;
+
+  let shadow = 0;
+  for (let reach = 1; reach < 9; reach += 2) {
+    const rise = (map[at - reach * stride - reach + (reach >> 2)] ?? 0) - here;
+    if (rise > 0) shadow += limited(rise / reach - 0.25, 0, 1);
+  }
+  const around = (map[at - 2] ?? 0) + (map[at + 3] ?? 0) + (map[at - 2 * stride] ?? 0) + (map[at + 3 * stride] ?? 0);
+  const hollow = limited(around / 4 - here, -0.7, 2);
+  const light = lit > 0 ? lit * limited(0.52 - hollow * 1.4, 0, 0.52) : lit * 0.26;
+  return light - min(1, steepness) * 0.04 - shadow * 0.058 - hollow * 0.19 + limited(here * 0.006, -0.05, 0);
+}
+
 /**
  * Lights the cuts from the upper left and returns only the light and the shade, as translucent white and black,
  * so that one picture gives its shape to any finish under it. `scale` is in pixels to the millimetre.
@@ -60,27 +87,11 @@ export function carve(cuts: Cut[], size: PixelSize, scale: number): Sharp {
   const map = heightMap(cuts, size, scale);
   const stride = size.width + 2 * MARGIN;
   const data = Buffer.alloc(size.width * size.height * 4);
-  const heightAt = (at: number) => map[at] ?? 0;
   for (let y = 0, out = 0; y < size.height; y++) {
     for (let x = 0, at = (y + MARGIN) * stride + MARGIN; x < size.width; x++, at++, out += 4) {
-      const falling = heightAt(at + stride + 1) - heightAt(at);
-      const rising = heightAt(at + 1) - heightAt(at + stride);
-      const slopeX = (falling + rising) / 2;
-      const slopeY = (falling - rising) / 2;
-      const here = heightAt(at) + falling / 2;
-      const lit = (1 + slopeX * 0.8 + slopeY * 1.05) / sqrt(1 + slopeX * slopeX + slopeY * slopeY) - 1;
-
-      let hidden = 0;
-      for (let reach = 1; reach < 9; reach += 2) {
-        const rise = heightAt(at - reach * stride - ceil(reach * 0.7)) - here;
-        if (rise > 0) hidden += min(1, max(0, rise / reach - 0.25));
-      }
-      const hollow = (heightAt(at - 2) + heightAt(at + 3) + heightAt(at - 2 * stride) + heightAt(at + 3 * stride)) / 4;
-      const steep = min(1, slopeX * slopeX + slopeY * slopeY);
-      const tone =
-        lit * (lit > 0 ? 0.56 : 0.26) - steep * 0.04 - hidden * 0.062 - max(-0.5, min(2, hollow - here)) * 0.16;
-
-      if (tone > 0) data.writeUIntLE(0xeef8ff, out, 3);
+      const tone = toneAt(map, at, stride);
+      if (tone > 0) data.writeUInt32LE(WARM_WHITE, out);
+      // Few levels of opacity keep the file small.
       data[out + 3] = round(min(0.62, max(tone, -tone)) * 64) * 4;
     }
   }

@@ -73,7 +73,7 @@ const FURNITURE = { tree, sconce, printOverStool: print + stool };
 
 export const WALLS = {
   slate: ['#7F8D94', '#56636C'],
-  olive: ['#9A9C86', '#6F735F'],
+  clay: ['#C49A82', '#9C7059'],
   sand: ['#EBDDC8', '#CDB99E'],
   chalk: ['#E6E9E4', '#C3C9C2'],
 } as const;

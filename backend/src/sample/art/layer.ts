@@ -1,5 +1,5 @@
 import { ART_LEAF } from '@doors/domain';
-import type { Sharp, WebpOptions } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { fromPixels, toPixels } from '../../pictures/pixels';
 
 /** The leaf in millimetres, which all leaf art is drawn in. */
@@ -7,26 +7,22 @@ export const LEAF_MM = { width: ART_LEAF.widthMm, height: ART_LEAF.heightMm };
 export const LAYER_PX = { width: 480, height: 1200 };
 export const MAX_LAYER_BYTES = 25_000;
 
-/** Straight mouldings are smallest and sharpest when lossless. Lossy alpha shows as bands, so it is the last resort. */
-const TRANSPARENT: WebpOptions[] = [
-  { lossless: true },
-  { quality: 60 },
-  { quality: 50, alphaQuality: 85 },
-  { quality: 40, alphaQuality: 72 },
-];
-const OPAQUE: WebpOptions[] = [88, 76, 64, 50, 36].map((quality) => ({ quality }));
+/** Lossy WebP bands and blurs fine translucent lines. A palette, stored losslessly, is sharper and smaller. */
+async function encodeTransparent(picture: Sharp, quality: number): Promise<Buffer> {
+  const paletted = await picture.png({ palette: true, quality, dither: 0, effort: 1, compressionLevel: 0 }).toBuffer();
+  return sharp(paletted).webp({ lossless: true, effort: 2 }).toBuffer();
+}
+
+const encodeOpaque = (picture: Sharp, quality: number) => picture.webp({ quality: quality - 16, effort: 2 }).toBuffer();
 
 /** WebP at the best quality that keeps a layer small enough to swap at once over a mobile network. */
 export async function encodeLayer(picture: Sharp): Promise<Buffer> {
   const pixels = await toPixels(picture);
-  let bytes: Buffer = Buffer.alloc(0);
-  for (const settings of pixels.raw.channels === 4 ? TRANSPARENT : OPAQUE) {
-    bytes = await fromPixels(pixels)
-      .webp({ effort: 2, ...settings })
-      .toBuffer();
-    if (bytes.length < MAX_LAYER_BYTES) break;
+  const encode = pixels.raw.channels === 4 ? encodeTransparent : encodeOpaque;
+  for (let quality = 100; ; quality -= 15) {
+    const bytes = await encode(fromPixels(pixels), quality);
+    if (bytes.length < MAX_LAYER_BYTES || quality <= 40) return bytes;
   }
-  return bytes;
 }
 
 export const encodePicture = (picture: Sharp): Promise<Buffer> =>

@@ -3,9 +3,9 @@ import { disc, glow, path, ramp, rect, stroke } from './svg';
 /** Highlight, body, shade and deepest reflection. */
 const METALS = {
   brass: ['#FFF3C8', '#DDB55E', '#A87C2E', '#5F4314'],
-  bronze: ['#E2C596', '#9C7746', '#664A26', '#33230F'],
+  bronze: ['#EBD9B2', '#AA8C5C', '#6A5330', '#2A1E0E'],
   nickel: ['#FFFFFF', '#CFD2D4', '#92979C', '#4E5358'],
-  black: ['#8A8D92', '#3A3C40', '#222326', '#0C0C0E'],
+  black: ['#7C7F85', '#3A3C40', '#222326', '#0C0C0E'],
   copper: ['#FFE2CC', '#D9936A', '#A25C38', '#582C16'],
 } as const;
 export type Metal = keyof typeof METALS;
@@ -17,7 +17,7 @@ export function metalFills(metal: Metal) {
   const fill = (name: string) => `url(#${metal}-${name})`;
   return {
     defs:
-      ramp(`${metal}-face`, [light, body, body, shade], 'x1="-.2" y1="-.3" x2="1" y2="1.1"') +
+      ramp(`${metal}-face`, [light, body, shade], 'x1="-.1" y1="-.2" x2="1.1" y2="1.2"') +
       ramp(`${metal}-dish`, [shade, body, body, light], 'x2="1.2" y2="1.3"') +
       ramp(`${metal}-rod`, round) +
       ramp(`${metal}-post`, round, '') +

@@ -1,5 +1,8 @@
 import type { PlacedPixels, Pixels } from '../../pictures/pixels';
 
+const mixed = (under = 0, over = 0, opacity: number) =>
+  ((under * (255 - opacity) + over * opacity) * 257 + 32896) >> 16;
+
 /**
  * A copy of the opaque RGB `ground` with RGB or RGBA pictures laid over it. sharp's `composite` does the same in
  * floating point over the whole picture, which for hundreds of gallery pictures takes longer than encoding them.
@@ -16,12 +19,11 @@ export function pasteAll(ground: Pixels, pictures: PlacedPixels[]): Pixels {
         continue;
       }
       for (let from = y * rowBytes; from < end; from += 4, to += 3) {
-        const opacity = (input[from + 3] ?? 0) / 255;
+        const opacity = input[from + 3] ?? 0;
         if (opacity === 0) continue;
-        for (let channel = 0; channel < 3; channel++) {
-          const under = data[to + channel] ?? 0;
-          data[to + channel] = under + ((input[from + channel] ?? 0) - under) * opacity + 0.5;
-        }
+        data[to] = mixed(data[to], input[from], opacity);
+        data[to + 1] = mixed(data[to + 1], input[from + 1], opacity);
+        data[to + 2] = mixed(data[to + 2], input[from + 2], opacity);
       }
     }
   }

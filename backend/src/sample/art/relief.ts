@@ -27,7 +27,7 @@ export const joint = (outline: string) => stroke(outline, '#000', 1.6, 'stroke-o
 export const tint = ({ x, y, width, height }: Box, amount: number) =>
   rect(x, y, width, height, amount > 0 ? '#FFF8EE' : '#000', `opacity="${Math.abs(amount)}"`);
 
-export const HANDLE_AT = { x: 64, y: 1030 };
+const HANDLE_AT = { x: 64, y: 1030 };
 
 export function drawRelief({ cuts, marks = '' }: Joinery, handle: Handle): Promise<Sharp> {
   const { width, height } = LEAF_MM;

@@ -36,6 +36,6 @@ export const glow = (id: string, colors: readonly string[], centre = '') =>
 /** The content over the soft shadow that it throws from `lift` above the surface. */
 export const lifted = (lift: number, content: string) => `
   <filter id="lift-${lift}" x="-50%" y="-50%" width="200%" height="220%" color-interpolation-filters="sRGB">
-    <feDropShadow dx="${lift * 0.55}" dy="${lift}" stdDeviation="${lift * 0.55}" flood-color="#140c04" flood-opacity=".4"/>
+    <feDropShadow dx="${lift * 0.55}" dy="${lift}" stdDeviation="${lift * 0.55}" flood-color="#000" flood-opacity=".36"/>
   </filter>
   <g filter="url(#lift-${lift})">${content}</g>`;

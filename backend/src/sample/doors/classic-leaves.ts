@@ -110,12 +110,12 @@ export const CLASSIC_LEAVES = {
   },
   stars: {
     about: 'Three square panels each hold a carved eight-pointed star, a motif of Mudéjar joinery.',
-    handle: ['backplate', 'bronze'],
+    handle: ['backplate', 'black'],
     labour: 1,
     decorAreas: FRAMED,
     cuts: cells(across(130, 1840), 1, 3, 70).flatMap((panel) => [
       ...cutAll(PROFILES.stepped, panel),
-      ...cutAll(bolection, star(400, panel.y + panel.height / 2, 200)),
+      ...cutAll(bolection, star(400, panel.y + panel.height / 2, 212)),
       ...cutAll(stud, circle(400, panel.y + panel.height / 2, 18)),
     ]),
     marks: STILE_JOINTS,

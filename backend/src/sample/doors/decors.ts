@@ -14,7 +14,7 @@ const STEEL = 'url(#steel)';
 function decor(name: string, priceDelta: number, area: DecorArea, art: string): SampleOption & { area: DecorArea } {
   // A dark edge keeps pale metal visible on a pale finish.
   const edge = moved('translate(1 1.4)', art.replaceAll(GOLD, '#3a28087a').replaceAll(STEEL, '#14181c80'));
-  const metals = sheen('gold', '#EBCB7E', '#B48A38') + sheen('steel', '#EDEFF1', '#9CA3AA');
+  const metals = sheen('gold', '#E3C06E', '#AE8433') + sheen('steel', '#DDE1E5', '#8E969E');
   return { name, priceDelta, area, draw: () => fromSvg(metals + edge + art, LAYER_PX, LEAF_MM) };
 }
 
@@ -24,8 +24,8 @@ const fourCorners = (art: string) => topAndBottom(mirrored(400, art));
 
 const marquetry =
   stroke(frame(56), '#2E1B0E', 30) +
-  stroke(frame(56), '#E6CC98', 22) +
-  path(frame(56), 'none', 'stroke="#6A3A1A" stroke-width="13" stroke-dasharray="19 19"') +
+  stroke(frame(56), '#D2B078', 22) +
+  path(frame(56), 'none', 'stroke="#6A3A1A" stroke-width="14" stroke-dasharray="26 9"') +
   fourCorners(rect(34, 34, 44, 44, '#2E1B0E') + path('M56 37l19 19-19 19-19-19z', '#E6CC98'));
 
 const meander = topAndBottom(

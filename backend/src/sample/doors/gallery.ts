@@ -23,7 +23,7 @@ type OptionIndex = Pick<CatalogIndex, 'options'>;
 
 const PORTRAIT = { width: 640, height: 800 };
 /** At the layers' own scale, so that nothing is enlarged. */
-const CLOSE_UP = { scale: 0.6, centreX: 392, floorY: 1300 };
+const CLOSE_UP = { scale: 0.6, floorY: 1300 };
 
 export function lookWith(model: DoorModel, index: OptionIndex, wanted?: Partial<DoorChoice>): DoorLook {
   const door = mendDoor(model, index, wanted);
@@ -45,7 +45,7 @@ function interiorFor(model: DoorModel, colorId = ''): Interior {
         ],
       }
     : {
-        wall: isPale ? 'olive' : 'chalk',
+        wall: isPale ? 'clay' : 'chalk',
         furniture: [
           ['printOverStool', -750],
           ['tree', 810],
@@ -60,22 +60,23 @@ interface Shot {
 }
 
 /** Shots that share layers are painted one after another, so that a small cache serves most of them. */
-async function paintShots(shots: Shot[], { readMedia, saveMedia }: SampleMedia): Promise<string[]> {
-  const layers = pixelCache(shots[0]?.staging.scale === CLOSE_UP.scale ? 32 : 96);
-  const rooms = pixelCache(24);
+async function paintShots(shots: Shot[], cacheSize: number, { readMedia, saveMedia }: SampleMedia): Promise<string[]> {
+  const layers = pixelCache(cacheSize);
+  const rooms = pixelCache(40);
   const finishOf = ({ look }: Shot) => `${look.colorUrl} ${look.casingMm}`;
   const queue = [...shots.entries()].sort(([, a], [, b]) => finishOf(a).localeCompare(finishOf(b)));
   const urls: string[] = [];
   await inBatches(queue, async ([at, { look, staging, interior }]) => {
-    const draw = (svg: string) => fromSvg(svg, staging.size);
-    const [room, shadow, door] = await Promise.all([
-      rooms(JSON.stringify({ interior }), () =>
-        toPixels(draw(interior ? interiorSvg(staging, interior) : roomSvg(staging)).removeAlpha()),
-      ),
-      rooms(`${look.casingMm}`, () => toPixels(draw(casingShadowSvg(staging)))),
+    const [backdrop, door] = await Promise.all([
+      rooms(JSON.stringify([interior, look.casingMm]), async () => {
+        const room = await rooms(JSON.stringify([interior]), () =>
+          toPixels(fromSvg(interior ? interiorSvg(staging, interior) : roomSvg(staging), staging.size).removeAlpha()),
+        );
+        return pasteAll(room, [overlayAt(await toPixels(fromSvg(casingShadowSvg(staging), staging.size)))]);
+      }),
       layerOverlays(drawDoor(look).layers, readMedia, staging, layers),
     ]);
-    urls[at] = await saveMedia(await encodePicture(fromPixels(pasteAll(room, [overlayAt(shadow), ...door]))), 'webp');
+    urls[at] = await saveMedia(await encodePicture(fromPixels(pasteAll(backdrop, door))), 'webp');
   });
   return urls;
 }
@@ -89,9 +90,10 @@ export async function paintGalleries(models: DoorModel[], index: OptionIndex, me
     const look = lookWith(model, index, { colorId, glassId: model.glassIds[1] });
     return { ...shot(look), interior: interiorFor(model, colorId) };
   });
-  const wholeDoors = await paintShots([...standard.map((look) => shot(look)), ...furnished], media);
+  const wholeDoors = await paintShots([...standard.map((look) => shot(look)), ...furnished], 96, media);
   const closeUps = await paintShots(
     standard.map((look) => shot(look, CLOSE_UP)),
+    48,
     media,
   );
   return models.map((_, at) =>

@@ -38,7 +38,7 @@ export interface ModelPlan {
   fields: Omit<DoorModel, 'id' | 'name' | 'images' | 'reliefUrl' | 'updatedAt'>;
 }
 
-/** The list with its `turn`th entry first, as the default. Every third model also goes without the last entry. */
+/** The list with its `turn`th entry first, as the default. Every third model also lacks its collection's last color. */
 function offer(kind: OptionKind, keys: string[], turn: number): string[] {
   const ids = keys.map((key) => optionId(kind, key));
   const first = ids.splice(turn % Math.max(1, ids.length), 1);
@@ -66,6 +66,8 @@ function glassIds(collection: SampleCollection, { glazing }: LeafDesign, turn: n
   const [shown, ...others] = offer('glass', stained, turn);
   return [...(shown ? [shown] : []), ...offer('glass', plain, 0), ...others, NONE_ID];
 }
+
+const share = (length: number, whole: number) => Number((length / whole).toFixed(4));
 
 function planModel(collection: SampleCollection, leaf: LeafDesign, turn: number): ModelPlan {
   const { series, prices, isPremium = false } = collection;
@@ -100,8 +102,6 @@ function planModel(collection: SampleCollection, leaf: LeafDesign, turn: number)
     },
   };
 }
-
-const share = (length: number, whole: number) => Number((length / whole).toFixed(4));
 
 export const planModels = (): ModelPlan[] =>
   times(SERIES_LENGTH, (turn) =>

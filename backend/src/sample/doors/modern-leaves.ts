@@ -8,7 +8,7 @@ import { FRAMED, type LeafDesign } from './leaf-design';
 
 const { shaker, stepped, routed, groove, reed, flute, board } = PROFILES;
 
-const line = (x1: number, y1: number, x2: number, y2: number) => bar(x1, y1, x2, y2, 8);
+const line = (x1: number, y1: number, x2: number, y2: number) => bar(x1, y1, x2, y2, 9);
 const field = across(130, 1840);
 const barnPanels = cells(field, 1, 2, 130);
 const portal = arched(oblong(150, 170, 500, 1900), 250);
@@ -34,7 +34,7 @@ export const MODERN_LEAVES = {
     labour: 0.2,
     decorAreas: FRAMED,
     cuts: cutAll(shaker, across(130, 1190), across(1320, 1830)),
-    marks: STILE_JOINTS + tint(across(130, 1190), -0.03) + tint(across(1320, 1830), -0.03),
+    marks: STILE_JOINTS,
   },
   ladder: {
     about: 'Five equal flat panels climb the leaf like the rungs of a ladder.',
@@ -42,7 +42,7 @@ export const MODERN_LEAVES = {
     labour: 0.4,
     decorAreas: FRAMED,
     cuts: cutAll(shaker, ...cells(field, 1, 5, 96)),
-    marks: STILE_JOINTS + cells(field, 1, 5, 96).reduce((marks, panel) => marks + tint(panel, -0.03), ''),
+    marks: STILE_JOINTS,
   },
   banded: {
     about: 'Fine grooves divide the face into six broad bands, which make a narrow hall look wider.',

@@ -175,9 +175,18 @@ const starTile = (x: number, y: number) =>
   repeated(8, (at) => placed(x, y, at * 45, piece('M0 0L-25-60 0-98 25-60z', inTurn(at, 'amber', 'cream')))) +
   jewel(x, y, 24, 'red');
 const alhambra =
-  wholeSheet(fill('cream')) +
-  repeated(5, (row) => repeated(3, (at) => placed(at * 240, 20 + row * 240, 45, pane(-34, -34, 68, 68, 'blue')))) +
-  repeated(4, (row) => both(starTile(120, 140 + row * 240)));
+  pane(36, 36, 408, 928, 'cream') +
+  repeated(3, (at) => lead(`M36 ${190 + at * 310}H444`)) +
+  lead('M240 36V964') +
+  [345, 655]
+    .map((y) =>
+      both(
+        lead(`M36 ${y}L190 ${y - 155}M36 ${y}L190 ${y + 155}`) + placed(36, y, 45, pane(-52, -52, 104, 104, 'blue')),
+      ),
+    )
+    .join('') +
+  repeated(3, (at) => moved(`translate(240 ${190 + at * 310}) scale(1.28)`, starTile(0, 0))) +
+  border('amber', 'teal');
 
 const harlequin =
   repeated(13, (row) =>
