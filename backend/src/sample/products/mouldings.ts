@@ -3,9 +3,9 @@ import { bead, facets, ogee, rollOff, rollOn, type Profile } from '../art/profil
 import { lifted, moved, path, ramp, stroke, times } from '../art/svg';
 import type { SampleProduct, Still } from './studio';
 
-const PAINTED = { face: '#F3F1EB', end: '#C4A57C', grainDepth: 0 };
+const PAINTED = { face: '#EFEDE7', end: '#C4A57C', grainDepth: 0 };
 const OAK = { face: '#C79C66', end: '#A67A48', grainDepth: 0.16 };
-const WALNUT = { face: '#7A5033', end: '#58381F', grainDepth: 0.3 };
+const WALNUT = { face: '#85593A', end: '#58381F', grainDepth: 0.3 };
 
 const brightened = (hex: string, factor: number) =>
   `rgb(${[...Buffer.from(hex.slice(1), 'hex')].map((value) => Math.min(255, Math.round(value * factor))).join()})`;
@@ -30,7 +30,7 @@ function sawnLength(profile: Profile, { face, end, grainDepth }: typeof PAINTED)
     const tilt = Math.atan2(to[1] - from[1], to[0] - from[0]);
     const light = Math.cos(tilt - 0.7) - 0.84;
     const outline = `M${seen(from)}l${dx} ${dy}l${(to[0] - from[0]) * 0.94} ${(to[0] - from[0]) * 0.26 - to[1] + from[1]}L${seen(to)}z`;
-    const color = brightened(face, 1 + light * 0.3);
+    const color = brightened(face, 1.03 + light * 0.36);
     return path(outline, color, `stroke="${color}" stroke-width=".25" stroke-linejoin="round"`) + grain(from, to, at);
   });
   const cut =
