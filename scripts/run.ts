@@ -9,12 +9,12 @@ export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 const PATH = [path.join(ROOT, 'node_modules', '.bin'), process.env.PATH].join(path.delimiter);
 
 /** Runs a fixed command line in a folder of the project, and rejects if it fails. */
-export function run(command: string, folder = '.', env: Record<string, string> = {}): Promise<void> {
+export function run(command: string, folder = '.', output: 'inherit' | 'ignore' = 'inherit'): Promise<void> {
   const child = spawn(command, {
     cwd: path.join(ROOT, folder),
-    env: { ...process.env, ...EXPO_ENV, PATH, ...env },
+    env: { ...process.env, ...EXPO_ENV, PATH },
     shell: true,
-    stdio: 'inherit',
+    stdio: ['inherit', output, 'inherit'],
   });
   return new Promise((resolve, reject) => {
     child.on('error', reject);
