@@ -41,6 +41,8 @@ export const asFieldCode = (text: unknown): FieldCode => FIELD_CODES.find((code)
 
 // Every zod message is a field code, so that a form and the server name a fault alike.
 z.config({
+  // zod would compile parsers with `eval`, which our pages' security policy forbids.
+  jitless: 'document' in globalThis,
   customError: (issue): FieldCode => {
     if (issue.input === undefined || issue.input === null || issue.input === '') return 'required';
     if (issue.code === 'too_small') return issue.origin === 'array' ? 'required' : 'too_small';

@@ -1,4 +1,4 @@
-import { doorParams, OPTION_KINDS, type CatalogIndex, type DoorModel } from '@doors/domain';
+import { doorParams, OPTION_KINDS, type CatalogIndex, type DoorModel, type Size } from '@doors/domain';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GlyphTile } from '@/components/ui/glyph';
@@ -55,11 +55,17 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
   const choices = useRef<ScrollView>(null);
   const sizeTop = useRef(0);
 
+  const showSize = () => choices.current?.scrollTo({ y: sizeTop.current });
+  const pickSize = (size: Size, isCustomSize: boolean) => {
+    chooseSize(size, isCustomSize);
+    // The fields open under the chips, which may be at the bottom edge.
+    if (isCustomSize) requestAnimationFrame(showSize);
+  };
   /** False, after showing the size's error, if there is no door to act on yet. */
   const checkSize = () => {
     if (sizeIsValid) return true;
     feel.error();
-    choices.current?.scrollTo({ y: sizeTop.current });
+    showSize();
     return false;
   };
   const add = async () => {
@@ -103,7 +109,7 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
               widthMm={choice.widthMm}
               heightMm={choice.heightMm}
               typed={typed}
-              onChoose={chooseSize}
+              onChoose={pickSize}
               onType={typeSize}
             />
           </View>

@@ -26,6 +26,7 @@ const useSheet = themed((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.card,
   },
+  size: { marginTop: SPACE.m },
   caption: { fontSize: 12, lineHeight: 15 },
 }));
 
@@ -55,20 +56,31 @@ export function Preview({ item, height, onTryOn, onSave }: PreviewProps) {
   const { t, language } = useWords();
   const [zoomed, setZoomed] = useState(false);
   const doorRoom = useContentWidth() - 2 * SIDE_WIDTH;
+  const { look } = item.door;
   const label = `${item.name}: ${itemSummary(item, language)}`;
   return (
     <View testID="door-preview" style={sheet.frame}>
       {/* The room is a lit picture in both themes. */}
       <SchemeContext value="light">
-        <DoorInRoom look={item.door.look} height={height} maxDoorWidth={doorRoom} label={label} />
+        <DoorInRoom look={look} height={height} maxDoorWidth={doorRoom} label={label} />
         <View style={[sheet.side, sheet.left]}>
           <WallControl icon="expand-outline" label={t('configurator.enlarge')} onPress={() => setZoomed(true)} />
+          <Txt
+            aria-hidden
+            kind="caption"
+            color="inkSecond"
+            center
+            maxFontSizeMultiplier={1.15}
+            style={[sheet.caption, sheet.size]}
+          >
+            {`${look.widthMm} × ${look.heightMm}\n${t('common.mm')}`}
+          </Txt>
         </View>
         <View style={[sheet.side, sheet.right]}>
           <WallControl icon="scan-outline" label={t('configurator.tryOn')} onPress={onTryOn} />
           <WallControl icon="bookmark-outline" label={t('configurator.save.title')} onPress={onSave} />
         </View>
-        {zoomed && <ZoomView look={item.door.look} label={label} onClose={() => setZoomed(false)} />}
+        {zoomed && <ZoomView look={look} label={label} onClose={() => setZoomed(false)} />}
       </SchemeContext>
     </View>
   );

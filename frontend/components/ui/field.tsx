@@ -18,6 +18,7 @@ export const useFieldSheet = themed((colors) => ({
   },
   focused: { borderColor: colors.link, boxShadow: `0 0 0 1px ${colors.link}` },
   wrong: { borderColor: colors.bad },
+  focusedWrong: { boxShadow: `0 0 0 1px ${colors.bad}` },
   input: {
     flex: 1,
     minWidth: 0,
@@ -69,7 +70,7 @@ export function InputBox({ label, wrong, before, after, onFocus, onBlur, ...inpu
   const colors = usePalette();
   const [focused, setFocused] = useState(false);
   return (
-    <Row style={[sheet.box, focused && sheet.focused, wrong && sheet.wrong]}>
+    <Row style={[sheet.box, focused && sheet.focused, wrong && sheet.wrong, focused && wrong && sheet.focusedWrong]}>
       {before}
       <TextInput
         aria-label={label}

@@ -1,0 +1,116 @@
+import { expect, test } from '../support/shop';
+import {
+  addToOrder,
+  button,
+  chooseOption,
+  enterCustomSize,
+  livePrice,
+  openConfigurator,
+  option,
+} from '../support/shopper';
+
+const priceOf = async (page) => Number((await livePrice(page).innerText()).replace(/\D/g, ''));
+const preview = (page) => page.getByTestId('door-preview');
+const picture = (page) => preview(page).screenshot();
+
+test('Acceptance check 2: a 1,500 color on a 12,000 model shows 13,500, with no request for it', async ({ page }) => {
+  await openConfigurator(page, 'neva-1');
+  await expect(livePrice(page)).toHaveText('12,000 ₽');
+  const requests: string[] = [];
+  page.on('request', (request) => requests.push(request.url()));
+  await chooseOption(page, 'Color', 'Oak');
+  await expect(livePrice(page)).toHaveText('13,500 ₽');
+  expect(requests.filter((url) => !/\/media\/|\/assets\/|^blob:/.test(url))).toEqual([]);
+
+  await button(page, /^Price details/).click();
+  await expect(page.getByRole('dialog')).toContainText(/Base price12,000\s₽Color: Oak\+1,500\s₽.*One door13,500\s₽/);
+});
+
+test('Acceptance check 3: 900 × 2100 on a premium model adds 20%', async ({ page, shop }) => {
+  const { basePrice } = (await shop.catalog()).models.find((model) => model.id === 'verona-2');
+  await openConfigurator(page, 'verona-2');
+  const standard = await priceOf(page);
+  await enterCustomSize(page, '900', '2100');
+  await expect.poll(() => priceOf(page)).toBe(standard + Math.round(basePrice * 0.2));
+  await expect(preview(page).getByRole('img')).toHaveAccessibleName(/900\s×\s2100/);
+});
+
+test('Acceptance check 4: a custom width of 1300 shows an error and adds nothing', async ({ page }) => {
+  await openConfigurator(page, 'verona-2');
+  await enterCustomSize(page, '1300', '2100');
+  await button(page, 'Add to order').click();
+  await expect(page.getByText('Width must be 500–1200 mm')).toBeInViewport();
+  await page.goto('/basket');
+  await expect(page.getByText('Your order is empty')).toBeVisible();
+});
+
+test('every kind of option and the size change the picture, which stays in view with the price', async ({ page }) => {
+  await openConfigurator(page, 'verona-2');
+  for (const kind of ['Color', 'Casing', 'Decor', 'Glass', 'Size']) {
+    const before = await picture(page);
+    await page.getByRole('radiogroup', { name: kind }).getByRole('radio', { checked: false }).first().click();
+    await expect.poll(async () => (await picture(page)).equals(before), kind).toBe(false);
+    await expect(preview(page)).toBeInViewport({ ratio: 0.99 });
+    await expect(livePrice(page)).toBeInViewport();
+  }
+});
+
+test('while a new layer is on its way, the old door stays painted', async ({ page, shop }) => {
+  const { layerUrl } = (await shop.catalog()).options.find((each) => each.id === 'color-oak');
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route(`**${layerUrl}`, (route) => held.then(() => route.continue()));
+  await openConfigurator(page, 'neva-1');
+  const door = () => preview(page).locator('img').first().screenshot();
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-testid=door-preview] img')].every((img: any) => img.complete),
+  );
+  const white = await door();
+
+  await chooseOption(page, 'Color', 'Oak');
+  await expect(livePrice(page)).toHaveText('13,500 ₽');
+  expect((await door()).equals(white)).toBe(true);
+  release();
+  await expect.poll(async () => (await door()).equals(white)).toBe(false);
+});
+
+test('the door opens full screen and zooms', async ({ page }) => {
+  await openConfigurator(page, 'verona-2');
+  await button(page, 'Enlarge').click();
+  await button(page, 'Zoom in').click();
+  await expect.poll(async () => (await page.getByTestId('zoomed-door').boundingBox()).width).toBe(780);
+  await page.keyboard.press('Escape');
+  await expect(page.getByTestId('zoomed-door')).toBeHidden();
+});
+
+test('a shared link reopens the exact door', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openConfigurator(page, 'verona-2');
+  await page.getByRole('radiogroup', { name: 'Glass' }).getByRole('radio').last().click();
+  await enterCustomSize(page, '1 010', '2150');
+  const door = await preview(page).getByRole('img').getAttribute('aria-label');
+  const price = await livePrice(page).innerText();
+  await button(page, 'Share this door').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+
+  await page.goto(await page.evaluate(() => navigator.clipboard.readText()));
+  await expect(preview(page).getByRole('img')).toHaveAccessibleName(door);
+  await expect(livePrice(page)).toHaveText(price);
+});
+
+test('a link with an unknown model or option says so', async ({ page }) => {
+  await page.goto('/doors/no-such-door/configure');
+  await expect(page.getByText('No longer available')).toBeVisible();
+  await page.goto('/doors/neva-1/configure?color=color-oak&casing=no-such-casing');
+  await expect(page.getByText(/we chose another: casing/)).toBeVisible();
+  await expect(option(page, 'Color', 'Oak')).toBeChecked();
+});
+
+test('the quantity multiplies the price and reaches the basket', async ({ page }) => {
+  await openConfigurator(page, 'neva-1');
+  await button(page, 'Increase quantity').click({ clickCount: 2 });
+  await expect(livePrice(page)).toHaveText('36,000 ₽');
+  await addToOrder(page);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Basket, 3' })).toBeVisible();
+});
