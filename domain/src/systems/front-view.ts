@@ -1,4 +1,5 @@
-import { leafAt, slides, type LeafSegment, type Linkage } from './geometry';
+import type { DoorLook } from '../door/layers';
+import { drawnOverlapMm, leafAt, slides, type LeafSegment, type Linkage, type Movement } from './geometry';
 
 // The leaf as someone in the room sees it, in millimetres on the wall, rightwards from the middle of the doorway.
 // Door art has its handle on the left, so the jamb is on the right. The eye is level with the middle of the leaf, and
@@ -6,10 +7,13 @@ import { leafAt, slides, type LeafSegment, type Linkage } from './geometry';
 const EYE_DISTANCE_MM = 5600;
 const EYE_SIDEWAYS_MM = -1300;
 
-export const LEAF_THICKNESS_MM = 40;
+const LEAF_THICKNESS_MM = 40;
 
 /** The rail of a wall-sliding door: its height, and how far it runs past the leaf's travel. */
 export const RAIL = { heightMm: 70, overrunMm: 40, color: '#3A3C40' };
+
+/** What shows through the open doorway. */
+export const NEXT_ROOM = { wallLit: '#B9B8AC', wallShade: '#8C8D83', floor: '#937652', floorShare: 0.14 };
 
 /** An upright rectangle in perspective. `spotOnFace` says how the numbers place its points. */
 export interface Face {
@@ -67,6 +71,11 @@ export function spotOnFace(face: Face, alongMm: number) {
 export const alongFace = (face: Face, x: number) =>
   (x - face.centreX) / (face.scale * face.across + face.depth * (x - face.centreX));
 
+/** The door whose casing frames this leaf's doorway: a smaller one, where the leaf laps over the wall. */
+export function doorwayLook(look: DoorLook, movement: Movement): DoorLook {
+  const overlap = drawnOverlapMm(movement);
+  return { ...look, widthMm: look.widthMm - 2 * overlap, heightMm: look.heightMm - overlap };
+}
+
 /** The middle of all that the motion covers, for centring a picture. */
-export const motionCentreX = ({ movement, widthMm }: Linkage) =>
-  widthMm * (movement === 'wall_sliding' ? 0.52 : slides(movement) ? 0 : 0.08);
+export const motionCentreX = ({ movement, widthMm }: Linkage) => widthMm * (slides(movement) ? 0.5 : 0.06);

@@ -1,0 +1,53 @@
+import { checkFit, claimsOf, doorSystemSchema, hardwareOf } from '@doors/domain';
+import { STAMP } from '@doors/domain/testing/shop';
+import { anOpening } from '@doors/domain/testing/systems';
+import { createHash } from 'node:crypto';
+import { PDFDocument } from 'pdf-lib';
+import { sampleDoors } from '../doors';
+import { sampleSystems } from '.';
+
+const files = new Map<string, Buffer>();
+const media = {
+  readMedia: async (url) => files.get(url),
+  async saveMedia(bytes, extension) {
+    const url = `/media/${createHash('sha1').update(bytes).digest('hex')}.${extension}`;
+    files.set(url, bytes);
+    return url;
+  },
+};
+
+let systems;
+beforeAll(async () => {
+  const drafts = await sampleSystems({ ...media, ...(await sampleDoors(1, media)) });
+  systems = drafts.map((draft) => doorSystemSchema.parse({ ...draft, updatedAt: STAMP }));
+}, 120_000);
+
+it('covers every mechanism with six systems, each in three different pictures', () => {
+  expect(systems).toHaveLength(6);
+  expect(new Set(systems.map(({ mechanism }) => mechanism)).size).toBe(5);
+  expect(new Set(systems.flatMap(({ images }) => images)).size).toBe(18);
+});
+
+it.each(['2026-01-01', '2044-01-01'])('has every system patented and tested on %s', (today) => {
+  for (const system of systems) expect(claimsOf(system, today)).toMatchObject({ patented: true, tested: true });
+});
+
+it('shows an application, a lapsed patent and an in-house test', () => {
+  const statuses = systems.flatMap(({ patents }) => patents.map(({ status }) => status));
+  expect(new Set(statuses)).toEqual(new Set(['granted', 'pending', 'lapsed']));
+  expect(systems.flatMap(({ tests }) => tests).some((test) => !test.isIndependent)).toBe(true);
+});
+
+it('marks every record and its document as a sample', async () => {
+  for (const record of systems.flatMap(({ patents, tests }) => [...patents, ...tests])) {
+    expect(record.isSample).toBe(true);
+    expect(record.number ?? record.reportNumber).toMatch(/^SAMPLE-/);
+    const pdf = await PDFDocument.load(new Uint8Array(files.get(record.documentUrl)));
+    expect(pdf.getTitle()).toMatch(/^SAMPLE\./);
+  }
+});
+
+it('fits every system into a usual opening in a thick wall', () => {
+  const opening = anOpening({ wallThicknessMm: 125 });
+  expect(systems.map((system) => checkFit(hardwareOf(system), opening).verdict)).toEqual(Array(6).fill('fits'));
+});
