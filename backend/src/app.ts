@@ -19,7 +19,6 @@ export function createApp(services: Services, distDir?: string): Express {
     .disable('etag')
     .set('trust proxy', config.trustProxy || false);
 
-  app.use(logRefusals(log));
   app.use(shopRoutes(services));
   app.use('/media', mediaRoutes(services.media));
   app.use(pageHeaders(config.publicUrl));
@@ -28,6 +27,6 @@ export function createApp(services: Services, distDir?: string): Express {
     app.use('/admin', builtSite(path.join(distDir, 'admin')), refuseUnknown);
     app.use(builtSite(path.join(distDir, 'web')));
   }
-  app.use(refuseUnknown, answerErrors(log));
+  app.use(refuseUnknown, logRefusals(log), answerErrors(log));
   return app;
 }

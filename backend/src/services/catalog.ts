@@ -44,7 +44,7 @@ export class CatalogService {
   private readonly records = perList(() => new Map<string, StoredRecord['record']>());
   private readonly deletedAt = perList(() => new Map<string, string>());
   private head: CatalogHead;
-  private claimsDay = '';
+  private claimsMinute = 0;
   private changes = 0;
 
   constructor(db: Connection) {
@@ -175,11 +175,11 @@ export class CatalogService {
     this.changes += 1;
   }
 
-  /** A patent runs out with no edit, so each new day rewrites the systems whose claims it changes. */
+  /** A patent runs out with no edit, so the first read of each minute rewrites the systems whose claims have changed. */
   private reviewClaims(): void {
-    const today = claimDate();
-    if (today === this.claimsDay) return;
-    this.claimsDay = today;
+    const minute = Math.floor(Date.now() / 60_000);
+    if (minute === this.claimsMinute) return;
+    this.claimsMinute = minute;
     const doorSystems = [...this.map('doorSystems').values()].flatMap((system) => {
       const flags = claimFlags(system);
       return flags.patented === system.patented && flags.tested === system.tested ? [] : [{ ...system, ...flags }];
