@@ -10,7 +10,7 @@ import { useWords } from '@/hooks/use-words';
 import { longDate } from '@/locales/dates';
 
 const sheet = StyleSheet.create({
-  cover: { aspectRatio: 3 / 2, borderRadius: ROUND.l },
+  cover: { aspectRatio: 8 / 5, borderRadius: ROUND.l },
   dateline: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });
 

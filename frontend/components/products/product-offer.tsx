@@ -39,14 +39,14 @@ export function ProductOffer({ product, catalog, index }: { product: Product } &
   const category = catalog.categories.find(({ id }) => id === product.categoryId);
   return (
     <Page title={category?.name ?? t('products.title')} footer={footer}>
-      <Gallery urls={product.images} aspect={4 / 3} label={product.name} />
+      <Gallery urls={product.images} aspect={1} label={product.name} />
       <Panel>
         <Txt kind="title" role="heading" aria-level={2}>
           {product.name}
         </Txt>
         <Row style={sheet.apart}>
           <Txt kind="strong" color="link">
-            {t('products.each', { price: money(product.price) })}
+            {money(product.price)}
           </Txt>
           {product.isSample && <Tag tone="notice" label={t('common.sample')} />}
         </Row>

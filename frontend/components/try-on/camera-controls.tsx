@@ -1,4 +1,4 @@
-import type { ScreenPoint } from '@doors/domain';
+import { PALETTES, type ScreenPoint } from '@doors/domain';
 import { ActivityIndicator, View } from 'react-native';
 import { RoundButton } from '@/components/ui/buttons';
 import { Press } from '@/components/ui/press';
@@ -14,7 +14,15 @@ const ZOOM_STEP = 1.1;
 
 const useSheet = themed((colors) => ({
   bar: { alignItems: 'flex-start', pointerEvents: 'box-none' },
-  glass: { backgroundColor: colors.scrim },
+  // Dark enough for white text over a white wall.
+  glass: { backgroundColor: PALETTES.dark.scrim },
+  pill: {
+    flexShrink: 1,
+    minHeight: TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.m,
+    borderRadius: TARGET / 2,
+  },
   // Taps go through the hint, since a corner of the doorway may lie under it.
   hint: {
     flex: 1,
@@ -90,7 +98,11 @@ export function ShutterBar({ ready, busy, onShoot, onMarkAgain, onZoom }: Shutte
   return (
     <Row style={sheet.controls}>
       <Row style={sheet.side}>
-        <GlassButton icon="scan-outline" label={t('tryOn.markAgain')} disabled={busy} onPress={onMarkAgain} />
+        <Press disabled={busy} style={[sheet.glass, sheet.pill]} onPress={onMarkAgain}>
+          <Txt kind="tag" color="onFill" center maxFontSizeMultiplier={1.15}>
+            {t('tryOn.markAgain')}
+          </Txt>
+        </Press>
       </Row>
       <Press aria-label={t('tryOn.shoot')} aria-busy={busy} disabled={!ready} style={sheet.ring} onPress={onShoot}>
         <View style={sheet.disc}>{busy && <ActivityIndicator aria-hidden color={colors.fill} />}</View>
