@@ -1,3 +1,52 @@
 import { pair } from './pair';
 
-export const feedback = pair({}, {});
+export const feedback = pair(
+  {
+    title: 'Feedback',
+    topic: 'Topic',
+    name: 'Name',
+    contact: 'Phone or e-mail',
+    message: 'Message',
+    prompts: {
+      question: 'What would you like to know?',
+      custom_project: 'Describe the door or the opening: sizes, finish, anything unusual.',
+      door_system: 'Which room is it for, and what should the door solve?',
+      complaint: 'What went wrong? Add the order number if you have one.',
+    },
+    send: 'Send',
+    sent: 'Message sent. Thank you!',
+    queued: 'Message queued. It will be sent as soon as we can be reached.',
+    refused: 'The message was not accepted. Check it and send it again.',
+    attached: 'Attached to your message',
+    detach: 'Remove the attachment',
+    attach: 'Attach {{name}} again',
+    leave: 'Discard this message?',
+    leaveHint: 'It has not been sent.',
+    keep: 'Keep writing',
+    discard: 'Discard',
+  },
+  {
+    title: 'Обратная связь',
+    topic: 'Тема',
+    name: 'Имя',
+    contact: 'Телефон или почта',
+    message: 'Сообщение',
+    prompts: {
+      question: 'Что вы хотите узнать?',
+      custom_project: 'Опишите дверь или проём: размеры, отделку, особенности.',
+      door_system: 'Для какой комнаты дверь и какую задачу она должна решить?',
+      complaint: 'Что случилось? Укажите номер заказа, если он есть.',
+    },
+    send: 'Отправить',
+    sent: 'Сообщение отправлено. Спасибо!',
+    queued: 'Сообщение в очереди. Отправим, как только появится связь.',
+    refused: 'Сообщение не принято. Проверьте его и отправьте снова.',
+    attached: 'Приложено к сообщению',
+    detach: 'Убрать вложение',
+    attach: 'Снова приложить {{name}}',
+    leave: 'Удалить сообщение?',
+    leaveHint: 'Оно не отправлено.',
+    keep: 'Продолжить',
+    discard: 'Удалить',
+  },
+);

@@ -1,3 +1,8 @@
-import { Page } from '@/components/ui/page';
+import { WithCatalog } from '@/components/shell/catalog-page';
+import { Comparison } from '@/components/systems/compare/comparison';
+import { useWords } from '@/hooks/use-words';
 
-export const SystemCompareRoute = () => <Page title="SystemCompare" />;
+export function SystemCompareRoute() {
+  const { t } = useWords();
+  return <WithCatalog title={t('systems.compare.title')}>{(loaded) => <Comparison loaded={loaded} />}</WithCatalog>;
+}

@@ -1,0 +1,69 @@
+import { badgesOf, type ClaimBadge, type DoorSystem } from '@doors/domain';
+import { useState } from 'react';
+import { Glyph } from '@/components/ui/glyph';
+import { Press } from '@/components/ui/press';
+import { Sheet } from '@/components/ui/sheet';
+import { Row } from '@/components/ui/surfaces';
+import { ROUND, SPACE, TARGET, themed } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useClaims } from '@/hooks/use-claims';
+import { useWords } from '@/hooks/use-words';
+import { CLAIM_LOOKS, Evidence } from './evidence';
+
+const useSheet = themed((colors) => ({
+  // The targets are taller than the pills, and reach into the space around the row.
+  badges: { flexWrap: 'wrap', rowGap: 0, marginVertical: -SPACE.s },
+  target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center' },
+  pill: { gap: 0, overflow: 'hidden', alignItems: 'stretch', borderRadius: ROUND.m },
+  claim: { flexShrink: 1, gap: SPACE.xs, paddingHorizontal: SPACE.s, paddingVertical: 6, backgroundColor: colors.wash },
+  sample: { paddingLeft: 6, paddingRight: SPACE.s, backgroundColor: colors.notice },
+  shrink: { flexShrink: 1 },
+  outlined: { borderWidth: 1, borderColor: colors.line },
+}));
+
+/** The claims that hold today. Each opens the records behind it. */
+export function ClaimBadges({ system }: { system: DoorSystem }) {
+  const sheet = useSheet();
+  const { t } = useWords();
+  const claims = useClaims(system);
+  const [opened, setOpened] = useState<ClaimBadge['kind'] | null>(null);
+  const badges = badgesOf(claims);
+  if (badges.length === 0) return null;
+
+  const shown =
+    opened === 'tested' ? { tests: claims.tests } : { patents: [...claims.patents, ...claims.applications] };
+  return (
+    <Row style={sheet.badges}>
+      {badges.map(({ kind, isSample }) => (
+        <Press
+          key={kind}
+          aria-label={t(`systems.claims.${kind}`) + (isSample ? `, ${t('common.sample')}` : '')}
+          accessibilityHint={t('systems.claims.opensEvidence')}
+          style={sheet.target}
+          onPress={() => setOpened(kind)}
+        >
+          <Row style={sheet.pill}>
+            <Row style={sheet.claim}>
+              <Glyph name={CLAIM_LOOKS[kind].icon} size={14} color="onWash" />
+              <Txt kind="tag" color="onWash" style={sheet.shrink}>
+                {t(`systems.claims.${kind}`)}
+              </Txt>
+            </Row>
+            {isSample && (
+              <Row style={sheet.sample}>
+                <Txt kind="caption" color="onNotice">
+                  {t('common.sample')}
+                </Txt>
+              </Row>
+            )}
+          </Row>
+        </Press>
+      ))}
+      {badges.some(({ kind }) => kind === opened) && (
+        <Sheet title={system.name} onClose={() => setOpened(null)}>
+          <Evidence {...shown} style={sheet.outlined} />
+        </Sheet>
+      )}
+    </Row>
+  );
+}

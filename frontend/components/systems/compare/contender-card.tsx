@@ -1,0 +1,124 @@
+import { formatSize, type Appraisal } from '@doors/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Glyph, GlyphTile } from '@/components/ui/glyph';
+import { Press } from '@/components/ui/press';
+import { Panel, Row, Rule, Tag } from '@/components/ui/surfaces';
+import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+import { framePlan, Plan } from '../motion/plan';
+import { useFigures } from '../use-figures';
+
+const PLAN_SIDE = 72;
+const VERDICT_LOOKS = {
+  fits: { tone: 'good', icon: 'checkmark-circle' },
+  misfit: { tone: 'bad', icon: 'close-circle' },
+  unknown: { tone: 'neutral', icon: 'resize' },
+} as const;
+
+const useSheet = themed((colors) => ({
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  plan: { overflow: 'hidden', borderRadius: ROUND.m, backgroundColor: colors.inset },
+  words: { flex: 1, gap: SPACE.xs },
+  cells: { alignItems: 'flex-start' },
+  cell: { flex: 1, gap: 2 },
+}));
+
+function Cell({ label, value, note }: { label: string; value: string; note?: string | false }) {
+  return (
+    <View accessible style={useSheet().cell}>
+      <Txt kind="caption" color="inkFaint">
+        {label}
+      </Txt>
+      <Txt kind="strong">{value}</Txt>
+      {note ? (
+        <Txt kind="caption" color="inkSecond">
+          {note}
+        </Txt>
+      ) : null}
+    </View>
+  );
+}
+
+/** The same three columns on every card, so that the eye can run down them. */
+function Findings({ appraisal: { fit, floor, passageMm, wallThicknessMm, freeWallMm } }: { appraisal: Appraisal }) {
+  const sheet = useSheet();
+  const { t } = useWords();
+  const { mm, area, misfit } = useFigures();
+  const thick = wallThicknessMm > 0 && t('systems.compare.thick');
+  const wall =
+    freeWallMm > 0
+      ? {
+          value: mm(freeWallMm),
+          note: thick ? t('systems.compare.longAndThick', { length: mm(wallThicknessMm) }) : t('systems.compare.long'),
+        }
+      : { value: thick ? mm(wallThicknessMm) : t('systems.compare.anyWall'), note: thick };
+  return (
+    <>
+      {fit.verdict === 'misfit' && (
+        <Txt kind="small" color="bad">
+          {fit.misfits.map(misfit).join('\n')}
+        </Txt>
+      )}
+      <Rule />
+      <Row style={sheet.cells}>
+        <Cell
+          label={t('systems.compare.floor')}
+          value={area(floor.room)}
+          note={floor.behind > 0 && t('systems.compare.floorBehind', { area: area(floor.behind) })}
+        />
+        <Cell label={t('systems.compare.passage')} value={fit.verdict === 'misfit' ? '—' : mm(passageMm)} />
+        <Cell label={t('systems.compare.wall')} {...wall} />
+      </Row>
+    </>
+  );
+}
+
+interface ContenderCardProps {
+  name: string;
+  appraisal: Appraisal | null;
+  onOpen?: () => void;
+  children?: ReactNode;
+}
+
+export function ContenderCard({ name, appraisal, onOpen, children }: ContenderCardProps) {
+  const sheet = useSheet();
+  const { t, language } = useWords();
+  const { mm } = useFigures();
+  const leafLine = ({ fit, linkage }: Appraisal) =>
+    fit.verdict === 'fits'
+      ? t('systems.compare.leaf', { size: formatSize(fit.leaf, language) })
+      : t('systems.compare.nearestLeaf', { length: mm(linkage.widthMm) });
+  const head = (
+    <View style={sheet.head}>
+      {appraisal ? (
+        <View style={sheet.plan}>
+          <Plan linkage={appraisal.linkage} frame={framePlan(appraisal.linkage, PLAN_SIDE, PLAN_SIDE)} pose={0.55} />
+        </View>
+      ) : (
+        <GlyphTile name="construct" tint="teal" size={PLAN_SIDE} />
+      )}
+      <View style={sheet.words}>
+        <Txt kind="heading">{name}</Txt>
+        {appraisal && (
+          <Tag
+            {...VERDICT_LOOKS[appraisal.fit.verdict]}
+            label={t(`systems.compare.verdict.${appraisal.fit.verdict}`)}
+          />
+        )}
+        <Txt kind="caption" color="inkSecond">
+          {appraisal ? leafLine(appraisal) : t('systems.compare.noFigures')}
+        </Txt>
+      </View>
+      {onOpen && <Glyph name="chevron-forward" size={18} color="inkFaint" />}
+    </View>
+  );
+  return (
+    <Panel role="group" aria-label={name}>
+      {onOpen ? <Press onPress={onOpen}>{head}</Press> : head}
+      {appraisal && <Findings appraisal={appraisal} />}
+      {children}
+    </Panel>
+  );
+}

@@ -1,0 +1,63 @@
+import { slides, type DoorSystem, type Hardware } from '@doors/domain';
+import { StyleSheet } from 'react-native';
+import { Section } from '@/components/orders/section';
+import { Fact, Row, Tag } from '@/components/ui/surfaces';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+import { Ticked } from './ticked';
+import { useFigures } from './use-figures';
+
+const sheet = StyleSheet.create({ tags: { flexWrap: 'wrap' } });
+
+export function Benefits({ system: { benefits, suitedTo } }: { system: DoorSystem }) {
+  const { t } = useWords();
+  if (benefits.length + suitedTo.length === 0) return null;
+  return (
+    <Section title={t(benefits.length > 0 ? 'systems.benefits' : 'systems.suitedTo')}>
+      {benefits.map((benefit, at) => (
+        <Ticked key={at} icon="checkmark" text={benefit} />
+      ))}
+      {suitedTo.length > 0 && (
+        <Row role="group" aria-label={t('systems.suitedTo')} style={sheet.tags}>
+          {suitedTo.map((place, at) => (
+            <Tag key={at} tone="neutral" label={place} />
+          ))}
+        </Row>
+      )}
+    </Section>
+  );
+}
+
+export function Description({ text }: { text: string }) {
+  const { t } = useWords();
+  if (text === '') return null;
+  return (
+    <Section title={t('systems.about')}>
+      {text.split(/\n\s*\n/).map((paragraph, at) => (
+        <Txt key={at} color="inkSecond" selectable>
+          {paragraph}
+        </Txt>
+      ))}
+    </Section>
+  );
+}
+
+export function FigureList({ hardware: { movement, figures } }: { hardware: Hardware }) {
+  const { t, terms } = useWords();
+  const { mm, span } = useFigures();
+  const { maxLeafWeightKg: kg, minWallThicknessMm: wallMm, passageLostMm } = figures;
+  return (
+    <Section title={t('systems.figures.title')}>
+      <Fact label={t('systems.figures.mechanism')} value={terms.mechanism[movement]} />
+      <Fact label={t('systems.figures.leafWidth')} value={span(figures.leafWidthMm)} />
+      <Fact label={t('systems.figures.leafHeight')} value={span(figures.leafHeightMm)} />
+      {kg !== null && <Fact label={t('systems.figures.weight')} value={t('systems.figures.upToKg', { kg })} />}
+      {wallMm > 0 && (
+        <Fact label={terms.measurement.wallThicknessMm} value={t('systems.figures.atLeast', { length: mm(wallMm) })} />
+      )}
+      {slides(movement) && <Fact label={terms.measurement.freeWallMm} value={t('systems.figures.leafLong')} />}
+      {passageLostMm > 0 && <Fact label={t('systems.figures.passageLost')} value={mm(passageLostMm)} />}
+      {movement === 'pivot' && <Fact label={t('systems.figures.pivot')} value={mm(figures.pivotOffsetMm)} />}
+    </Section>
+  );
+}

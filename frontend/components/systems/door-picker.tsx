@@ -1,0 +1,110 @@
+import { filterModels, foldText, formatCount, mendDoor, NO_FILTER, sameChoice } from '@doors/domain';
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { ActionButton } from '@/components/ui/buttons';
+import { Glyph } from '@/components/ui/glyph';
+import { Press } from '@/components/ui/press';
+import { SearchBox } from '@/components/ui/search-box';
+import { Sheet } from '@/components/ui/sheet';
+import { SPACE, themed } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { nameDoor, pickDoor, type NamedDoor } from '@/hooks/use-shown-door';
+import { useWords } from '@/hooks/use-words';
+import { feel } from '@/services/device/haptics';
+import type { LoadedCatalog } from '@/stores/catalog';
+import { useDesigns } from '@/stores/designs';
+import { usePreference } from '@/stores/preferences';
+import { DoorLine } from './door-line';
+
+const AT_A_TIME = 10;
+
+const useSheet = themed(() => ({ list: { gap: SPACE.m } }));
+
+interface DoorGroupProps<Entry> {
+  title: string;
+  entries: Entry[];
+  /** Asked only for the entries that show, since there may be thousands. */
+  doorOf: (entry: Entry) => NamedDoor | null;
+  current: NamedDoor;
+  onPick: (door: NamedDoor) => void;
+}
+
+function DoorGroup<Entry>({ title, entries, doorOf, current, onPick }: DoorGroupProps<Entry>) {
+  const sheet = useSheet();
+  const { t, language } = useWords();
+  const [count, setCount] = useState(AT_A_TIME);
+  if (entries.length === 0) return null;
+  const doors = entries.slice(0, count).flatMap((entry) => doorOf(entry) ?? []);
+  const left = entries.length - count;
+  return (
+    <>
+      <Txt kind="label" color="inkFaint" role="heading" aria-level={2}>
+        {title}
+      </Txt>
+      <View role="radiogroup" aria-label={title} style={sheet.list}>
+        {doors.map((door, at) => {
+          const chosen = door.name === current.name && sameChoice(door.choice, current.choice);
+          return (
+            <Press key={`${at} ${door.choice.modelId}`} role="radio" aria-checked={chosen} onPress={() => onPick(door)}>
+              <DoorLine door={door}>{chosen && <Glyph name="checkmark-circle" color="link" />}</DoorLine>
+            </Press>
+          );
+        })}
+      </View>
+      {left > 0 && (
+        <ActionButton
+          compact
+          look="soft"
+          label={t('systems.door.more', { figure: formatCount(left, language) })}
+          onPress={() => setCount(count + AT_A_TIME)}
+        />
+      )}
+    </>
+  );
+}
+
+interface DoorPickerProps {
+  loaded: LoadedCatalog;
+  current: NamedDoor;
+  onClose: () => void;
+}
+
+/** Picks the door that the systems are shown with: the last configured one, a saved design, or any model. */
+export function DoorPicker({ loaded: { catalog, index }, current, onClose }: DoorPickerProps) {
+  const sheet = useSheet();
+  const { t } = useWords();
+  const { height } = useWindowDimensions();
+  const [search, setSearch] = useState('');
+  const named = (doors: (NamedDoor | null)[]) =>
+    doors.flatMap((door) => (door && foldText(door.name).includes(foldText(search)) ? door : []));
+  const last = named([nameDoor(usePreference('lastDoor'), index)]);
+  const saved = named(useDesigns().map((design) => nameDoor(design, index, design.name)));
+  const models = filterModels(catalog.models, { ...NO_FILTER, search });
+  const onPick = (door: NamedDoor) => {
+    feel.choice();
+    pickDoor(door);
+    onClose();
+  };
+  const shared = { current, onPick };
+  return (
+    <Sheet title={t('systems.door.pick')} onClose={onClose}>
+      <SearchBox value={search} onChange={setSearch} />
+      {/* Its height keeps the search box still while the results shrink. */}
+      <View style={[sheet.list, { minHeight: height * 0.75 }]}>
+        <DoorGroup title={t('systems.door.last')} entries={last} doorOf={(door) => door} {...shared} />
+        <DoorGroup title={t('systems.door.saved')} entries={saved} doorOf={(door) => door} {...shared} />
+        <DoorGroup
+          title={t('systems.door.models')}
+          entries={models}
+          doorOf={(model) => nameDoor(mendDoor(model, index)?.choice, index)}
+          {...shared}
+        />
+        {last.length + saved.length + models.length === 0 && (
+          <Txt center color="inkSecond">
+            {t('systems.door.none')}
+          </Txt>
+        )}
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+import {
+  checkFit,
+  formatSize,
+  measuresNeeded,
+  rankSystems,
+  type DoorSystem,
+  type Fit,
+  type Hardware,
+  type Measurements,
+} from '@doors/domain';
+import { StyleSheet } from 'react-native';
+import { Section } from '@/components/orders/section';
+import { ActionButton } from '@/components/ui/buttons';
+import { Chip } from '@/components/ui/chip';
+import { Note, Row } from '@/components/ui/surfaces';
+import { Txt } from '@/components/ui/txt';
+import { useOpening } from '@/hooks/use-opening';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { useFigures } from '../use-figures';
+import { OpeningFields } from './opening-fields';
+
+const sheet = StyleSheet.create({ chips: { flexWrap: 'wrap' } });
+
+function Verdict({ fit }: { fit: Fit }) {
+  const { t, language } = useWords();
+  const { mm, misfit, missing } = useFigures();
+  switch (fit.verdict) {
+    case 'unknown':
+      return <Note tone="neutral" icon="resize" text={missing(fit.missing)} />;
+    case 'misfit':
+      return <Note tone="bad" icon="close-circle" text={fit.misfits.map(misfit).join('\n')} />;
+    case 'fits': {
+      const text = t('systems.fit.fits', { size: formatSize(fit.leaf, language), passage: mm(fit.passageMm) });
+      return <Note tone="good" icon="checkmark-circle" text={text} />;
+    }
+  }
+}
+
+function Alternatives({ systems, opening }: { systems: DoorSystem[]; opening: Measurements }) {
+  const { t } = useWords();
+  const stack = useStack();
+  const ranked = rankSystems(systems, opening);
+  const groups = (['fits', 'unknown'] as const)
+    .map((verdict) => ({ verdict, members: ranked.filter(({ appraisal }) => appraisal?.fit.verdict === verdict) }))
+    .filter(({ members }) => members.length > 0);
+  if (groups.length === 0) return <Txt kind="small">{t('systems.fit.noOthers')}</Txt>;
+  return groups.map(({ verdict, members }) => (
+    <Row key={verdict} role="group" aria-label={t(`systems.fit.others.${verdict}`)} style={sheet.chips}>
+      <Txt kind="label" style={{ width: '100%' }}>
+        {t(`systems.fit.others.${verdict}`)}
+      </Txt>
+      {members.map(({ system }) => (
+        <Chip
+          key={system.id}
+          role="button"
+          chosen={false}
+          icon="chevron-forward"
+          label={system.name}
+          onPress={() => stack.push('SystemDetail', { systemId: system.id })}
+        />
+      ))}
+    </Row>
+  ));
+}
+
+export function FitCard({ hardware, systems }: { hardware: Hardware; systems: DoorSystem[] }) {
+  const { t } = useWords();
+  const stack = useStack();
+  const form = useOpening();
+  const fit = checkFit(hardware, form.opening);
+  return (
+    <Section title={t('systems.fit.title')}>
+      <OpeningFields form={form} measures={measuresNeeded(hardware)} />
+      <Verdict fit={fit} />
+      {fit.verdict === 'misfit' && <Alternatives systems={systems} opening={form.opening} />}
+      <Txt kind="caption" color="inkFaint">
+        {t('systems.fit.estimate')}
+      </Txt>
+      <ActionButton
+        compact
+        look="soft"
+        icon="git-compare"
+        label={t('systems.compare.all')}
+        onPress={() => stack.navigate('SystemCompare', undefined, { pop: true })}
+      />
+    </Section>
+  );
+}

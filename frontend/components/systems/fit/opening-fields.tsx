@@ -1,0 +1,31 @@
+import type { Measure } from '@doors/domain';
+import { StyleSheet, View } from 'react-native';
+import { LengthField } from '@/components/ui/length-field';
+import { SPACE } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import type { OpeningForm } from '@/hooks/use-opening';
+import { useWords } from '@/hooks/use-words';
+
+const sheet = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s, rowGap: SPACE.m },
+  half: { flexGrow: 1, flexBasis: '45%' },
+  whole: { flexBasis: '100%' },
+});
+
+export function OpeningFields({ form, measures }: { form: OpeningForm; measures: Measure[] }) {
+  const { t } = useWords();
+  return (
+    <>
+      <Txt kind="small" color="inkSecond">
+        {t('systems.fit.how')}
+      </Txt>
+      <View style={sheet.grid}>
+        {measures.map((measure) => (
+          <View key={measure} style={measure === 'freeWallMm' ? sheet.whole : sheet.half}>
+            <LengthField {...form.fieldOf(measure)} />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}

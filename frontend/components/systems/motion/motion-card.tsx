@@ -1,0 +1,97 @@
+import { floorSaving, leafWidthFor, linkageOf, slides, within, type Hardware } from '@doors/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Press } from '@/components/ui/press';
+import { Panel, Row, Rule } from '@/components/ui/surfaces';
+import { SPACE, themed, useContentWidth } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { usePlayback } from '@/hooks/use-playback';
+import { useShownDoor } from '@/hooks/use-shown-door';
+import { useWords } from '@/hooks/use-words';
+import type { LoadedCatalog } from '@/stores/catalog';
+import { usePreference } from '@/stores/preferences';
+import { DoorLine } from '../door-line';
+import { DoorPicker } from '../door-picker';
+import { FrontView } from './front-view';
+import { Saving } from './saving';
+import { Scrubber } from './scrubber';
+import { TopView } from './top-view';
+import { WidthStepper } from './width-stepper';
+
+const useSheet = themed(() => ({
+  title: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
+  shrink: { flexShrink: 1 },
+  stage: { alignItems: 'flex-start', marginHorizontal: -SPACE.s },
+  view: { gap: SPACE.xs },
+}));
+
+/** The leaf width to show: the last one stepped to, until the opening or the door suggests another. */
+function useLeafWidth(hardware: Hardware, doorWidthMm: number | undefined) {
+  const forOpening = leafWidthFor(hardware, usePreference('opening'));
+  const suggested =
+    forOpening !== undefined && within(forOpening, hardware.figures.leafWidthMm) ? forOpening : doorWidthMm;
+  const [stepped, setStepped] = useState<{ from?: number; to: number }>();
+  const widthMm = stepped && stepped.from === suggested ? stepped.to : suggested;
+  return [widthMm, (to: number) => setStepped({ from: suggested, to })] as const;
+}
+
+export function MotionCard({ name, hardware, loaded }: { name: string; hardware: Hardware; loaded: LoadedCatalog }) {
+  const sheet = useSheet();
+  const { t } = useWords();
+  const playback = usePlayback();
+  const door = useShownDoor(loaded);
+  const [picking, setPicking] = useState(false);
+  const [widthMm, setWidth] = useLeafWidth(hardware, door?.look.widthMm);
+  const linkage = linkageOf(hardware, widthMm);
+  const { roomPercent } = floorSaving(linkage);
+
+  const stageWidth = useContentWidth() - 2 * SPACE.s;
+  const frontWidth = door ? Math.round(stageWidth * (slides(hardware.movement) ? 0.46 : 0.42)) : 0;
+  const topWidth = door ? stageWidth - frontWidth - SPACE.s : stageWidth;
+  const moving = { linkage, open: playback.open, height: Math.round(stageWidth * 0.62) };
+  const caption = (view: 'front' | 'top') => (
+    <Txt kind="caption" color="inkFaint" center>
+      {t(`systems.motion.${view}`)}
+    </Txt>
+  );
+  return (
+    <Panel>
+      <Row style={sheet.title}>
+        <Txt kind="heading" role="heading" aria-level={2}>
+          {t('systems.motion.title')}
+        </Txt>
+        {roomPercent > 0 && (
+          <Txt kind="label" color="link" style={sheet.shrink}>
+            {t('systems.lessFloor', { percent: roomPercent })}
+          </Txt>
+        )}
+      </Row>
+      <Row accessible role="img" aria-label={t(`systems.motion.words.${hardware.movement}`)} style={sheet.stage}>
+        <View style={[sheet.view, { width: topWidth }]}>
+          <TopView {...moving} width={topWidth} />
+          {caption('top')}
+        </View>
+        {door && (
+          <View style={[sheet.view, { width: frontWidth }]}>
+            <FrontView {...moving} width={frontWidth} door={door.look} />
+            {caption('front')}
+          </View>
+        )}
+      </Row>
+      <Scrubber playback={playback} />
+      <Saving name={name} linkage={linkage} />
+      <Rule />
+      <WidthStepper value={linkage.widthMm} span={hardware.figures.leafWidthMm} onChange={setWidth} />
+      {door && (
+        <Press aria-label={t('systems.door.changeLabel', { name: door.name })} onPress={() => setPicking(true)}>
+          <DoorLine door={door} above={t('systems.door.shownWith')}>
+            <Txt kind="label" color="link">
+              {t('systems.door.change')}
+            </Txt>
+          </DoorLine>
+        </Press>
+      )}
+      {door && picking && <DoorPicker loaded={loaded} current={door} onClose={() => setPicking(false)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,45 @@
+import { floorSaving, freeWallNeededMm, type Linkage } from '@doors/domain';
+import { View } from 'react-native';
+import { Fact } from '@/components/ui/surfaces';
+import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+import { useFigures } from '../use-figures';
+
+// The bars are filled as the top view's areas are, so they are its legend too.
+const useSheet = themed((colors) => ({
+  entry: { gap: SPACE.xs },
+  bar: { height: 10, minWidth: 4, borderRadius: ROUND.xs },
+  own: { backgroundColor: colors.link, opacity: 0.45 },
+  hinged: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inkFaint },
+}));
+
+/** The floor that the system takes against a hinged door's, as bars and in words. */
+export function Saving({ name, linkage }: { name: string; linkage: Linkage }) {
+  const sheet = useSheet();
+  const { t, terms } = useWords();
+  const { area, mm } = useFigures();
+  const { used, hinged, freed, roomPercent, bothSidesPercent } = floorSaving(linkage);
+  const { movement } = linkage;
+  const sentences = [
+    t('systems.motion.frees', { area: area(freed), percent: roomPercent }),
+    used.behind > 0 && t('systems.motion.behind', { area: area(used.behind), percent: bothSidesPercent }),
+    (movement === 'wall_sliding' || movement === 'pocket') &&
+      t(`systems.motion.needs.${movement}`, { length: mm(freeWallNeededMm(linkage)) }),
+  ];
+  return (
+    <>
+      <View style={sheet.entry}>
+        <Fact label={name} value={area(used.room)} />
+        <View style={[sheet.bar, sheet.own, { width: `${100 - roomPercent}%` }]} />
+      </View>
+      <View style={sheet.entry}>
+        <Fact label={terms.mechanism.hinged} value={area(hinged)} />
+        <View style={[sheet.bar, sheet.hinged]} />
+      </View>
+      <Txt kind="small" aria-live="polite">
+        {sentences.filter(Boolean).join(' ')}
+      </Txt>
+    </>
+  );
+}

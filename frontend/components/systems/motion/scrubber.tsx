@@ -1,0 +1,116 @@
+import { useState } from 'react';
+import { View, type AccessibilityActionEvent } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { RoundButton } from '@/components/ui/buttons';
+import { Row } from '@/components/ui/surfaces';
+import { ROUND, SPACE, TARGET, themed } from '@/components/ui/tokens';
+import type { Playback } from '@/hooks/use-playback';
+import { useWords } from '@/hooks/use-words';
+
+const THUMB = 24;
+const STEP = 0.1;
+const ICONS = { play: 'play', pause: 'pause', step: 'play-skip-forward' } as const;
+const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** How far each key, and each of a screen reader's actions, moves the door. */
+const MOVES: Record<string, number> = {
+  increment: STEP,
+  decrement: -STEP,
+  ArrowRight: STEP,
+  ArrowUp: STEP,
+  ArrowLeft: -STEP,
+  ArrowDown: -STEP,
+  End: 1,
+  Home: -1,
+};
+
+const useSheet = themed((colors) => ({
+  row: { gap: SPACE.m },
+  play: { backgroundColor: colors.fill },
+  grow: { flex: 1 },
+  slider: { height: TARGET, justifyContent: 'center' },
+  track: { height: 6, overflow: 'hidden', borderRadius: ROUND.pill, backgroundColor: colors.line },
+  done: { height: '100%', left: '-100%', backgroundColor: colors.link },
+  thumb: {
+    position: 'absolute',
+    width: THUMB,
+    height: THUMB,
+    borderRadius: ROUND.pill,
+    borderWidth: 2,
+    borderColor: colors.link,
+    backgroundColor: colors.onFill,
+  },
+}));
+
+/** Plays the motion, or moves it by touch, by the arrow keys and by a screen reader's swipes. */
+export function Scrubber({ playback: { open, percent, action, toggle, restAt } }: { playback: Playback }) {
+  const sheet = useSheet();
+  const { t } = useWords();
+  const [travel, setTravel] = useState(1);
+
+  const poseAt = (x: number) => {
+    'worklet';
+    return Math.min(1, Math.max(0, (x - THUMB / 2) / travel));
+  };
+  const settle = ({ x }: { x: number }) => {
+    'worklet';
+    scheduleOnRN(restAt, poseAt(x));
+  };
+  const drag = Gesture.Pan()
+    .withTestId('scrub')
+    .activeOffsetX([-4, 4])
+    .failOffsetY([-12, 12])
+    .onUpdate(({ x }) => open.set(poseAt(x)))
+    .onEnd(settle);
+  const gesture = Gesture.Race(drag, Gesture.Tap().maxDistance(12).onEnd(settle));
+
+  const move = (name: string) => {
+    const by = MOVES[name];
+    if (by !== undefined) restAt(Math.round((open.get() + by) / STEP) * STEP);
+    return by !== undefined;
+  };
+  const keys = {
+    onKeyDown: (event: { key: string; preventDefault: () => void }) => move(event.key) && event.preventDefault(),
+  };
+  const done = useAnimatedStyle(() => ({ transform: [{ translateX: open.get() * travel + THUMB / 2 }] }));
+  const thumb = useAnimatedStyle(() => ({ transform: [{ translateX: open.get() * travel }] }));
+
+  return (
+    <Row style={sheet.row}>
+      <RoundButton
+        icon={ICONS[action]}
+        color="onFill"
+        label={t(`systems.motion.${action}`)}
+        style={sheet.play}
+        onPress={toggle}
+      />
+      <GestureHandlerRootView style={sheet.grow}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            accessible
+            collapsable={false}
+            tabIndex={0}
+            accessibilityRole="adjustable"
+            aria-label={t('systems.motion.scrubber')}
+            aria-valuemin={0}
+            aria-valuemax={100}
+            aria-valuenow={percent}
+            aria-valuetext={t('systems.motion.openBy', { percent })}
+            accessibilityActions={ADJUSTMENTS}
+            style={sheet.slider}
+            onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) => move(nativeEvent.actionName)}
+            onLayout={({ nativeEvent }) => setTravel(Math.max(1, nativeEvent.layout.width - THUMB))}
+            {...keys}
+          >
+            <View style={sheet.track}>
+              <Animated.View style={[sheet.done, done]} />
+            </View>
+            <Animated.View style={[sheet.thumb, thumb]} />
+          </View>
+        </GestureDetector>
+      </GestureHandlerRootView>
+    </Row>
+  );
+}

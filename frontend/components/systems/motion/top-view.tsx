@@ -1,0 +1,71 @@
+import { leafAt, yardstickFor, type Linkage } from '@doors/domain';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { ROUND, themed, usePalette } from '@/components/ui/tokens';
+import { framePlan, LEAF_COLOR, onPlan, Plan, type PlanFrame } from './plan';
+
+const useSheet = themed((colors) => ({
+  floor: { overflow: 'hidden', borderRadius: ROUND.m, backgroundColor: colors.inset },
+  piece: { position: 'absolute', borderRadius: ROUND.pill },
+}));
+
+interface MovingLeafProps {
+  linkage: Linkage;
+  open: SharedValue<number>;
+  frame: PlanFrame;
+  thickness: number;
+  color: string;
+}
+
+function Piece({
+  linkage,
+  open,
+  frame,
+  thickness,
+  color,
+  at,
+  length,
+}: MovingLeafProps & { at: number; length: number }) {
+  const placed = useAnimatedStyle(() => {
+    const piece = leafAt(linkage, open.get())[at];
+    if (!piece) return {};
+    const from = onPlan(frame, piece.from);
+    const to = onPlan(frame, piece.to);
+    return {
+      transform: [
+        { translateX: (from.x + to.x) / 2 },
+        { translateY: (from.y + to.y) / 2 },
+        { rotate: `${Math.atan2(to.y - from.y, to.x - from.x).toFixed(4)}rad` },
+      ],
+    };
+  });
+  const bar = { left: -length / 2, top: -thickness / 2, width: length, height: thickness, backgroundColor: color };
+  return <Animated.View style={[useSheet().piece, bar, placed]} />;
+}
+
+function MovingLeaf(leaf: MovingLeafProps) {
+  const pieces = leafAt(leaf.linkage, 0);
+  // The rounded ends of a bifold's halves overlap, so that they read as joined.
+  const length = (leaf.linkage.widthMm * leaf.frame.scale) / pieces.length + (pieces.length - 1) * leaf.thickness;
+  return pieces.map((_, at) => <Piece key={at} at={at} length={length} {...leaf} />);
+}
+
+export interface MovingViewProps {
+  linkage: Linkage;
+  open: SharedValue<number>;
+  width: number;
+  height: number;
+}
+
+/** The leaf from above, moving beside a hinged one. Only transforms change from frame to frame. */
+export function TopView({ linkage, open, width, height }: MovingViewProps) {
+  const colors = usePalette();
+  const frame = framePlan(linkage, width, height);
+  return (
+    <View testID="top-view" style={[useSheet().floor, { width, height }]}>
+      <Plan linkage={linkage} frame={frame} />
+      <MovingLeaf linkage={yardstickFor(linkage)} open={open} frame={frame} thickness={1.5} color={colors.inkFaint} />
+      <MovingLeaf linkage={linkage} open={open} frame={frame} thickness={frame.leafThickness} color={LEAF_COLOR} />
+    </View>
+  );
+}

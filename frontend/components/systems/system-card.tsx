@@ -1,0 +1,56 @@
+import { floorSaving, hardwareOf, linkageOf, type DoorSystem } from '@doors/domain';
+import { View } from 'react-native';
+import { Glyph } from '@/components/ui/glyph';
+import { Picture } from '@/components/ui/picture';
+import { Press } from '@/components/ui/press';
+import { Panel, Row } from '@/components/ui/surfaces';
+import { ROUND, SPACE, themed, useContentWidth } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useStack } from '@/hooks/use-routing';
+import { useWords } from '@/hooks/use-words';
+import { ClaimBadges } from './claim-badges';
+import { CompatibleNote } from './ticked';
+
+const useSheet = themed(() => ({
+  card: { padding: SPACE.m, paddingBottom: SPACE.l },
+  opener: { flexDirection: 'row', gap: SPACE.m },
+  picture: { borderRadius: ROUND.m },
+  words: { flex: 1, gap: SPACE.xs, paddingVertical: SPACE.xs },
+  name: { flex: 1 },
+}));
+
+export function SystemCard({ system }: { system: DoorSystem }) {
+  const sheet = useSheet();
+  const { t } = useWords();
+  const stack = useStack();
+  const width = Math.min(132, Math.round(useContentWidth() / 3));
+  const hardware = hardwareOf(system);
+  const percent = hardware ? floorSaving(linkageOf(hardware)).roomPercent : 0;
+  return (
+    <Panel role="group" aria-label={system.name} style={sheet.card}>
+      <Press style={sheet.opener} onPress={() => stack.navigate('SystemDetail', { systemId: system.id })}>
+        {system.images[0] && (
+          <Picture url={system.images[0]} style={[sheet.picture, { width, height: width * 1.25 }]} />
+        )}
+        <View style={sheet.words}>
+          <Row>
+            <Txt kind="title" style={sheet.name}>
+              {system.name}
+            </Txt>
+            <Glyph name="chevron-forward" size={18} color="inkFaint" />
+          </Row>
+          {percent > 0 && (
+            <Txt kind="label" color="link">
+              {t('systems.lessFloor', { percent })}
+            </Txt>
+          )}
+          <Txt kind="small" color="inkSecond" numberOfLines={system.summary ? undefined : 4}>
+            {system.summary || system.description}
+          </Txt>
+        </View>
+      </Press>
+      <ClaimBadges system={system} />
+      <CompatibleNote />
+    </Panel>
+  );
+}
