@@ -34,7 +34,7 @@ export function ModelPreview({ index }: { index: OptionIndex }) {
     if (faults.standardSizes) missing.push(words.size);
     return (
       <Panel title={words.preview}>
-        <DoorPicture look={defaultLook(model, index)} height={300} />
+        <DoorPicture look={defaultLook(model, index)} height={280} />
         <Alert severity="warning" role="status">
           {words.unorderable} {missing.join(', ').toLowerCase()}
         </Alert>
@@ -45,7 +45,7 @@ export function ModelPreview({ index }: { index: OptionIndex }) {
   const { unitPrice, parts } = priceDoor(door);
   return (
     <Panel title={words.preview}>
-      <DoorPicture look={lookOf(door)} height={300} label={formatSize(door.choice, language)} />
+      <DoorPicture look={lookOf(door)} height={280} label={formatSize(door.choice, language)} />
       <Columns min={130}>
         {OPTION_KINDS.map((kind) => {
           const offered = offeredOptions(model, kind, index);

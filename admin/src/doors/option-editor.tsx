@@ -16,6 +16,7 @@ import { FigureBox } from '../fields/figure-box';
 import { FileBox } from '../fields/file-fields';
 import { ChoiceBox, TextBox, Toggle } from '../fields/text-fields';
 import { UPLOADING } from '../fields/upload-button';
+import { useHasFault } from '../fields/use-field';
 import { Failure } from '../parts/failure';
 import { Columns, Hint, Panel } from '../parts/page';
 import { DoorPicture } from '../parts/pictures';
@@ -72,6 +73,7 @@ function OptionFields() {
   const kindNames = useTerms().optionKind;
   const { getValues, setValue } = useFormContext<DoorOption>();
   const kind = useWatch<DoorOption, 'kind'>({ name: 'kind' });
+  const widthFaulty = useHasFault('widthMm');
   // Each kind shows another part of its layer, so a change of kind needs a new swatch too.
   const swatch = useMutation({
     ...UPLOADING,
@@ -95,7 +97,7 @@ function OptionFields() {
           />
           <TextBox name="name" label={common.name} />
           <FigureBox name="priceDelta" label={words.priceDelta} kind="roubles" />
-          {kind === 'casing' && <FigureBox name="widthMm" label={words.casingWidth} kind="mm" />}
+          {(kind === 'casing' || widthFaulty) && <FigureBox name="widthMm" label={words.casingWidth} kind="mm" />}
           {kind === 'glass' && <Toggle name="isStainedGlass" label={words.stained} />}
         </Columns>
       </Panel>

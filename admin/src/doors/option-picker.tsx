@@ -82,7 +82,7 @@ export function OptionPicker({ kind, index }: PickerProps) {
         gridTemplateColumns="repeat(auto-fill, minmax(80px, 1fr))"
         gap={0.5}
         py={0.5}
-        maxHeight={400}
+        maxHeight={{ sm: 640 }}
         overflow="auto"
       >
         {shown.map(({ id, name, swatchUrl, priceDelta }) => (
@@ -104,7 +104,7 @@ export function OptionPicker({ kind, index }: PickerProps) {
           </Link>
         </Hint>
       )}
-      <Stack direction={{ sm: 'row' }} gap={2} sx={{ '& > *': { maxWidth: { sm: 280 } } }}>
+      <Stack direction={{ sm: 'row' }} gap={2} mt={1} sx={{ '& > *': { maxWidth: { sm: 280 } } }}>
         <DefaultOption kind={kind} index={index} onChange={(id) => set([...new Set([id, ...chosen])])} />
         {tiles.length >= SEARCH_FROM && (
           <TextField

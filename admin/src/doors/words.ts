@@ -36,7 +36,7 @@ export const useModelWords = wording(
     preview: 'As shoppers see it',
     tryOut: (kind: string) => `Try: ${kind.toLowerCase()}`,
     unorderable: 'No one could order this model yet. It needs:',
-    galleryHint: 'Pictures are optional.',
+    galleryHint: 'Without pictures, the app draws the door.',
     deleteNote: 'Saved designs of this model will show “No longer available”. Placed orders keep their copy.',
   },
   {
@@ -74,7 +74,7 @@ export const useModelWords = wording(
     preview: 'Так увидит покупатель',
     tryOut: (kind) => `Примерка: ${kind.toLowerCase()}`,
     unorderable: 'Эту модель пока нельзя заказать. Не хватает:',
-    galleryHint: 'Изображения необязательны.',
+    galleryHint: 'Без изображений приложение нарисует дверь само.',
     deleteNote: 'Сохранённые варианты этой модели станут недоступны. В оформленных заказах она останется.',
   },
 );

@@ -1,13 +1,15 @@
 import type { UploadPurpose } from '@doors/domain';
 import FileUpload from '@mui/icons-material/FileUploadOutlined';
 import { Button, FormHelperText } from '@mui/material';
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useRef, type Ref } from 'react';
 import { uploadFile } from '../api/request';
 import { useFailureText } from '../words/faults';
 
 /** Marks the work that a form waits for before it can be saved. */
 export const UPLOADING = { mutationKey: ['upload'] };
+
+export const useIsUploading = () => useIsMutating(UPLOADING) > 0;
 
 const PICTURE_TYPES = 'image/jpeg,image/png,image/webp,image/tiff,image/avif,image/gif';
 

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { get, useController, useFormState } from 'react-hook-form';
 import { useFaultText } from '../words/faults';
 
 export interface FieldProps {
@@ -13,6 +13,9 @@ function firstCode(error: unknown): string | undefined {
   if ('message' in error && typeof error.message === 'string') return error.message;
   return Object.values(error).map(firstCode).find(Boolean);
 }
+
+/** A field that does not apply is hidden, but not while its fault keeps the form from being saved. */
+export const useHasFault = (name: string) => Boolean(get(useFormState({ name }).errors, name));
 
 export function useField<Value>(name: string) {
   const faultText = useFaultText();

@@ -85,6 +85,8 @@ export const Columns = ({ min = 200, children }: { min?: number; children: React
   </Box>
 );
 
+export const ASIDE_WIDTH = 340;
+
 /** The main panels, with one beside them that stays in view on a wide screen. */
 export const WithAside = ({ aside, children }: { aside?: ReactNode; children: ReactNode }) => (
   <Stack direction={{ lg: 'row' }} gap={2} alignItems={{ lg: 'flex-start' }}>
@@ -92,7 +94,7 @@ export const WithAside = ({ aside, children }: { aside?: ReactNode; children: Re
       {children}
     </Stack>
     {aside && (
-      <Stack gap={2} width={{ lg: 340 }} position={{ lg: 'sticky' }} top={16}>
+      <Stack gap={2} width={{ lg: ASIDE_WIDTH }} position={{ lg: 'sticky' }} top={16}>
         {aside}
       </Stack>
     )}

@@ -42,7 +42,14 @@ function Editor({ list, newTitle, blank, canDuplicate, deleteNote, ...form }: Re
   }
 
   const stored = id ? source.data : undefined;
-  const copy = source.data && { ...source.data, id: null, updatedAt: null, name: words.copyOf(captionOf(source.data)) };
+  // The source's pictures would show shoppers the wrong thing, so a copy starts without any.
+  const copy = source.data && {
+    ...source.data,
+    id: null,
+    updatedAt: null,
+    images: [],
+    name: words.copyOf(captionOf(source.data)),
+  };
   const actions = stored && (
     <>
       {canDuplicate && (

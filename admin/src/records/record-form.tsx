@@ -1,14 +1,14 @@
 import type { z } from '@doors/domain';
-import { Alert, Button, Card, Stack } from '@mui/material';
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { Alert, Box, Button, Card, Stack } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Form, useEvent, useNotify } from 'react-admin';
 import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
 import { useWrite } from '../api/queries';
 import { asRefusal, Refusal, send } from '../api/request';
-import { UPLOADING } from '../fields/upload-button';
+import { useIsUploading } from '../fields/upload-button';
 import { Failure } from '../parts/failure';
-import { WithAside } from '../parts/page';
+import { ASIDE_WIDTH, WithAside } from '../parts/page';
 import { useCommonWords } from '../words/common';
 import { mergeEdits, resolverFor, type MoreFaults } from './checking';
 
@@ -35,7 +35,7 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
   const words = useCommonWords();
   const form = useFormContext();
   const { errors, isSubmitting, isSubmitSuccessful } = useFormState();
-  const uploading = useIsMutating(UPLOADING) > 0;
+  const uploading = useIsUploading();
   const opened = useRef(initial);
 
   // Only now does the form stop warning about unsaved changes, so only now may the page be left.
@@ -57,7 +57,7 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
   const hasFaults = Object.keys(errors).some((name) => name !== 'root');
   const failure = hasFaults ? new Refusal('invalid') : asRefusal(error).code !== 'invalid' && error;
   return (
-    <Card sx={{ position: 'sticky', bottom: 8, zIndex: 2, p: 1.5, boxShadow: '0 0 16px rgba(0, 0, 0, 0.12)' }}>
+    <Card sx={{ p: 1.5, boxShadow: '0 0 16px rgba(0, 0, 0, 0.12)' }}>
       <Stack direction={{ sm: 'row' }} gap={1.5} alignItems={{ sm: 'center' }}>
         <Button type="submit" variant="contained" disabled={isSubmitting || uploading} sx={{ px: 5, flexShrink: 0 }}>
           {words.save}
@@ -104,7 +104,9 @@ export function RecordForm({ schema, moreFaults, aside, children, method, ...sav
     >
       <Stack gap={2} maxWidth={aside ? undefined : 800}>
         <WithAside aside={aside}>{children}</WithAside>
-        <SaveBar {...saving} error={save.error} forgetError={save.reset} />
+        <Box position="sticky" bottom={8} zIndex={2} mr={aside ? { lg: `${ASIDE_WIDTH + 16}px` } : 0}>
+          <SaveBar {...saving} error={save.error} forgetError={save.reset} />
+        </Box>
       </Stack>
     </Form>
   );

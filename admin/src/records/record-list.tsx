@@ -21,7 +21,7 @@ export interface ListFilter {
 interface RecordListProps {
   section: SectionName;
   sort?: SortPayload;
-  /** For what arrives from outside: the newest comes first, and the list keeps itself up to date. */
+  /** For what arrives from outside: newest first, kept up to date, and with no search for a name remembered. */
   received?: boolean;
   /** The search field's label; false for a list without one. */
   search?: string | false;
@@ -38,11 +38,6 @@ interface RecordListProps {
 
 const REFRESH_MS = 10_000;
 
-const FILTER_LOOK = {
-  '& .MuiInputBase-root': { bgcolor: 'background.paper' },
-  '& fieldset': { borderColor: 'divider' },
-};
-
 function Narrowing({ search, filters = [] }: Pick<RecordListProps, 'search' | 'filters'>) {
   const words = useCommonWords();
   const { filterValues, setFilters } = useListContext();
@@ -50,10 +45,11 @@ function Narrowing({ search, filters = [] }: Pick<RecordListProps, 'search' | 'f
   const [typed, setTyped] = useState<string | null>(null);
   const q = typed ?? filterValues.q ?? '';
   return (
-    <Stack direction="row" gap={1.5} flexWrap="wrap">
+    <Stack direction="row" gap={1.5} flexWrap="wrap" p={2} borderRadius="16px" bgcolor="background.paper">
       {search !== false && (
         <TextField
           type="search"
+          size="small"
           label={search ?? words.search}
           value={q}
           onChange={({ target }) => {
@@ -62,18 +58,19 @@ function Narrowing({ search, filters = [] }: Pick<RecordListProps, 'search' | 'f
           }}
           onBlur={() => setTyped(null)}
           slotProps={{ input: { endAdornment: <SearchIcon color="action" /> }, htmlInput: { maxLength: 200 } }}
-          sx={{ ...FILTER_LOOK, flex: '2 1 240px' }}
+          sx={{ flex: '2 1 240px' }}
         />
       )}
       {filters.map(({ name, label, choices, unset = words.any }) => (
         <TextField
           key={name}
           select
+          size="small"
           slotProps={{ select: { displayEmpty: true }, inputLabel: { shrink: true } }}
           label={label}
           value={filterValues[name] ?? ''}
           onChange={({ target }) => setFilters({ ...filterValues, q, [name]: target.value })}
-          sx={{ ...FILTER_LOOK, flex: '1 1 136px', maxWidth: 280 }}
+          sx={{ flex: '1 1 136px', maxWidth: 280 }}
         >
           {[['', unset], ...choices].map(([value, caption]) => (
             <MenuItem key={value} value={value}>
@@ -126,7 +123,14 @@ export function RecordList(props: RecordListProps) {
     </Button>
   );
   return (
-    <ListBase resource={section} sort={sort} perPage={25} debounce={200} queryOptions={queryOptions}>
+    <ListBase
+      resource={section}
+      sort={sort}
+      perPage={25}
+      debounce={200}
+      queryOptions={queryOptions}
+      storeKey={received ? false : undefined}
+    >
       <Page section={section} actions={add ?? props.action}>
         {props.notice}
         <Narrowing search={props.search} filters={props.filters} />

@@ -3,6 +3,7 @@ import { Alert, Button, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { FileBox } from '../fields/file-fields';
+import { useIsUploading } from '../fields/upload-button';
 import { Panel } from '../parts/page';
 import { useCommonWords } from '../words/common';
 import { useClaimWords } from './words';
@@ -24,6 +25,8 @@ export function EvidencePanel<Item extends { isSample: boolean }>(props: Evidenc
   const words = useClaimWords();
   const common = useCommonWords();
   const { fields, append, remove } = useFieldArray({ name: list });
+  // An upload is addressed to a place in the list, so the list must not shift under it.
+  const uploading = useIsUploading();
   const items: Item[] = useWatch({ name: list });
   return (
     <Panel title={words[list]} hint={props.hint}>
@@ -45,6 +48,7 @@ export function EvidencePanel<Item extends { isSample: boolean }>(props: Evidenc
               <Button
                 color="error"
                 aria-label={`${common.remove}: ${captionOf(at + 1)}`}
+                disabled={uploading}
                 onClick={() => remove(at)}
                 sx={{ ml: 'auto' }}
               >

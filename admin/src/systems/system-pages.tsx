@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { FigureBox, SpanBoxes } from '../fields/figure-box';
 import { GalleryPanel } from '../fields/file-fields';
 import { ChoiceBox, LinesBox, LongTextBox, TextBox } from '../fields/text-fields';
+import { useHasFault } from '../fields/use-field';
 import { Columns, Panel } from '../parts/page';
 import { Thumb } from '../parts/pictures';
 import { RecordEditor } from '../records/record-editor';
@@ -44,7 +45,9 @@ export function SystemList() {
 function FiguresPanel() {
   const words = useSystemWords();
   const mechanism = useWatch<DoorSystem, 'mechanism'>({ name: 'mechanism' });
-  if (mechanism === 'other') return null;
+  const faulty = useHasFault('figures');
+  const offsetFaulty = useHasFault('figures.pivotOffsetMm');
+  if (mechanism === 'other' && !faulty) return null;
   return (
     <Panel title={words.figures} hint={words.figuresHint}>
       <SpanBoxes name="figures.leafWidthMm" label={words.leafWidth} />
@@ -60,7 +63,7 @@ function FiguresPanel() {
         <FigureBox name="figures.passageLostMm" label={words.passageLost} hint={words.passageHint} kind="mm" />
         <FigureBox name="figures.minWallThicknessMm" label={words.wall} hint={words.wallHint} kind="mm" />
         <FigureBox name="figures.maxLeafWeightKg" label={words.weight} kind="count" optional />
-        {mechanism === 'pivot' && (
+        {(mechanism === 'pivot' || offsetFaulty) && (
           <FigureBox name="figures.pivotOffsetMm" label={words.pivotOffset} hint={words.pivotHint} kind="mm" />
         )}
       </Columns>
