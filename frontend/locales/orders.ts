@@ -55,7 +55,7 @@ export const orders = pair(
     refresh: 'Обновить статусы',
     refreshFailed: 'Не удалось обновить. Показаны последние известные статусы.',
     order: 'Заказ',
-    numbered: 'Заказ {{number}}',
+    numbered: '№ {{number}}',
     unnumbered: 'Новый заказ',
     number: 'Номер заказа',
     created: 'Создан',
@@ -64,7 +64,7 @@ export const orders = pair(
     priceDetails: 'Из чего цена',
     total: 'Итого',
     shownTotal: 'Сумма при оформлении',
-    confirmedTotal: 'Подтверждённая сумма',
+    confirmedTotal: 'Итоговая сумма',
     totalChanged: 'Цены изменились до того, как мы получили заказ. Менеджер обсудит сумму с вами.',
     outcome: {
       taken: 'Спасибо за заказ',

@@ -3,6 +3,7 @@ import {
   basketTotal,
   MAX_LINES,
   orderLineOf,
+  sameItem,
   type BasketLine,
   type OrderForm,
   type OrderReceipt,
@@ -20,13 +21,20 @@ export function statusOf({ stage, tracked }: PlacedOrder): OrderStatus {
 
 export const orderById = (shopper: Shopper, id: string) => shopper.orders.find((order) => order.id === id);
 
+/** The refused order whose form is being corrected. */
+export const correctedOrder = (shopper: Shopper) => orderById(shopper, shopper.correcting.at(-1) ?? '');
+
 const withOrder = (shopper: Shopper, order: PlacedOrder): Shopper => ({
   ...shopper,
   orders: shopper.orders.map((other) => (other.id === order.id ? order : other)),
 });
 
-const contents = (lines: BasketLine[]) =>
-  JSON.stringify(lines.map(({ id, quantity, item }) => [id, quantity, item.door?.choice, item.product?.id]));
+const sameLines = (shown: BasketLine[], stored: BasketLine[]) =>
+  shown.length === stored.length &&
+  shown.every((line, at) => {
+    const other = stored[at];
+    return other?.id === line.id && other.quantity === line.quantity && sameItem(other.item, line.item);
+  });
 
 interface Checkout {
   form: OrderForm;
@@ -40,7 +48,7 @@ interface Checkout {
 /** Queues the basket as an order and locks it. Null if the basket is not, or no longer, what the form showed. */
 export function queueOrder(shopper: Shopper, checkout: Checkout): [Shopper, string | null] {
   const { form, lines, createdAt } = checkout;
-  if (shopper.lockedTo || lines.length === 0 || contents(lines) !== contents(shopper.basket)) return [shopper, null];
+  if (shopper.lockedTo || lines.length === 0 || !sameLines(lines, shopper.basket)) return [shopper, null];
 
   const id = shopper.correcting[0] ?? checkout.freshOrderId;
   const deviceId = shopper.deviceId ?? checkout.freshDeviceId;

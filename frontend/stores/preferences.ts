@@ -1,12 +1,18 @@
 import { updateShopper, useShopper } from './shopper';
-import type { Shopper } from './shopper-schema';
+import { NEW_SHOPPER, readShopper, type Shopper } from './shopper-schema';
 
 type Preferences = Pick<Shopper, 'theme' | 'opening' | 'lastDoor' | 'draft'>;
 
 export const usePreference = <Key extends keyof Preferences>(key: Key): Preferences[Key] =>
   useShopper((shopper) => shopper[key]);
 
-export const setPreference = <Key extends keyof Preferences>(key: Key, value: Preferences[Key]): Promise<boolean> =>
-  updateShopper((shopper) =>
+/** False if it was not stored, which includes a value that the next launch would take for damage. */
+export async function setPreference<Key extends keyof Preferences>(
+  key: Key,
+  value: Preferences[Key],
+): Promise<boolean> {
+  if (readShopper(JSON.stringify({ ...NEW_SHOPPER, [key]: value })).health !== 'sound') return false;
+  return updateShopper((shopper) =>
     JSON.stringify(shopper[key]) === JSON.stringify(value) ? shopper : { ...shopper, [key]: value },
   );
+}

@@ -1,10 +1,14 @@
 import fc from 'fast-check';
+import { Platform } from 'react-native';
 import { smallCatalog } from '@doors/domain/testing/shop';
 import { httpFetch, responseOf } from '@/testing/http-fetch';
 import { FORM, measured } from '@/testing/orders';
 import { createPhone, fakeAppTimers, settle } from '@/testing/phone';
 import { doorItem } from '@/testing/state';
 import { startStandIn } from '../../backend/tests/support/stand-in';
+
+// The queue is the same on both phones, so each preset tries other sequences.
+const SEED = Platform.OS === 'ios' ? 1 : 2;
 
 const verona = smallCatalog().models.find((model) => model.id === 'verona');
 const DOORS = Array.from({ length: 60 }, (_, n) => doorItem(measured(n)));
@@ -163,6 +167,6 @@ test('after any 1,000 runs of bad luck, each order is on the server once, or vis
     end();
     jest.clearAllTimers();
   });
-  await fc.assert(property, { seed: 20270106, numRuns: 1000 });
+  await fc.assert(property, { seed: SEED, numRuns: 1000 });
   for (const count of Object.values(seen)) expect(count).toBeGreaterThan(30);
 }, 600_000);

@@ -26,8 +26,7 @@ const contactSchema = z.object({
   comment: z.string(),
 });
 
-const draftSchema = contactSchema.partial();
-export type OrderDraft = z.infer<typeof draftSchema>;
+const draftSchema = contactSchema.extend({ fulfilment: z.enum(FULFILMENTS).nullable() }).partial();
 
 const placedOrderSchema = z.object({
   id: z.string(),

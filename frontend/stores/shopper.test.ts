@@ -66,6 +66,13 @@ test('a change that cannot be stored is reported and not shown', async () => {
   expect(app.currentShopper()).toBe(before);
 });
 
+test('a preference that could not be read back is refused', async () => {
+  const app = await reopened();
+  expect(await app.setPreference('opening', { widthMm: 88.5 })).toBe(false);
+  expect(await app.setPreference('draft', { city: 'other', fulfilment: null })).toBe(true);
+  expect(health(await reopened())).toBe('sound');
+});
+
 test('state that cannot be read is not taken for empty', async () => {
   await (await reopened()).saveDesign(doorItem(), 'Hall');
   scene.phone.storage.failReads = true;

@@ -31,6 +31,11 @@ export function BasketCard({ line, locked }: { line: BasketLine; locked: boolean
     const undo = { label: t('basket.undo'), onPress: () => void restoreLine(removed).then(wentThrough) };
     toast({ text: t('basket.removed', { name: item.name }), action: undo });
   };
+  const removal = {
+    label: t('basket.removeNamed', { name: item.name }),
+    disabled: locked,
+    onPress: () => void remove(),
+  };
 
   return (
     <Panel testID="basket-line" style={sheet.card}>
@@ -41,31 +46,31 @@ export function BasketCard({ line, locked }: { line: BasketLine; locked: boolean
       >
         <ItemStanding reviewed={reviewed} each />
       </ItemRow>
-      <Row style={sheet.controls}>
-        {!fault && (
+      {fault ? (
+        <Row style={sheet.controls}>
+          {!gone && <ActionButton compact look="soft" label={t('basket.mend')} style={sheet.grow} onPress={edit} />}
+          <ActionButton
+            compact
+            look="danger"
+            {...removal}
+            label={t('basket.remove')}
+            aria-label={removal.label}
+            style={sheet.grow}
+          />
+        </Row>
+      ) : (
+        <Row style={sheet.controls}>
           <QuantityStepper
             value={line.quantity}
             disabled={locked}
             onChange={(quantity) => void stepQuantity(line.id, quantity - line.quantity).then(wentThrough)}
           />
-        )}
-        {fault && !gone && (
-          <ActionButton compact look="soft" label={t('basket.mend')} disabled={locked} onPress={edit} />
-        )}
-        <RoundButton
-          icon="trash-outline"
-          color="inkSecond"
-          label={t('basket.remove', { name: item.name })}
-          disabled={locked}
-          style={sheet.tool}
-          onPress={() => void remove()}
-        />
-        {!fault && (
+          <RoundButton icon="trash-outline" color="inkSecond" {...removal} style={sheet.tool} />
           <Txt kind="heading" color="link" testID="line-total" style={sheet.amount}>
             {money(lineTotal({ unitPrice: item.unitPrice, quantity: line.quantity }))}
           </Txt>
-        )}
-      </Row>
+        </Row>
+      )}
     </Panel>
   );
 }

@@ -28,8 +28,9 @@ interface ItemRowProps {
 
 /** A door or a product: its picture, name and configuration, with any prices as children. */
 export function ItemRow({ item, title = item.name, faded, open, children }: ItemRowProps) {
-  const { language } = useWords();
-  const summary = [title !== item.name && item.name, itemSummary(item, language)].filter(Boolean).join(' · ');
+  const { t, language } = useWords();
+  const custom = item.door?.choice.isCustomSize && t('configurator.customSize');
+  const summary = [title !== item.name && item.name, itemSummary(item, language), custom].filter(Boolean).join(' · ');
   const row = (
     <Row style={sheet.row}>
       <View style={faded && sheet.faded}>

@@ -4,6 +4,7 @@ import { EmptyBasket } from '@/components/basket/empty-basket';
 import { TotalRow } from '@/components/basket/total-row';
 import { OrderedLine } from '@/components/orders/ordered-line';
 import { Section } from '@/components/orders/section';
+import { useRefusalReasons } from '@/components/orders/use-refusal-reasons';
 import { PrivacyLine } from '@/components/shell/privacy-line';
 import { ActionButton } from '@/components/ui/buttons';
 import { FormField } from '@/components/ui/form-field';
@@ -14,13 +15,15 @@ import { Txt } from '@/components/ui/txt';
 import { useReviewedBasket } from '@/hooks/use-reviewed';
 import { useOpenTab } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
+import { correctedOrder } from '@/stores/order-book';
 import { useShopper } from '@/stores/shopper';
 import { ContactFields } from './contact-fields';
 import { FulfilmentChoice } from './fulfilment-choice';
-import { useOrderForm } from './use-order-form';
+import { FORM_FIELDS, useOrderForm } from './use-order-form';
 
 /** The rest are a tap away, in the basket. */
 const LINES_SHOWN = 5;
+const REASONS_SHOWN = 2;
 
 const sheet = StyleSheet.create({
   form: { gap: SPACE.m },
@@ -36,6 +39,7 @@ export function OrderFormPage() {
   const [submitted, setSubmitted] = useState(current);
   const { lines, count, total, blocked, repriced } = sending ? submitted : current;
   const sentElsewhere = useShopper((shopper) => shopper.lockedTo !== null) && !sending;
+  const reasons = useRefusalReasons(useShopper(correctedOrder), FORM_FIELDS);
 
   if (lines.length === 0) {
     return (
@@ -49,9 +53,12 @@ export function OrderFormPage() {
     setSubmitted(current);
     submit(lines);
   };
-  const problem = blocked
-    ? t('basket.blocked')
-    : trouble && t(trouble === 'not_stored' ? 'common.notStored' : `checkout.${trouble}`);
+  const troubles = {
+    refused: [t('checkout.refused'), ...reasons.slice(0, REASONS_SHOWN)].join('\n'),
+    basket_changed: t('checkout.basket_changed'),
+    not_stored: t('common.notStored'),
+  };
+  const problem = blocked ? t('basket.blocked') : trouble && troubles[trouble];
   const footer = (
     <>
       {problem ? <Note tone="bad" icon="alert-circle" text={problem} /> : <TotalRow count={count} total={total} />}

@@ -16,7 +16,7 @@ import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import { feel } from '@/services/device/haptics';
 import { refreshCatalog } from '@/stores/catalog';
-import { orderById } from '@/stores/order-book';
+import { correctedOrder } from '@/stores/order-book';
 import { placeOrder } from '@/stores/outbox';
 import { setPreference } from '@/stores/preferences';
 import { currentShopper } from '@/stores/shopper';
@@ -33,7 +33,7 @@ const BLANK = {
   comment: '',
 } satisfies OrderFormInput;
 
-const FORM_FIELDS = Object.keys(BLANK) as (keyof OrderFormInput)[];
+export const FORM_FIELDS = Object.keys(BLANK) as (keyof OrderFormInput)[];
 export type OrderControl = Control<OrderFormInput, unknown, OrderForm>;
 
 const bySchema = zodResolver(orderFormSchema);
@@ -44,13 +44,7 @@ const resolver: Resolver<OrderFormInput, unknown, OrderForm> = (values, context,
 
 function storedValues(): OrderFormInput {
   const values = { ...BLANK, ...currentShopper().draft };
-  return { ...values, phone: formatPhone(values.phone) };
-}
-
-/** What the server said of the refused order that the basket came from. */
-function storedFaults(): FieldErrors {
-  const shopper = currentShopper();
-  return orderById(shopper, shopper.correcting.at(-1) ?? '')?.faults ?? {};
+  return { ...values, phone: formatPhone(values.phone) } as OrderFormInput;
 }
 
 const asFormErrors = (faults: FieldErrors) =>
@@ -58,7 +52,7 @@ const asFormErrors = (faults: FieldErrors) =>
     FORM_FIELDS.flatMap((name) => (faults[name] ? [[name, { type: 'server', message: faults[name] }]] : [])),
   );
 
-export type CheckoutTrouble = 'refused' | 'basket_changed' | 'not_stored';
+type CheckoutTrouble = 'refused' | 'basket_changed' | 'not_stored';
 
 /** The order form. What is typed is stored as a draft, so that no failure, Back or restart loses it. */
 export function useOrderForm() {
@@ -66,7 +60,7 @@ export function useOrderForm() {
   const stack = useStack();
   const openTab = useOpenTab();
   const [defaultValues] = useState(storedValues);
-  const [errors] = useState(() => asFormErrors(storedFaults()));
+  const [errors] = useState(() => asFormErrors(correctedOrder(currentShopper())?.faults ?? {}));
   const form = useForm({ defaultValues, errors, resolver, mode: 'onTouched' });
   const { subscribe, getValues, handleSubmit, setError, setFocus } = form;
   const [trouble, setTrouble] = useState<CheckoutTrouble | null>(null);

@@ -6,7 +6,7 @@ import { Page } from '@/components/ui/page';
 import { Panel, Rule } from '@/components/ui/surfaces';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useOpenTab } from '@/hooks/use-routing';
+import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import { feel } from '@/services/device/haptics';
 import { statusOf } from '@/stores/order-book';
@@ -14,7 +14,10 @@ import type { PlacedOrder } from '@/stores/shopper-schema';
 import { OrderContact } from './order-contact';
 import { OrderRemedy } from './order-remedy';
 import { OrderTotals } from './order-totals';
+import { OrderedLine } from './ordered-line';
 import { StatusTag } from './status-tag';
+
+const LINES_SHOWN = 2;
 
 const LOOKS = {
   taken: { name: 'checkmark-circle', tint: 'green' },
@@ -31,6 +34,7 @@ const sheet = StyleSheet.create({
 /** Follows the order, so that one left waiting turns into its confirmation when it gets through. */
 export function Confirmation({ order }: { order: PlacedOrder }) {
   const { t } = useWords();
+  const stack = useStack();
   const openTab = useOpenTab();
   const { stage, tracked, form } = order;
   useEffect(() => {
@@ -72,6 +76,18 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
         <OrderRemedy order={order} />
         <Rule />
         <OrderTotals order={order} />
+      </Panel>
+      <Panel>
+        {order.lines.slice(0, LINES_SHOWN).map((line) => (
+          <OrderedLine key={line.id} line={line} />
+        ))}
+        {order.lines.length > LINES_SHOWN && (
+          <ActionButton
+            look="plain"
+            label={t('checkout.allLines', { count: order.lines.length })}
+            onPress={() => stack.navigate('OrderDetail', { orderId: order.id })}
+          />
+        )}
       </Panel>
       <Panel>
         <OrderContact form={form} />

@@ -1,5 +1,7 @@
 import { formatPhone } from '@doors/domain';
+import { View } from 'react-native';
 import { Fact } from '@/components/ui/surfaces';
+import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import type { PlacedOrder } from '@/stores/shopper-schema';
 
@@ -13,7 +15,18 @@ export function OrderContact({ form }: { form: PlacedOrder['form'] }) {
     ['city', terms.city[form.city]],
     ['way', terms.fulfilment[form.fulfilment]],
     ['address', form.address],
-    ['comment', form.comment],
   ] as const;
-  return facts.map(([key, value]) => (value ? <Fact key={key} label={t(`checkout.${key}`)} value={value} /> : null));
+  return (
+    <>
+      {facts.map(([key, value]) => (value ? <Fact key={key} label={t(`checkout.${key}`)} value={value} /> : null))}
+      {form.comment ? (
+        <View accessible>
+          <Txt kind="small" color="inkSecond">
+            {t('checkout.comment')}
+          </Txt>
+          <Txt kind="small">{form.comment}</Txt>
+        </View>
+      ) : null}
+    </>
+  );
 }

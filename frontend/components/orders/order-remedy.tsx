@@ -12,20 +12,17 @@ import { refreshCatalog } from '@/stores/catalog';
 import { discardOrder, editOrder, retryOrder } from '@/stores/outbox';
 import { currentShopper } from '@/stores/shopper';
 import type { PlacedOrder } from '@/stores/shopper-schema';
+import { useRefusalReasons } from './use-refusal-reasons';
 
 function Refusal({ order }: { order: PlacedOrder }) {
   const sheet = useCardSheet();
-  const { t, fault } = useWords();
+  const { t } = useWords();
+  const reasons = useRefusalReasons(order);
   const stack = useStack();
   const openTab = useOpenTab();
   const wentThrough = useRefusalToast();
   const [asking, setAsking] = useState(false);
 
-  const reasons = Object.entries(order.faults).map(([path, code]) => {
-    const [field, at] = path.split('.');
-    const line = field === 'lines' ? order.lines[Number(at)] : undefined;
-    return line ? `${line.item.name}: ${fault(code)}` : fault(code);
-  });
   const edit = async () => {
     const outcome = await editOrder(order.id);
     if (!wentThrough(outcome) || outcome !== 'reopened') return;
@@ -41,7 +38,7 @@ function Refusal({ order }: { order: PlacedOrder }) {
 
   return (
     <>
-      <Note tone="bad" icon="alert-circle" text={[t('orders.refused'), ...new Set(reasons)].join('\n')} />
+      <Note tone="bad" icon="alert-circle" text={[t('orders.refused'), ...reasons].join('\n')} />
       <Row style={sheet.controls}>
         <ActionButton compact label={t('orders.edit')} style={sheet.grow} onPress={() => void edit()} />
         <ActionButton compact look="danger" label={t('orders.discard')} onPress={() => setAsking(true)} />

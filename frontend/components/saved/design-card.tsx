@@ -1,4 +1,5 @@
 import { doorParams } from '@doors/domain';
+import { useRef } from 'react';
 import { useCardSheet } from '@/components/basket/card-sheet';
 import { ItemRow, ItemStanding } from '@/components/basket/item-row';
 import { ActionButton, RoundButton } from '@/components/ui/buttons';
@@ -24,11 +25,17 @@ export function DesignCard({ design, onAsk }: { design: SavedDesign; onAsk: (que
   const { item, fault } = reviewed;
   const gone = fault === 'model_removed';
 
-  const reopen = () => stack.navigate('Configurator', { ...doorParams(design), designId: design.id });
+  const swiping = useRef(false);
+  const reopen = () => {
+    if (!swiping.current) stack.navigate('Configurator', { ...doorParams(design), designId: design.id });
+  };
+  const add = () => {
+    if (!swiping.current) void addToOrder(item, 1);
+  };
   const askToDelete = () => onAsk({ ask: 'delete', design });
 
   return (
-    <SwipeToDelete onAsk={askToDelete}>
+    <SwipeToDelete onAsk={askToDelete} onSwiping={(now) => (swiping.current = now)}>
       <Panel testID="design" style={sheet.card}>
         <ItemRow
           item={item}
@@ -45,10 +52,10 @@ export function DesignCard({ design, onAsk }: { design: SavedDesign; onAsk: (que
             label={fault && !gone ? t('basket.mend') : t('common.addToOrder')}
             disabled={gone}
             style={sheet.grow}
-            onPress={fault ? reopen : () => void addToOrder(item, 1)}
+            onPress={fault ? reopen : add}
           />
           <RoundButton
-            icon="pencil-outline"
+            icon="create-outline"
             color="inkSecond"
             label={t('saved.renameNamed', { name: design.name })}
             style={sheet.tool}

@@ -20,8 +20,17 @@ const useSheet = themed((colors) => ({
   },
 }));
 
+/** A browser follows the end of a mouse drag with a click. */
+const CLICK_AFTER_DRAG_MS = 100;
+
+interface SwipeProps {
+  onAsk: () => void;
+  onSwiping: (swiping: boolean) => void;
+  children: ReactNode;
+}
+
 /** A swipe to the left calls `onAsk`, and the card springs back while the question is open. */
-export function SwipeToDelete({ onAsk, children }: { onAsk: () => void; children: ReactNode }) {
+export function SwipeToDelete({ onAsk, onSwiping, children }: SwipeProps) {
   const sheet = useSheet();
   const { t } = useWords();
   const swipeable = useRef<SwipeableMethods>(null);
@@ -32,6 +41,8 @@ export function SwipeToDelete({ onAsk, children }: { onAsk: () => void; children
         containerStyle={sheet.frame}
         rightThreshold={64}
         overshootFriction={6}
+        onSwipeableOpenStartDrag={() => onSwiping(true)}
+        onSwipeableWillClose={() => setTimeout(() => onSwiping(false), CLICK_AFTER_DRAG_MS)}
         onSwipeableWillOpen={() => {
           swipeable.current?.close();
           onAsk();

@@ -1,0 +1,108 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CheckoutRoute } from '@/app/screens/checkout';
+import { Select } from '@/components/ui/select';
+import { addToBasket } from '@/stores/basket';
+import { currentShopper } from '@/stores/shopper';
+import { answerOrders, receiptFor } from '@/testing/answer-orders';
+import { responseOf } from '@/testing/http-fetch';
+import { phoneStorage } from '@/testing/phone-storage';
+import { renderScreen } from '@/testing/render';
+import { doorItem, resetState } from '@/testing/state';
+
+const type = (label: string, text: string) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const press = (role, name) => act(async () => fireEvent.press(screen.getByRole(role, { name })));
+const submit = () => press('button', 'Submit order');
+
+const chooseCity = (value: string) => act(async () => screen.UNSAFE_getByType(Select).props.onChange(value));
+
+async function filledForm() {
+  const view = await renderScreen('Checkout', CheckoutRoute);
+  await type('Name', '  Анна ');
+  await type('Phone', '8 (900) 000-00-01');
+  await type('Address', '1 Sample Street');
+  return view;
+}
+
+beforeEach(async () => {
+  resetState();
+  await addToBasket(doorItem({ colorId: 'oak' }), 2);
+});
+
+test('each field asks for its own keyboard and autofill', async () => {
+  await renderScreen('Checkout', CheckoutRoute);
+  expect(screen.getByLabelText('Name').props).toMatchObject({ autoComplete: 'name', autoCapitalize: 'words' });
+  expect(screen.getByLabelText('Phone').props).toMatchObject({ autoComplete: 'tel', inputMode: 'tel' });
+  expect(screen.getByLabelText('E-mail (optional)').props).toMatchObject({ autoComplete: 'email', inputMode: 'email' });
+  expect(screen.getByLabelText('Address').props).toMatchObject({ autoComplete: 'street-address' });
+});
+
+test('every fault shows at once, and nothing is sent', async () => {
+  const sent = answerOrders();
+  await renderScreen('Checkout', CheckoutRoute);
+  await type('E-mail (optional)', 'anna@');
+  await submit();
+  expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
+    'Name must be 2–60 characters',
+    'Enter a Russian phone number: +7 and 10 digits',
+    'Enter an e-mail address such as name@example.com',
+    'Enter the delivery address',
+  ]);
+  expect(sent).toEqual([]);
+});
+
+test('a double tap sends one clean order, with the basket kept until the answer', async () => {
+  let answer;
+  const sent = answerOrders((order) => new Promise((resolve) => (answer = () => resolve(receiptFor(order)))));
+  const { currentRoute } = await filledForm();
+  const button = screen.getByRole('button', { name: 'Submit order' });
+  await act(async () => [fireEvent.press(button), fireEvent.press(button)]);
+  expect(await screen.findByRole('button', { name: 'Sending…' })).toBeDisabled();
+  expect(currentShopper().basket).toHaveLength(1);
+
+  await act(async () => answer());
+  expect(sent).toMatchObject([{ customerName: 'Анна', phone: '+79000000001', email: null, total: 27_000 }]);
+  await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'OrderPlaced', params: { orderId: sent[0].id } }));
+  expect(currentShopper().basket).toEqual([]);
+});
+
+test('another city clears and disables delivery, and the address is not sent', async () => {
+  const sent = answerOrders();
+  await filledForm();
+  await chooseCity('other');
+  expect(screen.getByRole('radio', { name: /^Delivery/ })).toBeDisabled();
+  expect(screen.queryByRole('radio', { name: /^Delivery/, checked: true })).toBeNull();
+  await submit();
+  expect(screen.getByText('Choose how to receive the order')).toBeOnTheScreen();
+
+  await press('radio', /^Pickup/);
+  await submit();
+  expect(sent).toMatchObject([{ city: 'other', fulfilment: 'pickup', address: null }]);
+});
+
+test("the server's refusal shows beside its field and names its line", async () => {
+  const fields = { phone: 'phone_invalid', 'lines.0': 'color_unavailable' };
+  answerOrders(() => responseOf(422, JSON.stringify({ error: 'invalid', fields })));
+  const { currentRoute } = await filledForm();
+  await submit();
+  expect(await screen.findByText(/^Enter a Russian phone number/)).toBeOnTheScreen();
+  expect(screen.getByText(/Neva 1: This color is no longer offered/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Address')).toHaveDisplayValue('1 Sample Street');
+  expect([currentRoute().name, currentShopper().basket.length]).toEqual(['Checkout', 1]);
+});
+
+test('a full disk is reported, and the form stays', async () => {
+  const sent = answerOrders();
+  await filledForm();
+  phoneStorage.failWrites = true;
+  await submit();
+  expect(await screen.findByText(/^Could not save on this device/)).toBeOnTheScreen();
+  expect(sent).toEqual([]);
+});
+
+test('what was typed is there after leaving the form', async () => {
+  await filledForm();
+  await type('Comment (optional)', 'After six');
+  await act(async () => screen.unmount());
+  await renderScreen('Checkout', CheckoutRoute);
+  expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('After six');
+});
