@@ -131,6 +131,13 @@ test.describe('with a camera', () => {
     expect(Math.hypot(x + width / 2 - 100, y + height - 700)).toBeLessThan(1.5);
   });
 
+  test('the tap that ends the marking does not press the control that appears under it', async ({ page }) => {
+    await page.goto(TRY_ON);
+    await markDoorway(page, [330, 200], [80, 780]);
+    await expect(button(page, 'Take a photo')).toBeEnabled();
+    await expect(door(page)).toBeVisible();
+  });
+
   test('leaving turns the camera off', async ({ page }) => {
     await openConfigurator(page, MODEL);
     await button(page, 'Try in room').click();

@@ -55,6 +55,7 @@ const useSheet = themed((colors) => ({
     borderWidth: SPACE.xs,
     borderColor: colors.onFill,
     backgroundColor: colors.fill,
+    pointerEvents: 'none',
   },
 }));
 

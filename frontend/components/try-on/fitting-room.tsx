@@ -78,6 +78,8 @@ export function FittingRoom({ door, onCameraFail }: { door: MendedDoor; onCamera
           testID="doorway"
           collapsable={false}
           style={StyleSheet.absoluteFill}
+          // A browser follows a tap with a click, which would press whichever control has just appeared there.
+          onTouchEnd={(touch) => touch.preventDefault()}
           onLayout={({ nativeEvent: { layout } }) => setView({ width: layout.width, height: layout.height })}
         >
           {marking.step === 'second' && <CornerMark at={marking.corner} />}
