@@ -46,7 +46,7 @@ async function placeDoor() {
   act(() => pictures().forEach((layer) => layer.props.onLoad()));
 }
 
-async function takePhoto() {
+async function releaseShutter() {
   await press('Take a photo');
   await act(async () => still().props.onLoad());
 }
@@ -130,7 +130,7 @@ test('a photo is captured only once a still lies under the door, and holds no ca
 test('a refused gallery gets a message and a way to the settings', async () => {
   requestPermissionsAsync.mockResolvedValue(BLOCKED);
   await placeDoor();
-  await takePhoto();
+  await releaseShutter();
   await screen.findByText(/allow the app to add to your gallery/);
   expect(Asset.create).not.toHaveBeenCalled();
   await press('Open settings');
@@ -140,9 +140,9 @@ test('a refused gallery gets a message and a way to the settings', async () => {
 test('a photo that cannot be saved is reported, and the next one works', async () => {
   Asset.create.mockRejectedValueOnce(new Error('No space left'));
   await placeDoor();
-  await takePhoto();
+  await releaseShutter();
   await screen.findByText('Could not save the photo. Try again.');
-  await takePhoto();
+  await releaseShutter();
   await screen.findByText('Photo saved to your gallery');
 });
 
