@@ -118,6 +118,15 @@ test('odd URLs are answered or refused by name, never with a 5xx', async () => {
   await fc.assert(answered, { seed: 7, numRuns: 400 });
 });
 
+test('a body that is announced as too large is refused before it is sent', async () => {
+  const headers = { 'Content-Type': 'application/json', 'Content-Length': 1e9 };
+  const sending = request(`${(await standIn()).url}/orders`, { method: 'POST', headers });
+  sending.write('{');
+  const [response] = await once(sending, 'response');
+  expect(JSON.parse(await text(response)).error).toBe('too_large');
+  sending.destroy();
+});
+
 test('a wrong method is told which ones work', async () => {
   const { status, headers, body } = await get(await standIn(), '/feedback');
   expect([status, headers.get('allow'), body.error]).toEqual([405, 'POST', 'method_not_allowed']);

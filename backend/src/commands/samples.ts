@@ -15,7 +15,7 @@ export async function drawSamples({ dataFolder, sampleModels }: ServerConfig): P
 
 /** Drawing takes far more memory than serving does, and only the end of a process gives all of it back. */
 function drawInChild(cliFile: string): Promise<DraftLists> {
-  const child = fork(cliFile, [DRAW_COMMAND]);
+  const child = fork(cliFile, [DRAW_COMMAND], { env: { ...process.env, UV_THREADPOOL_SIZE: '4' } });
   return new Promise((resolve, reject) => {
     child.once('message', (lists) => {
       resolve(lists as DraftLists);

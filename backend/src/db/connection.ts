@@ -26,6 +26,8 @@ export function connect(file: string): Connection {
     sqlite.pragma('synchronous = FULL');
     // The system caches the file too, so the driver's 16 MB would only hold the same pages twice.
     sqlite.pragma('cache_size = -4000');
+    // A shopper's details that staff erase must not linger in free pages.
+    sqlite.pragma('secure_delete = ON');
     migrate(sqlite);
   } catch (error) {
     sqlite.close();

@@ -2,7 +2,7 @@ import express, { type RequestHandler } from 'express';
 import { isUtf8 } from 'node:buffer';
 import { Refusal } from '../refusal';
 
-export const MAX_BODY_BYTES = 256 * 1024;
+const MAX_BODY_BYTES = 256 * 1024;
 
 const parse = express.json({
   limit: MAX_BODY_BYTES,
@@ -21,6 +21,8 @@ function refusalForBody({ status }: { status?: number }): Refusal {
 
 /** Reads a JSON body into `req.body`, which stays undefined for a request with none. */
 export const jsonBody: RequestHandler = (req, res, next) => {
+  // The parser would wait for all of it to arrive before refusing.
+  if (Number(req.headers['content-length']) > MAX_BODY_BYTES) return next(refusalForBody({ status: 413 }));
   parse(req, res, (error?: unknown) => {
     if (error) return next(refusalForBody(error));
     const unread = req.body === undefined && req.is('json') === false && req.headers['content-length'] !== '0';

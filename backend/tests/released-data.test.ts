@@ -1,0 +1,29 @@
+// Each folder in fixtures/ is a backup that a release made, with what that release read from it. Never regenerate one.
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { inFolder, serverProcess } from './support/bundled-server';
+import { get, post } from './support/requests';
+import { openMailbox, scratchFolder } from './support/teardown';
+
+const FIXTURES = path.join(__dirname, 'fixtures');
+
+test.each(readdirSync(FIXTURES))('the data of %s opens whole', async (release) => {
+  const DATA_DIR = scratchFolder();
+  cpSync(path.join(FIXTURES, release), DATA_DIR, { recursive: true });
+  const held = JSON.parse(readFileSync(path.join(DATA_DIR, 'expected.json'), 'utf8'));
+
+  await inFolder(DATA_DIR, ({ orders, feedback, mail }) => {
+    for (const order of held.orders) expect(orders.find(order.id)).toMatchObject(order);
+    for (const message of held.feedback) expect(feedback.find(message.id)).toMatchObject(message);
+    expect(mail.unsent()).toBe(held.unsentMail.length);
+  });
+
+  const mailbox = await openMailbox();
+  const server = await serverProcess({ DATA_DIR, ADMIN_PASSWORD: '', ...mailbox.env });
+  for (const [route, reply] of Object.entries<object>(held.replies))
+    expect((await get(server, route)).body).toMatchObject(reply);
+  for (const [route, body] of held.repeats) expect((await post(server, route, body)).status).toBe(200);
+  expect((await post(server, '/admin/api/session', { password: held.password })).status).toBe(200);
+  expect((await fetch(server.url + held.mediaUrl)).status).toBe(200);
+  for (const label of held.unsentMail) await mailbox.waitFor(label);
+});
