@@ -1,0 +1,80 @@
+import { spawnCommand } from '../../backend/tests/support/server-process';
+import { orderMaker } from '../bench/support/stocked-shop';
+import { expect, test } from '../support/shop';
+import { SERVER_COMMAND } from '../support/shop-process';
+import { DESKTOP, enterPassword, field, fillIn, heading, openSection, press, saveTo, signIn } from '../support/staff';
+
+test.use(DESKTOP);
+
+test('an e-mail’s link opens its order after the password, and a shopper’s markup stays text', async ({
+  page,
+  request,
+  shop,
+}) => {
+  const comment = '<script>document.title = "run"</script>\n<img src=x onerror="document.title = \'run\'">';
+  const order = { ...orderMaker(await shop.catalog())(0), customerName: '<b>Anna</b>', comment };
+  const { number } = await (await request.post('/orders', { data: order })).json();
+
+  await page.goto(`/admin#/orders/${order.id}`);
+  await enterPassword(page, 'not the password');
+  await expect(page.getByText('Wrong password')).toBeVisible();
+  await enterPassword(page);
+  await expect(page).toHaveTitle(`Order ${number} · Door Catalog`);
+  await expect(page.getByText('<b>Anna</b>')).toBeVisible();
+  expect(await page.getByRole('region', { name: 'Comment' }).locator('p').innerText()).toBe(comment);
+
+  await press(page, 'Sign out');
+  await expect(heading(page)).toHaveText('Sign in');
+  await expect(page.getByText(number)).toBeHidden();
+});
+
+test('two people editing one record get a conflict, and neither loses an edit', async ({ page, ownShop }) => {
+  const shop = await ownShop();
+  const [model] = (await shop.catalog()).models;
+  await signIn(page, shop, `models/${model.id}`);
+  await field(page, 'Name').fill('My name');
+  await shop.admin('PUT', `models/${model.id}`, { ...model, basePrice: 77_000 });
+
+  await press(page, 'Save');
+  await expect(page.getByText('someone else has changed this')).toBeVisible();
+  await expect(field(page, 'Name')).toHaveValue('My name');
+  await press(page, 'Apply my changes to their version');
+  await expect(field(page, 'Base price')).toHaveValue('77000');
+  await saveTo(page, 'Door models');
+  expect(await shop.admin('GET', `models/${model.id}`)).toMatchObject({ name: 'My name', basePrice: 77_000 });
+});
+
+test('a reset signs everyone out, and what was typed is saved after the new password', async ({ page, ownShop }) => {
+  const shop = await ownShop();
+  await signIn(page, shop, 'categories/create');
+  await field(page, 'Name').fill('Door stops');
+  const reset = spawnCommand([...SERVER_COMMAND, 'reset-password', 'another password'], { DATA_DIR: shop.dataFolder });
+  expect(await reset.exited).toBe(0);
+
+  await press(page, 'Save');
+  await expect(page.getByText('Your session has ended')).toBeVisible();
+  await enterPassword(page, 'another password');
+  await expect(page.getByRole('link', { name: 'Door stops' })).toBeVisible();
+});
+
+test('a save that fails keeps the form, and leaving it asks first', async ({ page, ownShop }) => {
+  const shop = await ownShop();
+  await signIn(page, shop, 'settings');
+  await fillIn(page, { 'Minimum app version': '1.2.0' });
+  await shop.stop();
+  await press(page, 'Save');
+  await expect(page.getByText('The server did not answer')).toBeVisible();
+
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await openSection(page, 'Orders');
+  await asked;
+  await shop.restart();
+  for (const version of ['1.3.0', '1.4.0']) {
+    await fillIn(page, { 'Minimum app version': version });
+    // The form is built anew from what was saved.
+    const form = await page.locator('form').elementHandle();
+    await press(page, 'Save');
+    await form!.waitForElementState('hidden');
+    expect((await shop.catalog()).minAppVersion).toBe(version);
+  }
+});
