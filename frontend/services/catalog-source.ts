@@ -1,25 +1,10 @@
-import { APP_VERSION } from '@/config/api';
-import { appVersion, catalogReplySchema, catalogSchema, mergeCatalog, z, type Catalog } from '@doors/domain';
-import { askServer, parseJson } from './api';
-import { readCatalogText, writeCatalogText } from './storage/catalog-text';
+import { appVersion, catalogReplySchema, mergeCatalog, z, type Catalog } from '@doors/domain';
+import { askServer } from './api';
 
 /** A whole catalog over a poor connection needs longer than an order does. */
 const FULL_LOAD_TIMEOUT_MS = 90_000;
 
-const cacheSchema = z.object({ writtenBy: z.string(), catalog: catalogSchema });
 const versionSchema = z.object({ minAppVersion: appVersion });
-
-/**
- * Null if there is none or it is damaged. `outdated` marks one from another app version, which dropped the fields
- * that it did not know: it can be shown, but changes cannot be added to it.
- */
-export async function readCachedCatalog(): Promise<{ catalog: Catalog; outdated: boolean } | null> {
-  const text = await readCatalogText().catch(() => null);
-  const cache = text === null ? undefined : cacheSchema.safeParse(parseJson(text)).data;
-  return cache ? { catalog: cache.catalog, outdated: cache.writtenBy !== APP_VERSION } : null;
-}
-
-export const cacheCatalog = (catalog: Catalog) => writeCatalogText(JSON.stringify({ writtenBy: APP_VERSION, catalog }));
 
 /**
  * `held` brought up to date, all or nothing. The minimum version is reported on its own, since an app that is too

@@ -121,6 +121,25 @@ test('5,000 models, well over 2 MB, cache and reopen', async () => {
   expect(prices(await launched())).toHaveLength(5000);
 });
 
+test('damage deep in a large cache is found after opening, and everything is fetched again', async () => {
+  const { catalog } = scene.server;
+  catalog.write({
+    put: { models: Array.from({ length: 500 }, (_, n) => ({ ...catalog.get('models', 'neva'), id: `m${n}` })) },
+  });
+  await launched();
+  cacheFile().write(cacheFile().textSync().replace('"id":"m450"', '"id":null'));
+  expect(prices(await launched())).toContainEqual(['m450', 12_000]);
+  expect(catalogRequests()).toEqual(['/catalog', '/catalog']);
+});
+
+test('a cache that lacks a newer field opens with its default, and is fetched again', async () => {
+  await launched();
+  cacheFile().write(cacheFile().textSync().replaceAll(',"panes":[]', ''));
+  scene.server.setMode({ offline: true });
+  expect(state(await launched()).loaded.catalog.models[0].panes).toEqual([]);
+  expect(new Set(catalogRequests())).toEqual(new Set(['/catalog']));
+});
+
 test('the minimum version is compared as semver, and an updated app loads everything again', async () => {
   const { catalog } = scene.server;
   catalog.write({ settings: { ...catalog.settings, minAppVersion: '1.10.0' } });

@@ -1,5 +1,6 @@
 import { APP_VERSION } from '@/config/api';
-import { cacheCatalog, fetchCatalog, readCachedCatalog } from '@/services/catalog-source';
+import { cacheCatalog, nextTurn, readCachedCatalog } from '@/services/catalog-cache';
+import { fetchCatalog } from '@/services/catalog-source';
 import { openMedia } from '@/services/media';
 import { queryClient } from '@/services/query-client';
 import { indexCatalog, type Catalog, type CatalogIndex } from '@doors/domain';
@@ -35,22 +36,24 @@ export function showCatalog(catalog: Catalog): void {
 /** What changes can be added to, and what the cache holds. They differ after a failed write. */
 let base: Catalog | null = null;
 let cached: Catalog | null = null;
+let opening: Promise<void> | undefined;
 
 async function openCache(): Promise<void> {
   // Kept pictures are found first, so that the first screen already uses them.
   const [cache] = await Promise.all([readCachedCatalog(), openMedia()]);
   if (!cache) return;
-  if (!cache.outdated) base = cached = cache.catalog;
   showCatalog(cache.catalog);
+  if (await cache.checkRest()) base = cached = cache.outdated ? null : cache.catalog;
+  else useCatalogStore.setState({ loaded: null });
 }
 
 async function bringUpToDate(): Promise<string> {
-  if (!useCatalogStore.getState().loaded) await openCache();
+  await (opening ??= openCache());
   const catalog = (base = await fetchCatalog(base, noteMinVersion));
   showCatalog(catalog);
   if (catalog !== cached) {
     // Written after the screen has painted. If that fails, the next refresh tries again.
-    await new Promise((resolve) => setTimeout(resolve));
+    await nextTurn();
     cached = await cacheCatalog(catalog).then(
       () => catalog,
       () => null,
