@@ -59,6 +59,7 @@ async function addSystem(page: Page) {
   await follow(page, 'Add a system');
   await fillIn(page, { Name: 'Turning door', Benefits: 'Opens both ways\n\nQuiet\n' });
   await pick(page, 'Mechanism', 'Roto');
+  await field(page, 'Opening minus leaf, in width').fill('−100 мм');
   await expect(badges).toContainText('No badges');
 
   await press(page, 'Add a patent');
@@ -121,6 +122,7 @@ test('staff stock an empty shop, a shopper orders, and each later change reaches
   await app.setViewportSize(PHONE.viewport);
   const [system] = (await shop.catalog()).doorSystems;
   expect(system).toMatchObject({ patented: true, tested: true, benefits: ['Opens both ways', 'Quiet'] });
+  expect(system.figures.widthAllowanceMm).toBe(-100);
   await app.goto(`${shop.url}/systems/${system.id}`);
   await expect(shown(app, 'Patented').first()).toBeVisible();
   await expect(app.getByText('TEST-1')).toBeVisible();

@@ -57,7 +57,7 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
   const hasFaults = Object.keys(errors).some((name) => name !== 'root');
   const failure = hasFaults ? new Refusal('invalid') : asRefusal(error).code !== 'invalid' && error;
   return (
-    <Card sx={{ p: 1.5, boxShadow: '0 0 16px rgba(0, 0, 0, 0.12)' }}>
+    <Card sx={{ p: 1.5, border: 1, borderColor: 'divider', boxShadow: '0 0 16px rgba(0, 0, 0, 0.12)' }}>
       <Stack direction={{ sm: 'row' }} gap={1.5} alignItems={{ sm: 'center' }}>
         <Button type="submit" variant="contained" disabled={isSubmitting || uploading} sx={{ px: 5, flexShrink: 0 }}>
           {words.save}

@@ -8,6 +8,7 @@ export function staffTheme(mode: keyof typeof PALETTES): RaThemeOptions {
   const { palette } = createTheme({
     palette: {
       mode,
+      contrastThreshold: 4.5,
       primary: { main: colors.link },
       error: { main: colors.bad },
       success: { main: colors.good },

@@ -1,8 +1,7 @@
-import { claimDate, claimsOf, expiresSoon, type DoorSystem } from '@doors/domain';
+import { badgesOf, claimDate, claimsOf, expiresSoon, type DoorSystem } from '@doors/domain';
 import Verified from '@mui/icons-material/VerifiedUser';
 import Award from '@mui/icons-material/WorkspacePremium';
 import { Alert, Chip, Stack } from '@mui/material';
-import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Hint, Panel } from '../parts/page';
 import { useCommonWords } from '../words/common';
@@ -11,29 +10,25 @@ import { useClaimWords } from './words';
 
 type Evidence = Pick<DoorSystem, 'patents' | 'tests'>;
 
+const ICONS = { patented: <Award />, applied: undefined, tested: <Verified /> };
+
 export const expiringPatents = (system: Evidence) =>
   system.patents.filter((patent) => expiresSoon(patent, claimDate()));
 
 export function Badges({ system }: { system: Evidence }) {
   const words = useClaimWords();
   const { sample } = useCommonWords();
-  const { patents, applications, tests } = claimsOf(system, claimDate());
-  const badge = (caption: string, records: { isSample: boolean }[], icon?: ReactElement) =>
-    records.length > 0 && (
-      <Chip
-        key={caption}
-        icon={icon}
-        color={icon ? 'primary' : 'default'}
-        label={records.some((record) => record.isSample) ? `${caption} · ${sample}` : caption}
-      />
-    );
-  const badges = [
-    badge(words.patented, patents, <Award />) || badge(words.applied, applications),
-    badge(words.tested, tests, <Verified />),
-  ];
+  const badges = badgesOf(claimsOf(system, claimDate())).map(({ kind, isSample }) => (
+    <Chip
+      key={kind}
+      icon={ICONS[kind]}
+      color={ICONS[kind] ? 'primary' : 'default'}
+      label={isSample ? `${words[kind]} · ${sample}` : words[kind]}
+    />
+  ));
   return (
     <Stack direction="row" gap={0.5} flexWrap="wrap" color="text.secondary" fontSize={14}>
-      {badges.some(Boolean) ? badges : words.noBadges}
+      {badges.length > 0 ? badges : words.noBadges}
     </Stack>
   );
 }

@@ -39,7 +39,9 @@ export function inboxTables({ query, sqlite }: Connection) {
       const rows = ordersWith(status).where(matching(terms));
       const page = rows.select('seq').orderBy('created_at', order).limit(limit).offset(offset);
       const whole = query.selectFrom('orders').selectAll().where('seq', 'in', page).orderBy('seq', order);
-      return { data: (await whole.execute()).map(staffOrderOf), total: await countOf(rows) };
+      const data = (await whole.execute()).map(staffOrderOf);
+      // A first page with room to spare holds every match, so a narrow search scans the index only once.
+      return { data, total: offset === 0 && data.length < limit ? data.length : await countOf(rows) };
     },
 
     async feedback({ offset, limit, order, terms }: InboxPage, topic?: FeedbackTopic) {

@@ -21,7 +21,10 @@ const moveSchema = z.object({ status: z.enum(SERVER_STATUSES), updatedAt: z.stri
 function termsOf(q: string): string[][] {
   const digits = q.replace(/\D/g, '');
   if (/\p{L}/u.test(q) || digits === '') return wordsOf(q).map((word) => [word]);
-  const asPhone = normalisePhone(q) ?? digits.replace(/^8(?=\d{3})/, '+7');
+  const phone = normalisePhone(q);
+  // Ten digits could also be an order number; with its country code, it is a phone for certain.
+  if (phone && digits.length > 10) return [[phone]];
+  const asPhone = digits.replace(/^8(?=\d{3})/, '+7');
   const asNumber = digits.replace(/^\d{6}(?=\d)/, '$&-');
   return [[...new Set([q.trim(), digits, asPhone, asNumber])]];
 }
