@@ -30,7 +30,7 @@ export const home = pair(
       Premium: 'Премиум',
       Categories: 'Для интерьера',
       Systems: 'Дверные системы',
-      Stores: 'Магазины',
+      Stores: 'Салоны',
       Feedback: 'Обратная связь',
     },
     news: 'Новости',

@@ -11,7 +11,7 @@ import { Txt } from './txt';
 
 const useSheet = themed((colors) => ({
   grow: { flex: 1, paddingVertical: SPACE.m },
-  list: { overflow: 'hidden', borderRadius: ROUND.m, borderColor: colors.line, backgroundColor: colors.card },
+  list: { overflow: 'hidden', borderRadius: ROUND.m, borderColor: colors.inkFaint, backgroundColor: colors.card },
   item: { minHeight: 48, paddingHorizontal: 14 },
 }));
 
