@@ -18,6 +18,11 @@ const useSheet = themed((colors) => ({
 // The library's own trigger takes no role, so it only anchors the list, out of reach of touch and of the Tab key.
 const ANCHOR = [StyleSheet.absoluteFill, { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle];
 
+/** In a browser the library's list is a dialog, and it takes no name for it. */
+function nameDialogAround(node: View | null, name: string): void {
+  (node as Partial<Element> | null)?.closest?.('[aria-modal]')?.setAttribute('aria-label', name);
+}
+
 interface SelectProps<Value> extends Captions {
   value: Value;
   choices: { value: Value; label: string }[];
@@ -58,7 +63,12 @@ export function Select<Value extends string>({ value, choices, onChange, disable
               onChange(choice.value);
             }}
             renderItem={(choice: (typeof choices)[number], chosen) => (
-              <Row role="radio" aria-checked={Boolean(chosen)} style={sheet.item}>
+              <Row
+                ref={(node) => nameDialogAround(node, captions.label)}
+                role="radio"
+                aria-checked={Boolean(chosen)}
+                style={sheet.item}
+              >
                 <Txt style={sheet.grow}>{choice.label}</Txt>
                 {chosen && <Glyph name="checkmark" size={20} color="onWash" />}
               </Row>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { Glyph, type GlyphName } from './glyph';
 import { Press } from './press';
@@ -35,7 +35,9 @@ export type Tone = keyof typeof INKS;
 /** A flat rounded card. */
 export const Panel = ({ style, ...view }: ViewProps) => <View {...view} style={[useSheet().panel, style]} />;
 
-export const Row = ({ style, ...view }: ViewProps) => <View {...view} style={[useSheet().row, style]} />;
+export const Row = ({ style, ...view }: ViewProps & { ref?: Ref<View> }) => (
+  <View {...view} style={[useSheet().row, style]} />
+);
 
 export const Rule = () => <View style={useSheet().rule} />;
 
