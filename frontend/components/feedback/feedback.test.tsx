@@ -1,0 +1,128 @@
+import { plainDoor, smallCatalog } from '@doors/domain/testing/shop';
+import { anOpening, aSystem } from '@doors/domain/testing/systems';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FeedbackRoute } from '@/app/screens/feedback';
+import { toast } from '@/components/ui/toast';
+import { setPreference } from '@/stores/preferences';
+import { currentShopper } from '@/stores/shopper';
+import { phoneStorage } from '@/testing/phone-storage';
+import { renderScreen } from '@/testing/render';
+import { resetState } from '@/testing/state';
+
+jest.mock('@/components/ui/toast', () => ({ ...jest.requireActual('@/components/ui/toast'), toast: jest.fn() }));
+
+const MESSAGE = 'Will it suit a narrow hallway?';
+const open = (params?) => renderScreen('Feedback', FeedbackRoute, params);
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const fill = (message = MESSAGE) =>
+  act(async () => {
+    fireEvent.changeText(screen.getByLabelText('Name'), ' Anna ');
+    fireEvent.changeText(screen.getByLabelText('Phone or e-mail'), '8 (900) 000-00-01');
+    fireEvent.changeText(screen.getByLabelText('Message'), message);
+  });
+
+const reply = (status, body) =>
+  new Response(JSON.stringify(body), { status, headers: { 'Content-Type': 'application/json' } });
+const REFUSAL = { error: 'invalid', fields: { contact: 'contact_invalid' } };
+let posted;
+function serve(answer = async ({ id }) => reply(201, { id, status: 'sent' })) {
+  posted = [];
+  global.fetch = async (_url, { body }) => answer(posted[posted.push(JSON.parse(body)) - 1]);
+}
+
+beforeEach(() => {
+  resetState({ ...smallCatalog(), doorSystems: [aSystem()] });
+  toast.mockClear();
+  serve();
+});
+
+it('sends once for a double tap, then says so and leaves', async () => {
+  const { currentRoute } = await open();
+  await fill();
+  const send = screen.getByRole('button', { name: 'Send' });
+  await act(async () => [1, 2].forEach(() => fireEvent.press(send)));
+  expect(posted).toMatchObject([
+    { topic: 'question', name: 'Anna', contact: '+79000000001', message: MESSAGE, attachment: null },
+  ]);
+  expect(toast).toHaveBeenCalledWith({ text: 'Message sent. Thank you!', tone: 'good' });
+  expect(currentRoute().name).toBe('Tabs');
+});
+
+it('shows the error beside a short message and sends nothing', async () => {
+  await open({ topic: 'no such topic' });
+  await fill('Hello');
+  await press('Send');
+  expect(screen.getByText('Message must be 10–2000 characters')).toBeTruthy();
+  expect(screen.getByRole('button', { name: 'Topic: Question' })).toBeTruthy();
+  expect([posted, currentShopper().messages]).toEqual([[], []]);
+});
+
+it('says when a message is only queued, even before the catalog has ever loaded', async () => {
+  resetState(null);
+  serve(() => Promise.reject(new TypeError('Network request failed')));
+  await open({ topic: 'complaint' });
+  await fill();
+  await press('Send');
+  expect(toast.mock.calls[0][0].text).toMatch(/^Message queued/);
+  expect(currentShopper().messages).toMatchObject([{ text: MESSAGE }]);
+});
+
+it.each([true, false])('sends the attachment as it shows (kept: %s)', async (kept) => {
+  await setPreference('opening', anOpening());
+  await setPreference('lastDoor', plainDoor());
+  await open({ topic: 'door_system', systemId: 'roto' });
+  expect(screen.getByLabelText('Attached to your message')).toHaveTextContent(/Roto.*890 mm.*2070 mm.*Neva 1/);
+  await press('Remove the attachment');
+  if (kept) await press('Attach Roto again');
+  await fill();
+  await press('Send');
+  const door = { name: 'Neva 1', choice: plainDoor() };
+  expect(posted[0].topic).toBe('door_system');
+  expect(posted[0].attachment).toEqual(
+    kept ? { systemId: 'roto', systemName: 'Roto', measurements: anOpening(), door } : null,
+  );
+});
+
+describe('typed text', () => {
+  it('is given up only after a question', async () => {
+    const { currentRoute } = await open();
+    await fill();
+    await press('Back');
+    await press('Keep writing');
+    expect(screen.getByDisplayValue(MESSAGE)).toBeTruthy();
+    await press('Back');
+    await press('Discard');
+    expect(currentRoute().name).toBe('Tabs');
+  });
+
+  it('raises no question when there is none', async () => {
+    const { currentRoute } = await open({ topic: 'door_system', systemId: 'roto' });
+    await press('Back');
+    expect(currentRoute().name).toBe('Tabs');
+  });
+
+  it('stays when the server refuses it or the phone cannot store it', async () => {
+    serve(async () => reply(422, REFUSAL));
+    await open();
+    await fill();
+    await press('Send');
+    expect(screen.getByText('Enter a Russian phone number or an e-mail address')).toBeTruthy();
+    phoneStorage.failWrites = true;
+    await press('Send');
+    expect(toast.mock.lastCall[0].text).toMatch(/^Could not save/);
+    expect(screen.getByDisplayValue(MESSAGE)).toBeTruthy();
+  });
+
+  it('comes back if it is refused after the shopper has left', async () => {
+    let refuse;
+    serve(() => new Promise((resolve) => (refuse = () => resolve(reply(422, REFUSAL)))));
+    await open();
+    await fill();
+    await press('Send');
+    await press('Back');
+    await act(async () => refuse());
+    screen.unmount();
+    await open();
+    expect(screen.getByDisplayValue(MESSAGE)).toBeTruthy();
+  });
+});
