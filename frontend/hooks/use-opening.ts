@@ -1,12 +1,14 @@
 import { millimetres, readMillimetres, type Measure, type Measurements } from '@doors/domain';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { setPreference, usePreference } from '@/stores/preferences';
 import { useRefusalToast } from './use-refusal-toast';
 import { useWords } from './use-words';
 
 /** A smaller figure is probably unfinished, or in centimetres. */
 const PLAUSIBLE_MM: Record<Measure, number> = { widthMm: 400, heightMm: 1500, wallThicknessMm: 50, freeWallMm: 200 };
+
+const TYPING_PAUSE_MS = 1200;
 
 export const MEASURES = Object.keys(PLAUSIBLE_MM) as Measure[];
 
@@ -21,6 +23,10 @@ export function useOpening() {
   const [editing, setEditing] = useState<Measure | null>(null);
   // Another screen may change the opening while this one waits beneath it.
   useFocusEffect(useCallback(() => () => setTyped({}), []));
+  useEffect(() => {
+    const pause = setTimeout(() => setEditing(null), TYPING_PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [typed]);
 
   const textOf = (measure: Measure) => typed[measure] ?? String(stored[measure] ?? '');
   const entered = Object.fromEntries(MEASURES.map((measure) => [measure, measured(textOf(measure))])) as Measurements;
@@ -37,7 +43,6 @@ export function useOpening() {
       setTyped({ ...typed, [measure]: text });
       void setPreference('opening', { ...entered, [measure]: measured(text) }).then(wentThrough);
     },
-    onBlur: () => setEditing(null),
   });
   return { opening: unfinished ? { ...entered, [editing]: null } : entered, fieldOf };
 }

@@ -37,7 +37,8 @@ export function usePlayback() {
     },
     [open],
   );
-  useFocusEffect(useCallback(() => (calm ? restAt(open.get()) : () => restAt(open.get())), [calm, open, restAt]));
+  // It stops when the screen is left, and when reduced motion is switched on.
+  useFocusEffect(useCallback(() => (calm ? undefined : () => restAt(open.get())), [calm, open, restAt]));
 
   const toggle = () => {
     const now = open.get();

@@ -1,5 +1,5 @@
 import { floorSaving, hardwareOf, linkageOf, type DoorSystem } from '@doors/domain';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Glyph } from '@/components/ui/glyph';
 import { Picture } from '@/components/ui/picture';
 import { Press } from '@/components/ui/press';
@@ -7,23 +7,27 @@ import { Panel, Row } from '@/components/ui/surfaces';
 import { ROUND, SPACE, themed, useContentWidth } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { ClaimBadges } from './claim-badges';
 import { CompatibleNote } from './ticked';
+import { useFigures } from './use-figures';
+
+/** With large text the words drop below the picture. */
+const NARROWEST_WORDS = 140;
 
 const useSheet = themed(() => ({
   card: { padding: SPACE.m, paddingBottom: SPACE.l },
-  opener: { flexDirection: 'row', gap: SPACE.m },
+  opener: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
   picture: { borderRadius: ROUND.m },
-  words: { flex: 1, gap: SPACE.xs, paddingVertical: SPACE.xs },
+  words: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs, paddingVertical: SPACE.xs },
   name: { flex: 1 },
 }));
 
 export function SystemCard({ system }: { system: DoorSystem }) {
   const sheet = useSheet();
-  const { t } = useWords();
+  const { saved } = useFigures();
   const stack = useStack();
   const width = Math.min(132, Math.round(useContentWidth() / 3));
+  const { fontScale } = useWindowDimensions();
   const hardware = hardwareOf(system);
   const percent = hardware ? floorSaving(linkageOf(hardware)).roomPercent : 0;
   return (
@@ -32,7 +36,7 @@ export function SystemCard({ system }: { system: DoorSystem }) {
         {system.images[0] && (
           <Picture url={system.images[0]} style={[sheet.picture, { width, height: width * 1.25 }]} />
         )}
-        <View style={sheet.words}>
+        <View style={[sheet.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
           <Row>
             <Txt kind="title" style={sheet.name}>
               {system.name}
@@ -41,7 +45,7 @@ export function SystemCard({ system }: { system: DoorSystem }) {
           </Row>
           {percent > 0 && (
             <Txt kind="label" color="link">
-              {t('systems.lessFloor', { percent })}
+              {saved(percent)}
             </Txt>
           )}
           <Txt kind="small" color="inkSecond" numberOfLines={system.summary ? undefined : 4}>

@@ -9,13 +9,13 @@ import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { NoSystems, RequestButton } from './request';
 import { SystemCard } from './system-card';
-import { useKeptPictures } from './use-kept-pictures';
+import { useSectionPictures } from './use-section-pictures';
 
 export function SystemList({ loaded }: { loaded: LoadedCatalog }) {
   const { t } = useWords();
   const stack = useStack();
   const { doorSystems } = loaded.catalog;
-  useKeptPictures(loaded);
+  useSectionPictures(loaded);
   // The configurator leads here, and its door must win over one picked on an earlier visit.
   useEffect(() => pickDoor(), []);
 

@@ -14,14 +14,14 @@ import { FitCard } from './fit/fit-card';
 import { MotionCard } from './motion/motion-card';
 import { RequestButton } from './request';
 import { CompatibleNote } from './ticked';
-import { useKeptPictures } from './use-kept-pictures';
+import { useSectionPictures } from './use-section-pictures';
 
 function OfferedSystem({ system, loaded }: { system: DoorSystem; loaded: LoadedCatalog }) {
   const { t } = useWords();
   const { patents, applications, tests } = useClaims(system);
   const hardware = hardwareOf(system);
   const { id, name, images, summary } = system;
-  useKeptPictures(loaded);
+  useSectionPictures(loaded);
   return (
     <Page title={name} footer={<RequestButton systemId={id} />}>
       {images.length > 0 && <Gallery urls={images} aspect={4 / 3} label={t('systems.pictures', { name })} />}

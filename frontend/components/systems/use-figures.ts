@@ -9,6 +9,7 @@ export function useFigures() {
     mm,
     span: ({ min, max }: Span) => (min === max ? mm(max) : `${min}–${mm(max)}`),
     area: (m2: number) => t('systems.area', { figure: m2 === 0 ? '0' : formatDecimal(m2, 2, language) }),
+    saved: (percent: number) => (percent === 100 ? t('systems.noFloor') : t('systems.lessFloor', { percent })),
     misfit: ({ reason, byMm, limitMm }: Misfit) =>
       t(`systems.fit.reasons.${reason}`, { by: mm(byMm), limit: mm(limitMm) }),
     missing: (measures: Measure[]) =>

@@ -1,6 +1,6 @@
 import { formatSize, type Appraisal } from '@doors/domain';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Glyph, GlyphTile } from '@/components/ui/glyph';
 import { Press } from '@/components/ui/press';
 import { Panel, Row, Rule, Tag } from '@/components/ui/surfaces';
@@ -11,6 +11,8 @@ import { framePlan, Plan } from '../motion/plan';
 import { useFigures } from '../use-figures';
 
 const PLAN_SIDE = 72;
+/** With large text the columns wrap rather than split their figures. */
+const NARROWEST_CELL = 72;
 const VERDICT_LOOKS = {
   fits: { tone: 'good', icon: 'checkmark-circle' },
   misfit: { tone: 'bad', icon: 'close-circle' },
@@ -21,13 +23,14 @@ const useSheet = themed((colors) => ({
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   plan: { overflow: 'hidden', borderRadius: ROUND.m, backgroundColor: colors.inset },
   words: { flex: 1, gap: SPACE.xs },
-  cells: { alignItems: 'flex-start' },
-  cell: { flex: 1, gap: 2 },
+  cells: { alignItems: 'flex-start', flexWrap: 'wrap' },
+  cell: { flexGrow: 1, gap: 2 },
 }));
 
 function Cell({ label, value, note }: { label: string; value: string; note?: string | false }) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View accessible style={useSheet().cell}>
+    <View accessible style={[useSheet().cell, { flexBasis: NARROWEST_CELL * fontScale }]}>
       <Txt kind="caption" color="inkFaint">
         {label}
       </Txt>

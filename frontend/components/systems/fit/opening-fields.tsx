@@ -1,5 +1,5 @@
 import type { Measure } from '@doors/domain';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LengthField } from '@/components/ui/length-field';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
@@ -14,6 +14,7 @@ const sheet = StyleSheet.create({
 
 export function OpeningFields({ form, measures }: { form: OpeningForm; measures: Measure[] }) {
   const { t } = useWords();
+  const largeText = useWindowDimensions().fontScale > 1.2;
   return (
     <>
       <Txt kind="small" color="inkSecond">
@@ -21,7 +22,7 @@ export function OpeningFields({ form, measures }: { form: OpeningForm; measures:
       </Txt>
       <View style={sheet.grid}>
         {measures.map((measure) => (
-          <View key={measure} style={measure === 'freeWallMm' ? sheet.whole : sheet.half}>
+          <View key={measure} style={largeText || measure === 'freeWallMm' ? sheet.whole : sheet.half}>
             <LengthField {...form.fieldOf(measure)} />
           </View>
         ))}

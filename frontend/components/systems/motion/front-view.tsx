@@ -21,7 +21,7 @@ export function FrontView({ linkage, open, width, height, door }: MovingViewProp
   const { movement, widthMm } = linkage;
   const look = { ...door, widthMm };
   const doorway = doorwayLook(look, movement);
-  const spanMm = widthMm * (slides(movement) ? 2 : 1.3) + 2 * look.casingMm + 80;
+  const spanMm = widthMm * (slides(movement) ? 2 : 1.3) + 2 * look.casingMm + 140;
   const scale = Math.min(width / spanMm, (height * (0.88 - FLOOR_SHARE)) / (look.heightMm + look.casingMm));
   // Measured from the closed leaf's bottom left corner.
   const box = (leftMm: number, acrossMm: number, upMm: number) => ({

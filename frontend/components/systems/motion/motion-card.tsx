@@ -12,6 +12,7 @@ import type { LoadedCatalog } from '@/stores/catalog';
 import { usePreference } from '@/stores/preferences';
 import { DoorLine } from '../door-line';
 import { DoorPicker } from '../door-picker';
+import { useFigures } from '../use-figures';
 import { FrontView } from './front-view';
 import { Saving } from './saving';
 import { Scrubber } from './scrubber';
@@ -38,6 +39,7 @@ function useLeafWidth(hardware: Hardware, doorWidthMm: number | undefined) {
 export function MotionCard({ name, hardware, loaded }: { name: string; hardware: Hardware; loaded: LoadedCatalog }) {
   const sheet = useSheet();
   const { t } = useWords();
+  const { saved } = useFigures();
   const playback = usePlayback();
   const door = useShownDoor(loaded);
   const [picking, setPicking] = useState(false);
@@ -62,7 +64,7 @@ export function MotionCard({ name, hardware, loaded }: { name: string; hardware:
         </Txt>
         {roomPercent > 0 && (
           <Txt kind="label" color="link" style={sheet.shrink}>
-            {t('systems.lessFloor', { percent: roomPercent })}
+            {saved(roomPercent)}
           </Txt>
         )}
       </Row>

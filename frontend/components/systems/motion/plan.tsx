@@ -20,7 +20,7 @@ export function framePlan(linkage: Linkage, width: number, height: number): Plan
   const leaf = linkage.widthMm;
   const [first, last] = slides(linkage.movement) ? [-1.12 * leaf, 1.14 * leaf] : [-0.2 * leaf, 1.2 * leaf];
   const behind = Math.max(WALL_MM / 2, -(leafAt(linkage, 1)[0]?.from.y ?? 0));
-  const scale = Math.min(width / (last - first), (height * 0.86) / (leaf + behind));
+  const scale = Math.min(width / (last - first), (height * 0.8) / (leaf + behind));
   const jamb = { x: width / 2 + ((first + last) / 2) * scale, y: height / 2 - ((leaf - behind) / 2) * scale };
   return { width, height, scale, jamb, leafThickness: Math.max(3, 44 * scale) };
 }

@@ -30,7 +30,7 @@ const useSheet = themed((colors) => ({
   row: { gap: SPACE.m },
   play: { backgroundColor: colors.fill },
   grow: { flex: 1 },
-  slider: { height: TARGET, justifyContent: 'center' },
+  slider: { height: TARGET, justifyContent: 'center', borderRadius: ROUND.m },
   track: { height: 6, overflow: 'hidden', borderRadius: ROUND.pill, backgroundColor: colors.line },
   done: { height: '100%', left: '-100%', backgroundColor: colors.link },
   thumb: {

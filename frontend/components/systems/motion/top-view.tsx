@@ -1,11 +1,15 @@
 import { leafAt, yardstickFor, type Linkage } from '@doors/domain';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { ROUND, themed, usePalette } from '@/components/ui/tokens';
+import { ROUND, SPACE, themed, usePalette } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useWords } from '@/hooks/use-words';
+import { useFigures } from '../use-figures';
 import { framePlan, LEAF_COLOR, onPlan, Plan, type PlanFrame } from './plan';
 
 const useSheet = themed((colors) => ({
   floor: { overflow: 'hidden', borderRadius: ROUND.m, backgroundColor: colors.inset },
+  lettering: { position: 'absolute' },
   piece: { position: 'absolute', borderRadius: ROUND.pill },
 }));
 
@@ -60,10 +64,23 @@ export interface MovingViewProps {
 /** The leaf from above, moving beside a hinged one. Only transforms change from frame to frame. */
 export function TopView({ linkage, open, width, height }: MovingViewProps) {
   const colors = usePalette();
+  const sheet = useSheet();
+  const { t } = useWords();
+  const { mm } = useFigures();
   const frame = framePlan(linkage, width, height);
+  const doorwayEnd = onPlan(frame, { x: linkage.widthMm, y: 0 });
+  const across = linkage.widthMm * frame.scale;
+  // Lettering on a drawing cannot grow with the system's text size. The words below the views say the same.
+  const lettering = { kind: 'caption', color: 'inkSecond', allowFontScaling: false } as const;
   return (
-    <View testID="top-view" style={[useSheet().floor, { width, height }]}>
+    <View testID="top-view" style={[sheet.floor, { width, height }]}>
       <Plan linkage={linkage} frame={frame} />
+      <Txt {...lettering} style={[sheet.lettering, { left: doorwayEnd.x + SPACE.xs, top: doorwayEnd.y - SPACE.xl }]}>
+        {mm(linkage.widthMm)}
+      </Txt>
+      <Txt {...lettering} style={[sheet.lettering, { left: SPACE.s, top: doorwayEnd.y + across - 2 }]}>
+        {t('systems.motion.hinged')}
+      </Txt>
       <MovingLeaf linkage={yardstickFor(linkage)} open={open} frame={frame} thickness={1.5} color={colors.inkFaint} />
       <MovingLeaf linkage={linkage} open={open} frame={frame} thickness={frame.leafThickness} color={LEAF_COLOR} />
     </View>
