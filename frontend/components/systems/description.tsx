@@ -17,8 +17,13 @@ export function Benefits({ system: { benefits, suitedTo } }: { system: DoorSyste
       {benefits.map((benefit, at) => (
         <Ticked key={at} icon="checkmark" text={benefit} />
       ))}
+      {benefits.length > 0 && suitedTo.length > 0 && (
+        <Txt kind="label" color="inkSecond">
+          {t('systems.suitedTo')}
+        </Txt>
+      )}
       {suitedTo.length > 0 && (
-        <Row role="group" aria-label={t('systems.suitedTo')} style={sheet.tags}>
+        <Row style={sheet.tags}>
           {suitedTo.map((place, at) => (
             <Tag key={at} tone="neutral" label={place} />
           ))}

@@ -49,7 +49,7 @@ export function SystemCard({ system }: { system: DoorSystem }) {
             </Txt>
           )}
           <Txt kind="small" color="inkSecond" numberOfLines={system.summary ? undefined : 4}>
-            {system.summary || system.description}
+            {system.summary || system.description.split('\n', 1)[0]}
           </Txt>
         </View>
       </Press>

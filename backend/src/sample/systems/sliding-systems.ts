@@ -27,7 +27,7 @@ export const WALL_SLIDE: SampleSystem = {
     passageLostMm: 20,
     maxLeafWeightKg: 80,
   },
-  shownWith: { modelId: 'verona-2', widthMm: 850 },
+  shownWith: { modelId: 'verona-2', widthMm: 800 },
   patents: [samplePatent(6, 'Two-way damper for a sliding leaf', '2024-11-18')],
   tests: [
     sampleTest(4, {
@@ -113,7 +113,7 @@ export const POCKET_GRAND: SampleSystem = {
     minWallThicknessMm: 125,
     maxLeafWeightKg: 120,
   },
-  shownWith: { modelId: 'vitrail-1', widthMm: 950 },
+  shownWith: { modelId: 'vitrail-1', widthMm: 850 },
   patents: [
     samplePatent(8, 'Self-levelling carriage for a heavy sliding leaf', '2025-04-07'),
     samplePatent(9, 'Stiffening rib for a wall cassette', '2025-06-16', { kind: 'utility_model' }),
