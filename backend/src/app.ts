@@ -7,7 +7,7 @@ import { answerErrors, refuseUnknown } from './middleware/errors';
 import { dataHeaders, pageHeaders } from './middleware/headers';
 import { adminRoutes } from './routes/admin';
 import { mediaRoutes } from './routes/media';
-import { shopRoutes } from './routes/shop';
+import { addShopRoutes } from './routes/shop';
 import type { Services } from './services';
 
 /** `distDir` holds the `web` and `admin` builds. Without it only the API and the media are served. */
@@ -19,7 +19,7 @@ export function createApp(services: Services, distDir?: string): Express {
     .disable('etag')
     .set('trust proxy', config.trustProxy || false);
 
-  app.use(shopRoutes(services));
+  addShopRoutes(app, services);
   app.use('/media', mediaRoutes(services.media));
   app.use(pageHeaders(config.publicUrl));
   app.use('/admin/api', dataHeaders, compression(), adminRoutes(services), refuseUnknown);

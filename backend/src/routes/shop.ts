@@ -1,5 +1,5 @@
 import compression from 'compression';
-import { Router } from 'express';
+import type { Express } from 'express';
 import { sendCatalog } from '../controllers/catalog';
 import { listDeviceOrders, takeFeedback, takeOrder } from '../controllers/submissions';
 import { allowOnly } from '../middleware/errors';
@@ -8,11 +8,10 @@ import { jsonBody } from '../middleware/json-body';
 import { writeLimit } from '../middleware/write-limit';
 import type { Services } from '../services';
 
-/** What the app calls. No route here needs a sign-in. */
-export function shopRoutes({ config, catalog, orders, feedback }: Services): Router {
-  const router = Router();
+/** What the app calls. No route here needs a sign-in, and as the busiest they skip the cost of a router of their own. */
+export function addShopRoutes(app: Express, { config, catalog, orders, feedback }: Services): void {
   const limit = writeLimit(config.rateLimitPerMinute);
-  const route = (path: string) => router.route(path).all(anyOrigin, dataHeaders);
+  const route = (path: string) => app.route(path).all(anyOrigin, dataHeaders);
 
   route('/orders')
     .post(limit, jsonBody, takeOrder(orders))
@@ -23,5 +22,4 @@ export function shopRoutes({ config, catalog, orders, feedback }: Services): Rou
   route('/health')
     .get((_req, res) => void res.json({ status: 'ok' }))
     .all(allowOnly('GET'));
-  return router;
 }

@@ -132,7 +132,9 @@ export class CatalogService {
 
   /** `since` in this catalog's own form, or null if it is a time that no increment can start from. */
   startOf(since: string | undefined): string | null {
-    const time = Date.parse(since ?? '');
+    if (!since) return null;
+    if (since === this.head.updatedAt) return since;
+    const time = Date.parse(since);
     const known = time >= Date.parse(this.head.baseline) && time <= Date.parse(this.head.updatedAt);
     return known ? new Date(time).toISOString() : null;
   }
