@@ -87,6 +87,10 @@ if (Platform.OS === 'ios') {
     expect(read(MANIFEST)).toMatch(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="32"/);
   });
 
+  test('Android lets the stored state grow past 6 MB', () => {
+    expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=64');
+  });
+
   test('Android keeps no backup, so deleting the app clears its data', () => {
     expect(read(MANIFEST)).toContain('android:allowBackup="false"');
   });

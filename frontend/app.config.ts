@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 import { version } from './package.json';
 
 /** Why the app asks. iOS shows these in its questions; Android words its own. */
@@ -70,4 +71,9 @@ const config: ExpoConfig = {
   experiments: { reactCompiler: true },
 };
 
-export default config;
+/** AsyncStorage on Android stops at 6 MB unless told otherwise, which a builder's order history can outgrow. */
+export default withGradleProperties(config, (gradle) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  const others = gradle.modResults.filter((item) => item.type !== 'property' || item.key !== key);
+  return { ...gradle, modResults: [...others, { type: 'property', key, value: '64' }] };
+});

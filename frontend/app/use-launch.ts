@@ -4,14 +4,16 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import type { Scheme } from '@/components/ui/tokens';
+import { useShopperLoaded } from '@/stores/shopper';
 import { FONT_FILES } from './fonts';
 
 void preventAutoHideAsync();
 
-/** True once screens may show. A phone measures text once, so the splash stays until the fonts are in. */
+/** True once screens may show. A phone measures text once, so the splash stays for the fonts, and for the stored theme. */
 export function useLaunch(scheme: Scheme): boolean {
   const [loaded, failure] = useFonts(FONT_FILES);
-  const ready = loaded || failure !== null;
+  const themeKnown = useShopperLoaded();
+  const ready = themeKnown && (loaded || failure !== null);
   useEffect(() => {
     if (ready) hide();
   }, [ready]);

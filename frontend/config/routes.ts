@@ -10,7 +10,7 @@ export type StackRoutes = {
   /** `designId` or `lineId` names the saved design or the basket line that is being edited. */
   Configurator: DoorParams & { designId?: string; lineId?: string };
   TryOn: DoorParams;
-  Checkout: { orderId?: string } | undefined;
+  Checkout: undefined;
   OrderPlaced: { orderId: string };
   OrderDetail: { orderId: string };
   Systems: undefined;

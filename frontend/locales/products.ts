@@ -9,7 +9,6 @@ export const products = pair(
     from: 'from {{price}}',
     empty: 'No products yet',
     emptyHint: 'They will appear here as we add them.',
-    gone: 'No longer available',
     goneHint: 'We have taken this out of the catalog.',
   },
   {
@@ -22,7 +21,6 @@ export const products = pair(
     from: 'от {{price}}',
     empty: 'Товаров пока нет',
     emptyHint: 'Они появятся здесь, как только мы их добавим.',
-    gone: 'Больше недоступно',
     goneHint: 'Мы убрали это из каталога.',
   },
 );

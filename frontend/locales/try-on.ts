@@ -26,11 +26,6 @@ export const tryOn = pair(
     downloaded: 'Photo downloaded',
     galleryDenied: 'To save the photo, allow the app to add to your gallery.',
     photoFailed: 'Could not save the photo. Try again.',
-    settings: {
-      title: 'Allow access',
-      inBrowser: 'Tap the icon beside this page’s address, open the site’s permissions and choose Allow.',
-      onPhone: 'Open your phone’s settings, find this app and turn the permission on.',
-    },
   },
   {
     title: 'Примерка',
@@ -57,10 +52,5 @@ export const tryOn = pair(
     downloaded: 'Фото скачано',
     galleryDenied: 'Чтобы сохранить фото, разрешите добавлять снимки в галерею.',
     photoFailed: 'Не удалось сохранить фото. Попробуйте ещё раз.',
-    settings: {
-      title: 'Разрешите доступ',
-      inBrowser: 'Нажмите значок рядом с адресом страницы, откройте разрешения сайта и выберите «Разрешить».',
-      onPhone: 'Откройте настройки телефона, найдите это приложение и включите разрешение.',
-    },
   },
 );

@@ -158,7 +158,8 @@ describe('a catalog of 5,000 models', () => {
     expect(shelves.flat()).toHaveLength(lists.products.length);
     expect(Math.min(...shelves.map((shelf) => shelf.length))).toBeGreaterThanOrEqual(4);
     expect(new Set(lists.stores.map(({ city }) => city))).toEqual(new Set(['St. Petersburg', 'Moscow']));
-    for (const { name, phone } of lists.stores) expect(`${name} ${phone}`).toMatch(/\(sample\) \+7000/);
+    for (const store of lists.stores)
+      expect(store).toMatchObject({ isSample: true, phone: expect.stringMatching(/^\+7000/) });
     expect(distinct(lists.news.map(({ coverUrl }) => coverUrl))).toBe(5);
     for (const { body } of lists.news) expect(body).toContain('sample story');
     expect(lists.socialLinks.map(({ url }) => new URL(url).host)).toEqual(Array(4).fill('example.com'));

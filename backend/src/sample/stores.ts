@@ -16,7 +16,7 @@ const STORES = [
 export const SAMPLE_STORES: DraftLists['stores'] = STORES.map(([key, name, city, address, lat, lon, hours], at) => ({
   id: `store-${key}`,
   isSample: true,
-  name: `${name} (sample)`,
+  name,
   city,
   address,
   lat,

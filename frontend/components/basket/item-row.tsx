@@ -64,7 +64,7 @@ export function ItemStanding({ reviewed, each }: { reviewed: ReviewedItem; each?
   if (reviewed.fault) {
     return (
       <>
-        <Tag tone="bad" label={t('basket.unavailable')} />
+        <Tag tone="bad" label={t('common.gone')} />
         <Txt kind="caption" color="inkSecond">
           {fault(reviewed.fault)}
         </Txt>

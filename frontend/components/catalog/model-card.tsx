@@ -32,7 +32,7 @@ export function ModelCard({ model, index, pictureHeight, onOpen }: ModelCardProp
           {model.isPremium ? `${model.collection} · ${t('doors.premium')}` : model.collection}
         </Txt>
         <Txt kind="label" color="link" style={sheet.price}>
-          {price === null ? t('doors.gone') : t('doors.from', { price: money(price) })}
+          {price === null ? t('common.gone') : t('doors.from', { price: money(price) })}
         </Txt>
       </View>
     </Press>

@@ -1,8 +1,7 @@
 import { fromPrice, type CatalogIndex, type DoorModel } from '@doors/domain';
 import { useEffect, type ReactNode } from 'react';
-import { CatalogPending } from '@/components/shell/catalog-page';
-import { Page } from '@/components/ui/page';
-import { Vacancy } from '@/components/ui/vacancy';
+import { WithCatalog } from '@/components/shell/catalog-page';
+import { GonePage } from '@/components/shell/gone-page';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useOpenTab } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
@@ -24,18 +23,11 @@ export function WithModel({ modelId, children }: WithModelProps) {
   }, [model]);
 
   if (index && model && fromPrice(model, index) !== null) return children(model, index);
+  const title = t('common.tabs.Doors');
+  const browse = { label: t('doors.browse'), onPress: () => openTab('Doors') };
   return (
-    <Page title={t('common.tabs.Doors')}>
-      {index ? (
-        <Vacancy
-          icon="albums-outline"
-          title={t('doors.gone')}
-          hint={t('doors.goneHint')}
-          action={{ label: t('doors.browse'), onPress: () => openTab('Doors') }}
-        />
-      ) : (
-        <CatalogPending />
-      )}
-    </Page>
+    <WithCatalog title={title}>
+      {() => <GonePage title={title} hint={t('doors.goneHint')} action={browse} />}
+    </WithCatalog>
   );
 }

@@ -13,7 +13,7 @@ export function GonePage({ title, hint, action }: GonePageProps) {
   const { t } = useWords();
   return (
     <Page title={title}>
-      <Vacancy icon="file-tray-outline" title={t('products.gone')} hint={hint} action={action} />
+      <Vacancy icon="file-tray-outline" title={t('common.gone')} hint={hint} action={action} />
     </Page>
   );
 }

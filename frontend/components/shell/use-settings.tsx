@@ -20,8 +20,8 @@ export function useSettings(onCheckAgain: () => void) {
     onCheckAgain();
   };
   const directions = told && (
-    <Sheet title={t('tryOn.settings.title')} onClose={() => setTold(false)}>
-      <Txt color="inkSecond">{t(inBrowser ? 'tryOn.settings.inBrowser' : 'tryOn.settings.onPhone')}</Txt>
+    <Sheet title={t('common.settings.title')} onClose={() => setTold(false)}>
+      <Txt color="inkSecond">{t(inBrowser ? 'common.settings.inBrowser' : 'common.settings.onPhone')}</Txt>
       <ActionButton label={t('common.checkAgain')} onPress={checkAgain} />
     </Sheet>
   );
