@@ -7,7 +7,7 @@ import { screenFor } from './screen-loader';
 
 jest.mock('@/stores/start', () => ({ startStores: () => () => {} }));
 
-const tap = async (element) => act(async () => fireEvent.press(await element));
+const tap = (found) => found.then((element) => act(async () => fireEvent.press(element)));
 
 beforeEach(() => resetState());
 afterEach(() => act(() => i18next.changeLanguage('en')));

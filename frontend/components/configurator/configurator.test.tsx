@@ -70,6 +70,8 @@ test('the wall opening suggests a size and is remembered', async () => {
   type('Opening width', '1000');
   type('Opening height', '2 070');
   expect(screen.getByText(/None of this model’s sizes fits/)).toBeVisible();
+  type('Opening width', '20700');
+  expect(screen.getByText('This is too large')).toBeVisible();
   type('Opening width', '685');
   await press('Use this size');
   expect(screen.getByRole('radio', { name: '600 × 2000' })).toBeChecked();

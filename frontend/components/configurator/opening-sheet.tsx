@@ -5,11 +5,9 @@ import {
   customSizeSurcharge,
   formatSize,
   openingFor,
-  readMillimetres,
   type DoorModel,
   type Size,
 } from '@doors/domain';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { LengthField } from '@/components/ui/length-field';
@@ -17,9 +15,9 @@ import { Sheet } from '@/components/ui/sheet';
 import { Note, Row } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useOpening } from '@/hooks/use-opening';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
-import { setPreference, usePreference } from '@/stores/preferences';
 
 interface OpeningSheetProps {
   model: DoorModel;
@@ -80,39 +78,25 @@ function Advice({ model, opening, onChoose, onClose }: OpeningSheetProps & { ope
 
 /** Turns a measured wall opening into the size to order. The opening is shared with the door systems' fit check. */
 export function OpeningSheet({ model, onChoose, onClose }: OpeningSheetProps) {
-  const { t, terms } = useWords();
-  const remembered = usePreference('opening');
-  const [typed, setTyped] = useState({
-    widthMm: String(remembered.widthMm ?? ''),
-    heightMm: String(remembered.heightMm ?? ''),
-  });
-  const widthMm = readMillimetres(typed.widthMm);
-  const heightMm = readMillimetres(typed.heightMm);
-  const close = () => {
-    void setPreference('opening', { ...remembered, widthMm, heightMm });
-    onClose();
-  };
-  const field = (side: keyof Size, smallestMm: number) => (
+  const { t } = useWords();
+  const { opening, fieldOf } = useOpening();
+  const { widthMm, heightMm } = opening;
+  const field = (side: keyof Size) => (
     <View style={{ flex: 1 }}>
-      <LengthField
-        label={terms.measurement[side]}
-        value={typed[side]}
-        smallestMm={smallestMm}
-        onChangeText={(text) => setTyped({ ...typed, [side]: text })}
-      />
+      <LengthField {...fieldOf(side)} />
     </View>
   );
   return (
-    <Sheet title={t('configurator.opening.title')} onClose={close}>
+    <Sheet title={t('configurator.opening.title')} onClose={onClose}>
       <Txt kind="small" color="inkSecond">
         {t('configurator.opening.how')}
       </Txt>
       <Row style={{ alignItems: 'flex-start' }}>
-        {field('widthMm', CUSTOM_WIDTH.min)}
-        {field('heightMm', CUSTOM_HEIGHT.min)}
+        {field('widthMm')}
+        {field('heightMm')}
       </Row>
       {widthMm !== null && heightMm !== null && (
-        <Advice model={model} opening={{ widthMm, heightMm }} onChoose={onChoose} onClose={close} />
+        <Advice model={model} opening={{ widthMm, heightMm }} onChoose={onChoose} onClose={onClose} />
       )}
     </Sheet>
   );
