@@ -17,7 +17,7 @@ function layoutFaults(): string[] {
     [...document.querySelectorAll<HTMLElement>(selector)].filter((node) =>
       node.checkVisibility({ visibilityProperty: true }),
     );
-  const clipped = showing('[dir=auto]').filter((node) => {
+  const clipped = showing('.phrase, [dir=auto]').filter((node) => {
     const { left, right } = node.getBoundingClientRect();
     return (
       ((left < 0 || right > innerWidth) && !inSideScroller(node)) ||

@@ -30,6 +30,31 @@ test('the grid is virtualised, and each filter narrows it', async ({ page, shop 
   );
 });
 
+test('a tap turns a filter once, and scrolling then meets every match once, in order', async ({ page, shop }) => {
+  const matches = (await shop.catalog()).models.filter((model) => model.isPremium);
+  await page.goto('/doors');
+  await chip(page, 'Premium line').tap();
+  await expectCount(page, matches);
+
+  const seen = new Set<string>();
+  const names = () =>
+    page.getByTestId('model-card').evaluateAll((cards) =>
+      cards
+        .map((card) => ({ box: card.getBoundingClientRect(), name: card.querySelector('span').textContent }))
+        .filter(({ box }) => box.bottom > 200 && box.top < innerHeight - 100)
+        .sort((a, b) => Math.round(a.box.top - b.box.top) || a.box.left - b.box.left)
+        .map(({ name }) => name),
+    );
+  await page.mouse.move(195, 500);
+  await expect(async () => {
+    const showing = await names();
+    expect(new Set(showing).size).toBe(showing.length);
+    for (const name of showing) seen.add(name);
+    await page.mouse.wheel(0, 150);
+    expect([...seen]).toEqual(matches.map((model) => model.name));
+  }).toPass({ intervals: [300] });
+});
+
 test('search ignores case, and a search with no match can be reset', async ({ page }) => {
   await page.goto('/doors');
   const search = page.getByRole('textbox', { name: 'Search by name' });

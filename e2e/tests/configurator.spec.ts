@@ -74,6 +74,32 @@ test('while a new layer is on its way, the old door stays painted', async ({ pag
   await expect.poll(async () => (await door()).equals(white)).toBe(false);
 });
 
+test('a finger chooses by tapping a swatch, and not by scrolling its row', async ({ page }) => {
+  await openConfigurator(page, 'verona-2');
+  const row = page.getByRole('radiogroup', { name: 'Color' });
+  const chosen = () => row.getByRole('radio', { checked: true }).getAttribute('aria-label');
+  const before = await chosen();
+  const third = row.getByRole('radio').nth(2);
+  const { x, y } = await third.boundingBox();
+  const cdp = await page.context().newCDPSession(page);
+  for (const [type, left] of [
+    ['touchStart', 0],
+    ['touchMove', 30],
+    ['touchMove', 80],
+    ['touchMove', 81],
+    ['touchEnd'],
+  ] as const)
+    await cdp.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: left === undefined ? [] : [{ x: x + 40 - left, y: y + 40 }],
+    });
+  await expect.poll(() => row.evaluate((node) => node.scrollLeft)).toBeGreaterThan(0);
+  expect(await chosen()).toBe(before);
+
+  await third.tap();
+  await expect(third).toBeChecked();
+});
+
 test('the door opens full screen and zooms', async ({ page }) => {
   await openConfigurator(page, 'verona-2');
   await button(page, 'Enlarge').click();

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashGuard } from '@/components/shell/crash-guard';
+import { Block } from '@/components/ui/bare';
 import { Glyph } from '@/components/ui/glyph';
 import { FACES, ROUND, themed, usePalette } from '@/components/ui/tokens';
 import type { TabRoutes } from '@/config/routes';
@@ -52,13 +52,13 @@ export function Tabs() {
           tabBarBadge: counted ? (count > 99 ? '99+' : count) : undefined,
           tabBarBadgeStyle: sheet.badge,
           tabBarIcon: ({ focused }) => (
-            <View style={[sheet.tile, focused && sheet.active]}>
+            <Block style={[sheet.tile, focused && sheet.active]}>
               <Glyph
                 name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
                 size={23}
                 color={focused ? 'link' : 'inkFaint'}
               />
-            </View>
+            </Block>
           ),
         };
       }}

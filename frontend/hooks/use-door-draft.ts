@@ -10,7 +10,8 @@ import {
   type OptionKind,
   type Size,
 } from '@doors/domain';
-import { useCallback, useState } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 
 export type TypedSize = Record<keyof Size, string>;
 
@@ -25,31 +26,52 @@ export const typedSizeFaults = (typed: TypedSize) => customSizeFaults(readTyped(
 
 const canBeMade = (typed: TypedSize) => Object.keys(typedSizeFaults(typed)).length === 0;
 
+/** What the shopper asked for. */
+interface Wishes {
+  wanted: ReturnType<typeof wantedByParams>;
+  typing: TypedSize | null;
+}
+
+function grant({ wanted, typing }: Wishes, model: DoorModel, index: CatalogIndex) {
+  const door = mendDoor(model, index, wanted);
+  if (!door) throw new Error(`${model.id} cannot be ordered.`);
+  const typed = door.choice.isCustomSize ? (typing ?? typedFrom(door.choice)) : null;
+  return { item: itemOfDoor(door), replaced: door.replaced, typed, sizeIsValid: !typed || canBeMade(typed) };
+}
+
+export type DraftState = ReturnType<typeof grant>;
+
+function openDraft(wishes: StoreApi<Wishes>, model: DoorModel, index: CatalogIndex) {
+  let last: { from: Wishes; state: DraftState } | undefined;
+  const want = (change: Wishes['wanted'], typing = wishes.getState().typing) =>
+    wishes.setState(({ wanted }) => ({ wanted: { ...wanted, ...change }, typing }));
+  return {
+    model,
+    index,
+    subscribe: wishes.subscribe,
+    now(): DraftState {
+      const from = wishes.getState();
+      if (last?.from !== from) last = { from, state: grant(from, model, index) };
+      return last.state;
+    },
+    chooseOption: (kind: OptionKind, id: string | null) => want({ [`${kind}Id`]: id }),
+    chooseSize: ({ widthMm, heightMm }: Size, isCustomSize: boolean) => want({ widthMm, heightMm, isCustomSize }, null),
+    // While the text is no size that we make, the picture keeps the last one that was.
+    typeSize: (typed: TypedSize) => want(canBeMade(typed) ? readTyped(typed) : {}, typed),
+  };
+}
+
+export type DoorDraft = ReturnType<typeof openDraft>;
+
 /**
  * The door being configured. It holds what the shopper asked for, and the door is derived from that and the
  * current catalog, so an option withdrawn meanwhile is replaced and named rather than priced.
  */
-export function useDoorDraft(model: DoorModel, index: CatalogIndex, params: DoorParams) {
-  const [wanted, setWanted] = useState(() => wantedByParams(params));
-  const [typing, setTyping] = useState<TypedSize | null>(null);
-
-  const chooseOption = useCallback(
-    (kind: OptionKind, id: string | null) => setWanted((before) => ({ ...before, [`${kind}Id`]: id })),
-    [],
-  );
-  const chooseSize = useCallback((size: Size, isCustomSize: boolean) => {
-    setTyping(null);
-    setWanted((before) => ({ ...before, widthMm: size.widthMm, heightMm: size.heightMm, isCustomSize }));
-  }, []);
-  // While the text is no size that we make, the picture keeps the last one that was.
-  const typeSize = useCallback((typed: TypedSize) => {
-    setTyping(typed);
-    if (canBeMade(typed)) setWanted((before) => ({ ...before, ...readTyped(typed) }));
-  }, []);
-
-  const door = mendDoor(model, index, wanted);
-  if (!door) throw new Error(`${model.id} cannot be ordered.`);
-  const typed = door.choice.isCustomSize ? (typing ?? typedFrom(door.choice)) : null;
-  const sizeIsValid = !typed || canBeMade(typed);
-  return { item: itemOfDoor(door), replaced: door.replaced, typed, sizeIsValid, chooseOption, chooseSize, typeSize };
+export function useDoorDraft(model: DoorModel, index: CatalogIndex, params: DoorParams): DoorDraft {
+  const [wishes] = useState(() => createStore<Wishes>(() => ({ wanted: wantedByParams(params), typing: null })));
+  return useMemo(() => openDraft(wishes, model, index), [wishes, model, index]);
 }
+
+/** One part of the draft. A tap renders only the components whose part it changed. */
+export const useDrafted = <Part>(draft: DoorDraft, pick: (state: DraftState) => Part): Part =>
+  useSyncExternalStore(draft.subscribe, () => pick(draft.now()));

@@ -1,21 +1,17 @@
-import type { DoorChoice } from '@doors/domain';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { setPreference } from '@/stores/preferences';
+import type { DoorDraft } from './use-door-draft';
 import { useStack } from './use-routing';
 
 /** Keeps the door for the door systems to show. It is stored on leaving, so that no tap waits for a write. */
-export function useRememberDoor(choice: DoorChoice): void {
+export function useRememberDoor(draft: DoorDraft): void {
   const stack = useStack();
-  const latest = useRef(choice);
   useEffect(() => {
-    latest.current = choice;
-  });
-  useEffect(() => {
-    const remember = () => void setPreference('lastDoor', latest.current);
+    const remember = () => void setPreference('lastDoor', draft.now().item.door.choice);
     const stop = stack.addListener('blur', remember);
     return () => {
       stop();
       remember();
     };
-  }, [stack]);
+  }, [stack, draft]);
 }

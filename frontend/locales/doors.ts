@@ -19,7 +19,7 @@ export const doors = pair(
     reset: 'Reset filters',
     none: 'No doors here yet',
     noneHint: 'Ask us about a custom project in the meantime.',
-    from: 'from {{price}}',
+    from: 'from',
     basePrice: 'Base price',
     sizes: 'Available sizes',
     customSizes: 'Custom sizes: {{width.min}}–{{width.max}} × {{height.min}}–{{height.max}} mm, for {{price}} more.',
@@ -49,7 +49,7 @@ export const doors = pair(
     reset: 'Сбросить фильтры',
     none: 'Дверей здесь пока нет',
     noneHint: 'А пока спросите нас об индивидуальном проекте.',
-    from: 'от {{price}}',
+    from: 'от',
     basePrice: 'Базовая цена',
     sizes: 'Размеры',
     customSizes:

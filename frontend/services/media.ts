@@ -10,6 +10,7 @@ const DOWNLOAD_TIMEOUT_MS = 60_000;
 const kept = new Map<string, string>();
 const downloading = new Set<string>();
 let wanted: string[] = [];
+const listeners = new Set<(url: string) => void>();
 let listing: Promise<void> | undefined;
 
 /** Finds the files that earlier launches kept. Without them, pictures come from the server. */
@@ -22,12 +23,19 @@ export const openMedia = () =>
 /** Where to load a picture from: the kept file if there is one, else the server. */
 export const mediaUri = (url: string): string => kept.get(url) ?? API_URL + url;
 
+/** Tells of each picture whose `mediaUri` has just become a kept file. */
+export function onMediaKept(listener: (url: string) => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
 async function download(url: string): Promise<void> {
   downloading.add(url);
   const keep = async (response: Response) => {
     // A Wi-Fi login page also answers 200, and would be kept for good.
     if (!response.ok || !response.headers.get('Content-Type')?.startsWith('image/')) return;
     kept.set(url, await writeMediaFile(url.slice(PREFIX.length), response));
+    for (const listener of listeners) listener(url);
   };
   const failure = await callServer(url, {}, keep, DOWNLOAD_TIMEOUT_MS);
   downloading.delete(url);

@@ -12,25 +12,33 @@ export interface DoorFilter {
 
 export const NO_FILTER: DoorFilter = { search: '', collection: null, style: null, premium: null, glazed: null };
 
-const foldedNames = new WeakMap<DoorModel, string>();
+const STYLE_BITS = { classic: 1, modern: 2 } satisfies Record<DoorStyle, number>;
+const [PREMIUM, GLAZED, SOLID] = [4, 8, 16];
 
-function foldedName(model: DoorModel): string {
-  let name = foldedNames.get(model);
-  if (name === undefined) foldedNames.set(model, (name = foldText(model.name)));
-  return name;
-}
+const traitsOf = (style: DoorStyle | null, premium: boolean | null, glazed: boolean | null) =>
+  (style ? STYLE_BITS[style] : 0) | (premium ? PREMIUM : 0) | (glazed === null ? 0 : glazed ? GLAZED : SOLID);
 
-/** Models whose name holds every word of the search, in any order, and that pass each filter. */
-export function filterModels(models: readonly DoorModel[], filter: DoorFilter): DoorModel[] {
-  const words = foldText(filter.search).split(' ').filter(Boolean);
-  return models.filter(
-    (model) =>
-      (filter.collection === null || model.collection === filter.collection) &&
-      (filter.style === null || model.style === filter.style) &&
-      (filter.premium === null || model.isPremium) &&
-      (filter.glazed === null || model.glazed === filter.glazed) &&
-      words.every((word) => foldedName(model).includes(word)),
-  );
+/** Names may hold any other character, and folding leaves this one alone. */
+const BETWEEN_NAMES = '\0';
+
+/**
+ * Gives the models whose name holds every word of the search, in any order, and that pass each filter. What it
+ * compares is laid out once in flat lists, so that a keystroke does not visit thousands of records.
+ */
+export function modelFinder(models: readonly DoorModel[]): (filter: DoorFilter) => DoorModel[] {
+  const traits = Uint8Array.from(models, (model) => traitsOf(model.style, model.isPremium, model.glazed));
+  const allNames = models.map((model) => model.name.replaceAll(BETWEEN_NAMES, '')).join(BETWEEN_NAMES);
+  const names = foldText(allNames).split(BETWEEN_NAMES);
+
+  return ({ search, collection, style, premium, glazed }) => {
+    const wanted = traitsOf(style, premium, glazed);
+    const words = foldText(search).split(' ').filter(Boolean);
+    return models.filter((model, at) => {
+      if (((traits[at] ?? 0) & wanted) !== wanted) return false;
+      for (let word = 0; word < words.length; word++) if (!names[at]?.includes(words[word] ?? '')) return false;
+      return collection === null || model.collection === collection;
+    });
+  };
 }
 
 export const collectionsOf = (models: readonly DoorModel[]) =>

@@ -1,6 +1,8 @@
 import { foldText } from '../typed-text';
 
-const collator = new Intl.Collator('en', { numeric: true });
+/** Made when first needed: it loads locale data, which would hold up the app's start. */
+let collator: Intl.Collator | undefined;
 
 /** Alphabetical order in any script, whatever the case and spacing, with "Line 2" before "Line 10". */
-export const compareNames = (a: string, b: string) => collator.compare(foldText(a), foldText(b));
+export const compareNames = (a: string, b: string) =>
+  (collator ??= new Intl.Collator('en', { numeric: true })).compare(foldText(a), foldText(b));

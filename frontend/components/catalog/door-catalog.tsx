@@ -1,24 +1,50 @@
-import { filterModels, NO_FILTER, type DoorFilter, type DoorModel } from '@doors/domain';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
-import { View } from 'react-native';
+import { modelFinder, NO_FILTER, type CatalogIndex, type DoorModel } from '@doors/domain';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { createStore, useStore } from 'zustand';
+import { Block } from '@/components/ui/bare';
 import { Page } from '@/components/ui/page';
 import { SearchBox } from '@/components/ui/search-box';
 import { Note } from '@/components/ui/surfaces';
-import { GUTTER, SPACE, themed, useContentWidth } from '@/components/ui/tokens';
+import { GUTTER, SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { Vacancy } from '@/components/ui/vacancy';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
-import { FilterChips } from './filter-chips';
-import { ModelCard } from './model-card';
+import { FilterChips, type FilterStore } from './filter-chips';
+import { ModelGrid, type GridHandle } from './model-grid';
 
-const useSheet = themed(() => ({
-  controls: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingBottom: SPACE.s },
-  grid: { paddingHorizontal: GUTTER - SPACE.m / 2, paddingBottom: SPACE.l },
-  intro: { gap: SPACE.s, paddingHorizontal: SPACE.m / 2, paddingVertical: SPACE.xs },
-}));
+const sheet = StyleSheet.create({ controls: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingBottom: SPACE.s } });
+
+function Search({ filter }: { filter: FilterStore }) {
+  const search = useStore(filter, (now) => now.search);
+  return <SearchBox value={search} onChange={(text) => filter.setState({ search: text })} />;
+}
+
+interface ResultsProps {
+  range: DoorModel[];
+  index: CatalogIndex;
+  filter: FilterStore;
+  note: ReactNode;
+  empty: ReactNode;
+}
+
+function Results({ range, index, filter, note, empty }: ResultsProps) {
+  const { t } = useWords();
+  const grid = useRef<GridHandle>(null);
+  useEffect(() => filter.subscribe(() => grid.current?.toTop()), [filter]);
+  const find = useMemo(() => modelFinder(range), [range]);
+  const found = find(useStore(filter));
+  return (
+    <ModelGrid ref={grid} models={found} index={index} empty={empty}>
+      {note}
+      <Txt kind="caption" color="inkSecond" testID="model-count" aria-live="polite">
+        {t('doors.count', { count: found.length })}
+      </Txt>
+    </ModelGrid>
+  );
+}
 
 interface DoorCatalogProps {
   title: string;
@@ -27,20 +53,10 @@ interface DoorCatalogProps {
 }
 
 export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = false }: DoorCatalogProps) {
-  const sheet = useSheet();
   const { t } = useWords();
   const stack = useStack();
-  const list = useRef<FlashListRef<DoorModel>>(null);
-  const [filter, setFilter] = useState(NO_FILTER);
-  const pictureHeight = Math.round(((useContentWidth() - SPACE.m) / 2) * 1.18);
-
-  const range = premiumOnly ? filterModels(catalog.models, { ...NO_FILTER, premium: true }) : catalog.models;
-  const found = filterModels(range, filter);
-  const narrow = (change: Partial<DoorFilter>) => {
-    setFilter((before) => ({ ...before, ...change }));
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  };
-  const open = (modelId: string) => stack.navigate('DoorDetail', { modelId });
+  const [filter] = useState(() => createStore(() => NO_FILTER));
+  const range = premiumOnly ? catalog.models.filter((model) => model.isPremium) : catalog.models;
 
   const nothing =
     range.length > 0 ? (
@@ -48,7 +64,7 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
         icon="search-outline"
         title={t('doors.noMatch')}
         hint={t('doors.noMatchHint')}
-        action={{ label: t('doors.reset'), onPress: () => narrow(NO_FILTER) }}
+        action={{ label: t('doors.reset'), onPress: () => filter.setState(NO_FILTER) }}
       />
     ) : (
       <Vacancy
@@ -61,32 +77,15 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
         }}
       />
     );
+  const note = premiumOnly && <Note tone="accent" icon="diamond" text={t('doors.premiumNote')} />;
 
   return (
     <Page title={title} scroll={false}>
-      <View style={sheet.controls}>
-        <SearchBox value={filter.search} onChange={(search) => narrow({ search })} />
-        <FilterChips models={range} filter={filter} offerPremium={!premiumOnly} onChange={narrow} />
-      </View>
-      <FlashList
-        ref={list}
-        data={found}
-        numColumns={2}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={sheet.grid}
-        renderItem={({ item }) => <ModelCard model={item} index={index} pictureHeight={pictureHeight} onOpen={open} />}
-        ListEmptyComponent={nothing}
-        ListHeaderComponent={
-          <View style={sheet.intro}>
-            {premiumOnly && <Note tone="accent" icon="diamond" text={t('doors.premiumNote')} />}
-            <Txt kind="caption" color="inkSecond" testID="model-count" aria-live="polite">
-              {t('doors.count', { count: found.length })}
-            </Txt>
-          </View>
-        }
-      />
+      <Block style={sheet.controls}>
+        <Search filter={filter} />
+        <FilterChips models={range} filter={filter} offerPremium={!premiumOnly} />
+      </Block>
+      <Results range={range} index={index} filter={filter} note={note} empty={nothing} />
     </Page>
   );
 }

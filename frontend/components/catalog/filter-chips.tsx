@@ -1,34 +1,41 @@
 import { collectionsOf, DOOR_STYLES, type DoorFilter, type DoorModel } from '@doors/domain';
 import { useState } from 'react';
+import { useStore, type StoreApi } from 'zustand';
 import { Chip } from '@/components/ui/chip';
 import { Rail } from '@/components/ui/rail';
 import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/surfaces';
 import { useWords } from '@/hooks/use-words';
 
-interface FilterChipsProps {
-  models: DoorModel[];
-  filter: DoorFilter;
-  offerPremium: boolean;
-  onChange: (change: Partial<DoorFilter>) => void;
+/** Each control follows its own field, so that a tap renders one chip and the results. */
+export type FilterStore = StoreApi<DoorFilter>;
+
+interface ToggleProps<Field extends keyof DoorFilter> {
+  filter: FilterStore;
+  label: string;
+  field: Field;
+  value: DoorFilter[Field];
 }
 
-export function FilterChips({ models, filter, offerPremium, onChange }: FilterChipsProps) {
+function Toggle<Field extends keyof DoorFilter>({ filter, label, field, value }: ToggleProps<Field>) {
+  const chosen = useStore(filter, (now) => now[field] === value);
+  const toggle = () => filter.setState({ [field]: chosen ? null : value });
+  return <Chip role="checkbox" label={label} chosen={chosen} onPress={toggle} />;
+}
+
+interface FilterChipsProps {
+  models: DoorModel[];
+  filter: FilterStore;
+  offerPremium: boolean;
+}
+
+export function FilterChips({ models, filter, offerPremium }: FilterChipsProps) {
   const { t, terms } = useWords();
   const [picking, setPicking] = useState(false);
-
-  const toggle = <Key extends keyof DoorFilter>(label: string, key: Key, value: DoorFilter[Key]) => (
-    <Chip
-      key={label}
-      role="checkbox"
-      label={label}
-      chosen={filter[key] === value}
-      onPress={() => onChange({ [key]: filter[key] === value ? null : value })}
-    />
-  );
+  const chosen = useStore(filter, (now) => now.collection);
   const pick = (collection: string | null) => {
     setPicking(false);
-    onChange({ collection });
+    filter.setState({ collection });
   };
 
   return (
@@ -37,14 +44,16 @@ export function FilterChips({ models, filter, offerPremium, onChange }: FilterCh
         <Chip
           role="button"
           icon="chevron-down"
-          label={filter.collection ?? t('doors.collection')}
-          chosen={filter.collection !== null}
+          label={chosen ?? t('doors.collection')}
+          chosen={chosen !== null}
           onPress={() => setPicking(true)}
         />
-        {DOOR_STYLES.map((style) => toggle(terms.style[style], 'style', style))}
-        {offerPremium && toggle(t('doors.premiumLine'), 'premium', true)}
-        {toggle(t('doors.glazed'), 'glazed', true)}
-        {toggle(t('doors.solid'), 'glazed', false)}
+        {DOOR_STYLES.map((style) => (
+          <Toggle key={style} filter={filter} label={terms.style[style]} field="style" value={style} />
+        ))}
+        {offerPremium && <Toggle filter={filter} label={t('doors.premiumLine')} field="premium" value />}
+        <Toggle filter={filter} label={t('doors.glazed')} field="glazed" value />
+        <Toggle filter={filter} label={t('doors.solid')} field="glazed" value={false} />
       </Rail>
       {picking && (
         <Sheet title={t('doors.collection')} onClose={() => setPicking(false)}>
@@ -53,7 +62,7 @@ export function FilterChips({ models, filter, offerPremium, onChange }: FilterCh
               <Chip
                 key={collection ?? ''}
                 label={collection ?? t('doors.allCollections')}
-                chosen={filter.collection === collection}
+                chosen={chosen === collection}
                 onPress={() => pick(collection)}
               />
             ))}

@@ -1,6 +1,6 @@
 import { fromPrice, type CatalogIndex, type DoorModel } from '@doors/domain';
-import { View } from 'react-native';
 import { ModelPicture } from '@/components/door/model-picture';
+import { Block } from '@/components/ui/bare';
 import { Press } from '@/components/ui/press';
 import { ROUND, SPACE, themed } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
@@ -26,15 +26,15 @@ export function ModelCard({ model, index, pictureHeight, onOpen }: ModelCardProp
   return (
     <Press testID="model-card" style={sheet.card} onPress={() => onOpen(model.id)}>
       <ModelPicture model={model} index={index} height={pictureHeight} />
-      <View style={sheet.words}>
+      <Block style={sheet.words}>
         <Txt kind="strong">{model.name}</Txt>
         <Txt kind="caption" color="inkSecond">
           {model.isPremium ? `${model.collection} · ${t('doors.premium')}` : model.collection}
         </Txt>
         <Txt kind="label" color="link" style={sheet.price}>
-          {price === null ? t('common.gone') : t('doors.from', { price: money(price) })}
+          {price === null ? t('common.gone') : `${t('doors.from')} ${money(price)}`}
         </Txt>
-      </View>
+      </Block>
     </Press>
   );
 }

@@ -1,4 +1,4 @@
-import { doorParams, OPTION_KINDS, type CatalogIndex, type DoorModel, type Size } from '@doors/domain';
+import { doorParams, OPTION_KINDS, type CatalogIndex, type DoorItem, type DoorModel, type Size } from '@doors/domain';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GlyphTile } from '@/components/ui/glyph';
@@ -7,7 +7,7 @@ import { ListRow, Note } from '@/components/ui/surfaces';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
 import type { StackRoutes } from '@/config/routes';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
-import { useDoorDraft } from '@/hooks/use-door-draft';
+import { useDoorDraft, useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
 import { useRememberDoor } from '@/hooks/use-remember-door';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
@@ -31,6 +31,14 @@ const sheet = StyleSheet.create({
   choices: { gap: SPACE.m, padding: GUTTER, paddingTop: SPACE.xs },
 });
 
+function ReplacedNote({ draft }: { draft: DoorDraft }) {
+  const { t, terms } = useWords();
+  const parts = useDrafted(draft, ({ replaced }) =>
+    replaced.map((part) => (part === 'size' ? t('configurator.size') : terms.optionKind[part])).join(', '),
+  );
+  return parts ? <Note text={t('configurator.replaced', { parts: parts.toLowerCase() })} /> : null;
+}
+
 interface ConfiguratorProps {
   model: DoorModel;
   index: CatalogIndex;
@@ -38,18 +46,17 @@ interface ConfiguratorProps {
 }
 
 export function Configurator({ model, index, params }: ConfiguratorProps) {
-  const { t, terms } = useWords();
+  const { t } = useWords();
   const stack = useStack();
   const addToOrder = useAddToOrder();
   const line = useBasketLine(params.lineId);
-  const { item, replaced, typed, sizeIsValid, chooseOption, chooseSize, typeSize } = useDoorDraft(model, index, params);
-  const { choice } = item.door;
-  useRememberDoor(choice);
+  const draft = useDoorDraft(model, index, params);
+  useRememberDoor(draft);
 
   const [chosenQuantity, setQuantity] = useState<number>();
   const quantity = chosenQuantity ?? line?.quantity ?? 1;
   const [designId, setDesignId] = useState(params.designId);
-  const [saving, setSaving] = useState(false);
+  const [saving, setSaving] = useState<DoorItem | null>(null);
   const window = useWindowDimensions();
   const [room, setRoom] = useState(window.height - USUAL_BARS);
   const choices = useRef<ScrollView>(null);
@@ -57,61 +64,52 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
 
   const showSize = () => choices.current?.scrollTo({ y: sizeTop.current });
   const pickSize = (size: Size, isCustomSize: boolean) => {
-    chooseSize(size, isCustomSize);
+    draft.chooseSize(size, isCustomSize);
     // The fields open under the chips, which may be at the bottom edge.
     if (isCustomSize) requestAnimationFrame(showSize);
   };
-  /** False, after showing the size's error, if there is no door to act on yet. */
-  const checkSize = () => {
-    if (sizeIsValid) return true;
+  /** The door to act on. Null, after showing the size's error, if there is none yet. */
+  const checkedDoor = () => {
+    const { item, sizeIsValid } = draft.now();
+    if (sizeIsValid) return item;
     feel.error();
     showSize();
-    return false;
+    return null;
   };
   const add = async () => {
-    if (checkSize() && (await addToOrder(item, quantity, line?.id)) && line) stack.goBack();
+    const item = checkedDoor();
+    if (item && (await addToOrder(item, quantity, line?.id)) && line) stack.goBack();
   };
-  const replacedParts = replaced.map((part) => (part === 'size' ? t('configurator.size') : terms.optionKind[part]));
+  const tryOn = () => {
+    const item = checkedDoor();
+    if (item) stack.navigate('TryOn', doorParams(item.door.choice));
+  };
 
   return (
     <Page
       title={model.name}
       scroll={false}
-      actions={<ShareButton item={item} mayShare={checkSize} />}
-      footer={<PriceBar item={item} quantity={quantity} editing={Boolean(line)} onQuantity={setQuantity} onAdd={add} />}
+      actions={<ShareButton checkedDoor={checkedDoor} />}
+      footer={
+        <PriceBar draft={draft} quantity={quantity} editing={Boolean(line)} onQuantity={setQuantity} onAdd={add} />
+      }
     >
       <View style={sheet.body} onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
         {room >= ROOM_FOR_PREVIEW && (
           <Preview
-            item={item}
+            draft={draft}
             height={Math.round(room * PREVIEW_SHARE)}
-            onTryOn={() => checkSize() && stack.navigate('TryOn', doorParams(choice))}
-            onSave={() => setSaving(checkSize())}
+            onTryOn={tryOn}
+            onSave={() => setSaving(checkedDoor())}
           />
         )}
         <ScrollView ref={choices} keyboardShouldPersistTaps="handled" contentContainerStyle={sheet.choices}>
-          {replaced.length > 0 && (
-            <Note text={t('configurator.replaced', { parts: replacedParts.join(', ').toLowerCase() })} />
-          )}
+          <ReplacedNote draft={draft} />
           {OPTION_KINDS.map((kind) => (
-            <OptionRow
-              key={kind}
-              kind={kind}
-              model={model}
-              index={index}
-              chosenId={choice[`${kind}Id`]}
-              onChoose={chooseOption}
-            />
+            <OptionRow key={kind} kind={kind} draft={draft} />
           ))}
           <View onLayout={(event) => (sizeTop.current = event.nativeEvent.layout.y)}>
-            <SizePicker
-              model={model}
-              widthMm={choice.widthMm}
-              heightMm={choice.heightMm}
-              typed={typed}
-              onChoose={pickSize}
-              onType={typeSize}
-            />
+            <SizePicker draft={draft} onChoose={pickSize} />
           </View>
           <ListRow
             lead={<GlyphTile name="swap-horizontal" tint="green" />}
@@ -121,7 +119,7 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
           />
         </ScrollView>
       </View>
-      {saving && <SaveSheet item={item} designId={designId} onSaved={setDesignId} onClose={() => setSaving(false)} />}
+      {saving && <SaveSheet item={saving} designId={designId} onSaved={setDesignId} onClose={() => setSaving(null)} />}
     </Page>
   );
 }

@@ -1,51 +1,73 @@
-import { offeredOptions, type CatalogIndex, type DoorModel, type DoorOption, type OptionKind } from '@doors/domain';
-import { memo, useEffect, useRef, useState } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { offeredOptions, type DoorOption, type OptionKind } from '@doors/domain';
+import { useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { Block } from '@/components/ui/bare';
 import { Rail } from '@/components/ui/rail';
+import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
+import { useLayersAtHand } from '@/hooks/use-layers-at-hand';
 import { useWords } from '@/hooks/use-words';
 import { ChoiceTitle } from './choice-title';
 import { Swatch, SWATCH_WIDTH } from './swatch';
 
-interface OptionRowProps {
+interface KindProps {
   kind: OptionKind;
-  model: DoorModel;
-  index: CatalogIndex;
-  chosenId: string | null;
-  onChoose: (kind: OptionKind, id: string | null) => void;
+  draft: DoorDraft;
+}
+
+const useChosenId = ({ kind, draft }: KindProps) => useDrafted(draft, ({ item }) => item.door.choice[`${kind}Id`]);
+
+function ChosenOption(props: KindProps) {
+  const { t, terms } = useWords();
+  const chosen = props.draft.index.options.get(useChosenId(props) ?? '');
+  const name = chosen?.name ?? t('configurator.none');
+  return (
+    <ChoiceTitle
+      title={terms.optionKind[props.kind]}
+      chosen={chosen?.isStainedGlass ? t('configurator.stained', { name }) : name}
+    />
+  );
+}
+
+function Swatches({ offered, kind, draft }: KindProps & { offered: (DoorOption | null)[] }) {
+  const chosenId = useChosenId({ kind, draft });
+  return offered.map((option) => (
+    <Swatch
+      key={option?.id ?? ''}
+      kind={kind}
+      option={option}
+      chosen={(option?.id ?? null) === chosenId}
+      onChoose={draft.chooseOption}
+    />
+  ));
 }
 
 /** One kind of option, showing only what this model allows. */
-export const OptionRow = memo(function OptionRow({ kind, model, index, chosenId, onChoose }: OptionRowProps) {
-  const { t, terms } = useWords();
-  const offered = offeredOptions(model, kind, index);
-  const isChosen = (option: DoorOption | null) => (option?.id ?? null) === chosenId;
+export function OptionRow({ kind, draft }: KindProps) {
+  const { terms } = useWords();
+  const offered = offeredOptions(draft.model, kind, draft.index);
+  useLayersAtHand(offered.flatMap((option) => option?.layerUrl ?? []));
 
   // A reopened design may have its choice far along the row.
   const rail = useRef<ScrollView>(null);
-  const [firstChosenAt] = useState(() => offered.findIndex(isChosen));
+  const [firstChosenAt] = useState(() =>
+    offered.findIndex((option) => (option?.id ?? null) === draft.now().item.door.choice[`${kind}Id`]),
+  );
   useEffect(() => {
     if (firstChosenAt > 2) rail.current?.scrollTo({ x: (firstChosenAt - 1.5) * SWATCH_WIDTH, animated: false });
   }, [firstChosenAt]);
 
   if (!offered.some(Boolean)) return null;
-  const chosen = offered.find(isChosen);
-  const name = chosen?.name ?? t('configurator.none');
   return (
-    <View>
-      <ChoiceTitle
-        title={terms.optionKind[kind]}
-        chosen={chosen?.isStainedGlass ? t('configurator.stained', { name }) : name}
-      />
+    <Block>
+      <ChosenOption kind={kind} draft={draft} />
       <Rail
         ref={rail}
         role="radiogroup"
         aria-label={terms.optionKind[kind]}
         contentContainerStyle={{ gap: 0, paddingHorizontal: 10 }}
       >
-        {offered.map((option) => (
-          <Swatch key={option?.id ?? ''} kind={kind} option={option} chosen={isChosen(option)} onChoose={onChoose} />
-        ))}
+        <Swatches offered={offered} kind={kind} draft={draft} />
       </Rail>
-    </View>
+    </Block>
   );
-});
+}

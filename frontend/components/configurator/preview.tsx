@@ -1,11 +1,12 @@
-import { itemSummary, type DoorItem } from '@doors/domain';
+import { itemSummary } from '@doors/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { DoorInRoom } from '@/components/door/door-in-room';
+import { Block } from '@/components/ui/bare';
 import { Glyph, type GlyphName } from '@/components/ui/glyph';
 import { Press } from '@/components/ui/press';
 import { GUTTER, ROUND, SchemeContext, SPACE, TARGET, themed, useContentWidth } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
+import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
 import { useWords } from '@/hooks/use-words';
 import { ZoomView } from './zoom-view';
 
@@ -34,9 +35,9 @@ function WallControl({ icon, label, onPress }: { icon: GlyphName; label: string;
   const sheet = useSheet();
   return (
     <Press style={sheet.control} onPress={onPress}>
-      <View style={sheet.disc}>
+      <Block style={sheet.disc}>
         <Glyph name={icon} color="link" />
-      </View>
+      </Block>
       <Txt kind="tag" color="inkSecond" center maxFontSizeMultiplier={1.15} style={sheet.caption}>
         {label}
       </Txt>
@@ -45,13 +46,14 @@ function WallControl({ icon, label, onPress }: { icon: GlyphName; label: string;
 }
 
 interface PreviewProps {
-  item: DoorItem;
+  draft: DoorDraft;
   height: number;
   onTryOn: () => void;
   onSave: () => void;
 }
 
-export function Preview({ item, height, onTryOn, onSave }: PreviewProps) {
+export function Preview({ draft, height, onTryOn, onSave }: PreviewProps) {
+  const item = useDrafted(draft, (state) => state.item);
   const sheet = useSheet();
   const { t, language } = useWords();
   const [zoomed, setZoomed] = useState(false);
@@ -59,11 +61,11 @@ export function Preview({ item, height, onTryOn, onSave }: PreviewProps) {
   const { look } = item.door;
   const label = `${item.name}: ${itemSummary(item, language)}`;
   return (
-    <View testID="door-preview" style={sheet.frame}>
+    <Block testID="door-preview" style={sheet.frame}>
       {/* The room is a lit picture in both themes. */}
       <SchemeContext value="light">
         <DoorInRoom look={look} height={height} maxDoorWidth={doorRoom} label={label} />
-        <View style={[sheet.side, sheet.left]}>
+        <Block style={[sheet.side, sheet.left]}>
           <WallControl icon="expand-outline" label={t('configurator.enlarge')} onPress={() => setZoomed(true)} />
           <Txt
             aria-hidden
@@ -75,13 +77,13 @@ export function Preview({ item, height, onTryOn, onSave }: PreviewProps) {
           >
             {`${look.widthMm} × ${look.heightMm}\n${t('common.mm')}`}
           </Txt>
-        </View>
-        <View style={[sheet.side, sheet.right]}>
+        </Block>
+        <Block style={[sheet.side, sheet.right]}>
           <WallControl icon="scan-outline" label={t('configurator.tryOn')} onPress={onTryOn} />
           <WallControl icon="bookmark-outline" label={t('configurator.save.title')} onPress={onSave} />
-        </View>
+        </Block>
         {zoomed && <ZoomView look={look} label={label} onClose={() => setZoomed(false)} />}
       </SchemeContext>
-    </View>
+    </Block>
   );
 }

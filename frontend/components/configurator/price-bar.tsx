@@ -1,4 +1,4 @@
-import { lineTotal, type DoorItem } from '@doors/domain';
+import { lineTotal } from '@doors/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PriceParts } from '@/components/door/price-parts';
@@ -10,6 +10,7 @@ import { QuantityStepper } from '@/components/ui/stepper';
 import { Fact, Row, Rule } from '@/components/ui/surfaces';
 import { TARGET } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
+import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
 import { useWords } from '@/hooks/use-words';
 
 const sheet = StyleSheet.create({
@@ -19,7 +20,7 @@ const sheet = StyleSheet.create({
 });
 
 interface PriceBarProps {
-  item: DoorItem;
+  draft: DoorDraft;
   quantity: number;
   /** The door is a basket line that is being changed. */
   editing: boolean;
@@ -27,7 +28,8 @@ interface PriceBarProps {
   onAdd: () => void;
 }
 
-export function PriceBar({ item, quantity, editing, onQuantity, onAdd }: PriceBarProps) {
+export function PriceBar({ draft, quantity, editing, onQuantity, onAdd }: PriceBarProps) {
+  const item = useDrafted(draft, (state) => state.item);
   const { t, money } = useWords();
   const [open, setOpen] = useState(false);
   const unit = money(item.unitPrice);

@@ -5,10 +5,11 @@ import { API_URL } from '@/config/api';
 import { useWords } from '@/hooks/use-words';
 import { shareLink } from '@/services/device/share';
 
-export function ShareButton({ item, mayShare }: { item: DoorItem; mayShare: () => boolean }) {
+export function ShareButton({ checkedDoor }: { checkedDoor: () => DoorItem | null }) {
   const { t, language } = useWords();
   const share = () => {
-    if (!mayShare()) return;
+    const item = checkedDoor();
+    if (!item) return;
     shareLink(`${item.name}: ${itemSummary(item, language)}`, API_URL + doorPath(item.door.choice)).then(
       (how) => how === 'copied' && toast({ text: t('configurator.linkCopied'), tone: 'good' }),
       () => toast({ text: t('configurator.shareFailed'), tone: 'bad' }),

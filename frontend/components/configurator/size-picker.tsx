@@ -8,18 +8,18 @@ import {
   sameSize,
   sizesInOrder,
   takesCustomSize,
-  type DoorModel,
   type Size,
 } from '@doors/domain';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Block } from '@/components/ui/bare';
 import { ActionButton } from '@/components/ui/buttons';
 import { Chip } from '@/components/ui/chip';
 import { LengthField } from '@/components/ui/length-field';
 import { Note, Row } from '@/components/ui/surfaces';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { typedSizeFaults, type TypedSize } from '@/hooks/use-door-draft';
+import { typedSizeFaults, useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
 import { useWords } from '@/hooks/use-words';
 import { ChoiceTitle } from './choice-title';
 import { OpeningSheet } from './opening-sheet';
@@ -37,15 +37,16 @@ const SIDES = [
   { side: 'heightMm', label: 'configurator.height', span: CUSTOM_HEIGHT },
 ] as const;
 
-interface SizePickerProps extends Size {
-  model: DoorModel;
-  /** The custom size's text; null while a standard size is chosen. */
-  typed: TypedSize | null;
+interface SizePickerProps {
+  draft: DoorDraft;
   onChoose: (size: Size, isCustomSize: boolean) => void;
-  onType: (typed: TypedSize) => void;
 }
 
-export function SizePicker({ model, widthMm, heightMm, typed, onChoose, onType }: SizePickerProps) {
+export function SizePicker({ draft, onChoose }: SizePickerProps) {
+  const { model } = draft;
+  const widthMm = useDrafted(draft, ({ item }) => item.door.choice.widthMm);
+  const heightMm = useDrafted(draft, ({ item }) => item.door.choice.heightMm);
+  const typed = useDrafted(draft, (state) => state.typed);
   const { t, language, money, fault } = useWords();
   const [measuring, setMeasuring] = useState(false);
   const size = { widthMm, heightMm };
@@ -54,7 +55,7 @@ export function SizePicker({ model, widthMm, heightMm, typed, onChoose, onType }
   const couldBeStandard = !faults.widthMm && !faults.heightMm && isStandardSize(model, size);
 
   return (
-    <View style={sheet.picker}>
+    <Block style={sheet.picker}>
       <ChoiceTitle
         title={t('configurator.size')}
         chosen={typed ? t('configurator.customSize') : formatSize(size, language)}
@@ -80,7 +81,7 @@ export function SizePicker({ model, widthMm, heightMm, typed, onChoose, onType }
         <>
           <Row style={sheet.fields}>
             {SIDES.map(({ side, label, span }) => (
-              <View key={side} style={sheet.half}>
+              <Block key={side} style={sheet.half}>
                 <LengthField
                   label={t(label)}
                   value={typed[side]}
@@ -88,9 +89,9 @@ export function SizePicker({ model, widthMm, heightMm, typed, onChoose, onType }
                   hint={t('configurator.span', { ...span })}
                   error={fault(faults[side])}
                   selectTextOnFocus
-                  onChangeText={(text) => onType({ ...typed, [side]: text })}
+                  onChangeText={(text) => draft.typeSize({ ...typed, [side]: text })}
                 />
-              </View>
+              </Block>
             ))}
           </Row>
           {couldBeStandard ? (
@@ -117,6 +118,6 @@ export function SizePicker({ model, widthMm, heightMm, typed, onChoose, onType }
         onPress={() => setMeasuring(true)}
       />
       {measuring && <OpeningSheet model={model} onChoose={onChoose} onClose={() => setMeasuring(false)} />}
-    </View>
+    </Block>
   );
 }

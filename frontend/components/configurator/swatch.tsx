@@ -1,6 +1,7 @@
 import { formatCount, type DoorOption, type OptionKind } from '@doors/domain';
 import { memo } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+import { Block } from '@/components/ui/bare';
 import { Glyph } from '@/components/ui/glyph';
 import { Picture } from '@/components/ui/picture';
 import { Press } from '@/components/ui/press';
@@ -42,7 +43,16 @@ const useSheet = themed((colors) => ({
     justifyContent: 'center',
     backgroundColor: colors.fill,
   },
-  hidden: { opacity: 0 },
+  // Drawn with borders, since an icon would have to be shaped as text within the tap's frame.
+  mark: {
+    width: 5,
+    height: 9,
+    marginTop: -2,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: colors.onFill,
+    transform: [{ rotate: '45deg' }],
+  },
 }));
 
 interface SwatchProps {
@@ -70,18 +80,20 @@ export const Swatch = memo(function Swatch({ kind, option, chosen, onChoose }: S
       style={[sheet.swatch, { width }]}
       onPress={choose}
     >
-      <View style={[sheet.ring, chosen && sheet.chosen]}>
+      <Block style={[sheet.ring, chosen && sheet.chosen]}>
         {option ? (
           <Picture url={option.swatchUrl} style={sheet.face} />
         ) : (
-          <View style={sheet.face}>
+          <Block style={sheet.face}>
             <Glyph name="ban-outline" size={24} color="inkFaint" />
-          </View>
+          </Block>
         )}
-        <View style={[sheet.tick, !chosen && sheet.hidden]}>
-          <Glyph name="checkmark" size={14} color="onFill" />
-        </View>
-      </View>
+        {chosen && (
+          <Block style={sheet.tick}>
+            <Block style={sheet.mark} />
+          </Block>
+        )}
+      </Block>
       <Txt kind="tag" center>
         {name}
       </Txt>

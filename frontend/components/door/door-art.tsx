@@ -1,6 +1,7 @@
 import { drawDoor, ROOM_COLORS, type Box, type DoorLayer, type DoorLook } from '@doors/domain';
-import { useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Block } from '@/components/ui/bare';
 import { Bitmap } from '@/components/ui/bitmap';
 import { MissingPicture } from '@/components/ui/picture';
 import { mediaUri } from '@/services/media';
@@ -21,21 +22,37 @@ function placeIn(origin: Box, box: Box, scale: number) {
   };
 }
 
+type Place = ReturnType<typeof placeIn>;
+
+const samePlace = (a: Place | null, b: Place | null) =>
+  a?.left === b?.left && a?.top === b?.top && a?.width === b?.width && a?.height === b?.height;
+
 interface LayerProps {
-  layer: DoorLayer;
-  origin: Box;
-  scale: number;
-  onLoad?: () => void;
-  onError: () => void;
+  id: string;
+  url: string;
+  place: Place;
+  /** Where the part of the image that shows lies, unless all of it does. */
+  clip: Place | null;
+  onLoad?: (id: string) => void;
+  onError: (url: string) => void;
 }
 
-function Layer({ layer: { url, image, clip }, origin, scale, ...events }: LayerProps) {
-  const whole = image === clip;
-  const bitmap = (
-    <Bitmap uri={mediaUri(url)} fit="fill" place={placeIn(whole ? origin : clip, image, scale)} {...events} />
-  );
-  return whole ? bitmap : <View style={[sheet.clip, placeIn(origin, clip, scale)]}>{bitmap}</View>;
-}
+/** A tap changes one or two layers, and the rest are left alone. */
+const Layer = memo(
+  function Layer({ id, url, place, clip, onLoad, onError }: LayerProps) {
+    const bitmap = (
+      <Bitmap
+        uri={mediaUri(url)}
+        fit="fill"
+        place={place}
+        onLoad={onLoad && (() => onLoad(id))}
+        onError={() => onError(url)}
+      />
+    );
+    return clip ? <Block style={[sheet.clip, clip]}>{bitmap}</Block> : bitmap;
+  },
+  (a, b) => a.url === b.url && a.onLoad === b.onLoad && samePlace(a.place, b.place) && samePlace(a.clip, b.clip),
+);
 
 interface DoorArtProps {
   look: DoorLook;
@@ -51,6 +68,8 @@ interface DoorArtProps {
 export function DoorArt({ look, scale, part, onReady }: DoorArtProps) {
   const [failed, setFailed] = useState<string[]>([]);
   const [loaded, setLoaded] = useState<string[]>([]);
+  const noteLoaded = (key: string) => setLoaded((keys) => [...keys, key]);
+  const noteFailed = (url: string) => setFailed((urls) => [...urls, url]);
   const drawing = drawDoor(look);
   const origin = part === 'leaf' ? drawing.leaf : { x: 0, y: 0, width: drawing.width, height: drawing.height };
   const { width, height } = placeIn(origin, origin, scale);
@@ -64,21 +83,22 @@ export function DoorArt({ look, scale, part, onReady }: DoorArtProps) {
   // A door with a layer missing would be a different door, so none of it is drawn.
   const complete = !layers.some((layer) => failed.includes(layer.url));
   return (
-    <View style={[sheet.art, { width, height }]}>
+    <Block style={[sheet.art, { width, height }]}>
       {complete ? (
-        layers.map((layer) => (
+        layers.map(({ key, url, image, clip }) => (
           <Layer
-            key={layer.key}
-            layer={layer}
-            origin={origin}
-            scale={scale}
-            onLoad={onReady && (() => setLoaded((keys) => [...keys, layer.key]))}
-            onError={() => setFailed((urls) => [...urls, layer.url])}
+            key={key}
+            id={key}
+            url={url}
+            place={placeIn(image === clip ? origin : clip, image, scale)}
+            clip={image === clip ? null : placeIn(origin, clip, scale)}
+            onLoad={onReady && noteLoaded}
+            onError={noteFailed}
           />
         ))
       ) : (
         <MissingPicture onReconnect={() => setFailed([])} />
       )}
-    </View>
+    </Block>
   );
 }

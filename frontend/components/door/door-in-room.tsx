@@ -1,5 +1,6 @@
 import type { DoorLook, PricedItem } from '@doors/domain';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { Block } from '@/components/ui/bare';
 import { Picture } from '@/components/ui/picture';
 import { ROUND } from '@/components/ui/tokens';
 import { DoorArt } from './door-art';
@@ -25,9 +26,9 @@ export function DoorInRoom({ look, height, maxDoorWidth = Infinity, label, style
   );
   return (
     <Room height={height} accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={style}>
-      <View style={sheet.shadow}>
+      <Block style={sheet.shadow}>
         <DoorArt look={look} scale={scale} />
-      </View>
+      </Block>
     </Room>
   );
 }

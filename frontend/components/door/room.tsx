@@ -1,5 +1,6 @@
 import { ROOM_COLORS } from '@doors/domain';
-import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
+import { Block, type BlockProps } from '@/components/ui/bare';
 
 const gradient = (css: string) => ({
   [Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage']: `linear-gradient(${css})`,
@@ -22,13 +23,13 @@ const sheet = StyleSheet.create({
 export const FLOOR_SHARE = 0.08;
 
 /** A lit wall with a skirting board and a floor. Its children stand on the floor, centred. */
-export function Room({ height, style, children, ...view }: ViewProps & { height: number }) {
+export function Room({ height, style, children, ...view }: BlockProps & { height: number }) {
   const floor = Math.round(height * FLOOR_SHARE);
   return (
-    <View {...view} style={[sheet.wall, { height, paddingBottom: floor }, style]}>
-      <View style={[sheet.band, sheet.skirting, { height: Math.round(floor * 1.4) }]} />
-      <View style={[sheet.band, sheet.floor, { height: floor }]} />
+    <Block {...view} style={[sheet.wall, { height, paddingBottom: floor }, style]}>
+      <Block style={[sheet.band, sheet.skirting, { height: Math.round(floor * 1.4) }]} />
+      <Block style={[sheet.band, sheet.floor, { height: floor }]} />
       {children}
-    </View>
+    </Block>
   );
 }

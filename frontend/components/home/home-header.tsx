@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Block } from '@/components/ui/bare';
 import { RoundButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/surfaces';
 import { toast } from '@/components/ui/toast';
@@ -39,19 +39,19 @@ export function HomeHeader() {
   };
   return (
     <Row style={sheet.header}>
-      <View style={sheet.logo}>
-        <View style={sheet.leaf}>
-          <View style={sheet.knob} />
-        </View>
-      </View>
-      <View style={sheet.names}>
+      <Block style={sheet.logo}>
+        <Block style={sheet.leaf}>
+          <Block style={sheet.knob} />
+        </Block>
+      </Block>
+      <Block style={sheet.names}>
         <Txt kind="title" role="heading" maxFontSizeMultiplier={1.4}>
           {t('common.appName')}
         </Txt>
         <Txt kind="caption" color="inkSecond">
           {t('home.tagline')}
         </Txt>
-      </View>
+      </Block>
       <RoundButton
         icon={dark ? 'sunny' : 'moon'}
         color="inkSecond"

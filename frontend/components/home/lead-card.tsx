@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { ModelPicture } from '@/components/door/model-picture';
+import { Block } from '@/components/ui/bare';
 import { Glyph } from '@/components/ui/glyph';
 import { Press } from '@/components/ui/press';
 import { ROUND, SPACE, themed } from '@/components/ui/tokens';
@@ -38,15 +38,15 @@ export function LeadCard() {
       style={sheet.card}
       onPress={() => (model ? stack.navigate('Configurator', { modelId: model.id }) : openTab('Doors'))}
     >
-      <View style={sheet.picture}>
+      <Block style={sheet.picture}>
         {loaded && model && <ModelPicture model={model} index={loaded.index} height={HEIGHT} />}
-      </View>
-      <View style={sheet.words}>
+      </Block>
+      <Block style={sheet.words}>
         <Txt kind="heading">{t('home.lead')}</Txt>
         <Txt kind="small" color="inkSecond">
           {t('home.leadHint')}
         </Txt>
-      </View>
+      </Block>
       <Glyph name="chevron-forward" size={20} color="inkSecond" />
     </Press>
   );

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Block } from '@/components/ui/bare';
 import { GlyphTile } from '@/components/ui/glyph';
 import { Press } from '@/components/ui/press';
 import { ROUND, SPACE, themed } from '@/components/ui/tokens';
@@ -35,7 +35,7 @@ export function SectionTiles() {
   const stack = useStack();
   const openTab = useOpenTab();
   return (
-    <View style={sheet.grid}>
+    <Block style={sheet.grid}>
       {SECTIONS.map(({ route, icon, tint }) => (
         <Press
           key={route}
@@ -48,6 +48,6 @@ export function SectionTiles() {
           </Txt>
         </Press>
       ))}
-    </View>
+    </Block>
   );
 }

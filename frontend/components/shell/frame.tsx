@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Block } from '@/components/ui/bare';
 import { COLUMN_WIDTH, GUTTER, SPACE, themed } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { Vacancy } from '@/components/ui/vacancy';
@@ -29,9 +30,9 @@ export function Frame({ children }: { children: ReactNode }) {
   const { phase, offline, updateRequired, refreshing, refresh } = useCatalogStatus();
   return (
     <KeyboardAvoidingView behavior="padding" style={sheet.window}>
-      <View role="main" style={sheet.column}>
+      <Block role="main" style={sheet.column}>
         {offline && (
-          <View aria-live="polite" style={[sheet.strip, { paddingTop: insets.top + SPACE.s }]}>
+          <Block aria-live="polite" style={[sheet.strip, { paddingTop: insets.top + SPACE.s }]}>
             <Txt kind="tag" color="onNotice">
               {t('common.offline')}
             </Txt>
@@ -40,7 +41,7 @@ export function Frame({ children }: { children: ReactNode }) {
                 {t('common.offlineHint')}
               </Txt>
             )}
-          </View>
+          </Block>
         )}
         {updateRequired ? (
           <Vacancy
@@ -52,7 +53,7 @@ export function Frame({ children }: { children: ReactNode }) {
         ) : (
           <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
         )}
-      </View>
+      </Block>
     </KeyboardAvoidingView>
   );
 }

@@ -1,5 +1,5 @@
-import { filterModels, foldText, formatCount, mendDoor, NO_FILTER, sameChoice } from '@doors/domain';
-import { useState } from 'react';
+import { foldText, formatCount, mendDoor, modelFinder, NO_FILTER, sameChoice } from '@doors/domain';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Glyph } from '@/components/ui/glyph';
@@ -79,7 +79,8 @@ export function DoorPicker({ loaded: { catalog, index }, current, onClose }: Doo
     doors.flatMap((door) => (door && foldText(door.name).includes(foldText(search)) ? door : []));
   const last = named([nameDoor(usePreference('lastDoor'), index)]);
   const saved = named(useDesigns().map((design) => nameDoor(design, index, design.name)));
-  const models = filterModels(catalog.models, { ...NO_FILTER, search });
+  const find = useMemo(() => modelFinder(catalog.models), [catalog.models]);
+  const models = find({ ...NO_FILTER, search });
   const onPick = (door: NamedDoor) => {
     feel.choice();
     pickDoor(door);

@@ -1,5 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
+import { Block } from './bare';
 import { Row } from './surfaces';
 import { FACES, ROUND, SPACE, themed, usePalette } from './tokens';
 import { Txt } from './txt';
@@ -43,7 +44,7 @@ export interface Captions {
 export function Captioned({ label, error, hint, children }: Captions & { children: ReactNode }) {
   const below = error ?? hint;
   return (
-    <View style={useFieldSheet().field}>
+    <Block style={useFieldSheet().field}>
       <Txt kind="small" color="inkSecond">
         {label}
       </Txt>
@@ -53,7 +54,7 @@ export function Captioned({ label, error, hint, children }: Captions & { childre
           {below}
         </Txt>
       ) : null}
-    </View>
+    </Block>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { Palette } from '@doors/domain';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { Block } from './bare';
 import { ROUND, TINTS, usePalette } from './tokens';
 
 export type GlyphName = keyof typeof Ionicons.glyphMap;
@@ -13,8 +13,8 @@ export function Glyph({ name, size = 22, color = 'ink' }: { name: GlyphName; siz
 export function GlyphTile({ name, tint, size = 52 }: { name: GlyphName; tint: keyof typeof TINTS; size?: number }) {
   const tile = { width: size, height: size, borderRadius: ROUND.m, backgroundColor: `${TINTS[tint]}1F` };
   return (
-    <View aria-hidden style={[tile, { alignItems: 'center', justifyContent: 'center' }]}>
+    <Block aria-hidden style={[tile, { alignItems: 'center', justifyContent: 'center' }]}>
       <Ionicons name={name} size={size / 2} color={TINTS[tint]} />
-    </View>
+    </Block>
   );
 }

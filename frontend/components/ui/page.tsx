@@ -1,18 +1,22 @@
 import { useIsFocused } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect, type ReactNode, type Ref } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { Platform, RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
+import { Block } from './bare';
 import { RoundButton } from './buttons';
 import { Row } from './surfaces';
 import { ToastSlot } from './toast';
 import { GUTTER, SPACE, TARGET, themed, usePalette } from './tokens';
 import { Txt } from './txt';
 
+/** Lets a browser lay a page out again without the navigators around it. */
+const SELF_CONTAINED = Platform.select<object>({ web: { contain: 'strict' } });
+
 const useSheet = themed((colors) => ({
-  page: { flex: 1, backgroundColor: colors.page },
+  page: { ...StyleSheet.absoluteFill, ...SELF_CONTAINED, backgroundColor: colors.page },
   header: { paddingHorizontal: GUTTER, paddingVertical: SPACE.s },
   tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.m },
   fill: { flex: 1 },
@@ -77,9 +81,9 @@ export function Page({ title, header, actions, footer, scroll = true, scrollRef,
   useEffect(() => stack.setOptions({ title }), [stack, title]);
 
   return (
-    <View style={[sheet.page, { paddingTop: insets.top }]}>
+    <Block style={[sheet.page, { paddingTop: insets.top }]}>
       {header === undefined ? <TitleBar title={title} actions={actions} inTabs={inTabs} /> : header}
-      <View style={[sheet.fill, !footer && { marginBottom: bottom }]}>
+      <Block style={[sheet.fill, !footer && { marginBottom: bottom }]}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -94,8 +98,8 @@ export function Page({ title, header, actions, footer, scroll = true, scrollRef,
           children
         )}
         <FocusedToast />
-      </View>
-      {footer ? <View style={[sheet.footer, { paddingBottom: bottom + SPACE.m }]}>{footer}</View> : null}
-    </View>
+      </Block>
+      {footer ? <Block style={[sheet.footer, { paddingBottom: bottom + SPACE.m }]}>{footer}</Block> : null}
+    </Block>
   );
 }

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { type StyleProp, type ViewStyle } from 'react-native';
 import { useCatalogStatus } from '@/hooks/use-catalog';
 import { mediaUri } from '@/services/media';
+import { Block } from './bare';
 import { Bitmap, type BitmapProps } from './bitmap';
 import { Glyph } from './glyph';
 import { ROUND, themed } from './tokens';
@@ -36,12 +37,12 @@ export function Picture({ url, label, fit = 'cover', style }: PictureProps) {
   const sheet = useSheet();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   return (
-    <View accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={[sheet.frame, style]}>
+    <Block accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={[sheet.frame, style]}>
       {url && url !== failedUrl ? (
         <Bitmap uri={mediaUri(url)} fit={fit} blankWhileLoading onError={() => setFailedUrl(url)} />
       ) : (
         <MissingPicture onReconnect={() => setFailedUrl(null)} />
       )}
-    </View>
+    </Block>
   );
 }

@@ -1,11 +1,12 @@
-import type { ReactNode, Ref } from 'react';
-import { Pressable, StyleSheet, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import type { Ref } from 'react';
+import { Pressable, StyleSheet, type View } from 'react-native';
 import { useCalmMotion } from '@/hooks/use-calm-motion';
+import type { BlockProps } from './bare';
 
-export interface PressProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface PressProps extends BlockProps {
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
+  disabled?: boolean;
+  accessibilityHint?: string;
   ref?: Ref<View>;
 }
 
@@ -18,19 +19,10 @@ const sheet = StyleSheet.create({
 /** Anything that can be tapped. It is a button unless given another role. */
 export function Press({ style, role = 'button', ...pressable }: PressProps) {
   const held = useCalmMotion() ? sheet.dimmed : sheet.shrunk;
-  // A browser presses only real buttons with the space bar.
-  const keys = role !== 'button' && {
-    onKeyDown: (event: { key: string; preventDefault: () => void }) => {
-      if (event.key !== (role === 'link' ? 'Enter' : ' ') || pressable.disabled) return;
-      event.preventDefault();
-      pressable.onPress();
-    },
-  };
   return (
     <Pressable
       role={role}
       {...pressable}
-      {...keys}
       style={({ pressed }) => [style, pressed && held, pressable.disabled && sheet.disabled]}
     />
   );

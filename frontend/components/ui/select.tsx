@@ -5,14 +5,13 @@ import { feel } from '@/services/device/haptics';
 import { Captioned, useFieldSheet, type Captions } from './field';
 import { Glyph } from './glyph';
 import { Press } from './press';
-import { Row } from './surfaces';
 import { ROUND, SPACE, themed, usePalette } from './tokens';
 import { Txt } from './txt';
 
 const useSheet = themed((colors) => ({
   grow: { flex: 1, paddingVertical: SPACE.m },
   list: { overflow: 'hidden', borderRadius: ROUND.m, borderColor: colors.inkFaint, backgroundColor: colors.card },
-  item: { minHeight: 48, paddingHorizontal: 14 },
+  item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: 48, paddingHorizontal: 14 },
 }));
 
 // The library's own trigger takes no role, so it only anchors the list, out of reach of touch and of the Tab key.
@@ -63,7 +62,7 @@ export function Select<Value extends string>({ value, choices, onChange, disable
               onChange(choice.value);
             }}
             renderItem={(choice: (typeof choices)[number], chosen) => (
-              <Row
+              <View
                 ref={(node) => nameDialogAround(node, captions.label)}
                 role="radio"
                 aria-checked={Boolean(chosen)}
@@ -71,7 +70,7 @@ export function Select<Value extends string>({ value, choices, onChange, disable
               >
                 <Txt style={sheet.grow}>{choice.label}</Txt>
                 {chosen && <Glyph name="checkmark" size={20} color="onWash" />}
-              </Row>
+              </View>
             )}
           />
         </View>

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import { useWords } from '@/hooks/use-words';
+import { Block } from './bare';
 import { ROUND, SPACE, themed } from './tokens';
 
 const useSheet = themed((colors) => ({
@@ -15,16 +15,16 @@ export function LoadingRows({ rows = 5 }: { rows?: number }) {
   const sheet = useSheet();
   const { t } = useWords();
   return (
-    <View accessible role="progressbar" aria-label={t('common.loading')} style={sheet.stack}>
+    <Block accessible role="progressbar" aria-label={t('common.loading')} style={sheet.stack}>
       {Array.from({ length: rows }, (_, at) => (
-        <View key={at} style={sheet.card}>
-          <View style={sheet.thumbnail} />
-          <View style={sheet.lines}>
-            <View style={sheet.line} />
-            <View style={[sheet.line, sheet.short]} />
-          </View>
-        </View>
+        <Block key={at} style={sheet.card}>
+          <Block style={sheet.thumbnail} />
+          <Block style={sheet.lines}>
+            <Block style={sheet.line} />
+            <Block style={[sheet.line, sheet.short]} />
+          </Block>
+        </Block>
       ))}
-    </View>
+    </Block>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactNode, Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { Block, type BlockProps } from './bare';
 import { Glyph, type GlyphName } from './glyph';
 import { Press } from './press';
 import { ROUND, SPACE, themed } from './tokens';
@@ -33,26 +33,24 @@ const INKS = { accent: 'onWash', notice: 'onNotice', neutral: 'inkSecond', good:
 export type Tone = keyof typeof INKS;
 
 /** A flat rounded card. */
-export const Panel = ({ style, ...view }: ViewProps) => <View {...view} style={[useSheet().panel, style]} />;
+export const Panel = ({ style, ...view }: BlockProps) => <Block {...view} style={[useSheet().panel, style]} />;
 
-export const Row = ({ style, ...view }: ViewProps & { ref?: Ref<View> }) => (
-  <View {...view} style={[useSheet().row, style]} />
-);
+export const Row = ({ style, ...view }: BlockProps) => <Block {...view} style={[useSheet().row, style]} />;
 
-export const Rule = () => <View style={useSheet().rule} />;
+export const Rule = () => <Block style={useSheet().rule} />;
 
 /** A caption on the left and its value on the right; a long value drops to its own line. */
 export function Fact({ label, value, strong }: { label: string; value: string; strong?: boolean }) {
   const sheet = useSheet();
   return (
-    <View accessible style={sheet.fact}>
+    <Block accessible style={sheet.fact}>
       <Txt kind={strong ? 'heading' : 'small'} color={strong ? 'ink' : 'inkSecond'} style={sheet.factLabel}>
         {label}
       </Txt>
       <Txt kind={strong ? 'heading' : 'small'} style={sheet.factValue}>
         {value}
       </Txt>
-    </View>
+    </Block>
   );
 }
 
@@ -81,12 +79,12 @@ export function Note({ text, tone = 'notice', icon = 'information-circle', child
   return (
     <Row role={tone === 'bad' ? 'alert' : undefined} aria-live="polite" style={[sheet.note, sheet[tone]]}>
       <Glyph name={icon} size={19} color={INKS[tone]} />
-      <View style={[sheet.grow, { alignItems: 'flex-start' }]}>
+      <Block style={[sheet.grow, { alignItems: 'flex-start' }]}>
         <Txt kind="small" color={INKS[tone]}>
           {text}
         </Txt>
         {children}
-      </View>
+      </Block>
     </Row>
   );
 }
@@ -106,7 +104,7 @@ export function ListRow({ lead, title, detail, children, onPress }: ListRowProps
   return (
     <Press onPress={onPress} style={[sheet.panel, sheet.listRow]}>
       {lead}
-      <View style={sheet.grow}>
+      <Block style={sheet.grow}>
         <Txt kind="strong">{title}</Txt>
         {detail ? (
           <Txt kind="small" color="inkSecond">
@@ -114,7 +112,7 @@ export function ListRow({ lead, title, detail, children, onPress }: ListRowProps
           </Txt>
         ) : null}
         {children}
-      </View>
+      </Block>
       <Glyph name="chevron-forward" size={18} color="inkFaint" />
     </Press>
   );

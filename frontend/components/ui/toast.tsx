@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { feel } from '@/services/device/haptics';
+import { Block } from './bare';
 import { ActionButton } from './buttons';
 import { Glyph } from './glyph';
 import { Row } from './surfaces';
@@ -57,8 +58,8 @@ function ToastBar({ shown }: { shown: Toast }) {
 export function ToastSlot() {
   const shown = useShown((state) => state.toast);
   return (
-    <View role="status" style={useSheet().slot}>
+    <Block role="status" style={useSheet().slot}>
       <SchemeContext value="dark">{shown && <ToastBar shown={shown} />}</SchemeContext>
-    </View>
+    </Block>
   );
 }

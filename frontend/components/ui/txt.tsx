@@ -1,8 +1,9 @@
 import type { Palette } from '@doors/domain';
-import { Text, type TextProps, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { Phrase, type PhraseProps } from './bare';
 import { themed, TYPE } from './tokens';
 
-interface TxtProps extends TextProps {
+interface TxtProps extends PhraseProps {
   kind?: keyof typeof TYPE;
   color?: keyof Palette;
   center?: boolean;
@@ -16,10 +17,11 @@ const useInks = themed(
     >,
 );
 
-const useSheet = themed(() => ({ center: { textAlign: 'center' } }));
+const sheet = StyleSheet.create({ center: { textAlign: 'center' } });
 
 export function Txt({ kind = 'body', color = 'ink', center, style, ...text }: TxtProps) {
   const inks = useInks();
-  const sheet = useSheet();
-  return <Text maxFontSizeMultiplier={2} {...text} style={[TYPE[kind], inks[color], center && sheet.center, style]} />;
+  return (
+    <Phrase maxFontSizeMultiplier={2} {...text} style={[TYPE[kind], inks[color], center && sheet.center, style]} />
+  );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Block } from './bare';
 import { ActionButton } from './buttons';
 import { Glyph, type GlyphName } from './glyph';
 import { SPACE, themed } from './tokens';
@@ -20,7 +20,7 @@ interface VacancyProps {
 export function Vacancy({ icon, title, hint, action }: VacancyProps) {
   const sheet = useSheet();
   return (
-    <View style={sheet.box}>
+    <Block style={sheet.box}>
       <Glyph name={icon} size={56} color="inkFaint" />
       <Txt kind="heading" role="heading" aria-level={2} center>
         {title}
@@ -31,6 +31,6 @@ export function Vacancy({ icon, title, hint, action }: VacancyProps) {
         </Txt>
       ) : null}
       {action && <ActionButton {...action} style={sheet.action} />}
-    </View>
+    </Block>
   );
 }
