@@ -1,9 +1,6 @@
-// Hermes may lack Intl.PluralRules, which Russian plurals need.
-import 'intl-pluralrules';
 import { LANGUAGES, type Language } from '@doors/domain';
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
-import { initReactI18next } from 'react-i18next';
+import { deviceLanguages } from '@/services/device/languages';
 import { basket } from './basket';
 import { checkout } from './checkout';
 import { common } from './common';
@@ -48,9 +45,9 @@ const wordsIn = (language: Language) => ({
   translation: Object.fromEntries(Object.entries(FEATURES).map(([name, words]) => [name, words[language]])),
 });
 
-const spoken = getLocales().map((locale) => LANGUAGES.find((language) => language === locale.languageCode));
+const spoken = deviceLanguages().map((code) => LANGUAGES.find((language) => language === code));
 
-void i18next.use(initReactI18next).init({
+void i18next.init({
   lng: spoken.find(Boolean) ?? 'en',
   resources: { en: wordsIn('en'), ru: wordsIn('ru') },
   initAsync: false,
