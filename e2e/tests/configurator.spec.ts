@@ -124,6 +124,17 @@ test('a shared link reopens the exact door', async ({ page, context }) => {
   await expect(livePrice(page)).toHaveText(price);
 });
 
+test('a shared link starts with PUBLIC_URL', async ({ page, context, ownShop }) => {
+  const { url } = await ownShop({ PUBLIC_URL: 'http://doors.example.com' });
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openConfigurator(page, 'neva-1', url);
+  await button(page, 'Share this door').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /^http:\/\/doors\.example\.com\/doors\/neva-1\//,
+  );
+});
+
 test('a link with an unknown model or option says so', async ({ page }) => {
   await page.goto('/doors/no-such-door/configure');
   await expect(page.getByText('No longer available')).toBeVisible();

@@ -1,5 +1,6 @@
 import { timestamp, z } from '@doors/domain';
 import type { RequestHandler } from 'express';
+import { localAddress, type ServerConfig } from '../config';
 import { parseOrRefuse } from '../refusal';
 import type { CatalogService } from '../services/catalog';
 import { PackedBody } from './packed-body';
@@ -9,7 +10,9 @@ export const catalogQuerySchema = z.object({ since: z.union([timestamp, z.litera
 /** Phones ask from a handful of times, the recent writes. The bounds are for clients that ask from many. */
 const KEPT_INCREMENTS = { count: 64, bytesEach: 128 * 1024 };
 
-export function sendCatalog(catalog: CatalogService): RequestHandler {
+export function sendCatalog(catalog: CatalogService, config: ServerConfig): RequestHandler {
+  // The default is this machine's own address, which is of no use to a phone.
+  const publicUrl = config.publicUrl === localAddress(config.host, config.port) ? undefined : config.publicUrl;
   const replies = new Map<string | null, PackedBody>();
   let revision = catalog.revision;
 
@@ -19,7 +22,7 @@ export function sendCatalog(catalog: CatalogService): RequestHandler {
     const start = catalog.startOf(since);
     const kept = replies.get(start);
     if (kept) return kept;
-    const made = new PackedBody(Buffer.from(JSON.stringify(catalog.reply(since))));
+    const made = new PackedBody(Buffer.from(JSON.stringify({ ...catalog.reply(since), publicUrl })));
     const small = replies.size < KEPT_INCREMENTS.count && made.bytes.length <= KEPT_INCREMENTS.bytesEach;
     if (start === null || small) replies.set(start, made);
     return made;

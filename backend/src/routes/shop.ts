@@ -17,7 +17,7 @@ export function addShopRoutes(app: Express, { config, catalog, orders, feedback 
     .post(limit, jsonBody, takeOrder(orders))
     .get(compression(), listDeviceOrders(orders))
     .all(allowOnly('GET, POST'));
-  route('/catalog').get(sendCatalog(catalog)).all(allowOnly('GET'));
+  route('/catalog').get(sendCatalog(catalog, config)).all(allowOnly('GET'));
   route('/feedback').post(limit, jsonBody, takeFeedback(feedback)).all(allowOnly('POST'));
   route('/health')
     .get((_req, res) => void res.json({ status: 'ok' }))

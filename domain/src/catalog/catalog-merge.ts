@@ -19,7 +19,8 @@ export function mergeCatalog(held: Catalog | null, { full, deleted, ...reply }: 
   const lists = Object.fromEntries(
     LIST_NAMES.map((name) => [name, mergeList<{ id: string }>(held[name], reply[name], deleted[name])]),
   ) as CatalogLists;
-  const stamp = (catalog: Catalog) => JSON.stringify([catalog.updatedAt, catalog.minAppVersion, catalog.settings]);
+  const stamp = ({ updatedAt, minAppVersion, publicUrl, settings }: Catalog) =>
+    JSON.stringify([updatedAt, minAppVersion, publicUrl, settings]);
   const unchanged = stamp(held) === stamp(reply) && LIST_NAMES.every((name) => lists[name] === held[name]);
   return unchanged ? held : { ...reply, ...lists };
 }

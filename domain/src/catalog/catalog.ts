@@ -39,6 +39,8 @@ export const catalogSchema = z.object({
   catalogId: z.string().min(1),
   updatedAt: timestamp,
   minAppVersion: appVersion,
+  /** Where shared links lead, if the server was given an address of its own. */
+  publicUrl: z.string().optional(),
   settings: catalogSettingsSchema,
   ...listShapes,
 });

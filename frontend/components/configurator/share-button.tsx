@@ -2,15 +2,17 @@ import { doorPath, itemSummary, type DoorItem } from '@doors/domain';
 import { RoundButton } from '@/components/ui/buttons';
 import { toast } from '@/components/ui/toast';
 import { API_URL } from '@/config/api';
+import { useCatalog } from '@/hooks/use-catalog';
 import { useWords } from '@/hooks/use-words';
 import { shareLink } from '@/services/device/share';
 
 export function ShareButton({ checkedDoor }: { checkedDoor: () => DoorItem | null }) {
   const { t, language } = useWords();
+  const site = useCatalog()?.catalog.publicUrl ?? API_URL;
   const share = () => {
     const item = checkedDoor();
     if (!item) return;
-    shareLink(`${item.name}: ${itemSummary(item, language)}`, API_URL + doorPath(item.door.choice)).then(
+    shareLink(`${item.name}: ${itemSummary(item, language)}`, site + doorPath(item.door.choice)).then(
       (how) => how === 'copied' && toast({ text: t('configurator.linkCopied'), tone: 'good' }),
       () => toast({ text: t('configurator.shareFailed'), tone: 'bad' }),
     );
