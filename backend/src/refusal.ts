@@ -1,11 +1,11 @@
-import { checkWith, type ErrorCode, type FieldErrors, type z } from '@doors/domain';
+import { checkWith, type ErrorCode, type StaffFaults, type z } from '@doors/domain';
 
 /** A request that the server turns down. Thrown anywhere, it is answered as `{error, fields, ...detail}`. */
 export class Refusal extends Error {
   constructor(
     readonly status: number,
     readonly code: ErrorCode,
-    readonly fields: FieldErrors = {},
+    readonly fields: StaffFaults = {},
     readonly detail: object = {},
   ) {
     super(code);

@@ -32,6 +32,21 @@ const en = {
     wallThicknessMm: 'Wall thickness',
     freeWallMm: 'Free wall beside the opening',
   },
+  /** What staff call the parts of an order or a message. */
+  caption: {
+    order: (number: string) => `Order ${number}`,
+    name: 'Name',
+    phone: 'Phone',
+    email: 'E-mail',
+    city: 'City',
+    fulfilment: 'Fulfilment',
+    address: 'Address',
+    comment: 'Comment',
+    message: 'Message',
+    system: 'Door system',
+    door: 'Door',
+    total: 'Total',
+  },
 };
 
 const ru: typeof en = {
@@ -70,6 +85,20 @@ const ru: typeof en = {
     heightMm: 'Высота проёма',
     wallThicknessMm: 'Толщина стены',
     freeWallMm: 'Свободная стена рядом с проёмом',
+  },
+  caption: {
+    order: (number) => `Заказ ${number}`,
+    name: 'Имя',
+    phone: 'Телефон',
+    email: 'Эл. почта',
+    city: 'Город',
+    fulfilment: 'Получение',
+    address: 'Адрес',
+    comment: 'Комментарий',
+    message: 'Сообщение',
+    system: 'Дверная система',
+    door: 'Дверь',
+    total: 'Итого',
   },
 };
 

@@ -1,24 +1,17 @@
+import { TERMS } from '@doors/domain';
 import { wording } from '../words/wording';
 
 export const useInboxWords = wording(
   {
+    ...TERMS.en.caption,
     orderSearch: 'Number, name or phone',
     noOrders: 'Orders placed in the app appear here.',
-    order: (number: string) => `Order ${number}`,
     number: 'Number',
     received: 'Received',
     status: 'Status',
-    total: 'Total',
     shownTotal: (price: string) => `Prices had changed: the shopper saw a total of ${price}.`,
     lines: 'What was ordered',
     customer: 'Customer',
-    name: 'Name',
-    phone: 'Phone',
-    email: 'E-mail',
-    city: 'City',
-    fulfilment: 'Receiving',
-    address: 'Address',
-    comment: 'Comment',
     step: {
       confirmed: 'Confirm the order',
       in_production: 'Start production',
@@ -31,29 +24,18 @@ export const useInboxWords = wording(
     noFeedback: 'Messages and project requests from the app appear here.',
     topic: 'Topic',
     contact: 'Contact',
-    message: 'Message',
     project: 'Project',
-    system: 'Door system',
-    door: 'Door',
   },
   {
+    ...TERMS.ru.caption,
     orderSearch: 'Номер, имя или телефон',
     noOrders: 'Здесь появятся заказы из приложения.',
-    order: (number) => `Заказ ${number}`,
     number: 'Номер',
     received: 'Получено',
     status: 'Статус',
-    total: 'Итого',
     shownTotal: (price) => `Цены изменились: покупатель видел сумму ${price}.`,
     lines: 'Состав заказа',
     customer: 'Покупатель',
-    name: 'Имя',
-    phone: 'Телефон',
-    email: 'Эл. почта',
-    city: 'Город',
-    fulfilment: 'Получение',
-    address: 'Адрес',
-    comment: 'Комментарий',
     step: {
       confirmed: 'Подтвердить заказ',
       in_production: 'Передать в производство',
@@ -66,10 +48,7 @@ export const useInboxWords = wording(
     noFeedback: 'Здесь появятся сообщения и заявки на проекты из приложения.',
     topic: 'Тема',
     contact: 'Контакт',
-    message: 'Сообщение',
     project: 'Проект',
-    system: 'Дверная система',
-    door: 'Дверь',
   },
 );
 

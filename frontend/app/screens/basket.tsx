@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Page } from '@/components/ui/page';
+import { Spaced } from '@/components/ui/row-list';
 import { Note } from '@/components/ui/surfaces';
 import { hideToast } from '@/components/ui/toast';
 import { Txt } from '@/components/ui/txt';
@@ -11,7 +12,7 @@ import { useBasketLines } from '@/stores/basket';
 import { refreshCatalog } from '@/stores/catalog';
 import { useShopper } from '@/stores/shopper';
 import { BasketCard } from '@/components/basket/basket-card';
-import { CardList, Spaced } from '@/components/basket/card-list';
+import { CardList } from '@/components/basket/card-list';
 import { EmptyBasket } from '@/components/basket/empty-basket';
 import { TotalRow } from '@/components/basket/total-row';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyBasket } from '@/components/basket/empty-basket';
 import { TotalRow } from '@/components/basket/total-row';
 import { OrderedLine } from '@/components/orders/ordered-line';
-import { Section } from '@/components/orders/section';
+import { Section } from '@/components/ui/section';
 import { useRefusalReasons } from '@/components/orders/use-refusal-reasons';
 import { PrivacyLine } from '@/components/shell/privacy-line';
 import { ActionButton } from '@/components/ui/buttons';

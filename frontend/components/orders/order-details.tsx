@@ -17,7 +17,7 @@ import { OrderContact } from './order-contact';
 import { OrderRemedy } from './order-remedy';
 import { OrderTotals } from './order-totals';
 import { OrderedLine } from './ordered-line';
-import { Section } from './section';
+import { Section } from '@/components/ui/section';
 import { StatusTag } from './status-tag';
 import { StatusTimeline } from './status-timeline';
 

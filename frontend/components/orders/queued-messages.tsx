@@ -1,5 +1,5 @@
-import { Spaced } from '@/components/basket/card-list';
 import { ActionButton } from '@/components/ui/buttons';
+import { Spaced } from '@/components/ui/row-list';
 import { Note } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
 import { useRefusalToast } from '@/hooks/use-refusal-toast';

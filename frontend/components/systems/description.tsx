@@ -1,6 +1,6 @@
 import { slides, type DoorSystem, type Hardware } from '@doors/domain';
 import { StyleSheet } from 'react-native';
-import { Section } from '@/components/orders/section';
+import { Section } from '@/components/ui/section';
 import { Fact, Row, Tag } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';

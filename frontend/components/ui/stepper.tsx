@@ -1,4 +1,5 @@
 import { QUANTITY, within } from '@doors/domain';
+import type { ReactNode } from 'react';
 import { useWords } from '@/hooks/use-words';
 import { feel } from '@/services/device/haptics';
 import { RoundButton } from './buttons';
@@ -14,12 +15,31 @@ const useSheet = themed((colors) => ({
 }));
 
 interface StepperProps {
+  label: string;
+  down: { label: string; disabled?: boolean; onPress: () => void };
+  up: StepperProps['down'];
+  /** The value. */
+  children: ReactNode;
+}
+
+export function Stepper({ label, down, up, children }: StepperProps) {
+  const sheet = useSheet();
+  return (
+    <Row role="group" aria-label={label} style={sheet.stepper}>
+      <RoundButton icon="remove" style={sheet.step} {...down} />
+      {children}
+      <RoundButton icon="add" style={sheet.step} {...up} />
+    </Row>
+  );
+}
+
+interface QuantityProps {
   value: number;
   onChange: (value: number) => void;
   disabled?: boolean;
 }
 
-export function QuantityStepper({ value, onChange, disabled }: StepperProps) {
+export function QuantityStepper({ value, onChange, disabled }: QuantityProps) {
   const sheet = useSheet();
   const { t, fault } = useWords();
   const step = (by: number) => {
@@ -28,18 +48,14 @@ export function QuantityStepper({ value, onChange, disabled }: StepperProps) {
     onChange(value + by);
   };
   return (
-    <Row role="group" aria-label={t('common.quantity')} style={sheet.stepper}>
-      <RoundButton
-        icon="remove"
-        label={t('common.fewer')}
-        disabled={disabled || value <= QUANTITY.min}
-        style={sheet.step}
-        onPress={() => step(-1)}
-      />
+    <Stepper
+      label={t('common.quantity')}
+      down={{ label: t('common.fewer'), disabled: disabled || value <= QUANTITY.min, onPress: () => step(-1) }}
+      up={{ label: t('common.more'), disabled, onPress: () => step(1) }}
+    >
       <Txt kind="strong" center testID="quantity" aria-live="polite" style={sheet.count}>
         {value}
       </Txt>
-      <RoundButton icon="add" label={t('common.more')} disabled={disabled} style={sheet.step} onPress={() => step(1)} />
-    </Row>
+    </Stepper>
   );
 }

@@ -1,4 +1,4 @@
-import type { FieldErrors, InUseDetail, NamedRecords, StaffFaults } from '@doors/domain';
+import type { InUseDetail, NamedRecords, StaffFaults } from '@doors/domain';
 import { Refusal } from '../../refusal';
 
 export function found<T>(record: T | undefined): T {
@@ -7,7 +7,7 @@ export function found<T>(record: T | undefined): T {
 }
 
 export function refuseFaults(faults: StaffFaults): void {
-  if (Object.keys(faults).length > 0) throw new Refusal(422, 'invalid', faults as FieldErrors);
+  if (Object.keys(faults).length > 0) throw new Refusal(422, 'invalid', faults);
 }
 
 /** An edit must start from the stored version, or it would silently undo someone else's. */

@@ -1,5 +1,5 @@
 import { appraiseHinged, rankSystems } from '@doors/domain';
-import { Section } from '@/components/orders/section';
+import { Section } from '@/components/ui/section';
 import { Page } from '@/components/ui/page';
 import { Txt } from '@/components/ui/txt';
 import { MEASURES, useOpening } from '@/hooks/use-opening';

@@ -9,7 +9,7 @@ import {
   type Measurements,
 } from '@doors/domain';
 import { StyleSheet } from 'react-native';
-import { Section } from '@/components/orders/section';
+import { Section } from '@/components/ui/section';
 import { ActionButton } from '@/components/ui/buttons';
 import { Chip } from '@/components/ui/chip';
 import { Note, Row } from '@/components/ui/surfaces';

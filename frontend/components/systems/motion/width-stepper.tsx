@@ -1,7 +1,7 @@
 import type { Span } from '@doors/domain';
-import { RoundButton } from '@/components/ui/buttons';
+import { StyleSheet } from 'react-native';
+import { Stepper } from '@/components/ui/stepper';
 import { Row } from '@/components/ui/surfaces';
-import { ROUND, themed } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import { feel } from '@/services/device/haptics';
@@ -9,11 +9,7 @@ import { useFigures } from '../use-figures';
 
 const STEP_MM = 100;
 
-const useSheet = themed((colors) => ({
-  line: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  stepper: { gap: 0, borderRadius: ROUND.m, backgroundColor: colors.inset },
-  step: { backgroundColor: 'transparent' },
-}));
+const sheet = StyleSheet.create({ line: { flexWrap: 'wrap', justifyContent: 'space-between' } });
 
 interface WidthStepperProps {
   value: number;
@@ -23,7 +19,6 @@ interface WidthStepperProps {
 
 /** Steps to the next whole hundred of millimetres. */
 export function WidthStepper({ value, span, onChange }: WidthStepperProps) {
-  const sheet = useSheet();
   const { t } = useWords();
   const { mm } = useFigures();
   const stepTo = (hundreds: number) => {
@@ -35,25 +30,23 @@ export function WidthStepper({ value, span, onChange }: WidthStepperProps) {
       <Txt kind="small" color="inkSecond">
         {t('systems.figures.leafWidth')}
       </Txt>
-      <Row style={sheet.stepper}>
-        <RoundButton
-          icon="remove"
-          label={t('systems.motion.narrower')}
-          disabled={value <= span.min}
-          style={sheet.step}
-          onPress={() => stepTo(Math.ceil(value / STEP_MM) - 1)}
-        />
+      <Stepper
+        label={t('systems.figures.leafWidth')}
+        down={{
+          label: t('systems.motion.narrower'),
+          disabled: value <= span.min,
+          onPress: () => stepTo(Math.ceil(value / STEP_MM) - 1),
+        }}
+        up={{
+          label: t('systems.motion.wider'),
+          disabled: value >= span.max,
+          onPress: () => stepTo(Math.floor(value / STEP_MM) + 1),
+        }}
+      >
         <Txt kind="label" testID="leaf-width" aria-live="polite">
           {mm(value)}
         </Txt>
-        <RoundButton
-          icon="add"
-          label={t('systems.motion.wider')}
-          disabled={value >= span.max}
-          style={sheet.step}
-          onPress={() => stepTo(Math.floor(value / STEP_MM) + 1)}
-        />
-      </Row>
+      </Stepper>
     </Row>
   );
 }

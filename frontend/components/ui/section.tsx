@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Panel } from '@/components/ui/surfaces';
-import { Txt } from '@/components/ui/txt';
+import { Panel } from './surfaces';
+import { Txt } from './txt';
 
-/** A card with a heading, on the order form and on an order. */
+/** A card with a heading. */
 export const Section = ({ title, children }: { title: string; children: ReactNode }) => (
   <Panel>
     <Txt kind="heading" role="heading" aria-level={2}>
