@@ -11,7 +11,7 @@ import {
 
 const priceOf = async (page) => Number((await livePrice(page).innerText()).replace(/\D/g, ''));
 const preview = (page) => page.getByTestId('door-preview');
-const picture = (page) => preview(page).screenshot();
+const picture = (page) => preview(page).screenshot({ animations: 'disabled' });
 
 test('Acceptance check 2: a 1,500 color on a 12,000 model shows 13,500, with no request for it', async ({ page }) => {
   await openConfigurator(page, 'neva-1');
@@ -61,7 +61,7 @@ test('while a new layer is on its way, the old door stays painted', async ({ pag
   const held = new Promise((resolve) => (release = resolve));
   await page.route(`**${layerUrl}`, (route) => held.then(() => route.continue()));
   await openConfigurator(page, 'neva-1');
-  const door = () => preview(page).locator('img').first().screenshot();
+  const door = () => preview(page).locator('img').first().screenshot({ animations: 'disabled' });
   await page.waitForFunction(() =>
     [...document.querySelectorAll('[data-testid=door-preview] img')].every((img: any) => img.complete),
   );

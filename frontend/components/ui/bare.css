@@ -36,7 +36,21 @@
   scale: 0.96;
 }
 
+.entrance {
+  animation: entrance 300ms ease-out;
+}
+
+@keyframes entrance {
+  from {
+    opacity: 0.5;
+  }
+}
+
 @media (prefers-reduced-motion: reduce) {
+  .entrance {
+    animation: none;
+  }
+
   .press:active {
     scale: none;
     opacity: 0.7;

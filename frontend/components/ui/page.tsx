@@ -7,6 +7,7 @@ import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import { Block } from './bare';
 import { RoundButton } from './buttons';
+import { Entrance } from './entrance';
 import { Row } from './surfaces';
 import { ToastSlot } from './toast';
 import { GUTTER, SPACE, TARGET, themed, usePalette } from './tokens';
@@ -83,7 +84,7 @@ export function Page({ title, header, actions, footer, scroll = true, scrollRef,
   return (
     <Block style={[sheet.page, { paddingTop: insets.top }]}>
       {header === undefined ? <TitleBar title={title} actions={actions} inTabs={inTabs} /> : header}
-      <Block style={[sheet.fill, !footer && { marginBottom: bottom }]}>
+      <Entrance style={[sheet.fill, !footer && { marginBottom: bottom }]}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -98,7 +99,7 @@ export function Page({ title, header, actions, footer, scroll = true, scrollRef,
           children
         )}
         <FocusedToast />
-      </Block>
+      </Entrance>
       {footer ? <Block style={[sheet.footer, { paddingBottom: bottom + SPACE.m }]}>{footer}</Block> : null}
     </Block>
   );
