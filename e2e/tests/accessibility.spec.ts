@@ -1,9 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
 import { TERMS } from '@doors/domain';
 import type { Locator, Page } from '@playwright/test';
 import { checkout } from '../../frontend/locales/checkout';
 import { common } from '../../frontend/locales/common';
 import { configurator } from '../../frontend/locales/configurator';
+import { violationsOn } from '../support/axe';
 import { field, orderNumber, way } from '../support/checkout';
 import { screenPaths } from '../support/screens';
 import { expect, test } from '../support/shop';
@@ -36,7 +36,7 @@ function layoutFaults(): string[] {
 async function inspect(page: Page, name: string) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const violations = await violationsOn(page);
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect
     .soft(

@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { LIST_NAMES } from '@doors/domain';
 import { orderMaker } from '../bench/support/stocked-shop';
+import { violationsOn } from '../support/axe';
 import { expect, test } from '../support/shop';
 import {
   aPicture,
@@ -123,7 +123,7 @@ for (const { name, ...look } of LOOKS) {
         await page.goto(`/admin#/${route}`);
         await expect(heading(page)).toHaveText(/\p{L}/u);
         await expect(page.getByRole('progressbar')).toBeHidden();
-        const { violations } = await new AxeBuilder({ page }).analyze();
+        const violations = await violationsOn(page);
         const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
         expect
           .soft(

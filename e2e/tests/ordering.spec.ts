@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { violationsOn } from '../support/axe';
 import {
   basketLines,
   checkOut,
@@ -131,7 +131,7 @@ test('an order follows its status, and can be ordered again', async ({ page, sho
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the ordering screens pass an accessibility scan in the ${colorScheme} theme`, async ({ page }) => {
     const scan = async () => {
-      const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa']).analyze();
+      const violations = await violationsOn(page, ['wcag2a', 'wcag2aa', 'wcag21aa']);
       expect(violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}`))).toEqual([]);
     };
     await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });

@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { violationsOn } from '../support/axe';
 import { checkOut, designCards, field, grandTotal, ordersOf, shown } from '../support/checkout';
 import { expect, test } from '../support/shop';
 import {
@@ -44,7 +44,7 @@ test('Acceptance check 5: a design is saved, renamed and deleted', async ({ page
   await chooseOption(page, 'Color', 'Oak');
   await saveAndView(page, 'Hall');
   await expect(designCards(page)).toHaveText([/Neva 1 · Oak.*13,500/]);
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
+  expect(await violationsOn(page, ['wcag2a', 'wcag2aa'])).toEqual([]);
 
   await button(page, 'Rename Hall').click();
   await field(page, 'Design name').fill('  Детская ');

@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { violationsOn } from '../support/axe';
 import { expect, test } from '../support/shop';
 import { button, chooseOption, openConfigurator } from '../support/shopper';
 
@@ -153,7 +153,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
   test(`the section and the request pass an accessibility scan in the ${colorScheme} theme`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });
     const scan = async () => {
-      const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21aa']).analyze();
+      const violations = await violationsOn(page, ['wcag2a', 'wcag2aa', 'wcag21aa']);
       expect(violations.map(({ id, nodes }) => [id, nodes[0].html, nodes[0].failureSummary])).toEqual([]);
     };
     await page.goto('/compare-systems');
