@@ -66,4 +66,3 @@ export function checkWith<S extends z.ZodType>(schema: S, input: unknown): Check
 }
 
 export const errorReplySchema = z.object({ error: z.string(), fields: z.record(z.string(), z.string()).default({}) });
-export type ErrorReply = z.infer<typeof errorReplySchema>;

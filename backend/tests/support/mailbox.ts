@@ -5,8 +5,6 @@ import { until } from './until';
 
 export const STAFF_EMAIL = 'staff@shop.test';
 
-export type Mailbox = Awaited<ReturnType<typeof startMailbox>>;
-
 /** A real SMTP server on loopback. `messages` holds what it accepted, as mailparser reads it. */
 export async function startMailbox() {
   let server;

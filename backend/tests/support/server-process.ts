@@ -2,8 +2,6 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { tmpdir } from 'node:os';
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 /** Runs `command` with only the given settings: neither this shell's nor a .env file's reach it. */
 export function spawnCommand([program, ...args]: string[], env: Record<string, string>) {
   const child = spawn(program, args, {
