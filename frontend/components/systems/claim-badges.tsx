@@ -14,9 +14,17 @@ const useSheet = themed((colors) => ({
   // The targets are taller than the pills, and reach into the space around the row.
   badges: { flexWrap: 'wrap', rowGap: 0, marginVertical: -SPACE.s },
   target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center' },
-  pill: { gap: 0, overflow: 'hidden', alignItems: 'stretch', borderRadius: ROUND.m },
-  claim: { flexShrink: 1, gap: SPACE.xs, paddingHorizontal: SPACE.s, paddingVertical: 6, backgroundColor: colors.wash },
-  sample: { paddingLeft: 6, paddingRight: SPACE.s, backgroundColor: colors.notice },
+  // With large text, "Sample" drops under the claim rather than cutting into it.
+  pill: { gap: 0, flexWrap: 'wrap', overflow: 'hidden', alignItems: 'stretch', borderRadius: ROUND.m },
+  claim: {
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.s,
+    paddingVertical: 6,
+    backgroundColor: colors.wash,
+  },
+  sample: { flexGrow: 1, paddingLeft: 6, paddingRight: SPACE.s, backgroundColor: colors.notice },
   shrink: { flexShrink: 1 },
   outlined: { borderWidth: 1, borderColor: colors.line },
 }));

@@ -71,7 +71,7 @@ export function TopView({ linkage, open, width, height }: MovingViewProps) {
   const doorwayEnd = onPlan(frame, { x: linkage.widthMm, y: 0 });
   const across = linkage.widthMm * frame.scale;
   // Lettering on a drawing cannot grow with the system's text size. The words below the views say the same.
-  const lettering = { kind: 'caption', color: 'inkSecond', allowFontScaling: false } as const;
+  const lettering = { kind: 'caption', color: 'inkSecond', maxFontSizeMultiplier: 1 } as const;
   return (
     <View testID="top-view" style={[sheet.floor, { width, height }]}>
       <Plan linkage={linkage} frame={frame} />
