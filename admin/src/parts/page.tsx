@@ -32,7 +32,7 @@ export function Page({ section, title, actions, children }: PageProps) {
             <ChevronLeft />
           </IconButton>
         )}
-        <Typography variant="h1" flex="1 1 160px">
+        <Typography variant="h1" flex="1 1 auto" maxWidth="calc(100% - 56px)">
           {heading}
         </Typography>
         {actions}

@@ -70,7 +70,7 @@ function Narrowing({ search, filters = [] }: Pick<RecordListProps, 'search' | 'f
           label={label}
           value={filterValues[name] ?? ''}
           onChange={({ target }) => setFilters({ ...filterValues, q, [name]: target.value })}
-          sx={{ flex: '1 1 136px', maxWidth: 280 }}
+          sx={{ flex: '1 1 136px', maxWidth: { sm: 280 } }}
         >
           {[['', unset], ...choices].map(([value, caption]) => (
             <MenuItem key={value} value={value}>
