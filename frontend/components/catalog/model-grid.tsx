@@ -3,7 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { createContext, useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Block } from '@/components/ui/bare';
-import { GUTTER, SPACE, useContentWidth } from '@/components/ui/tokens';
+import { GUTTER, SELF_CONTAINED, SPACE, useContentWidth } from '@/components/ui/tokens';
 import { useStack } from '@/hooks/use-routing';
 import { useSettled } from '@/hooks/use-settled';
 import { ModelCard } from './model-card';
@@ -17,6 +17,7 @@ const NONE: DoorModel[] = [];
 const FIXED_TO_TOP = { disabled: true };
 
 const sheet = StyleSheet.create({
+  frame: { flex: 1 },
   grid: { paddingHorizontal: GUTTER - SPACE.m / 2, paddingBottom: SPACE.l },
   intro: { gap: SPACE.s, paddingHorizontal: SPACE.m / 2, paddingVertical: SPACE.xs },
   cells: { flexDirection: 'row', flexWrap: 'wrap' },
@@ -75,18 +76,21 @@ export function ModelGrid({ models, index, empty, children, ref }: ModelGridProp
 
   return (
     <HeadContext value={head}>
-      <FlashList
-        ref={list}
-        data={listed.slice(inHead)}
-        numColumns={COLUMNS}
-        drawDistance={250}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FIXED_TO_TOP}
-        contentContainerStyle={sheet.grid}
-        renderItem={card}
-        ListHeaderComponent={Head}
-      />
+      <Block style={sheet.frame}>
+        <FlashList
+          style={SELF_CONTAINED}
+          ref={list}
+          data={listed.slice(inHead)}
+          numColumns={COLUMNS}
+          drawDistance={250}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={FIXED_TO_TOP}
+          contentContainerStyle={sheet.grid}
+          renderItem={card}
+          ListHeaderComponent={Head}
+        />
+      </Block>
     </HeadContext>
   );
 }

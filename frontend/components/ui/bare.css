@@ -22,6 +22,8 @@
 }
 
 :where(.phrase) {
+  /* Inter's contextual forms are a quarter of the work of laying out a line. */
+  font-variant-ligatures: none;
   white-space: pre-wrap;
   overflow-wrap: break-word;
 }

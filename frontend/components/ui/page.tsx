@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect, type ReactNode, type Ref } from 'react';
-import { Platform, RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
@@ -10,14 +10,11 @@ import { RoundButton } from './buttons';
 import { Entrance } from './entrance';
 import { Row } from './surfaces';
 import { ToastSlot } from './toast';
-import { GUTTER, SPACE, TARGET, themed, usePalette } from './tokens';
+import { GUTTER, SELF_CONTAINED, SPACE, TARGET, themed, usePalette } from './tokens';
 import { Txt } from './txt';
 
-/** Lets a browser lay a page out again without the navigators around it. */
-const SELF_CONTAINED = Platform.select<object>({ web: { contain: 'strict' } });
-
 const useSheet = themed((colors) => ({
-  page: { ...StyleSheet.absoluteFill, ...SELF_CONTAINED, backgroundColor: colors.page },
+  page: { ...SELF_CONTAINED, backgroundColor: colors.page },
   header: { paddingHorizontal: GUTTER, paddingVertical: SPACE.s },
   tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.m },
   fill: { flex: 1 },

@@ -1,6 +1,6 @@
 import { PALETTES, type Palette } from '@doors/domain';
 import { createContext, useContext } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, huge: 40 } as const;
 export const GUTTER = SPACE.l;
@@ -9,6 +9,12 @@ export const TARGET = 44;
 
 /** On a tablet or a desktop the app is a column this wide. */
 export const COLUMN_WIDTH = 560;
+
+/** Fills its parent. A browser can then lay it out again without all that surrounds it. */
+export const SELF_CONTAINED = {
+  ...StyleSheet.absoluteFill,
+  ...Platform.select<object>({ web: { contain: 'strict' } }),
+};
 
 export const FACES = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
 
