@@ -27,6 +27,9 @@ const TARGETS: Record<string, { source: string; make: () => Promise<unknown> }> 
         bundle: true,
         platform: 'node',
         target: 'node20',
+        // Node keeps a script's text in memory, at two bytes a letter if one comment holds a letter beyond Latin-1.
+        minifyWhitespace: true,
+        lineLimit: 120,
         external: Object.keys(dependencies),
       }),
   },
