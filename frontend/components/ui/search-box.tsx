@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useWords } from '@/hooks/use-words';
 import { RoundButton } from './buttons';
 import { InputBox } from './field';
@@ -5,6 +6,8 @@ import { Glyph } from './glyph';
 
 export function SearchBox({ value, onChange }: { value: string; onChange: (text: string) => void }) {
   const { t } = useWords();
+  // The first letter's results are painted before the button is.
+  const clearable = useDeferredValue(value !== '');
   return (
     <InputBox
       label={t('doors.search')}
@@ -17,7 +20,7 @@ export function SearchBox({ value, onChange }: { value: string; onChange: (text:
       maxLength={200}
       before={<Glyph name="search" size={20} color="inkFaint" />}
       after={
-        value !== '' && (
+        clearable && (
           <RoundButton
             icon="close-circle"
             color="inkFaint"
