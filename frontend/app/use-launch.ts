@@ -1,4 +1,4 @@
-import { PALETTES } from '@doors/domain';
+import { PALETTES } from '@doors/domain/src/plain';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';

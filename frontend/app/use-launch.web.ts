@@ -1,4 +1,4 @@
-import { PALETTES } from '@doors/domain';
+import { PALETTES } from '@doors/domain/src/plain';
 import { useFonts } from 'expo-font';
 import i18next from 'i18next';
 import { useEffect } from 'react';

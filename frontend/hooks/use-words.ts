@@ -1,5 +1,6 @@
 import '@/locales';
-import { asFieldCode, formatRoubles, TERMS, type Language } from '@doors/domain';
+import { asFieldCode } from '@doors/domain';
+import { formatRoubles, TERMS, type Language } from '@doors/domain/src/plain';
 import i18next, { type TFunction } from 'i18next';
 import { useSyncExternalStore } from 'react';
 

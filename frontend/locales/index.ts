@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@doors/domain';
+import { LANGUAGES, type Language } from '@doors/domain/src/plain';
 import i18next from 'i18next';
 import { deviceLanguages } from '@/services/device/languages';
 import { basket } from './basket';

@@ -5,8 +5,6 @@ import { readCatalogText, writeCatalogText } from './storage/catalog-text';
 
 const MODELS_A_TURN = 200;
 
-const cacheSchema = z.object({ writtenBy: z.string(), catalog: z.looseObject({ models: z.array(z.unknown()) }) });
-
 export const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
 
 export interface CachedCatalog {
@@ -31,7 +29,9 @@ async function checkInTurns(models: unknown[]): Promise<boolean> {
  */
 export async function readCachedCatalog(): Promise<CachedCatalog | null> {
   const text = await readCatalogText().catch(() => null);
-  const cache = cacheSchema.safeParse(parseJson(text ?? '')).data;
+  if (!text) return null;
+  const cacheSchema = z.object({ writtenBy: z.string(), catalog: z.looseObject({ models: z.array(z.unknown()) }) });
+  const cache = cacheSchema.safeParse(parseJson(text)).data;
   if (!cache) return null;
   const { models } = cache.catalog;
   const first = models.slice(0, MODELS_A_TURN);

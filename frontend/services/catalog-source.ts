@@ -4,8 +4,6 @@ import { askServer } from './api';
 /** A whole catalog over a poor connection needs longer than an order does. */
 const FULL_LOAD_TIMEOUT_MS = 90_000;
 
-const versionSchema = z.object({ minAppVersion: appVersion });
-
 /**
  * `held` brought up to date, all or nothing. The minimum version is reported on its own, since an app that is too
  * old may be unable to read the rest.
@@ -14,7 +12,7 @@ export async function fetchCatalog(held: Catalog | null, onMinVersion: (version:
   const body = await (held
     ? askServer('/catalog', { since: held.updatedAt })
     : askServer('/catalog', {}, FULL_LOAD_TIMEOUT_MS));
-  onMinVersion(versionSchema.parse(body).minAppVersion);
+  onMinVersion(z.object({ minAppVersion: appVersion }).parse(body).minAppVersion);
   const merged = mergeCatalog(held, catalogReplySchema.parse(body));
   if (merged) return merged;
   if (held) return fetchCatalog(null, onMinVersion);

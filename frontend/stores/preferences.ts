@@ -1,5 +1,6 @@
 import { updateShopper, useShopper } from './shopper';
-import { NEW_SHOPPER, readShopper, type Shopper } from './shopper-schema';
+import { NEW_SHOPPER, readShopper } from './shopper-reading';
+import type { Shopper } from './shopper-schema';
 
 type Preferences = Pick<Shopper, 'theme' | 'opening' | 'lastDoor' | 'draft'>;
 

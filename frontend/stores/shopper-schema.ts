@@ -1,4 +1,3 @@
-import { parseJson } from '@/services/api';
 import {
   asFieldCode,
   basketLineSchema,
@@ -11,9 +10,6 @@ import {
   trackedOrderSchema,
   z,
 } from '@doors/domain';
-
-/** Raise it with any change that this release could not read whole, and migrate in `readShopper`. */
-export const SHOPPER_VERSION = 1;
 
 // Only shapes are checked here, never the forms' rules: a stricter rule must not make a stored order unreadable.
 const contactSchema = z.object({
@@ -65,7 +61,7 @@ function shopperSchema(lose: () => void) {
     or(z.array(or(entry.nullable(), null)), []).transform((entries) => entries.filter((kept) => kept !== null));
 
   return z.object({
-    version: z.literal(SHOPPER_VERSION),
+    version: z.number(),
     /** Made with the first order. */
     deviceId: or(z.string().nullable(), null),
     /** Newest first. */
@@ -90,19 +86,9 @@ export type Shopper = z.output<ReturnType<typeof shopperSchema>>;
 let losses = 0;
 const schema = shopperSchema(() => losses++);
 
-export const NEW_SHOPPER: Shopper = schema.parse({ version: SHOPPER_VERSION });
-
-export interface ShopperReading {
-  shopper: Shopper;
-  health: 'sound' | 'damaged' | 'newer';
-}
-
-export function readShopper(text: string | null): ShopperReading {
-  if (text === null) return { shopper: NEW_SHOPPER, health: 'sound' };
-  const stored = parseJson(text);
-  const version = (stored as { version?: unknown } | null | undefined)?.version;
-  if (typeof version === 'number' && version > SHOPPER_VERSION) return { shopper: NEW_SHOPPER, health: 'newer' };
+/** What can be read of a stored state, and whether that is all of it. */
+export function salvageShopper(stored: unknown): { shopper: Shopper | undefined; whole: boolean } {
   losses = 0;
-  const shopper = schema.safeParse(stored).data;
-  return { shopper: shopper ?? NEW_SHOPPER, health: shopper && losses === 0 ? 'sound' : 'damaged' };
+  const { data, success } = schema.safeParse(stored);
+  return { shopper: data, whole: success && losses === 0 };
 }

@@ -1,7 +1,8 @@
 import { readStateText, setStateTextAside, swapStateText } from '@/services/storage/state-text';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
-import { NEW_SHOPPER, readShopper, type Shopper, type ShopperReading } from './shopper-schema';
+import { NEW_SHOPPER, readShopper, type ShopperReading } from './shopper-reading';
+import type { Shopper } from './shopper-schema';
 
 interface ShopperStore {
   /** Only ever what is stored. */

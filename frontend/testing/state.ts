@@ -2,7 +2,7 @@ import { queryClient } from '@/services/query-client';
 import { showCatalog, useCatalogStore } from '@/stores/catalog';
 import { stopSending } from '@/stores/send-queue';
 import { useShopperStore } from '@/stores/shopper';
-import { NEW_SHOPPER } from '@/stores/shopper-schema';
+import { NEW_SHOPPER } from '@/stores/shopper-reading';
 import { indexCatalog, quoteItem, type Catalog, type DoorChoice, type PricedItem } from '@doors/domain';
 import { plainDoor, smallCatalog } from '@doors/domain/testing/shop';
 import { phoneStorage } from './phone-storage';

@@ -1,4 +1,4 @@
-import { PALETTES, type Palette } from '@doors/domain';
+import { PALETTES, type Palette } from '@doors/domain/src/plain';
 import { createContext, useContext } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
