@@ -6,7 +6,7 @@ import { until } from './until';
 export const STAFF_EMAIL = 'staff@shop.test';
 
 /** A real SMTP server on loopback. `messages` holds what it accepted, as mailparser reads it. */
-export async function startMailbox() {
+export async function startMailbox(serverOptions = {}) {
   let server;
   let port = 0;
   let held: Promise<void> | undefined;
@@ -49,6 +49,7 @@ export async function startMailbox() {
         disabledCommands: ['STARTTLS'],
         disableReverseLookup: true,
         closeTimeout: 1,
+        ...serverOptions,
         onData: (stream, _session, done) => void receive(stream).then(() => done(), done),
       });
       // A sender that is killed resets its connection.

@@ -27,8 +27,8 @@ export async function standIn(options?: StandInOptions) {
   return shop;
 }
 
-export async function openMailbox() {
-  const mailbox = await startMailbox();
+export async function openMailbox(serverOptions?: object) {
+  const mailbox = await startMailbox(serverOptions);
   afterTest(mailbox.stop);
   return mailbox;
 }
