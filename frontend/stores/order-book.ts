@@ -65,6 +65,7 @@ export function queueOrder(shopper: Shopper, checkout: Checkout): [Shopper, stri
     tracked: null,
     unlisted: false,
     conflicted: false,
+    isCorrection: shopper.correcting.length > 0,
   };
   const others = shopper.orders.filter((other) => !shopper.correcting.includes(other.id));
   return [{ ...shopper, deviceId, orders: [order, ...others], lockedTo: id, correcting: [], draft: form }, id];
@@ -138,6 +139,9 @@ export function dropRefusedOrder(shopper: Shopper, id: string): Shopper {
   return { ...stopCorrecting(shopper, id), orders: shopper.orders.filter((order) => order.id !== id) };
 }
 
+/** The server may list the version that this one corrects. Only its answer to a repeat tells which it holds. */
+export const versionInDoubt = (order: PlacedOrder) => order.isCorrection === true && order.stage !== 'taken';
+
 /** Takes in the server's list. Only orders taken before it was asked for, `expectedIds`, can be missing from it. */
 export function applyTracking(shopper: Shopper, listed: TrackedOrder[], expectedIds: string[]): Shopper {
   return shopper.orders.reduce((next, order) => {
@@ -146,6 +150,6 @@ export function applyTracking(shopper: Shopper, listed: TrackedOrder[], expected
       return expectedIds.includes(order.id) && !order.unlisted ? withOrder(next, { ...order, unlisted: true }) : next;
     }
     const known = !order.unlisted && JSON.stringify(tracked) === JSON.stringify(order.tracked);
-    return known ? next : markTaken(next, order, tracked);
+    return known || versionInDoubt(order) ? next : markTaken(next, order, tracked);
   }, shopper);
 }

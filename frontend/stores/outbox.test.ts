@@ -136,6 +136,31 @@ test('a 409 takes the status from the server, and never offers an edit', async (
   expect(await app.editOrder(id)).toBe('not_refused');
 });
 
+test.each([
+  ['the refused version', true],
+  ['the correction', false],
+])('with the reply to a correction lost, a refresh learns that the server holds %s', async (_, conflicted) => {
+  const { phone, server } = scene;
+  const app = phone.launch();
+  server.setMode({ refuse: true });
+  await order(app);
+  const [{ body }] = app.currentShopper().orders;
+  server.setMode();
+  const headers = { 'Content-Type': 'application/json' };
+  if (conflicted) await httpFetch(`${server.url}/orders`, { method: 'POST', headers, body });
+
+  const working = phone.network;
+  phone.network = (path, init) => working(path, init).then(() => responseOf(500, ''));
+  await app.placeOrder({ ...FORM, phone: '+79000000002' }, app.currentShopper().basket);
+  expect(stages(app)).toEqual(['unanswered']);
+
+  phone.network = working;
+  await app.refreshOrders();
+  expect(server.orders()).toHaveLength(1);
+  const tracked = { number: server.orders()[0].number };
+  expect(app.currentShopper().orders).toMatchObject([{ stage: 'taken', conflicted, tracked }]);
+});
+
 test('the server returns with no connectivity event, and the timer finds it', async () => {
   const app = scene.phone.launch();
   scene.server.setMode({ offline: true });

@@ -1,13 +1,6 @@
 import { postJson } from '@/services/api';
-import {
-  feedbackReceiptSchema,
-  orderReceiptSchema,
-  readAnswer,
-  REPLY_TIMEOUT_MS,
-  retryDelayMs,
-  type SendResult,
-} from '@doors/domain';
-import { settleOrder } from './order-book';
+import { feedbackReceiptSchema, readAnswer, REPLY_TIMEOUT_MS, retryDelayMs, type SendResult } from '@doors/domain';
+import { postOrder } from './post-order';
 import { currentShopper, updateShopper } from './shopper';
 import type { PlacedOrder, QueuedMessage } from './shopper-schema';
 import { refreshOrders } from './tracking';
@@ -25,13 +18,6 @@ function waitingEntries(): (PlacedOrder | QueuedMessage)[] {
 }
 
 const waitingEntry = (id: string) => waitingEntries().find((entry) => entry.id === id);
-
-async function postOrder(order: PlacedOrder): Promise<Attempt> {
-  const result = readAnswer(await postJson('/orders', order.body), order.id, orderReceiptSchema);
-  await updateShopper((shopper) => settleOrder(shopper, order, result));
-  if (result.kind === 'held') void refreshOrders();
-  return result;
-}
 
 /** A message has no Retry button, so it stays queued until the server has clearly taken or refused it. */
 async function postMessage({ id, body }: QueuedMessage): Promise<Attempt> {
@@ -58,6 +44,7 @@ async function attempt(entry: PlacedOrder | QueuedMessage): Promise<Attempt> {
   const { id } = entry;
   const result = await ('stage' in entry ? postOrder(entry) : postMessage(entry));
   running.delete(id);
+  if ('stage' in entry && result.kind === 'held') void refreshOrders();
   // Still waiting also if the answer could not be stored. The repeat is harmless, and gets the same answer.
   if (waitingEntry(id)) {
     const count = (failures.get(id) ?? 0) + 1;

@@ -40,6 +40,8 @@ const placedOrderSchema = z.object({
   unlisted: z.boolean(),
   /** The server already had this id with other content, so `lines` may not be what it holds. */
   conflicted: z.boolean(),
+  /** It took the id of a refused order. */
+  isCorrection: z.boolean().optional(),
 });
 export type PlacedOrder = z.infer<typeof placedOrderSchema>;
 

@@ -1,7 +1,8 @@
 import { askServer } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { trackingReplySchema } from '@doors/domain';
-import { applyTracking } from './order-book';
+import { applyTracking, versionInDoubt } from './order-book';
+import { postOrder } from './post-order';
 import { currentShopper, updateShopper } from './shopper';
 
 async function fetchStatuses(): Promise<boolean> {
@@ -9,6 +10,8 @@ async function fetchStatuses(): Promise<boolean> {
   if (!deviceId || orders.length === 0) return true;
   const expectedIds = orders.filter((order) => order.stage === 'taken').map((order) => order.id);
   const reply = trackingReplySchema.parse(await askServer('/orders', { deviceId }));
+  const listed = currentShopper().orders.filter((order) => reply.orders.some(({ id }) => id === order.id));
+  await Promise.all(listed.filter(versionInDoubt).map(postOrder));
   return updateShopper((shopper) => applyTracking(shopper, reply.orders, expectedIds));
 }
 
