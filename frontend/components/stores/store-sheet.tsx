@@ -17,11 +17,6 @@ const sheet = StyleSheet.create({
 export function StoreSheet({ store, onClose }: { store: Store; onClose: () => void }) {
   const { t } = useWords();
   const openLink = useOpenLink();
-  // The sheet closes first, since it would hide the message that nothing can open the link.
-  const leadTo = (url: string) => () => {
-    onClose();
-    openLink(url);
-  };
   return (
     <Sheet title={store.name} onClose={onClose}>
       <Fact label={t('stores.address')} value={fullAddress(store)} />
@@ -35,14 +30,14 @@ export function StoreSheet({ store, onClose }: { store: Store; onClose: () => vo
           icon="navigate"
           label={t('stores.route')}
           style={sheet.action}
-          onPress={leadTo(routeUrl(store))}
+          onPress={() => openLink(routeUrl(store))}
         />
         <ActionButton
           look="soft"
           icon="call"
           label={t('stores.call')}
           style={sheet.action}
-          onPress={leadTo(`tel:${store.phone}`)}
+          onPress={() => openLink(`tel:${store.phone}`)}
         />
       </Row>
     </Sheet>

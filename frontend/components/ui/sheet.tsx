@@ -5,6 +5,7 @@ import { useCalmMotion } from '@/hooks/use-calm-motion';
 import { useWords } from '@/hooks/use-words';
 import { RoundButton } from './buttons';
 import { Row } from './surfaces';
+import { FailureSlot } from './toast';
 import { COLUMN_WIDTH, GUTTER, ROUND, SPACE, themed } from './tokens';
 import { Txt } from './txt';
 
@@ -46,6 +47,7 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
             </Txt>
             <RoundButton icon="close" label={t('common.close')} style={sheet.close} onPress={onClose} />
           </Row>
+          <FailureSlot />
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 import { feel } from '@/services/device/haptics';
 import { Block } from './bare';
 import { ActionButton } from './buttons';
 import { Glyph } from './glyph';
-import { Row } from './surfaces';
+import { Note, Row } from './surfaces';
 import { GUTTER, ROUND, SchemeContext, SPACE, themed } from './tokens';
 import { Txt } from './txt';
 
@@ -30,6 +30,7 @@ const useSheet = themed((colors) => ({
   slot: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: SPACE.m, pointerEvents: 'box-none' },
   bar: { minHeight: 52, paddingHorizontal: SPACE.l, borderRadius: ROUND.m, backgroundColor: colors.inset },
   text: { flex: 1, paddingVertical: SPACE.m },
+  failure: { paddingHorizontal: GUTTER, paddingBottom: SPACE.s },
 }));
 
 function ToastBar({ shown }: { shown: Toast }) {
@@ -51,6 +52,19 @@ function ToastBar({ shown }: { shown: Toast }) {
       </Txt>
       {action && <ActionButton look="plain" label={action.label} onPress={act} />}
     </Row>
+  );
+}
+
+/** For a sheet, which covers the page's toasts: a failure reported since it opened. */
+export function FailureSlot() {
+  const sheet = useSheet();
+  const shown = useShown((state) => state.toast);
+  const [earlier] = useState(shown);
+  if (shown === earlier || shown?.tone !== 'bad') return null;
+  return (
+    <Block style={sheet.failure}>
+      <Note tone="bad" icon="alert-circle" text={shown.text} />
+    </Block>
   );
 }
 
