@@ -62,6 +62,14 @@ test('search ignores case, and a search with no match can be reset', async ({ pa
   await expect(page.getByText('No models match')).toBeVisible();
   await button(page, 'Reset filters').click();
   await expect(count(page)).toHaveText('120 models');
+  await expect(search).toHaveValue('');
+
+  await search.fill('nothing like it');
+  await expect(page.getByText('No models match')).toBeVisible();
+  await button(page, 'Clear the search').click();
+  await expect(count(page)).toHaveText('120 models');
+  await expect(search).toHaveValue('');
+  await expect(button(page, 'Clear the search')).toBeHidden();
 
   await search.fill('  nEVA 1');
   await button(page, /^Neva 1 .*from 12,000/).click();

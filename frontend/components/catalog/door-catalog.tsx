@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { Block } from '@/components/ui/bare';
 import { Page } from '@/components/ui/page';
-import { SearchBox } from '@/components/ui/search-box';
+import { SearchBox, type SearchHandle } from '@/components/ui/search-box';
 import { Note } from '@/components/ui/surfaces';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
@@ -16,11 +16,6 @@ import { FilterChips, type FilterStore } from './filter-chips';
 import { ModelGrid, type GridHandle } from './model-grid';
 
 const sheet = StyleSheet.create({ controls: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingBottom: SPACE.s } });
-
-function Search({ filter }: { filter: FilterStore }) {
-  const search = useStore(filter, (now) => now.search);
-  return <SearchBox value={search} onChange={(text) => filter.setState({ search: text })} />;
-}
 
 interface ResultsProps {
   range: DoorModel[];
@@ -57,6 +52,11 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
   const stack = useStack();
   const [filter] = useState(() => createStore(() => NO_FILTER));
   const range = premiumOnly ? catalog.models.filter((model) => model.isPremium) : catalog.models;
+  const searchBox = useRef<SearchHandle>(null);
+  const reset = () => {
+    searchBox.current?.clear();
+    filter.setState(NO_FILTER);
+  };
 
   const nothing =
     range.length > 0 ? (
@@ -64,7 +64,7 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
         icon="search-outline"
         title={t('doors.noMatch')}
         hint={t('doors.noMatchHint')}
-        action={{ label: t('doors.reset'), onPress: () => filter.setState(NO_FILTER) }}
+        action={{ label: t('doors.reset'), onPress: reset }}
       />
     ) : (
       <Vacancy
@@ -82,7 +82,7 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
   return (
     <Page title={title} scroll={false}>
       <Block style={sheet.controls}>
-        <Search filter={filter} />
+        <SearchBox ref={searchBox} onChange={(search) => filter.setState({ search })} />
         <FilterChips models={range} filter={filter} offerPremium={!premiumOnly} />
       </Block>
       <Results range={range} index={index} filter={filter} note={note} empty={nothing} />

@@ -89,7 +89,7 @@ export function DoorPicker({ loaded: { catalog, index }, current, onClose }: Doo
   const shared = { current, onPick };
   return (
     <Sheet title={t('systems.door.pick')} onClose={onClose}>
-      <SearchBox value={search} onChange={setSearch} />
+      <SearchBox onChange={setSearch} />
       {/* Its height keeps the search box still while the results shrink. */}
       <View style={[sheet.list, { minHeight: height * 0.75 }]}>
         <DoorGroup title={t('systems.door.last')} entries={last} doorOf={(door) => door} {...shared} />

@@ -1,32 +1,48 @@
-import { useDeferredValue } from 'react';
+import { startTransition, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import type { TextInput } from 'react-native';
 import { useWords } from '@/hooks/use-words';
 import { RoundButton } from './buttons';
 import { InputBox } from './field';
 import { Glyph } from './glyph';
 
-export function SearchBox({ value, onChange }: { value: string; onChange: (text: string) => void }) {
+export interface SearchHandle {
+  clear(): void;
+}
+
+/** The field holds its own text, so that a keystroke renders the results and nothing else. */
+export function SearchBox({ onChange, ref }: { onChange: (text: string) => void; ref?: Ref<SearchHandle> }) {
   const { t } = useWords();
-  // The first letter's results are painted before the button is.
-  const clearable = useDeferredValue(value !== '');
+  const input = useRef<TextInput>(null);
+  const [filled, setFilled] = useState(false);
+  const report = (text: string) => {
+    onChange(text);
+    startTransition(() => setFilled(text !== ''));
+  };
+  const clear = () => {
+    input.current?.clear();
+    report('');
+  };
+  useImperativeHandle(ref, () => ({ clear }));
+
   return (
     <InputBox
+      ref={input}
       label={t('doors.search')}
       placeholder={t('doors.search')}
-      value={value}
-      onChangeText={onChange}
+      onChangeText={report}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"
       maxLength={200}
       before={<Glyph name="search" size={20} color="inkFaint" />}
       after={
-        clearable && (
+        filled && (
           <RoundButton
             icon="close-circle"
             color="inkFaint"
             label={t('doors.clearSearch')}
             style={{ marginRight: -12 }}
-            onPress={() => onChange('')}
+            onPress={clear}
           />
         )
       }
