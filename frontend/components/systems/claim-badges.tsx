@@ -13,7 +13,7 @@ import { CLAIM_LOOKS, Evidence } from './evidence';
 const useSheet = themed((colors) => ({
   // The targets are taller than the pills, and reach into the space around the row.
   badges: { flexWrap: 'wrap', rowGap: 0, marginVertical: -SPACE.s },
-  target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: 2 },
   // With large text, "Sample" drops under the claim rather than cutting into it.
   pill: { gap: 0, flexWrap: 'wrap', overflow: 'hidden', alignItems: 'stretch', borderRadius: ROUND.m },
   claim: {
