@@ -17,6 +17,11 @@ const UNUSED = [
 
 let landed: Touch | undefined;
 
+const actions = new WeakMap<Element, () => void>();
+
+/** The ref of a `.choice`. A lift calls `choose` itself, since a click would have to travel the whole tree. */
+export const onLift = (choose: () => void) => (choice: Element | null) => void (choice && actions.set(choice, choose));
+
 function onChoice<Kind extends Event>(type: string, handle?: (event: Kind, choice: HTMLElement) => void) {
   const listener = (event: Event) => {
     const choice = event.target instanceof Element && event.target.closest<HTMLElement>('.choice');
@@ -37,5 +42,5 @@ onChoice<TouchEvent>('touchend', (event, choice) => {
   if (!landed || !lifted || !event.cancelable || event.touches.length > 0) return;
   if (Math.hypot(lifted.clientX - landed.clientX, lifted.clientY - landed.clientY) > SLIP) return;
   event.preventDefault();
-  choice.click();
+  actions.get(choice)?.();
 });

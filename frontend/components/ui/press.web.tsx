@@ -1,7 +1,7 @@
-import './choose-on-lift.web';
 import type { KeyboardEvent, SyntheticEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { styled } from './bare.web';
+import { onLift } from './choose-on-lift.web';
 import type { PressProps } from './press';
 
 const sheet = StyleSheet.create({ disabled: { opacity: 0.45 } });
@@ -13,12 +13,14 @@ export function Press(props: PressProps) {
     event.stopPropagation();
     if (!disabled) onPress();
   };
-  const classes = disabled ? 'block' : role === 'radio' || role === 'checkbox' ? 'block press choice' : 'block press';
+  const isChoice = role === 'radio' || role === 'checkbox';
+  const classes = disabled ? 'block' : isChoice ? 'block press choice' : 'block press';
   const shared = {
     ...(aria as object),
     ...styled(classes, style, disabled && sheet.disabled),
     'data-testid': testID,
     onClick: press,
+    ref: isChoice ? onLift(onPress) : undefined,
   };
   if (role === 'button') return <button type="button" disabled={disabled} {...shared} />;
 
