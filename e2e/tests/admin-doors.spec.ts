@@ -19,6 +19,37 @@ test.use(DESKTOP);
 const named = async (shop: Shop, list: string, name: string) =>
   (await shop.catalog())[list].find((record) => record.name === name);
 
+test('a search starts from the first page, and clearing it brings every row back', async ({ page, shop }) => {
+  await signIn(page, shop, 'models?page=2&perPage=50');
+  await expect(page.getByText('51-100 of 120')).toBeVisible();
+  await field(page, 'Search').pressSequentially('NEVA 1');
+  await expect(page.locator('tbody').getByRole('link').filter({ hasNotText: 'Neva' })).toHaveCount(0);
+  await expect(page.getByRole('link', { name: 'Neva 1', exact: true })).toBeVisible();
+  await field(page, 'Search').clear();
+  await expect(page.getByText('1-50 of 120')).toBeVisible();
+});
+
+test('a row opened just as the search takes effect stays open', async ({ page, shop }) => {
+  await page.clock.install();
+  await signIn(page, shop, 'models');
+  for (const [text, pauseMs] of [
+    ['Ne', 199],
+    ['Nev', 200],
+  ] as const) {
+    const row = page.getByRole('link', { name: 'Neva 1', exact: true });
+    await expect(row).toBeVisible();
+    await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 10_000);
+    await field(page, 'Search').fill(text);
+    await page.clock.runFor(pauseMs);
+    await row.click();
+    await page.clock.runFor(1_000);
+    await page.clock.resume();
+    await expect(heading(page)).toHaveText('Neva 1');
+    await page.goBack();
+  }
+  await expect(field(page, 'Search')).toHaveValue('Nev');
+});
+
 test('price fields read prices as people type them, and never guess', async ({ page, ownShop }) => {
   const shop = await ownShop();
   await signIn(page, shop, 'models');

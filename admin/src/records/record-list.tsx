@@ -1,7 +1,7 @@
 import Add from '@mui/icons-material/Add';
 import SearchIcon from '@mui/icons-material/Search';
 import { Box, Button, Card, Chip, Link, MenuItem, Stack, TextField, Typography } from '@mui/material';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { DataTable, ListBase, Pagination, useListContext, useResourceContext, type SortPayload } from 'react-admin';
 import { Link as RouterLink } from 'react-router-dom';
 import { recordPath } from '../api/request';
@@ -9,6 +9,7 @@ import { Waiting } from '../parts/failure';
 import { Hint, Page } from '../parts/page';
 import type { SectionName } from '../shell/words';
 import { useCommonWords } from '../words/common';
+import { useSearchText } from './use-search-text';
 
 export interface ListFilter {
   name: string;
@@ -41,9 +42,7 @@ const REFRESH_MS = 10_000;
 function Narrowing({ search, filters = [] }: Pick<RecordListProps, 'search' | 'filters'>) {
   const words = useCommonWords();
   const { filterValues, setFilters } = useListContext();
-  // The list takes the text only after a pause in typing.
-  const [typed, setTyped] = useState<string | null>(null);
-  const q = typed ?? filterValues.q ?? '';
+  const { text: q, type, leave } = useSearchText();
   return (
     <Stack direction="row" gap={1.5} flexWrap="wrap" p={2} borderRadius="16px" bgcolor="background.paper">
       {search !== false && (
@@ -52,11 +51,8 @@ function Narrowing({ search, filters = [] }: Pick<RecordListProps, 'search' | 'f
           size="small"
           label={search ?? words.search}
           value={q}
-          onChange={({ target }) => {
-            setTyped(target.value);
-            setFilters({ ...filterValues, q: target.value }, undefined, true);
-          }}
-          onBlur={() => setTyped(null)}
+          onChange={({ target }) => type(target.value)}
+          onBlur={leave}
           slotProps={{ input: { endAdornment: <SearchIcon color="action" /> }, htmlInput: { maxLength: 200 } }}
           sx={{ flex: '2 1 240px' }}
         />
@@ -127,7 +123,6 @@ export function RecordList(props: RecordListProps) {
       resource={section}
       sort={sort}
       perPage={25}
-      debounce={200}
       queryOptions={queryOptions}
       storeKey={received ? false : undefined}
     >
