@@ -60,12 +60,14 @@ function optionOfKind(index: OptionIndex, id: string, kind: OptionKind): DoorOpt
 /** What a shopper may pick for one kind, in the model's order. Null is "none". */
 export function offeredOptions(model: DoorModel, kind: OptionKind, index: OptionIndex): (DoorOption | null)[] {
   const mayOmit = allowsNone(model, kind);
-  const offered = [...new Set(model[`${kind}Ids`])].flatMap((id): (DoorOption | null)[] => {
+  const offered = new Set<DoorOption | null>();
+  for (const id of model[`${kind}Ids`]) {
     const option = optionOfKind(index, id, kind);
-    if (option) return [option];
-    return id === NONE_ID && mayOmit ? [null] : [];
-  });
-  return mayOmit && !offered.includes(null) ? [...offered, null] : offered;
+    if (option) offered.add(option);
+    else if (id === NONE_ID && mayOmit) offered.add(null);
+  }
+  if (mayOmit) offered.add(null);
+  return [...offered];
 }
 
 export function customSizeFaults(size: Size): { widthMm?: FieldCode; heightMm?: FieldCode } {

@@ -1,16 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue } from 'react';
 import type { BitmapProps } from './bitmap';
 
 /** expo-image replaces its element when the source changes, which blanks a frame; one `img` does not. */
 export function Bitmap({ uri, fit, place, blankWhileLoading, onLoad, onError }: BitmapProps) {
   // Asking for a picture takes a browser as long as drawing its card, so a recycled card shows its words first.
-  const wanted = blankWhileLoading ? uri : undefined;
-  const [recycled, setRecycled] = useState(wanted);
-  useEffect(() => {
-    if (recycled === wanted) return;
-    const frame = requestAnimationFrame(() => setRecycled(wanted));
-    return () => cancelAnimationFrame(frame);
-  }, [recycled, wanted]);
+  const recycled = useDeferredValue(blankWhileLoading ? uri : undefined);
   const src = recycled ?? uri;
   const visibility = src === uri ? undefined : 'hidden';
   return (
