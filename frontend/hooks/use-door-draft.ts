@@ -75,3 +75,10 @@ export function useDoorDraft(model: DoorModel, index: CatalogIndex, params: Door
 /** One part of the draft. A tap renders only the components whose part it changed. */
 export const useDrafted = <Part>(draft: DoorDraft, pick: (state: DraftState) => Part): Part =>
   useSyncExternalStore(draft.subscribe, () => pick(draft.now()));
+
+/** The door's size and, if it is a custom one, the text in its fields. */
+export function useDraftedSize(draft: DoorDraft) {
+  const widthMm = useDrafted(draft, ({ item }) => item.door.choice.widthMm);
+  const heightMm = useDrafted(draft, ({ item }) => item.door.choice.heightMm);
+  return { size: { widthMm, heightMm }, typed: useDrafted(draft, ({ typed }) => typed) };
+}

@@ -1,4 +1,5 @@
 import { CITIES, deliversTo, FULFILMENTS, type City } from '@doors/domain';
+import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Captioned } from '@/components/ui/field';
@@ -27,12 +28,27 @@ const useSheet = themed((colors) => ({
   text: { flex: 1, gap: 2 },
 }));
 
+interface FulfilmentProps {
+  control: OrderControl;
+  scrollTo: (part: View) => void;
+}
+
 /** The city, the way to receive the order, and the address if that way is delivery. */
-export function FulfilmentChoice({ control }: { control: OrderControl }) {
+export function FulfilmentChoice({ control, scrollTo }: FulfilmentProps) {
   const sheet = useSheet();
   const { t, terms, fault } = useWords();
   const city = useController({ control, name: 'city' });
   const way = useController({ control, name: 'fulfilment' });
+
+  // The form focuses its first wrong field, but a phone scrolls only to text fields.
+  const ways = useRef<View>(null);
+  useImperativeHandle(way.field.ref, () => ({
+    focus() {
+      if (!ways.current) return;
+      ways.current.focus();
+      scrollTo(ways.current);
+    },
+  }));
 
   const chooseCity = (next: City) => {
     city.field.onChange(next);
@@ -50,7 +66,7 @@ export function FulfilmentChoice({ control }: { control: OrderControl }) {
         onChange={chooseCity}
       />
       <Captioned label={t('checkout.way')} error={wayError === 'required' ? t('checkout.wayNeeded') : fault(wayError)}>
-        <View role="radiogroup" aria-label={t('checkout.way')} style={sheet.ways}>
+        <View ref={ways} tabIndex={-1} role="radiogroup" aria-label={t('checkout.way')} style={sheet.ways}>
           {FULFILMENTS.map((value) => {
             const chosen = value === way.field.value;
             const barred = value === 'delivery' && !deliversTo(city.field.value);
@@ -61,7 +77,6 @@ export function FulfilmentChoice({ control }: { control: OrderControl }) {
             return (
               <Press
                 key={value}
-                ref={value === 'pickup' ? way.field.ref : undefined}
                 role="radio"
                 aria-checked={chosen}
                 disabled={barred}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { ScrollView, View } from 'react-native';
 import { CheckoutRoute } from '@/app/screens/checkout';
 import { Select } from '@/components/ui/select';
 import { addToBasket } from '@/stores/basket';
@@ -77,6 +78,14 @@ test('another city clears and disables delivery, and the address is not sent', a
   await press('radio', /^Pickup/);
   await submit();
   expect(sent).toMatchObject([{ city: 'other', fulfilment: 'pickup', address: null }]);
+});
+
+test('the form scrolls to the ways of receiving when none is chosen', async () => {
+  await filledForm();
+  await chooseCity('other');
+  View.prototype.measureLayout.mockImplementationOnce((_, report) => report(16, 600, 326, 240));
+  await submit();
+  await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 560 }));
 });
 
 test("the server's refusal shows beside its field and names its line", async () => {

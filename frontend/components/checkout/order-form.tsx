@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { EmptyBasket } from '@/components/basket/empty-basket';
 import { TotalRow } from '@/components/basket/total-row';
 import { OrderedLine } from '@/components/orders/ordered-line';
@@ -40,6 +40,11 @@ export function OrderFormPage() {
   const { lines, count, total, blocked, repriced } = sending ? submitted : current;
   const sentElsewhere = useShopper((shopper) => shopper.lockedTo !== null) && !sending;
   const reasons = useRefusalReasons(useShopper(correctedOrder), FORM_FIELDS);
+  const page = useRef<ScrollView>(null);
+  const fields = useRef<View>(null);
+  /** Stops short, so that the part's label shows too. */
+  const scrollTo = (part: View) =>
+    fields.current && part.measureLayout(fields.current, (_, top) => page.current?.scrollTo({ y: top - SPACE.huge }));
 
   if (lines.length === 0) {
     return (
@@ -81,15 +86,15 @@ export function OrderFormPage() {
   );
 
   return (
-    <Page title={t('checkout.title')} footer={footer}>
-      <View style={[sheet.form, sending && sheet.waiting]}>
+    <Page title={t('checkout.title')} footer={footer} scrollRef={page}>
+      <View ref={fields} style={[sheet.form, sending && sheet.waiting]}>
         {repriced && <Note text={t('basket.notes.repriced')} />}
         <Section title={t('checkout.contact')}>
           <ContactFields control={form.control} focus={form.setFocus} />
           <PrivacyLine />
         </Section>
         <Section title={t('checkout.receiving')}>
-          <FulfilmentChoice control={form.control} />
+          <FulfilmentChoice control={form.control} scrollTo={scrollTo} />
           <FormField
             multiline
             control={form.control}

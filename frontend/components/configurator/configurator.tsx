@@ -13,6 +13,8 @@ import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import { feel } from '@/services/device/haptics';
 import { useBasketLine } from '@/stores/basket';
+import { CustomSize } from './custom-size';
+import { OpeningButton } from './opening-sheet';
 import { OptionRow } from './option-row';
 import { Preview } from './preview';
 import { PriceBar } from './price-bar';
@@ -28,7 +30,8 @@ const USUAL_BARS = 200;
 
 const sheet = StyleSheet.create({
   body: { flex: 1 },
-  choices: { gap: SPACE.m, padding: GUTTER, paddingTop: SPACE.xs },
+  choices: { gap: SPACE.s, padding: GUTTER, paddingTop: 0 },
+  rows: { gap: SPACE.m, paddingTop: SPACE.xs },
 });
 
 function ReplacedNote({ draft }: { draft: DoorDraft }) {
@@ -60,20 +63,20 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
   const window = useWindowDimensions();
   const [room, setRoom] = useState(window.height - USUAL_BARS);
   const choices = useRef<ScrollView>(null);
-  const sizeTop = useRef(0);
+  const sizeFieldsTop = useRef(0);
 
-  const showSize = () => choices.current?.scrollTo({ y: sizeTop.current });
+  // A small phone has room for the fields and their errors only once the chips above them have scrolled away.
+  const showSizeFields = () => requestAnimationFrame(() => choices.current?.scrollTo({ y: sizeFieldsTop.current }));
   const pickSize = (size: Size, isCustomSize: boolean) => {
     draft.chooseSize(size, isCustomSize);
-    // The fields open under the chips, which may be at the bottom edge.
-    if (isCustomSize) requestAnimationFrame(showSize);
+    if (isCustomSize) showSizeFields();
   };
   /** The door to act on. Null, after showing the size's error, if there is none yet. */
   const checkedDoor = () => {
     const { item, sizeIsValid } = draft.now();
     if (sizeIsValid) return item;
     feel.error();
-    showSize();
+    showSizeFields();
     return null;
   };
   const add = async () => {
@@ -104,13 +107,15 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
           />
         )}
         <ScrollView ref={choices} keyboardShouldPersistTaps="handled" contentContainerStyle={sheet.choices}>
-          <ReplacedNote draft={draft} />
-          {OPTION_KINDS.map((kind) => (
-            <OptionRow key={kind} kind={kind} draft={draft} />
-          ))}
-          <View onLayout={(event) => (sizeTop.current = event.nativeEvent.layout.y)}>
+          <View style={sheet.rows} onLayout={(event) => (sizeFieldsTop.current = event.nativeEvent.layout.height)}>
+            <ReplacedNote draft={draft} />
+            {OPTION_KINDS.map((kind) => (
+              <OptionRow key={kind} kind={kind} draft={draft} />
+            ))}
             <SizePicker draft={draft} onChoose={pickSize} />
           </View>
+          <CustomSize draft={draft} onType={showSizeFields} />
+          <OpeningButton model={model} onChoose={pickSize} />
           <ListRow
             lead={<GlyphTile name="swap-horizontal" tint="green" />}
             title={t('configurator.shortOfSpace')}

@@ -8,6 +8,7 @@ import {
   type DoorModel,
   type Size,
 } from '@doors/domain';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { LengthField } from '@/components/ui/length-field';
@@ -77,7 +78,7 @@ function Advice({ model, opening, onChoose, onClose }: OpeningSheetProps & { ope
 }
 
 /** Turns a measured wall opening into the size to order. The opening is shared with the door systems' fit check. */
-export function OpeningSheet({ model, onChoose, onClose }: OpeningSheetProps) {
+function OpeningSheet({ model, onChoose, onClose }: OpeningSheetProps) {
   const { t } = useWords();
   const { opening, fieldOf } = useOpening();
   const { widthMm, heightMm } = opening;
@@ -99,5 +100,22 @@ export function OpeningSheet({ model, onChoose, onClose }: OpeningSheetProps) {
         <Advice model={model} opening={{ widthMm, heightMm }} onChoose={onChoose} onClose={onClose} />
       )}
     </Sheet>
+  );
+}
+
+export function OpeningButton(props: Omit<OpeningSheetProps, 'onClose'>) {
+  const { t } = useWords();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <ActionButton
+        look="plain"
+        icon="resize"
+        label={t('configurator.opening.title')}
+        style={{ alignSelf: 'flex-start' }}
+        onPress={() => setOpen(true)}
+      />
+      {open && <OpeningSheet {...props} onClose={() => setOpen(false)} />}
+    </>
   );
 }

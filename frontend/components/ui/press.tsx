@@ -1,5 +1,4 @@
-import type { Ref } from 'react';
-import { Pressable, StyleSheet, type View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { useCalmMotion } from '@/hooks/use-calm-motion';
 import type { BlockProps } from './bare';
 
@@ -7,7 +6,6 @@ export interface PressProps extends BlockProps {
   onPress: () => void;
   disabled?: boolean;
   accessibilityHint?: string;
-  ref?: Ref<View>;
 }
 
 const sheet = StyleSheet.create({

@@ -1,0 +1,68 @@
+import { CUSTOM_HEIGHT, CUSTOM_WIDTH, customSizeSurcharge, isStandardSize } from '@doors/domain';
+import { StyleSheet } from 'react-native';
+import { Block } from '@/components/ui/bare';
+import { ActionButton } from '@/components/ui/buttons';
+import { LengthField } from '@/components/ui/length-field';
+import { Note, Row } from '@/components/ui/surfaces';
+import { SPACE } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { typedSizeFaults, useDraftedSize, type DoorDraft } from '@/hooks/use-door-draft';
+import { useWords } from '@/hooks/use-words';
+
+const sheet = StyleSheet.create({
+  custom: { gap: SPACE.s },
+  fields: { alignItems: 'flex-start' },
+  half: { flex: 1 },
+});
+
+const SIDES = [
+  { side: 'widthMm', label: 'configurator.width', span: CUSTOM_WIDTH },
+  { side: 'heightMm', label: 'configurator.height', span: CUSTOM_HEIGHT },
+] as const;
+
+/** The width and height of a made-to-measure door, and what that adds. Nothing for a standard one. */
+export function CustomSize({ draft, onType }: { draft: DoorDraft; onType: () => void }) {
+  const { size, typed } = useDraftedSize(draft);
+  const { t, money, fault } = useWords();
+  if (!typed) return null;
+  const faults = typedSizeFaults(typed);
+  const price = money(customSizeSurcharge(draft.model));
+  const couldBeStandard = !faults.widthMm && !faults.heightMm && isStandardSize(draft.model, size);
+
+  return (
+    <Block style={sheet.custom}>
+      <Row style={sheet.fields}>
+        {SIDES.map(({ side, label, span }) => (
+          <Block key={side} style={sheet.half}>
+            <LengthField
+              label={t(label)}
+              value={typed[side]}
+              smallestMm={span.min}
+              hint={t('configurator.span', { ...span })}
+              error={fault(faults[side])}
+              selectTextOnFocus
+              onChangeText={(text) => {
+                draft.typeSize({ ...typed, [side]: text });
+                onType();
+              }}
+            />
+          </Block>
+        ))}
+      </Row>
+      {couldBeStandard ? (
+        <Note tone="accent" text={t('configurator.sameAsStandard', { price })}>
+          <ActionButton
+            look="plain"
+            icon="return-down-back"
+            label={t('configurator.switchToStandard')}
+            onPress={() => draft.chooseSize(size, false)}
+          />
+        </Note>
+      ) : (
+        <Txt kind="small" color="inkSecond">
+          {t('configurator.surcharge', { price })}
+        </Txt>
+      )}
+    </Block>
+  );
+}
