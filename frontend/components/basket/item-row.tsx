@@ -75,7 +75,7 @@ export function ItemStanding({ reviewed, each }: { reviewed: ReviewedItem; each?
   return (
     <Row style={sheet.prices}>
       <Txt kind={each ? 'small' : 'heading'} color={each ? 'ink' : 'link'}>
-        {each ? t('basket.each', { price }) : price}
+        {each ? t('common.each', { price }) : price}
       </Txt>
       {reviewed.wasPrice !== null && (
         <Txt kind="tag" color="onNotice">

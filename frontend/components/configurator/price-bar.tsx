@@ -37,17 +37,13 @@ export function PriceBar({ draft, quantity, editing, onQuantity, onAdd }: PriceB
   return (
     <>
       <Row>
-        <Press
-          aria-label={`${t('configurator.priceDetails')}, ${total}`}
-          style={sheet.price}
-          onPress={() => setOpen(true)}
-        >
+        <Press aria-label={`${t('common.priceDetails')}, ${total}`} style={sheet.price} onPress={() => setOpen(true)}>
           <Txt kind="title" testID="live-price" aria-live="polite" maxFontSizeMultiplier={1.3}>
             {total}
           </Txt>
           <Row style={sheet.details}>
             <Txt kind="tag" color="link" maxFontSizeMultiplier={1.4} style={sheet.shrink}>
-              {quantity > 1 ? t('configurator.each', { price: unit }) : t('configurator.priceDetails')}
+              {quantity > 1 ? t('common.each', { price: unit }) : t('common.priceDetails')}
             </Txt>
             <Glyph name="chevron-up" size={14} color="link" />
           </Row>
@@ -56,7 +52,7 @@ export function PriceBar({ draft, quantity, editing, onQuantity, onAdd }: PriceB
       </Row>
       <ActionButton label={t(editing ? 'configurator.updateOrder' : 'common.addToOrder')} onPress={onAdd} />
       {open && (
-        <Sheet title={t('configurator.priceDetails')} onClose={() => setOpen(false)}>
+        <Sheet title={t('common.priceDetails')} onClose={() => setOpen(false)}>
           <PriceParts parts={item.door.parts} />
           <Rule />
           <Fact label={t('configurator.oneDoor')} value={unit} strong={quantity === 1} />

@@ -38,7 +38,7 @@ export function OrderedLine({ line: { item, quantity }, fault, withBreakdown }: 
           <ActionButton
             look="plain"
             icon={open ? 'chevron-up' : 'chevron-down'}
-            label={t('orders.priceDetails')}
+            label={t('common.priceDetails')}
             aria-expanded={open}
             style={sheet.inline}
             onPress={() => setOpen(!open)}
