@@ -22,6 +22,14 @@ test("a size's error shows whole, also in the room that a keyboard leaves", asyn
   await expect(width).toBeInViewport({ ratio: 1 });
 });
 
+test('the buttons of the enlarged door stand clear of it', async ({ page }) => {
+  await openConfigurator(page, 'verona-2');
+  await button(page, 'Enlarge').click();
+  const zoomIn = await button(page, 'Zoom in').boundingBox();
+  const casing = await page.getByTestId('zoomed-door').locator('img').first().boundingBox();
+  expect(casing.y).toBeGreaterThan(zoomIn.y + zoomIn.height);
+});
+
 test('the order form brings into view the error that stops it', async ({ page }) => {
   await fillBasket(page, ['neva-1']);
   await fillOrderForm(page);

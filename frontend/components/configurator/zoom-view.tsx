@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoorInRoom } from '@/components/door/door-in-room';
 import { RoundButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/surfaces';
-import { GUTTER, SPACE } from '@/components/ui/tokens';
+import { GUTTER, SPACE, TARGET } from '@/components/ui/tokens';
 import { useWords } from '@/hooks/use-words';
 
 const MAX_ZOOM = 3;
@@ -60,7 +60,13 @@ export function ZoomView({ look, label, onClose }: { look: DoorLook; label: stri
         <GestureDetector gesture={gestures}>
           <View collapsable={false} style={sheet.fill}>
             <Animated.View testID="zoomed-door" style={placed}>
-              <DoorInRoom look={look} height={height} maxDoorWidth={width * 0.8} label={label} />
+              <DoorInRoom
+                look={look}
+                height={height}
+                maxDoorWidth={width * 0.8}
+                headroom={top + TARGET + SPACE.l}
+                label={label}
+              />
             </Animated.View>
           </View>
         </GestureDetector>

@@ -15,13 +15,16 @@ interface DoorInRoomProps {
   look: DoorLook;
   height: number;
   maxDoorWidth?: number;
+  /** The wall to leave clear above the door. */
+  headroom?: number;
   label?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function DoorInRoom({ look, height, maxDoorWidth = Infinity, label, style }: DoorInRoomProps) {
+export function DoorInRoom({ look, height, label, style, ...limits }: DoorInRoomProps) {
+  const { maxDoorWidth = Infinity, headroom = height * 0.05 } = limits;
   const scale = Math.min(
-    (height * (0.95 - FLOOR_SHARE)) / Math.max(look.heightMm + look.casingMm, USUAL_HEIGHT_MM),
+    (height * (1 - FLOOR_SHARE) - headroom) / Math.max(look.heightMm + look.casingMm, USUAL_HEIGHT_MM),
     maxDoorWidth / (look.widthMm + 2 * look.casingMm),
   );
   return (
