@@ -66,7 +66,10 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
   const sizeFieldsTop = useRef(0);
 
   // A small phone has room for the fields and their errors only once the chips above them have scrolled away.
-  const showSizeFields = () => requestAnimationFrame(() => choices.current?.scrollTo({ y: sizeFieldsTop.current }));
+  const showSizeFields = (animated = true) =>
+    requestAnimationFrame(() => choices.current?.scrollTo({ y: sizeFieldsTop.current, animated }));
+  // The next key would stop an animated scroll halfway.
+  const followTyping = () => showSizeFields(false);
   const pickSize = (size: Size, isCustomSize: boolean) => {
     draft.chooseSize(size, isCustomSize);
     if (isCustomSize) showSizeFields();
@@ -114,7 +117,7 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
             ))}
             <SizePicker draft={draft} onChoose={pickSize} />
           </View>
-          <CustomSize draft={draft} onType={showSizeFields} />
+          <CustomSize draft={draft} onType={followTyping} />
           <OpeningButton model={model} onChoose={pickSize} />
           <ListRow
             lead={<GlyphTile name="swap-horizontal" tint="green" />}
