@@ -17,7 +17,7 @@ test('news is listed newest first, and a story has its cover, date and text', as
 
 for (const [locale, timezoneId, date] of [
   ['en-US', 'Pacific/Honolulu', '4 January 2027'],
-  ['ru-RU', 'Pacific/Kiritimati', '4 января 2027'],
+  ['ru-RU', 'Pacific/Kiritimati', '4 января 2027 г.'],
 ]) {
   test.describe(`in ${timezoneId}`, () => {
     test.use({ locale, timezoneId });
