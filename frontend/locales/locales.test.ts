@@ -17,9 +17,11 @@ test('Russian fills the same slots as English and has all its plural forms', () 
 });
 
 test.each([
-  [21, '21 модель'],
-  [3, '3 модели'],
-  [112, '112 моделей'],
-])('%d models in Russian', (count, text) => {
-  expect(i18next.t('doors.count', { count, lng: 'ru' })).toBe(text);
+  [21, 'ru', '21 модель'],
+  [3, 'ru', '3 модели'],
+  [112, 'ru', '112 моделей'],
+  [5000, 'ru', '5\u00a0000 моделей'],
+  [5000, 'en', '5,000 models'],
+])('%d models in %s', (count, lng, text) => {
+  expect(i18next.t('doors.count', { count, lng })).toBe(text);
 });
