@@ -1,20 +1,16 @@
-// Plain elements. react-native-web's View and Text each run a dozen hooks and sort a hundred props on every render.
+// Plain elements. react-native-web's View and Text each run a dozen hooks on every render.
 import './bare.css';
-import type { CSSProperties } from 'react';
-import { StyleSheet } from 'react-native';
+import { unstable_createElement as createElement } from 'react-native-web';
 import type { BlockProps, PhraseProps } from './bare';
 
-/** What react-native-web's own components call to turn styles into classes. */
-const resolve = StyleSheet as unknown as (styles: unknown[]) => [classes: string, inline: CSSProperties | null];
+/** Classes of `bare.css`, in the form that a `style` takes. */
+export const classes = (names: string) => ({ $$css: true, [names]: names });
 
-export function styled(base: string, ...styles: unknown[]) {
-  const [classes, inline] = resolve(styles);
-  return { className: `${base} ${classes}`, style: inline ?? undefined };
-}
+const BLOCK = classes('block');
+const PHRASE = classes('phrase');
 
-export const Block = ({ style, testID, accessible: _, ...aria }: BlockProps) => (
-  <div {...aria} {...styled('block', style)} data-testid={testID} />
-);
+export const Block = ({ style, accessible: _, ...rest }: BlockProps) =>
+  createElement('div', { ...rest, style: [BLOCK, style] });
 
 const clamp = (lines: number) => ({
   display: '-webkit-box',
@@ -25,14 +21,6 @@ const clamp = (lines: number) => ({
 });
 
 export function Phrase(props: PhraseProps) {
-  const { style, testID, numberOfLines, accessible: _, selectable: __, maxFontSizeMultiplier: ___, ...aria } = props;
-  const level = aria.role === 'heading' ? (aria['aria-level'] ?? 1) : undefined;
-  return (
-    <span
-      {...aria}
-      {...styled('phrase', style, numberOfLines ? clamp(numberOfLines) : null)}
-      aria-level={level}
-      data-testid={testID}
-    />
-  );
+  const { style, numberOfLines, accessible: _, selectable: __, maxFontSizeMultiplier: ___, ...rest } = props;
+  return createElement('span', { ...rest, style: [PHRASE, style, numberOfLines ? clamp(numberOfLines) : null] });
 }

@@ -1,6 +1,8 @@
+import { unstable_createElement as createElement } from 'react-native-web';
 import type { BlockProps } from './bare';
-import { styled } from './bare.web';
+import { classes } from './bare.web';
 
-export const Entrance = ({ style, children }: Pick<BlockProps, 'style' | 'children'>) => (
-  <div {...styled('block entrance', style)}>{children}</div>
-);
+const ENTRANCE = classes('block entrance');
+
+export const Entrance = ({ style, children }: Pick<BlockProps, 'style' | 'children'>) =>
+  createElement('div', { style: [ENTRANCE, style], children });
