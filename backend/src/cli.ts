@@ -6,7 +6,7 @@ import { version } from '../package.json';
 import { DRAW_COMMAND, drawSamples } from './commands/samples';
 import { serve } from './commands/serve';
 import { readConfig } from './config';
-import { messageOf } from './refusal';
+import { messageOf } from './http-error';
 import { openServices } from './services';
 import { resetPassword } from './services/admin/password';
 import { backUp, restore } from './services/backup';

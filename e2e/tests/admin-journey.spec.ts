@@ -1,4 +1,4 @@
-import { claimDate } from '@doors/domain';
+import { moscowDate } from '@doors/domain';
 import type { Page } from '@playwright/test';
 import { PDFDocument } from 'pdf-lib';
 import { PHONE } from '../support/browser';
@@ -31,7 +31,7 @@ import {
 
 test.use(DESKTOP);
 
-const inDays = (days: number) => claimDate(new Date(Date.now() + days * 86_400_000));
+const inDays = (days: number) => moscowDate(new Date(Date.now() + days * 86_400_000));
 
 async function addOption(page: Page, kind: string, name: string, price: string, color: string) {
   await follow(page, 'Add an option');

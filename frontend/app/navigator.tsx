@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext } from 'react';
-import { CrashGuard } from '@/components/shell/crash-guard';
+import { ErrorBoundary } from '@/components/shell/error-boundary';
 import { SchemeContext, usePalette } from '@/components/ui/tokens';
 import { API_URL } from '@/config/api';
 import { STACK_PATHS, TAB_PATHS, type PushedRoute, type StackRoutes } from '@/config/routes';
@@ -25,7 +25,7 @@ export function Navigator() {
     <NavigationContainer linking={LINKING} theme={{ ...base, colors }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+        screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
         {(Object.keys(STACK_PATHS) as PushedRoute[]).map((name) => (

@@ -2,7 +2,7 @@ import { createElement, useEffect, type ComponentType } from 'react';
 import { create } from 'zustand';
 import { Page } from '@/components/ui/page';
 import { LoadingRows } from '@/components/ui/skeleton';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useWords } from '@/hooks/use-words';
 import type { LATER_SCREENS, LaterRoute } from './later-screens';
 
@@ -26,7 +26,7 @@ function LaterScreen({ name }: { name: LaterRoute }) {
   return (
     <Page title={t('common.appName')}>
       {failed ? (
-        <Vacancy
+        <EmptyState
           icon="cloud-offline-outline"
           title={t('common.connect')}
           action={{ label: t('common.retry'), onPress: () => location.reload() }}

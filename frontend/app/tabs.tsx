@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CrashGuard } from '@/components/shell/crash-guard';
+import { ErrorBoundary } from '@/components/shell/error-boundary';
 import { Block } from '@/components/ui/bare';
-import { Glyph } from '@/components/ui/glyph';
-import { FACES, ROUND, themed, usePalette } from '@/components/ui/tokens';
+import { Icon } from '@/components/ui/icon';
+import { FONTS, RADIUS, makeStyles, usePalette } from '@/components/ui/tokens';
 import type { TabRoutes } from '@/config/routes';
 import { useWords } from '@/hooks/use-words';
 import { useBasketCount } from '@/stores/basket';
@@ -14,29 +14,29 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const ICONS = { Home: 'home', Doors: 'albums', Saved: 'bookmark', Basket: 'bag', MyOrders: 'receipt' } as const;
 
-const useSheet = themed((colors) => ({
-  tile: { width: 44, height: 32, borderRadius: ROUND.s, alignItems: 'center', justifyContent: 'center' },
+const useStyles = makeStyles((colors) => ({
+  tile: { width: 44, height: 32, borderRadius: RADIUS.s, alignItems: 'center', justifyContent: 'center' },
   active: { backgroundColor: `${colors.link}1A` },
   label: {
-    fontFamily: FACES.semibold,
+    fontFamily: FONTS.semibold,
     fontSize: 11,
     lineHeight: 16,
     marginTop: 3,
     marginHorizontal: -5,
     maxWidth: 200,
   },
-  badge: { fontFamily: FACES.semibold, fontSize: 11, color: colors.onFill, backgroundColor: colors.fill, end: -8 },
+  badge: { fontFamily: FONTS.semibold, fontSize: 11, color: colors.onFill, backgroundColor: colors.fill, end: -8 },
 }));
 
 export function Tabs() {
-  const sheet = useSheet();
+  const styles = useStyles();
   const colors = usePalette();
   const { t } = useWords();
   const { bottom } = useSafeAreaInsets();
   const count = useBasketCount();
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <CrashGuard>{children}</CrashGuard>}
+      screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenOptions={({ route: { name } }) => {
         const counted = name === 'Basket' && count > 0;
         return {
@@ -47,13 +47,13 @@ export function Tabs() {
           tabBarStyle: { height: 64 + bottom, paddingTop: 3 },
           tabBarLabel: t(`common.tabs.${name}`),
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: sheet.label,
+          tabBarLabelStyle: styles.label,
           tabBarAccessibilityLabel: counted ? t('common.basketWithCount', { count }) : t(`common.tabs.${name}`),
           tabBarBadge: counted ? (count > 99 ? '99+' : count) : undefined,
-          tabBarBadgeStyle: sheet.badge,
+          tabBarBadgeStyle: styles.badge,
           tabBarIcon: ({ focused }) => (
-            <Block style={[sheet.tile, focused && sheet.active]}>
-              <Glyph
+            <Block style={[styles.tile, focused && styles.active]}>
+              <Icon
                 name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
                 size={23}
                 color={focused ? 'link' : 'inkFaint'}

@@ -1,4 +1,4 @@
-import { claimDate, claimsOf, type Claims, type DoorSystem } from '@doors/domain';
+import { moscowDate, claimsOf, type Claims, type DoorSystem } from '@doors/domain';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
@@ -14,7 +14,7 @@ function watchClock(look: () => void): () => void {
   };
 }
 
-const today = () => claimDate();
+const today = () => moscowDate();
 
 /** What may be said of a system now. The catalog's own flags are never used, since a cached one can outlive its patent. */
 export const useClaims = (system: DoorSystem): Claims => claimsOf(system, useSyncExternalStore(watchClock, today));

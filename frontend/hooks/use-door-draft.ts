@@ -1,7 +1,7 @@
 import {
   customSizeFaults,
   itemOfDoor,
-  mendDoor,
+  reconcileDoor,
   readMillimetres,
   wantedByParams,
   type CatalogIndex,
@@ -27,13 +27,13 @@ export const typedSizeFaults = (typed: TypedSize) => customSizeFaults(readTyped(
 const canBeMade = (typed: TypedSize) => Object.keys(typedSizeFaults(typed)).length === 0;
 
 /** What the shopper asked for. */
-interface Wishes {
+interface DraftInput {
   wanted: ReturnType<typeof wantedByParams>;
   typing: TypedSize | null;
 }
 
-function grant({ wanted, typing }: Wishes, model: DoorModel, index: CatalogIndex) {
-  const door = mendDoor(model, index, wanted);
+function deriveDraft({ wanted, typing }: DraftInput, model: DoorModel, index: CatalogIndex) {
+  const door = reconcileDoor(model, index, wanted);
   if (!door) throw new Error(`${model.id} cannot be ordered.`);
   const typed = door.choice.isCustomSize ? (typing ?? typedFrom(door.choice)) : null;
   return { item: itemOfDoor(door), replaced: door.replaced, typed, sizeIsValid: !typed || canBeMade(typed) };
@@ -41,17 +41,17 @@ function grant({ wanted, typing }: Wishes, model: DoorModel, index: CatalogIndex
 
 export type DraftState = ReturnType<typeof grant>;
 
-function openDraft(wishes: StoreApi<Wishes>, model: DoorModel, index: CatalogIndex) {
-  let last: { from: Wishes; state: DraftState } | undefined;
-  const want = (change: Wishes['wanted'], typing = wishes.getState().typing) =>
-    wishes.setState(({ wanted }) => ({ wanted: { ...wanted, ...change }, typing }));
+function openDraft(input: StoreApi<DraftInput>, model: DoorModel, index: CatalogIndex) {
+  let last: { from: DraftInput; state: DraftState } | undefined;
+  const want = (change: DraftInput['wanted'], typing = input.getState().typing) =>
+    input.setState(({ wanted }) => ({ wanted: { ...wanted, ...change }, typing }));
   return {
     model,
     index,
-    subscribe: wishes.subscribe,
+    subscribe: input.subscribe,
     now(): DraftState {
-      const from = wishes.getState();
-      if (last?.from !== from) last = { from, state: grant(from, model, index) };
+      const from = input.getState();
+      if (last?.from !== from) last = { from, state: deriveDraft(from, model, index) };
       return last.state;
     },
     chooseOption: (kind: OptionKind, id: string | null) => want({ [`${kind}Id`]: id }),
@@ -68,8 +68,8 @@ export type DoorDraft = ReturnType<typeof openDraft>;
  * current catalog, so an option withdrawn meanwhile is replaced and named rather than priced.
  */
 export function useDoorDraft(model: DoorModel, index: CatalogIndex, params: DoorParams): DoorDraft {
-  const [wishes] = useState(() => createStore<Wishes>(() => ({ wanted: wantedByParams(params), typing: null })));
-  return useMemo(() => openDraft(wishes, model, index), [wishes, model, index]);
+  const [input] = useState(() => createStore<DraftInput>(() => ({ wanted: wantedByParams(params), typing: null })));
+  return useMemo(() => openDraft(input, model, index), [input, model, index]);
 }
 
 /** One part of the draft. A tap renders only the components whose part it changed. */

@@ -9,12 +9,12 @@ import {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { useCalmMotion } from './use-calm-motion';
+import { useReducedMotion } from './use-reducedMotion-motion';
 
 const FIRST_POSE = 0.5;
 const STROKE_MS = 2200;
 
-// Reanimated reads the system's setting only at launch, so `useCalmMotion` decides instead.
+// Reanimated reads the system's setting only at launch, so `useReducedMotion` decides instead.
 const { Never } = ReduceMotion;
 
 const stroke = (to: number, share: number) =>
@@ -22,7 +22,7 @@ const stroke = (to: number, share: number) =>
 
 /** How far a door is open. `open` moves on the UI thread; React hears only where it came to rest, as `percent`. */
 export function usePlayback() {
-  const calm = useCalmMotion();
+  const reducedMotion = useReducedMotion();
   const open = useSharedValue(FIRST_POSE);
   const [percent, setPercent] = useState(FIRST_POSE * 100);
   const [playing, setPlaying] = useState(false);
@@ -38,16 +38,16 @@ export function usePlayback() {
     [open],
   );
   // It stops when the screen is left, and when reduced motion is switched on.
-  useFocusEffect(useCallback(() => (calm ? undefined : () => restAt(open.get())), [calm, open, restAt]));
+  useFocusEffect(useCallback(() => (reducedMotion ? undefined : () => restAt(open.get())), [reducedMotion, open, restAt]));
 
   const toggle = () => {
     const now = open.get();
-    if (calm) return restAt(now >= 1 ? 0 : Math.floor(now * 2 + 1) / 2);
+    if (reducedMotion) return restAt(now >= 1 ? 0 : Math.floor(now * 2 + 1) / 2);
     if (playing) return restAt(now);
     open.set(withSequence(Never, stroke(1, 1 - now), withRepeat(stroke(0, 1), -1, true, undefined, Never)));
     setPlaying(true);
   };
-  const action = calm ? 'step' : playing ? 'pause' : 'play';
+  const action = reducedMotion ? 'step' : playing ? 'pause' : 'play';
   return { open, percent, action, toggle, restAt } as const;
 }
 

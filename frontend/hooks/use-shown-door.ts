@@ -1,4 +1,4 @@
-import { mendDoor, quoteItem, type CatalogIndex, type DoorChoice, type DoorLook, type PricedItem } from '@doors/domain';
+import { reconcileDoor, quoteItem, type CatalogIndex, type DoorChoice, type DoorLook, type PricedItem } from '@doors/domain';
 import { create } from 'zustand';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { usePreference } from '@/stores/preferences';
@@ -35,5 +35,5 @@ export function useOwnDoor(index: CatalogIndex | undefined): NamedDoor | null {
 /** The shopper's own door, or one from the catalog to stand in for it. */
 export function useShownDoor({ catalog, index }: LoadedCatalog): NamedDoor | null {
   const model = catalog.models.find(({ glazed }) => glazed) ?? catalog.models[0];
-  return useOwnDoor(index) ?? nameDoor(model && mendDoor(model, index)?.choice, index);
+  return useOwnDoor(index) ?? nameDoor(model && reconcileDoor(model, index)?.choice, index);
 }

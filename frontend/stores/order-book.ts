@@ -100,7 +100,7 @@ export function settleOrder(shopper: Shopper, sent: PlacedOrder, result: SendRes
     const tracked: TrackedOrder = { ...result.receipt, createdAt, history: [{ status: 'submitted', at: createdAt }] };
     return markTaken(shopper, { ...order, form, lines }, tracked);
   }
-  if (result.kind === 'held') return markTaken(shopper, { ...order, conflicted: true }, null);
+  if (result.kind === 'conflict') return markTaken(shopper, { ...order, conflicted: true }, null);
   if (order.body !== sent.body || order.stage === 'refused') return shopper;
 
   if (result.kind === 'refused') {

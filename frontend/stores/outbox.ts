@@ -64,7 +64,7 @@ export async function sendFeedback(
 
   const result = await send(message.id);
   if (result?.kind !== 'refused') {
-    return { outcome: result?.kind === 'later' || result?.kind === 'unanswered' ? 'queued' : 'sent' };
+    return { outcome: result?.kind === 'retry' || result?.kind === 'unanswered' ? 'queued' : 'sent' };
   }
   // The form is still open and holds the text.
   await discardMessage(message.id);

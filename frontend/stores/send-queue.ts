@@ -22,7 +22,7 @@ const waitingEntry = (id: string) => waitingEntries().find((entry) => entry.id =
 /** A message has no Retry button, so it stays queued until the server has clearly taken or refused it. */
 async function postMessage({ id, body }: QueuedMessage): Promise<Attempt> {
   const result = readAnswer(await postJson('/feedback', body), id, feedbackReceiptSchema);
-  if (result.kind === 'later' || result.kind === 'unanswered') return result;
+  if (result.kind === 'retry' || result.kind === 'unanswered') return result;
   await updateShopper((shopper) => ({
     ...shopper,
     messages: shopper.messages.flatMap((message) => {
@@ -44,12 +44,12 @@ async function attempt(entry: PlacedOrder | QueuedMessage): Promise<Attempt> {
   const { id } = entry;
   const result = await ('stage' in entry ? postOrder(entry) : postMessage(entry));
   running.delete(id);
-  if ('stage' in entry && result.kind === 'held') void refreshOrders();
+  if ('stage' in entry && result.kind === 'conflict') void refreshOrders();
   // Still waiting also if the answer could not be stored. The repeat is harmless, and gets the same answer.
   if (waitingEntry(id)) {
     const count = (failures.get(id) ?? 0) + 1;
     failures.set(id, count);
-    sendAfter(id, retryDelayMs(count, result.kind === 'later' ? result.notBeforeMs : 0));
+    sendAfter(id, retryDelayMs(count, result.kind === 'retry' ? result.notBeforeMs : 0));
   } else failures.delete(id);
   return result;
 }

@@ -10,7 +10,7 @@ import { waitForSignIn } from './session';
 
 export type FailureCode = ErrorCode | 'unreachable';
 
-export class Refusal extends Error {
+export class RequestError extends Error {
   constructor(
     readonly code: FailureCode,
     readonly detail: Partial<InUseDetail> & { fields?: Record<string, StaffFieldCode> } = {},
@@ -19,7 +19,7 @@ export class Refusal extends Error {
   }
 }
 
-export const asRefusal = (error: unknown) => (error instanceof Refusal ? error : new Refusal('server_error'));
+export const asRequestError = (error: unknown) => (error instanceof RequestError ? error : new RequestError('server_error'));
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
@@ -34,7 +34,7 @@ export async function send<T>(method: Method, path: string, body?: unknown): Pro
   if (response?.ok && reply) return reply;
   if (reply?.error !== 'unauthorized') {
     // A proxy in front answers with a page of its own, which has no code.
-    throw new Refusal(reply?.error ?? (response?.status === 413 ? 'too_large' : 'unreachable'), reply ?? {});
+    throw new RequestError(reply?.error ?? (response?.status === 413 ? 'too_large' : 'unreachable'), reply ?? {});
   }
   await waitForSignIn();
   return send(method, path, body);
@@ -48,7 +48,7 @@ export function withQuery(path: string, query: Record<string, unknown>): string 
 export const recordPath = (list: string, id: string | number) => `${list}/${encodeURIComponent(id)}`;
 
 export async function uploadFile(file: File, purpose: UploadPurpose): Promise<string> {
-  if (file.size > UPLOAD_LIMITS.bytes) throw new Refusal('too_large');
+  if (file.size > UPLOAD_LIMITS.bytes) throw new RequestError('too_large');
   const form = new FormData();
   form.set('file', file);
   return (await send<UploadReply>('POST', withQuery('uploads', { purpose }), form)).url;

@@ -1,4 +1,4 @@
-import { claimDate } from '@doors/domain';
+import { moscowDate } from '@doors/domain';
 import type { ReactNode } from 'react';
 import { useCategories } from '../api/queries';
 import { FigureBox } from '../fields/figure-box';
@@ -83,7 +83,7 @@ export function StoreEditor() {
 export function NewsEditor() {
   const words = useContentWords();
   return (
-    <ContentEditor list="news" blank={{ date: claimDate() }}>
+    <ContentEditor list="news" blank={{ date: moscowDate() }}>
       <TextBox name="title" label={words.headline} />
       <DateBox name="date" label={words.date} />
       <LongTextBox name="body" label={words.body} />

@@ -1,4 +1,4 @@
-import { ART_LEAF, DEFAULT_CASING_MM, lookOf, mendDoor, type DoorLook, type DoorModel } from '@doors/domain';
+import { ART_LEAF, DEFAULT_CASING_MM, lookOf, reconcileDoor, type DoorLook, type DoorModel } from '@doors/domain';
 import { useWatch } from 'react-hook-form';
 import type { OptionIndex } from '../api/queries';
 
@@ -15,7 +15,7 @@ export const BARE_LOOK: DoorLook = {
 
 /** The model's default door, or its unpainted leaf while it cannot be ordered. */
 export function defaultLook(model: DoorModel, index: OptionIndex | undefined): DoorLook {
-  const door = index && mendDoor(model, index);
+  const door = index && reconcileDoor(model, index);
   return door ? lookOf(door) : { ...BARE_LOOK, reliefUrl: model.reliefUrl, panes: model.panes };
 }
 

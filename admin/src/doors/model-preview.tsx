@@ -2,7 +2,7 @@ import {
   formatSize,
   fromPrice,
   lookOf,
-  mendDoor,
+  reconcileDoor,
   modelFaults,
   NONE_ID,
   offeredOptions,
@@ -26,7 +26,7 @@ export function ModelPreview({ index }: { index: OptionIndex }) {
   const { price, language } = useFormats();
   const model = useDraftModel();
   const [tried, setTried] = useState<Partial<DoorChoice>>({});
-  const door = mendDoor(model, index, tried);
+  const door = reconcileDoor(model, index, tried);
 
   if (!door) {
     const faults = modelFaults(model, index);

@@ -1,7 +1,7 @@
 import type { NamedRecords } from '@doors/domain';
 import { Alert, Box, Button, CircularProgress, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
-import { asRefusal } from '../api/request';
+import { asRequestError } from '../api/request';
 import { useCommonWords } from '../words/common';
 import { useFailureText } from '../words/faults';
 
@@ -20,7 +20,7 @@ export function Failure({ error, children }: { error: unknown; children?: ReactN
   const words = useCommonWords();
   const failureText = useFailureText();
   if (!error) return null;
-  const { usedBy, neededBy } = asRefusal(error).detail;
+  const { usedBy, neededBy } = asRequestError(error).detail;
   return (
     <Alert severity={usedBy ? 'warning' : 'error'}>
       {failureText(error)}

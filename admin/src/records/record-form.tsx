@@ -5,7 +5,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { Form, useEvent, useNotify } from 'react-admin';
 import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
 import { useWrite } from '../api/queries';
-import { asRefusal, Refusal, send } from '../api/request';
+import { asRequestError, RequestError, send } from '../api/request';
 import { useIsUploading } from '../fields/upload-button';
 import { Failure } from '../parts/failure';
 import { ASIDE_WIDTH, WithAside } from '../parts/page';
@@ -55,7 +55,7 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
   });
 
   const hasFaults = Object.keys(errors).some((name) => name !== 'root');
-  const failure = hasFaults ? new Refusal('invalid') : asRefusal(error).code !== 'invalid' && error;
+  const failure = hasFaults ? new RequestError('invalid') : asRequestError(error).code !== 'invalid' && error;
   return (
     <Card sx={{ p: 1.5, border: 1, borderColor: 'divider', boxShadow: '0 0 16px rgba(0, 0, 0, 0.12)' }}>
       <Stack direction={{ sm: 'row' }} gap={1.5} alignItems={{ sm: 'center' }}>
@@ -63,7 +63,7 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
           {words.save}
         </Button>
         <Failure error={failure || catchUp.error}>
-          {asRefusal(failure).code === 'edit_conflict' &&
+          {asRequestError(failure).code === 'edit_conflict' &&
             [true, false].map((keepMine) => (
               <Button
                 key={String(keepMine)}
@@ -91,7 +91,7 @@ export function RecordForm({ schema, moreFaults, aside, children, method, ...sav
     save.mutateAsync(values).then(
       () => notify(words.saved, { messageArgs: { _: words.saved } }),
       // The root error tells the form that it is still unsaved.
-      (error: unknown) => ({ ...asRefusal(error).detail.fields, root: 'refused' }),
+      (error: unknown) => ({ ...asRequestError(error).detail.fields, root: 'refused' }),
     );
   return (
     <Form

@@ -1,4 +1,4 @@
-import { badgesOf, claimDate, claimsOf, expiresSoon, type DoorSystem } from '@doors/domain';
+import { badgesOf, moscowDate, claimsOf, expiresSoon, type DoorSystem } from '@doors/domain';
 import Verified from '@mui/icons-material/VerifiedUser';
 import Award from '@mui/icons-material/WorkspacePremium';
 import { Alert, Chip, Stack } from '@mui/material';
@@ -13,12 +13,12 @@ type Evidence = Pick<DoorSystem, 'patents' | 'tests'>;
 const ICONS = { patented: <Award />, applied: undefined, tested: <Verified /> };
 
 export const expiringPatents = (system: Evidence) =>
-  system.patents.filter((patent) => expiresSoon(patent, claimDate()));
+  system.patents.filter((patent) => expiresSoon(patent, moscowDate()));
 
 export function Badges({ system }: { system: Evidence }) {
   const words = useClaimWords();
   const { sample } = useCommonWords();
-  const badges = badgesOf(claimsOf(system, claimDate())).map(({ kind, isSample }) => (
+  const badges = badgesOf(claimsOf(system, moscowDate())).map(({ kind, isSample }) => (
     <Chip
       key={kind}
       icon={ICONS[kind]}

@@ -1,5 +1,5 @@
 import {
-  claimDate,
+  moscowDate,
   claimsOf,
   OPENINGS_A_DAY,
   PATENT_KINDS,
@@ -21,7 +21,7 @@ export function PatentsPanel() {
   const words = useClaimWords();
   const kindNames = useTerms().patentKind;
   const standingOf = (patent: Patent) => {
-    const standing = patentStanding(patent, claimDate());
+    const standing = patentStanding(patent, moscowDate());
     const undated = standing === 'expired' && !patent.expiresOn;
     return (
       !undated && <Chip color={standing === 'in_force' ? 'success' : 'default'} label={words.standing[standing]} />
@@ -63,7 +63,7 @@ export function PatentsPanel() {
 export function TestsPanel() {
   const words = useClaimWords();
   const standingOf = (test: TestReport) => {
-    const { tested } = claimsOf({ patents: [], tests: [test] }, claimDate());
+    const { tested } = claimsOf({ patents: [], tests: [test] }, moscowDate());
     return <Chip color={tested ? 'success' : 'default'} label={tested ? words.tested : words.notCounted} />;
   };
   return (

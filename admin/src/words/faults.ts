@@ -1,5 +1,5 @@
 import type { StaffFieldCode } from '@doors/domain';
-import { asRefusal, type FailureCode } from '../api/request';
+import { asRequestError, type FailureCode } from '../api/request';
 import { wording } from './wording';
 
 const fieldFaults = {
@@ -87,5 +87,5 @@ export function useFaultText() {
 
 export function useFailureText() {
   const words = useFailures();
-  return (error: unknown) => (words as Record<string, string>)[asRefusal(error).code] ?? words.server_error;
+  return (error: unknown) => (words as Record<string, string>)[asRequestError(error).code] ?? words.server_error;
 }

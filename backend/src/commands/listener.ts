@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { codeOf, messageOf } from '../refusal';
+import { codeOf, messageOf } from '../http-error';
 
 /** Longer than the minute for which proxies keep a connection, so that we never close one that is being reused. */
 const KEEP_ALIVE_MS = 65_000;

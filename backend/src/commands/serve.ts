@@ -34,8 +34,8 @@ async function startMail(services: Services): Promise<void> {
     return log(`SMTP_URL and STAFF_EMAIL are not both set, so e-mails wait in the queue (${mail.unsent()} now).`);
   }
   // Loaded only now, since sharp and nodemailer take time and memory.
-  const { smtpCourier } = await import('../services/mail/courier');
-  mail.start(smtpCourier(services, config.smtp));
+  const { smtpSender } = await import('../services/mail/sender');
+  mail.start(smtpSender(services, config.smtp));
 }
 
 export async function serve(cliFile: string, distDir: string): Promise<void> {

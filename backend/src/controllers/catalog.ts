@@ -1,7 +1,7 @@
 import { timestamp, z } from '@doors/domain';
 import type { RequestHandler } from 'express';
 import { localAddress, type ServerConfig } from '../config';
-import { parseOrRefuse } from '../refusal';
+import { parseOrThrow } from '../http-error';
 import type { CatalogService } from '../services/catalog';
 import { PackedBody } from './packed-body';
 
@@ -29,7 +29,7 @@ export function sendCatalog(catalog: CatalogService, config: ServerConfig): Requ
   }
 
   return (req, res) => {
-    const reply = replyFor(parseOrRefuse(catalogQuerySchema, req.query).since);
+    const reply = replyFor(parseOrThrow(catalogQuerySchema, req.query).since);
     res.setHeader('Content-Type', 'application/json; charset=utf-8');
     return reply.send(req, res);
   };

@@ -1,6 +1,6 @@
 import { feedbackRequestSchema, orderRequestSchema, uuid, z } from '@doors/domain';
 import type { RequestHandler, Response } from 'express';
-import { parseOrRefuse } from '../refusal';
+import { parseOrThrow } from '../http-error';
 import type { FeedbackService } from '../services/feedback';
 import type { OrderService } from '../services/orders';
 import type { Accepted } from '../services/repeats';
@@ -14,15 +14,15 @@ function acknowledge(res: Response, { receipt, isNew }: Accepted<object>): void 
 export const takeOrder =
   (orders: OrderService): RequestHandler =>
   async (req, res) =>
-    acknowledge(res, await orders.place(parseOrRefuse(orderRequestSchema, req.body)));
+    acknowledge(res, await orders.place(parseOrThrow(orderRequestSchema, req.body)));
 
 export const takeFeedback =
   (feedback: FeedbackService): RequestHandler =>
   async (req, res) =>
-    acknowledge(res, await feedback.receive(parseOrRefuse(feedbackRequestSchema, req.body)));
+    acknowledge(res, await feedback.receive(parseOrThrow(feedbackRequestSchema, req.body)));
 
 export const listDeviceOrders =
   (orders: OrderService): RequestHandler =>
   (req, res) => {
-    res.json({ orders: orders.ofDevice(parseOrRefuse(ordersQuerySchema, req.query).deviceId) });
+    res.json({ orders: orders.ofDevice(parseOrThrow(ordersQuerySchema, req.query).deviceId) });
   };

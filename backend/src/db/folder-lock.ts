@@ -1,7 +1,7 @@
 import Sqlite from 'better-sqlite3';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
-import { codeOf } from '../refusal';
+import { codeOf } from '../http-error';
 
 /**
  * A server keeps the catalog in memory, so two on one folder would charge different prices and send each e-mail twice.

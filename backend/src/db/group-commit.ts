@@ -1,9 +1,9 @@
 import type { Database } from 'better-sqlite3';
-import { Refusal } from '../refusal';
+import { HttpError } from '../http-error';
 
 /**
  * Runs `work` in a transaction, and settles only once that is on the disk. `work` is synchronous, touches nothing but
- * the database, since it may run twice, and throws a `Refusal` only before it has written.
+ * the database, since it may run twice, and throws a `HttpError` only before it has written.
  */
 export type Commit = <T>(work: () => T) => Promise<T>;
 
@@ -41,7 +41,7 @@ export function groupCommits(sqlite: Database): Commit {
           const result = work();
           return () => resolve(result);
         } catch (error) {
-          if (error instanceof Refusal) return () => reject(error);
+          if (error instanceof HttpError) return () => reject(error);
           throw error;
         }
       };

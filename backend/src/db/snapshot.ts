@@ -1,5 +1,5 @@
 import Sqlite from 'better-sqlite3';
-import { codeOf } from '../refusal';
+import { codeOf } from '../http-error';
 import { schemaVersion } from './migrations';
 
 /** Writes a consistent copy of a database that may be in use. It reads every row, so a damaged one fails here. */

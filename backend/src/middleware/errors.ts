@@ -1,19 +1,19 @@
 import type { ErrorRequestHandler, RequestHandler } from 'express';
-import { codeOf, Refusal } from '../refusal';
+import { codeOf, HttpError } from '../http-error';
 
 /** SQLite reports a quota or a file size limit as a failed write rather than as a full disk. */
 const NO_ROOM = /^(SQLITE_FULL|SQLITE_IOERR_WRITE|SQLITE_IOERR_SHMSIZE|ENOSPC|EDQUOT|EFBIG)$/;
 
-function refusalFor(error: unknown): Refusal {
-  if (error instanceof Refusal) return error;
-  if (error instanceof URIError) return new Refusal(400, 'bad_request', { url: 'invalid' });
-  if (NO_ROOM.test(codeOf(error))) return new Refusal(507, 'storage_full');
-  if (codeOf(error) === 'SQLITE_BUSY') return new Refusal(503, 'server_error');
+function refusalFor(error: unknown): HttpError {
+  if (error instanceof HttpError) return error;
+  if (error instanceof URIError) return new HttpError(400, 'bad_request', { url: 'invalid' });
+  if (NO_ROOM.test(codeOf(error))) return new HttpError(507, 'storage_full');
+  if (codeOf(error) === 'SQLITE_BUSY') return new HttpError(503, 'server_error');
   // Express and its file server give a status to a URL or a header that they cannot read.
   const { status = 500 } = (error ?? {}) as { status?: number };
-  if (status === 404) return new Refusal(404, 'not_found');
-  if (status >= 400 && status < 500) return new Refusal(status, 'bad_request', { request: 'invalid' });
-  return new Refusal(500, 'server_error');
+  if (status === 404) return new HttpError(404, 'not_found');
+  if (status >= 400 && status < 500) return new HttpError(status, 'bad_request', { request: 'invalid' });
+  return new HttpError(500, 'server_error');
 }
 
 export const answerErrors =
@@ -34,12 +34,12 @@ export const answerErrors =
   };
 
 export const refuseUnknown: RequestHandler = () => {
-  throw new Refusal(404, 'not_found');
+  throw new HttpError(404, 'not_found');
 };
 
 export const allowOnly =
   (methods: string): RequestHandler =>
   (_req, res) => {
     res.set('Allow', methods);
-    throw new Refusal(405, 'method_not_allowed');
+    throw new HttpError(405, 'method_not_allowed');
   };

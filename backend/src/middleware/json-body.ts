@@ -1,6 +1,6 @@
 import express, { type RequestHandler } from 'express';
 import { isUtf8 } from 'node:buffer';
-import { Refusal } from '../refusal';
+import { HttpError } from '../http-error';
 
 const MAX_BODY_BYTES = 256 * 1024;
 
@@ -13,10 +13,10 @@ const parse = express.json({
   },
 });
 
-function refusalForBody({ status }: { status?: number }): Refusal {
-  if (status === 413) return new Refusal(413, 'too_large', { body: 'too_long' });
-  if (status === 415) return new Refusal(415, 'bad_request', { encoding: 'invalid' });
-  return new Refusal(400, 'malformed_json', { body: 'invalid' });
+function refusalForBody({ status }: { status?: number }): HttpError {
+  if (status === 413) return new HttpError(413, 'too_large', { body: 'too_long' });
+  if (status === 415) return new HttpError(415, 'bad_request', { encoding: 'invalid' });
+  return new HttpError(400, 'malformed_json', { body: 'invalid' });
 }
 
 /** Reads a JSON body into `req.body`, which stays undefined for a request with none. */
@@ -26,6 +26,6 @@ export const jsonBody: RequestHandler = (req, res, next) => {
   parse(req, res, (error?: unknown) => {
     if (error) return next(refusalForBody(error));
     const unread = req.body === undefined && req.is('json') === false && req.headers['content-length'] !== '0';
-    next(unread ? new Refusal(415, 'bad_request', { contentType: 'invalid' }) : undefined);
+    next(unread ? new HttpError(415, 'bad_request', { contentType: 'invalid' }) : undefined);
   });
 };

@@ -1,6 +1,6 @@
 import type { RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
-import { Refusal } from '../refusal';
+import { HttpError } from '../http-error';
 
 /** Lets so many requests a minute through from one address, then answers 429 with Retry-After. 0 lets all through. */
 export function writeLimit(perMinute: number): RequestHandler {
@@ -12,6 +12,6 @@ export function writeLimit(perMinute: number): RequestHandler {
     legacyHeaders: false,
     // Any client can send these headers; without TRUST_PROXY they are ignored, which is no fault to report.
     validate: { xForwardedForHeader: false, forwardedHeader: false },
-    handler: (_req, _res, next) => next(new Refusal(429, 'too_many_requests')),
+    handler: (_req, _res, next) => next(new HttpError(429, 'too_many_requests')),
   });
 }

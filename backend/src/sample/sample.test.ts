@@ -3,7 +3,7 @@ import {
   indexCatalog,
   LIST_NAMES,
   LIST_SCHEMAS,
-  mendDoor,
+  reconcileDoor,
   modelFaults,
   NONE_ID,
   OPTION_KINDS,
@@ -99,12 +99,12 @@ describe('a catalog of 5,000 models', () => {
       glazed: false,
     });
     expect(fromPrice(neva, index)).toBe(12_000);
-    expect(priceDoor(mendDoor(neva, index)).unitPrice).toBe(12_000);
-    expect(priceDoor(mendDoor(neva, index, { colorId: 'color-oak' })).unitPrice).toBe(13_500);
+    expect(priceDoor(reconcileDoor(neva, index)).unitPrice).toBe(12_000);
+    expect(priceDoor(reconcileDoor(neva, index, { colorId: 'color-oak' })).unitPrice).toBe(13_500);
   });
 
   test('the first premium glazed model is Verona 2, in walnut with the iris', () => {
-    const { model, options } = mendDoor(
+    const { model, options } = reconcileDoor(
       showroom.find((it) => it.isPremium && it.glazed),
       index,
     );

@@ -1,5 +1,5 @@
 import {
-  claimDate,
+  moscowDate,
   claimsOf,
   LIST_NAMES,
   LIST_SCHEMAS,
@@ -15,7 +15,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import { catalogTables, type CatalogHead, type Deletion, type StoredRecord } from '../db/catalog';
 import type { Connection } from '../db/connection';
-import { parseOrRefuse } from '../refusal';
+import { parseOrThrow } from '../http-error';
 
 export type Draft<L extends ListName> = Omit<RecordOf<L>, 'updatedAt'>;
 
@@ -32,7 +32,7 @@ const perList = <T>(make: (list: ListName) => T) =>
 const stampAfter = (last: string) => new Date(Math.max(Date.now(), Date.parse(last) + 1)).toISOString();
 
 function claimFlags(system: DoorSystem) {
-  const { patented, tested } = claimsOf(system, claimDate());
+  const { patented, tested } = claimsOf(system, moscowDate());
   return { patented, tested };
 }
 
@@ -92,7 +92,7 @@ export class CatalogService {
 
   /**
    * Applies all of a change or none of it, at a time later than every write before. Each record is checked against
-   * its own schema (a 422 `Refusal`); references between records are the caller's to check.
+   * its own schema (a 422 `HttpError`); references between records are the caller's to check.
    */
   write(change: CatalogChange): void {
     const updatedAt = stampAfter(this.head.updatedAt);
@@ -103,7 +103,7 @@ export class CatalogService {
     );
     const records = LIST_NAMES.flatMap((list) =>
       (change.put?.[list] ?? []).map((draft) => {
-        const record = parseOrRefuse(LIST_SCHEMAS[list], { ...draft, updatedAt });
+        const record = parseOrThrow(LIST_SCHEMAS[list], { ...draft, updatedAt });
         return { list, record: 'patents' in record ? { ...record, ...claimFlags(record) } : record };
       }),
     );
@@ -114,7 +114,7 @@ export class CatalogService {
     const head: CatalogHead = {
       ...this.head,
       ...(returns && { baseline: updatedAt }),
-      ...(change.settings && { settings: { ...parseOrRefuse(shopSettingsSchema, change.settings), updatedAt } }),
+      ...(change.settings && { settings: { ...parseOrThrow(shopSettingsSchema, change.settings), updatedAt } }),
       updatedAt,
       written: true,
     };

@@ -1,4 +1,4 @@
-import { claimDate } from '@doors/domain';
+import { moscowDate } from '@doors/domain';
 import { randomInt } from 'node:crypto';
 
 const SHORTEST = 4;
@@ -9,7 +9,7 @@ const LONGEST = 12;
  * numbers again after a restore.
  */
 export function newOrderNumber(now: Date, isTaken: (number: string) => boolean): string {
-  const day = claimDate(now).slice(2).replaceAll('-', '');
+  const day = moscowDate(now).slice(2).replaceAll('-', '');
   for (let digits = SHORTEST; ; digits = Math.min(digits + 1, LONGEST)) {
     const number = `${day}-${String(randomInt(10 ** digits)).padStart(digits, '0')}`;
     if (!isTaken(number)) return number;

@@ -11,7 +11,7 @@ import type { Connection } from '../db/connection';
 import { mailTable } from '../db/mail';
 import { ordersTable, staffOrderOf } from '../db/orders';
 import type { OrderRow } from '../db/tables';
-import { Refusal } from '../refusal';
+import { HttpError } from '../http-error';
 import type { CatalogService } from './catalog';
 import { newOrderNumber } from './order-number';
 import { fingerprintOf, requireRepeat, type Accepted } from './repeats';
@@ -33,7 +33,7 @@ export function orderService(db: Connection, catalog: CatalogService, onMail: ()
       return { receipt: receiptOf(earlier), isNew: false };
     }
     const priced = priceLines(request.lines, catalog.index);
-    if (!priced.ok) throw new Refusal(422, 'invalid', priced.fields);
+    if (!priced.ok) throw new HttpError(422, 'invalid', priced.fields);
 
     const now = new Date();
     const at = now.toISOString();

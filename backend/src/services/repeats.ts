@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { Refusal } from '../refusal';
+import { HttpError } from '../http-error';
 
 export interface Accepted<Receipt> {
   receipt: Receipt;
@@ -12,5 +12,5 @@ export const fingerprintOf = (request: object) => hash('sha256', JSON.stringify(
 
 /** Refuses other content under a stored id, and says nothing of what is stored. */
 export function requireRepeat(stored: { fingerprint: string }, fingerprint: string): void {
-  if (stored.fingerprint !== fingerprint) throw new Refusal(409, 'conflict');
+  if (stored.fingerprint !== fingerprint) throw new HttpError(409, 'conflict');
 }

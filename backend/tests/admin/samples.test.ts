@@ -1,8 +1,8 @@
-import { claimDate, LIST_NAMES } from '@doors/domain';
+import { moscowDate, LIST_NAMES } from '@doors/domain';
 import { smallCatalog } from '../../../domain/testing/shop';
 import { staffForEachTest } from './staff';
 
-const inDays = (days: number) => claimDate(new Date(Date.now() + days * 86_400_000));
+const inDays = (days: number) => moscowDate(new Date(Date.now() + days * 86_400_000));
 
 const patent = (more = {}) => ({
   title: 'Carriage',

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import type { Services } from '../../src/services';
-import { smtpCourier } from '../../src/services/mail/courier';
+import { smtpSender } from '../../src/services/mail/sender';
 import { startMailbox } from './mailbox';
 import { startStandIn, type StandInOptions } from './stand-in';
 
@@ -34,4 +34,4 @@ export async function openMailbox(serverOptions?: object) {
 }
 
 /** It stops when the services are closed. */
-export const startMail = (services: Services) => services.mail.start(smtpCourier(services, services.config.smtp!));
+export const startMail = (services: Services) => services.mail.start(smtpSender(services, services.config.smtp!));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { anyCustomSize, anyShop, everyOptionChoice, SEEDED } from '../../testing/arbitraries';
 import { plainDoor, smallIndex } from '../../testing/shop';
-import { doorPath, mendDoor, modelFaults, resolveDoor, wantedByParams } from '..';
+import { doorPath, reconcileDoor, modelFaults, resolveDoor, wantedByParams } from '..';
 
 const index = smallIndex();
 const verona = { modelId: 'verona', glassId: 'satin' };
@@ -28,7 +28,7 @@ test.each([
 });
 
 test('defaults are the first of each list and the first size', () => {
-  expect(mendDoor(index.models.get('verona'), index)).toMatchObject({ choice: plainDoor(verona), replaced: [] });
+  expect(reconcileDoor(index.models.get('verona'), index)).toMatchObject({ choice: plainDoor(verona), replaced: [] });
 });
 
 test('a model that names an option of the wrong kind is refused', () => {
@@ -44,7 +44,7 @@ const anyWish = fc
 test('mending gives a valid door, and replaces something only when the wish was invalid', () => {
   fc.assert(
     fc.property(anyShop, anyWish, (shop, wish) => {
-      const mended = mendDoor(shop.model, shop.index, wish);
+      const mended = reconcileDoor(shop.model, shop.index, wish);
       fc.pre(mended !== null);
       expect(resolveDoor(mended.choice, shop.index).ok).toBe(true);
       expect(mended.replaced.length === 0).toBe(resolveDoor(wish, shop.index).ok);
@@ -66,5 +66,5 @@ test('a link reopens the same door', () => {
 
 test('a damaged link names what it could not keep', () => {
   const wanted = wantedByParams({ modelId: 'neva', color: 'pink', size: 'big' });
-  expect(mendDoor(index.models.get('neva'), index, wanted).replaced).toEqual(['color', 'size']);
+  expect(reconcileDoor(index.models.get('neva'), index, wanted).replaced).toEqual(['color', 'size']);
 });

@@ -115,7 +115,7 @@ export function resolveDoor(choice: DoorChoice, index: Pick<CatalogIndex, 'model
   return fault ? { ok: false, fault } : { ok: true, choice, model, options };
 }
 
-export interface MendedDoor extends ResolvedDoor {
+export interface ReconciledDoor extends ResolvedDoor {
   /** The parts that were wanted but are not on offer, and so fell back to their defaults. */
   replaced: (OptionKind | 'size')[];
 }
@@ -124,8 +124,8 @@ export interface MendedDoor extends ResolvedDoor {
  * The model's door that keeps as much of `wanted` as the catalog allows; with nothing wanted, its defaults.
  * Null if the model cannot be ordered at all.
  */
-export function mendDoor(model: DoorModel, index: OptionIndex, wanted: Partial<DoorChoice> = {}): MendedDoor | null {
-  const replaced: MendedDoor['replaced'] = [];
+export function reconcileDoor(model: DoorModel, index: OptionIndex, wanted: Partial<DoorChoice> = {}): ReconciledDoor | null {
+  const replaced: ReconciledDoor['replaced'] = [];
   const options: ResolvedDoor['options'] = {};
   for (const kind of OPTION_KINDS) {
     const offered = offeredOptions(model, kind, index);

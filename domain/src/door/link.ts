@@ -11,7 +11,7 @@ export const doorParams = (choice: DoorChoice): DoorParams => ({
   ...(choice.isCustomSize ? { custom: '1' } : {}),
 });
 
-/** What a link asks for. Pass it to `mendDoor`, which names whatever the catalog does not offer. */
+/** What a link asks for. Pass it to `reconcileDoor`, which names whatever the catalog does not offer. */
 export function wantedByParams(params: DoorParams): Partial<DoorChoice> {
   const wanted: Partial<DoorChoice> = { colorId: params.color, casingId: params.casing };
   for (const kind of ['decor', 'glass'] as const) wanted[`${kind}Id`] = params[kind] === NONE_ID ? null : params[kind];

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { anyCustomSize, anyShop, everyOptionChoice, SEEDED } from '../../testing/arbitraries';
 import { plainDoor, smallIndex } from '../../testing/shop';
-import { fromPrice, mendDoor, modelFaults, priceDoor, resolveDoor } from '..';
+import { fromPrice, reconcileDoor, modelFaults, priceDoor, resolveDoor } from '..';
 
 const priceOf = (choice, index = smallIndex()) => priceDoor(resolveDoor(choice, index));
 
@@ -24,7 +24,7 @@ test('the surcharge is 20% of the base alone, rounded, even when the custom size
 test('a custom size adds the nearest rouble to a fifth of the base, whatever the size', () => {
   fc.assert(
     fc.property(anyShop, anyCustomSize, ({ model, index }, size) => {
-      const door = mendDoor(model, index);
+      const door = reconcileDoor(model, index);
       fc.pre(door !== null && (model.isPremium || model.allowsCustomSize));
       const added =
         priceOf({ ...door.choice, ...size, isCustomSize: true }, index).unitPrice - priceDoor(door).unitPrice;

@@ -5,7 +5,7 @@ const id = '0b1f6f0e-52c1-4a52-9d0e-0f6f3a1d2c3b';
 const receipt = { id, number: '270106-4827', status: 'submitted', total: 12_000 };
 const NOW = Date.parse('2027-01-06T10:00:00Z');
 const reply = (status, body = undefined, retryAfter = null) => ({ status, body, retryAfter });
-const later = (notBeforeMs) => ({ kind: 'later', notBeforeMs });
+const later = (notBeforeMs) => ({ kind: 'retry', notBeforeMs });
 const unanswered = { kind: 'unanswered' };
 
 test.each([
@@ -24,7 +24,7 @@ test.each([
   ["a proxy's 403 page", reply(403), unanswered],
   ["a proxy's 409 page", reply(409), unanswered],
   ["another order's receipt", reply(200, { ...receipt, id: id.replace('0b', '1b') }), unanswered],
-  ['a 409', reply(409, { error: 'conflict' }), { kind: 'held' }],
+  ['a 409', reply(409, { error: 'conflict' }), { kind: 'conflict' }],
   ['a 413', reply(413, { error: 'too_large' }), { kind: 'refused', fields: {} }],
   [
     'a 422, with a code from a later server',

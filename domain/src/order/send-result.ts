@@ -13,10 +13,10 @@ export type HttpAnswer = 'unreachable' | 'timeout' | { status: number; body: unk
 export type SendResult<Receipt> =
   | { kind: 'accepted'; receipt: Receipt }
   /** The server already holds this id, with other content. */
-  | { kind: 'held' }
+  | { kind: 'conflict' }
   | { kind: 'refused'; fields: FieldErrors }
   /** Worth sending again without asking. */
-  | { kind: 'later'; notBeforeMs: number }
+  | { kind: 'retry'; notBeforeMs: number }
   /** Nobody knows whether the server took it. */
   | { kind: 'unanswered' };
 
@@ -33,10 +33,10 @@ export function readAnswer<Receipt extends { id: string }>(
   receiptSchema: z.ZodType<Receipt>,
   now = Date.now(),
 ): SendResult<Receipt> {
-  if (answer === 'unreachable') return { kind: 'later', notBeforeMs: 0 };
+  if (answer === 'unreachable') return { kind: 'retry', notBeforeMs: 0 };
   if (answer === 'timeout') return { kind: 'unanswered' };
   const { status, body, retryAfter } = answer;
-  if (TRY_LATER_STATUSES.includes(status)) return { kind: 'later', notBeforeMs: retryAfterMs(retryAfter, now) };
+  if (TRY_LATER_STATUSES.includes(status)) return { kind: 'retry', notBeforeMs: retryAfterMs(retryAfter, now) };
 
   if (status === 200 || status === 201) {
     const receipt = receiptSchema.safeParse(body).data;
@@ -44,7 +44,7 @@ export function readAnswer<Receipt extends { id: string }>(
   }
   const refusal = errorReplySchema.safeParse(body).data;
   if (!refusal || status < 400 || status >= 500) return { kind: 'unanswered' };
-  if (status === 409) return { kind: 'held' };
+  if (status === 409) return { kind: 'conflict' };
   const fields = Object.entries(refusal.fields).map(([path, code]) => [path, asFieldCode(code)] as const);
   return { kind: 'refused', fields: Object.fromEntries(fields) };
 }

@@ -1,5 +1,5 @@
 import { aPatent, aTestReport } from '../../testing/systems';
-import { badgesOf, claimDate, claimsOf, expiresSoon, patentStanding, yearsOfUse } from './claims';
+import { badgesOf, moscowDate, claimsOf, expiresSoon, patentStanding, yearsOfUse } from './claims';
 import { patentSchema } from './system-record';
 
 const TODAY = '2030-06-15';
@@ -22,8 +22,8 @@ describe('the patented claim', () => {
   });
 
   it('ends at midnight in Moscow, wherever the phone is', () => {
-    expect(patentStanding(patent, claimDate(new Date('2040-03-12T20:59:59.999Z')))).toBe('in_force');
-    expect(patentStanding(patent, claimDate(new Date('2040-03-12T21:00:00.000Z')))).toBe('expired');
+    expect(patentStanding(patent, moscowDate(new Date('2040-03-12T20:59:59.999Z')))).toBe('in_force');
+    expect(patentStanding(patent, moscowDate(new Date('2040-03-12T21:00:00.000Z')))).toBe('expired');
   });
 
   it('is not given by a lapsed patent, or by the stored flag', () => {

@@ -7,7 +7,7 @@ const EXPIRY_WARNING_DAYS = 90;
 export const OPENINGS_A_DAY = 20;
 
 /** Today's date in Moscow, where the patents run out, so that the server and every phone agree. */
-export const claimDate = (now: Date = new Date()) =>
+export const moscowDate = (now: Date = new Date()) =>
   new Date(now.getTime() + MOSCOW_OFFSET_MS).toISOString().slice(0, 10);
 
 export type PatentStanding = 'in_force' | 'pending' | 'expired' | 'lapsed';
@@ -27,7 +27,7 @@ export interface Claims {
   tests: TestReport[];
 }
 
-/** What may be said of a system on `today` (see `claimDate`). */
+/** What may be said of a system on `today` (see `moscowDate`). */
 export function claimsOf(system: Pick<DoorSystem, 'patents' | 'tests'>, today: string): Claims {
   const standing = (wanted: PatentStanding) =>
     system.patents.filter((patent) => patent.filedOn <= today && patentStanding(patent, today) === wanted);

@@ -12,9 +12,9 @@ import { useBasketLines } from '@/stores/basket';
 import { refreshCatalog } from '@/stores/catalog';
 import { useShopper } from '@/stores/shopper';
 import { BasketCard } from '@/components/basket/basket-card';
-import { CardList } from '@/components/basket/card-list';
-import { EmptyBasket } from '@/components/basket/empty-basket';
-import { TotalRow } from '@/components/basket/total-row';
+import { CardList } from '@/components/ui/card-list';
+import { EmptyBasket } from '@/components/ui/empty-basket';
+import { TotalRow } from '@/components/ui/total-row';
 
 const checkPrices = () => void refreshCatalog();
 

@@ -1,9 +1,9 @@
-import { CardList } from '@/components/basket/card-list';
+import { CardList } from '@/components/ui/card-list';
 import { OrderCard } from '@/components/orders/order-card';
 import { QueuedMessages } from '@/components/orders/queued-messages';
 import { RoundButton } from '@/components/ui/buttons';
 import { Page } from '@/components/ui/page';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useOrderTracking } from '@/hooks/use-order-tracking';
 import { useOpenTab } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
@@ -26,7 +26,7 @@ export function MyOrdersRoute() {
         above={<QueuedMessages />}
         refresh={refresh}
         empty={
-          <Vacancy
+          <EmptyState
             icon="receipt-outline"
             title={t('orders.empty')}
             hint={t('orders.emptyHint')}

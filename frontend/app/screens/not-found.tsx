@@ -1,5 +1,5 @@
 import { Page } from '@/components/ui/page';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useOpenTab } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 
@@ -8,7 +8,7 @@ export function NotFoundRoute() {
   const openTab = useOpenTab();
   return (
     <Page title={t('common.appName')}>
-      <Vacancy
+      <EmptyState
         icon="compass-outline"
         title={t('common.notFound')}
         hint={t('common.notFoundHint')}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { CardList } from '@/components/basket/card-list';
+import { CardList } from '@/components/ui/card-list';
 import { DesignCard, type DesignQuestion } from '@/components/saved/design-card';
 import { DeleteSheet, RenameSheet } from '@/components/saved/design-sheets';
 import { Page } from '@/components/ui/page';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useOpenTab } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import { useDesigns } from '@/stores/designs';
@@ -20,7 +20,7 @@ export function SavedRoute() {
         entries={designs}
         card={(design) => <DesignCard design={design} onAsk={setQuestion} />}
         empty={
-          <Vacancy
+          <EmptyState
             icon="bookmark-outline"
             title={t('saved.empty')}
             hint={t('saved.emptyHint')}

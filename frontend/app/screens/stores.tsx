@@ -1,5 +1,5 @@
 import { WithCatalog } from '@/components/shell/catalog-page';
-import { StoreFinder } from '@/components/stores/store-finder';
+import { StoreFinder } from '@/components/store-finder/store-finder';
 import { useWords } from '@/hooks/use-words';
 
 export function StoresRoute() {

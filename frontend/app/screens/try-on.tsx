@@ -1,4 +1,4 @@
-import { mendDoor, wantedByParams } from '@doors/domain';
+import { reconcileDoor, wantedByParams } from '@doors/domain';
 import { WithModel } from '@/components/catalog/with-model';
 import { CameraGate } from '@/components/try-on/camera-gate';
 import { useParams } from '@/hooks/use-routing';
@@ -8,7 +8,7 @@ export function TryOnRoute() {
   return (
     <WithModel modelId={params.modelId}>
       {(model, index) => {
-        const door = mendDoor(model, index, wantedByParams(params));
+        const door = reconcileDoor(model, index, wantedByParams(params));
         return door && <CameraGate key={JSON.stringify(door.choice)} door={door} />;
       }}
     </WithModel>

@@ -1,7 +1,7 @@
 import { doorParams, lineTotal } from '@doors/domain';
 import { ActionButton, RoundButton } from '@/components/ui/buttons';
 import { QuantityStepper } from '@/components/ui/stepper';
-import { Panel, Row } from '@/components/ui/surfaces';
+import { Card, Row } from '@/components/ui/surfaces';
 import { toast } from '@/components/ui/toast';
 import { Txt } from '@/components/ui/txt';
 import { useRefusalToast } from '@/hooks/use-refusal-toast';
@@ -9,11 +9,11 @@ import { useReviewedItem } from '@/hooks/use-reviewed';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import { removeLine, restoreLine, stepQuantity, type BasketLine } from '@/stores/basket';
-import { useCardSheet } from './card-sheet';
-import { ItemRow, ItemStanding } from './item-row';
+import { useCardStyles } from '@/components/ui/card-styles';
+import { ItemRow, ItemStanding } from '@/components/ui/item-row';
 
 export function BasketCard({ line, locked }: { line: BasketLine; locked: boolean }) {
-  const sheet = useCardSheet();
+  const styles = useCardStyles();
   const stack = useStack();
   const { t, money } = useWords();
   const wentThrough = useRefusalToast();
@@ -38,7 +38,7 @@ export function BasketCard({ line, locked }: { line: BasketLine; locked: boolean
   };
 
   return (
-    <Panel testID="basket-line" style={sheet.card}>
+    <Card testID="basket-line" style={styles.card}>
       <ItemRow
         item={item}
         faded={Boolean(fault)}
@@ -47,30 +47,30 @@ export function BasketCard({ line, locked }: { line: BasketLine; locked: boolean
         <ItemStanding reviewed={reviewed} each />
       </ItemRow>
       {fault ? (
-        <Row style={sheet.controls}>
-          {!gone && <ActionButton compact look="soft" label={t('basket.mend')} style={sheet.grow} onPress={edit} />}
+        <Row style={styles.controls}>
+          {!gone && <ActionButton compact look="soft" label={t('basket.mend')} style={styles.grow} onPress={edit} />}
           <ActionButton
             compact
             look="danger"
             {...removal}
             label={t('basket.remove')}
             aria-label={removal.label}
-            style={sheet.grow}
+            style={styles.grow}
           />
         </Row>
       ) : (
-        <Row style={sheet.controls}>
+        <Row style={styles.controls}>
           <QuantityStepper
             value={line.quantity}
             disabled={locked}
             onChange={(quantity) => void stepQuantity(line.id, quantity - line.quantity).then(wentThrough)}
           />
-          <RoundButton icon="trash-outline" color="inkSecond" {...removal} style={sheet.tool} />
-          <Txt kind="heading" color="link" testID="line-total" style={sheet.amount}>
+          <RoundButton icon="trash-outline" color="inkSecond" {...removal} style={styles.tool} />
+          <Txt kind="heading" color="link" testID="line-total" style={styles.amount}>
             {money(lineTotal({ unitPrice: item.unitPrice, quantity: line.quantity }))}
           </Txt>
         </Row>
       )}
-    </Panel>
+    </Card>
   );
 }

@@ -8,14 +8,14 @@ import { SearchBox, type SearchHandle } from '@/components/ui/search-box';
 import { Note } from '@/components/ui/surfaces';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { FilterChips, type FilterStore } from './filter-chips';
 import { ModelGrid, type GridHandle } from './model-grid';
 
-const sheet = StyleSheet.create({ controls: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingBottom: SPACE.s } });
+const styles = StyleSheet.create({ controls: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingBottom: SPACE.s } });
 
 interface ResultsProps {
   range: DoorModel[];
@@ -60,14 +60,14 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
 
   const nothing =
     range.length > 0 ? (
-      <Vacancy
+      <EmptyState
         icon="search-outline"
         title={t('doors.noMatch')}
         hint={t('doors.noMatchHint')}
         action={{ label: t('doors.reset'), onPress: reset }}
       />
     ) : (
-      <Vacancy
+      <EmptyState
         icon="albums-outline"
         title={t('doors.none')}
         hint={t('doors.noneHint')}
@@ -81,7 +81,7 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
 
   return (
     <Page title={title} scroll={false}>
-      <Block style={sheet.controls}>
+      <Block style={styles.controls}>
         <SearchBox ref={searchBox} onChange={(search) => filter.setState({ search })} />
         <FilterChips models={range} filter={filter} offerPremium={!premiumOnly} />
       </Block>

@@ -2,7 +2,7 @@ import { collectionsOf, DOOR_STYLES, type DoorFilter, type DoorModel } from '@do
 import { useState } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { Chip } from '@/components/ui/chip';
-import { Rail } from '@/components/ui/rail';
+import { ScrollRow } from '@/components/ui/scroll-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/surfaces';
 import { useWords } from '@/hooks/use-words';
@@ -40,7 +40,7 @@ export function FilterChips({ models, filter, offerPremium }: FilterChipsProps) 
 
   return (
     <>
-      <Rail role="group" aria-label={t('doors.filters')}>
+      <ScrollRow role="group" aria-label={t('doors.filters')}>
         <Chip
           role="button"
           icon="chevron-down"
@@ -54,7 +54,7 @@ export function FilterChips({ models, filter, offerPremium }: FilterChipsProps) 
         {offerPremium && <Toggle filter={filter} label={t('doors.premiumLine')} field="premium" value />}
         <Toggle filter={filter} label={t('doors.glazed')} field="glazed" value />
         <Toggle filter={filter} label={t('doors.solid')} field="glazed" value={false} />
-      </Rail>
+      </ScrollRow>
       {picking && (
         <Sheet title={t('doors.collection')} onClose={() => setPicking(false)}>
           <Row role="radiogroup" aria-label={t('doors.collection')} style={{ flexWrap: 'wrap' }}>

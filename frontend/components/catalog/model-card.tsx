@@ -2,12 +2,12 @@ import { fromPrice, type CatalogIndex, type DoorModel } from '@doors/domain';
 import { ModelPicture } from '@/components/door/model-picture';
 import { Block } from '@/components/ui/bare';
 import { Press } from '@/components/ui/press';
-import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 
-const useSheet = themed((colors) => ({
-  card: { flex: 1, margin: SPACE.m / 2, overflow: 'hidden', borderRadius: ROUND.l, backgroundColor: colors.card },
+const useStyles = makeStyles((colors) => ({
+  card: { flex: 1, margin: SPACE.m / 2, overflow: 'hidden', borderRadius: RADIUS.l, backgroundColor: colors.card },
   words: { flex: 1, gap: 1, padding: SPACE.m },
   price: { marginTop: 'auto', paddingTop: 2 },
 }));
@@ -20,18 +20,18 @@ interface ModelCardProps {
 }
 
 export function ModelCard({ model, index, pictureHeight, onOpen }: ModelCardProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t, money } = useWords();
   const price = fromPrice(model, index);
   return (
-    <Press testID="model-card" style={sheet.card} onPress={() => onOpen(model.id)}>
+    <Press testID="model-card" style={styles.card} onPress={() => onOpen(model.id)}>
       <ModelPicture model={model} index={index} height={pictureHeight} />
-      <Block style={sheet.words}>
+      <Block style={styles.words}>
         <Txt kind="strong">{model.name}</Txt>
         <Txt kind="caption" color="inkSecond">
           {model.isPremium ? `${model.collection} · ${t('doors.premium')}` : model.collection}
         </Txt>
-        <Txt kind="label" color="link" style={sheet.price}>
+        <Txt kind="label" color="link" style={styles.price}>
           {price === null ? t('common.gone') : `${t('doors.from')} ${money(price)}`}
         </Txt>
       </Block>

@@ -15,27 +15,27 @@ import { ModelPicture } from '@/components/door/model-picture';
 import { ActionButton } from '@/components/ui/buttons';
 import { Gallery } from '@/components/ui/gallery';
 import { Page } from '@/components/ui/page';
-import { Note, Panel, Row, Tag } from '@/components/ui/surfaces';
-import { ROUND, themed, useContentWidth } from '@/components/ui/tokens';
+import { Note, Card, Row, Tag } from '@/components/ui/surfaces';
+import { RADIUS, makeStyles, useContentWidth } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 
-const useSheet = themed(() => ({
-  drawn: { overflow: 'hidden', borderRadius: ROUND.l },
+const useStyles = makeStyles(() => ({
+  drawn: { overflow: 'hidden', borderRadius: RADIUS.l },
   wrap: { flexWrap: 'wrap' },
   price: { flexWrap: 'wrap', justifyContent: 'space-between' },
   link: { alignSelf: 'flex-start' },
 }));
 
 export function ModelDetail({ model, index }: { model: DoorModel; index: CatalogIndex }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t, terms, language, money } = useWords();
   const stack = useStack();
   const width = useContentWidth();
   const footer = (
     <>
-      <Row accessible style={sheet.price}>
+      <Row accessible style={styles.price}>
         <Txt kind="small" color="inkSecond">
           {t('doors.basePrice')}
         </Txt>
@@ -53,22 +53,22 @@ export function ModelDetail({ model, index }: { model: DoorModel; index: Catalog
       {model.images.length > 0 ? (
         <Gallery urls={model.images} aspect={0.92} label={model.name} />
       ) : (
-        <View accessible role="img" aria-label={model.name} style={sheet.drawn}>
+        <View accessible role="img" aria-label={model.name} style={styles.drawn}>
           <ModelPicture model={model} index={index} height={width} />
         </View>
       )}
-      <Row style={sheet.wrap}>
+      <Row style={styles.wrap}>
         {model.isPremium && <Tag icon="diamond" label={t('doors.premium')} />}
         <Tag label={model.collection} />
         <Tag label={terms.style[model.style]} />
         {model.glazed && <Tag label={t('doors.glazed')} />}
       </Row>
       {model.description !== '' && <Txt>{model.description}</Txt>}
-      <Panel>
+      <Card>
         <Txt kind="heading" role="heading" aria-level={2}>
           {t('doors.sizes')}
         </Txt>
-        <Row style={sheet.wrap}>
+        <Row style={styles.wrap}>
           {sizesInOrder(model).map((size, at) => (
             <Tag key={at} tone="neutral" label={formatSize(size, language)} />
           ))}
@@ -87,12 +87,12 @@ export function ModelDetail({ model, index }: { model: DoorModel; index: Catalog
           <ActionButton
             look="plain"
             label={t('doors.needCustom')}
-            style={sheet.link}
+            style={styles.link}
             onPress={() => stack.navigate('Feedback', { topic: 'custom_project' })}
           />
         )}
-      </Panel>
-      <Panel>
+      </Card>
+      <Card>
         <Txt kind="heading" role="heading" aria-level={2}>
           {t('doors.options')}
         </Txt>
@@ -109,7 +109,7 @@ export function ModelDetail({ model, index }: { model: DoorModel; index: Catalog
             )
           );
         })}
-      </Panel>
+      </Card>
     </Page>
   );
 }

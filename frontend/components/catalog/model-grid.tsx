@@ -16,7 +16,7 @@ const UNDER_PICTURE = 98;
 const NONE: DoorModel[] = [];
 const FIXED_TO_TOP = { disabled: true };
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   frame: { flex: 1 },
   grid: { paddingHorizontal: GUTTER - SPACE.m / 2, paddingBottom: SPACE.l },
   intro: { gap: SPACE.s, paddingHorizontal: SPACE.m / 2, paddingVertical: SPACE.xs },
@@ -62,10 +62,10 @@ export function ModelGrid({ models, index, empty, children, ref }: ModelGridProp
   const head = (
     // A short head would pull the cards of the search before into view.
     <Block style={listed !== models && models.length < inHead && { minHeight: height }}>
-      <Block style={sheet.intro}>{children}</Block>
-      <Block style={sheet.cells}>
+      <Block style={styles.intro}>{children}</Block>
+      <Block style={styles.cells}>
         {models.slice(0, inHead).map((item, at) => (
-          <Block key={at} style={sheet.cell}>
+          <Block key={at} style={styles.cell}>
             {card({ item })}
           </Block>
         ))}
@@ -76,7 +76,7 @@ export function ModelGrid({ models, index, empty, children, ref }: ModelGridProp
 
   return (
     <HeadContext value={head}>
-      <Block style={sheet.frame}>
+      <Block style={styles.frame}>
         <FlashList
           style={SELF_CONTAINED}
           ref={list}
@@ -86,7 +86,7 @@ export function ModelGrid({ models, index, empty, children, ref }: ModelGridProp
           keyboardDismissMode="on-drag"
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={FIXED_TO_TOP}
-          contentContainerStyle={sheet.grid}
+          contentContainerStyle={styles.grid}
           renderItem={card}
           ListHeaderComponent={Head}
         />

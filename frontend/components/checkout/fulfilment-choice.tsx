@@ -4,23 +4,23 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { Captioned } from '@/components/ui/field';
 import { FormField } from '@/components/ui/form-field';
-import { Glyph } from '@/components/ui/glyph';
+import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
 import { Select } from '@/components/ui/select';
-import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
-import { feel } from '@/services/device/haptics';
+import { haptics } from '@/services/device/haptics';
 import type { OrderControl } from './use-order-form';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   ways: { gap: SPACE.s },
   way: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.m,
     padding: SPACE.m,
-    borderRadius: ROUND.m,
+    borderRadius: RADIUS.m,
     borderWidth: 1,
     borderColor: colors.line,
   },
@@ -35,7 +35,7 @@ interface FulfilmentProps {
 
 /** The city, the way to receive the order, and the address if that way is delivery. */
 export function FulfilmentChoice({ control, scrollTo }: FulfilmentProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t, terms, fault } = useWords();
   const city = useController({ control, name: 'city' });
   const way = useController({ control, name: 'fulfilment' });
@@ -66,12 +66,12 @@ export function FulfilmentChoice({ control, scrollTo }: FulfilmentProps) {
         onChange={chooseCity}
       />
       <Captioned label={t('checkout.way')} error={wayError === 'required' ? t('checkout.wayNeeded') : fault(wayError)}>
-        <View ref={ways} tabIndex={-1} role="radiogroup" aria-label={t('checkout.way')} style={sheet.ways}>
+        <View ref={ways} tabIndex={-1} role="radiogroup" aria-label={t('checkout.way')} style={styles.ways}>
           {FULFILMENTS.map((value) => {
             const chosen = value === way.field.value;
             const barred = value === 'delivery' && !deliversTo(city.field.value);
             const choose = () => {
-              feel.choice();
+              haptics.choice();
               way.field.onChange(value);
             };
             return (
@@ -80,11 +80,11 @@ export function FulfilmentChoice({ control, scrollTo }: FulfilmentProps) {
                 role="radio"
                 aria-checked={chosen}
                 disabled={barred}
-                style={[sheet.way, chosen && sheet.chosen]}
+                style={[styles.way, chosen && styles.chosen]}
                 onPress={choose}
               >
-                <Glyph name={chosen ? 'radio-button-on' : 'radio-button-off'} color={chosen ? 'link' : 'inkFaint'} />
-                <View style={sheet.text}>
+                <Icon name={chosen ? 'radio-button-on' : 'radio-button-off'} color={chosen ? 'link' : 'inkFaint'} />
+                <View style={styles.text}>
                   <Txt kind="strong">{terms.fulfilment[value]}</Txt>
                   <Txt kind="caption" color="inkSecond">
                     {barred ? fault('delivery_city') : t(`checkout.ways.${value}`)}

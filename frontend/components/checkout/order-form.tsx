@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { EmptyBasket } from '@/components/basket/empty-basket';
-import { TotalRow } from '@/components/basket/total-row';
+import { EmptyBasket } from '@/components/ui/empty-basket';
+import { TotalRow } from '@/components/ui/total-row';
 import { OrderedLine } from '@/components/orders/ordered-line';
 import { Section } from '@/components/ui/section';
 import { useRefusalReasons } from '@/components/orders/use-refusal-reasons';
@@ -25,7 +25,7 @@ import { FORM_FIELDS, useOrderForm } from './use-order-form';
 const LINES_SHOWN = 5;
 const REASONS_SHOWN = 2;
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   form: { gap: SPACE.m },
   waiting: { opacity: 0.6, pointerEvents: 'none' },
 });
@@ -87,7 +87,7 @@ export function OrderFormPage() {
 
   return (
     <Page title={t('checkout.title')} footer={footer} scrollRef={page}>
-      <View ref={fields} style={[sheet.form, sending && sheet.waiting]}>
+      <View ref={fields} style={[styles.form, sending && styles.waiting]}>
         {repriced && <Note text={t('basket.notes.repriced')} />}
         <Section title={t('checkout.contact')}>
           <ContactFields control={form.control} focus={form.setFocus} />

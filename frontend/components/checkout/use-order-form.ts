@@ -14,7 +14,7 @@ import { toast } from '@/components/ui/toast';
 import { useBusy } from '@/hooks/use-busy';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
-import { feel } from '@/services/device/haptics';
+import { haptics } from '@/services/device/haptics';
 import { refreshCatalog } from '@/stores/catalog';
 import { correctedOrder } from '@/stores/order-book';
 import { placeOrder } from '@/stores/outbox';
@@ -104,7 +104,7 @@ export function useOrderForm() {
     } else if (result.outcome === 'placed') return stack.replace('OrderPlaced', { orderId: result.id });
     setSending(false);
     if (result.outcome === 'placed') return;
-    feel.error();
+    haptics.error();
     setTrouble(result.outcome);
     if (result.outcome !== 'refused') return;
 
@@ -115,6 +115,6 @@ export function useOrderForm() {
     if (refused[0]) setFocus(refused[0]);
   };
 
-  const submit = (lines: BasketLine[]) => run(handleSubmit((values) => send(values, lines), feel.error));
+  const submit = (lines: BasketLine[]) => run(handleSubmit((values) => send(values, lines), haptics.error));
   return { form, submit, sending, trouble };
 }

@@ -1,7 +1,7 @@
 import { doorParams, OPTION_KINDS, type CatalogIndex, type DoorItem, type DoorModel, type Size } from '@doors/domain';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GlyphTile } from '@/components/ui/glyph';
+import { IconTile } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { ListRow, Note } from '@/components/ui/surfaces';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
@@ -11,7 +11,7 @@ import { useDoorDraft, useDrafted, type DoorDraft } from '@/hooks/use-door-draft
 import { useRememberDoor } from '@/hooks/use-remember-door';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
-import { feel } from '@/services/device/haptics';
+import { haptics } from '@/services/device/haptics';
 import { useBasketLine } from '@/stores/basket';
 import { CustomSize } from './custom-size';
 import { OpeningButton } from './opening-sheet';
@@ -28,7 +28,7 @@ const ROOM_FOR_PREVIEW = 280;
 /** The title and price bars, until the layout reports what is left. */
 const USUAL_BARS = 200;
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   body: { flex: 1 },
   choices: { gap: SPACE.s, padding: GUTTER, paddingTop: 0 },
   rows: { gap: SPACE.m, paddingTop: SPACE.xs },
@@ -78,7 +78,7 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
   const checkedDoor = () => {
     const { item, sizeIsValid } = draft.now();
     if (sizeIsValid) return item;
-    feel.error();
+    haptics.error();
     showSizeFields();
     return null;
   };
@@ -100,7 +100,7 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
         <PriceBar draft={draft} quantity={quantity} editing={Boolean(line)} onQuantity={setQuantity} onAdd={add} />
       }
     >
-      <View style={sheet.body} onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
+      <View style={styles.body} onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
         {room >= ROOM_FOR_PREVIEW && (
           <Preview
             draft={draft}
@@ -109,8 +109,8 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
             onSave={() => setSaving(checkedDoor())}
           />
         )}
-        <ScrollView ref={choices} keyboardShouldPersistTaps="handled" contentContainerStyle={sheet.choices}>
-          <View style={sheet.rows} onLayout={(event) => (sizeFieldsTop.current = event.nativeEvent.layout.height)}>
+        <ScrollView ref={choices} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.choices}>
+          <View style={styles.rows} onLayout={(event) => (sizeFieldsTop.current = event.nativeEvent.layout.height)}>
             <ReplacedNote draft={draft} />
             {OPTION_KINDS.map((kind) => (
               <OptionRow key={kind} kind={kind} draft={draft} />
@@ -120,7 +120,7 @@ export function Configurator({ model, index, params }: ConfiguratorProps) {
           <CustomSize draft={draft} onType={followTyping} />
           <OpeningButton model={model} onChoose={pickSize} />
           <ListRow
-            lead={<GlyphTile name="swap-horizontal" tint="green" />}
+            lead={<IconTile name="swap-horizontal" tint="green" />}
             title={t('configurator.shortOfSpace')}
             detail={t('configurator.shortOfSpaceHint')}
             onPress={() => stack.navigate('Systems')}

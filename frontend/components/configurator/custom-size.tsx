@@ -9,7 +9,7 @@ import { Txt } from '@/components/ui/txt';
 import { typedSizeFaults, useDraftedSize, type DoorDraft } from '@/hooks/use-door-draft';
 import { useWords } from '@/hooks/use-words';
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   custom: { gap: SPACE.s },
   fields: { alignItems: 'flex-start' },
   half: { flex: 1 },
@@ -30,10 +30,10 @@ export function CustomSize({ draft, onType }: { draft: DoorDraft; onType: () => 
   const couldBeStandard = !faults.widthMm && !faults.heightMm && isStandardSize(draft.model, size);
 
   return (
-    <Block style={sheet.custom}>
-      <Row style={sheet.fields}>
+    <Block style={styles.custom}>
+      <Row style={styles.fields}>
         {SIDES.map(({ side, label, span }) => (
-          <Block key={side} style={sheet.half}>
+          <Block key={side} style={styles.half}>
             <LengthField
               label={t(label)}
               value={typed[side]}

@@ -2,7 +2,7 @@ import { offeredOptions, type DoorOption, type OptionKind } from '@doors/domain'
 import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { Block } from '@/components/ui/bare';
-import { Rail } from '@/components/ui/rail';
+import { ScrollRow } from '@/components/ui/scroll-row';
 import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
 import { useLayersAtHand } from '@/hooks/use-layers-at-hand';
 import { useWords } from '@/hooks/use-words';
@@ -60,14 +60,14 @@ export function OptionRow({ kind, draft }: KindProps) {
   return (
     <Block>
       <ChosenOption kind={kind} draft={draft} />
-      <Rail
+      <ScrollRow
         ref={rail}
         role="radiogroup"
         aria-label={terms.optionKind[kind]}
         contentContainerStyle={{ gap: 0, paddingHorizontal: 10 }}
       >
         <Swatches offered={offered} kind={kind} draft={draft} />
-      </Rail>
+      </ScrollRow>
     </Block>
   );
 }

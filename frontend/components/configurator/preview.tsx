@@ -2,9 +2,9 @@ import { itemSummary } from '@doors/domain';
 import { useState } from 'react';
 import { DoorInRoom } from '@/components/door/door-in-room';
 import { Block } from '@/components/ui/bare';
-import { Glyph, type GlyphName } from '@/components/ui/glyph';
+import { Icon, type IconName } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
-import { GUTTER, ROUND, SchemeContext, SPACE, TARGET, themed, useContentWidth } from '@/components/ui/tokens';
+import { GUTTER, RADIUS, SchemeContext, SPACE, TARGET, makeStyles, useContentWidth } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
 import { useWords } from '@/hooks/use-words';
@@ -13,8 +13,8 @@ import { ZoomView } from './zoom-view';
 /** The controls stand on the wall at each side, and the door never reaches them. */
 const SIDE_WIDTH = 88;
 
-const useSheet = themed((colors) => ({
-  frame: { marginHorizontal: GUTTER, marginBottom: SPACE.s, overflow: 'hidden', borderRadius: ROUND.l },
+const useStyles = makeStyles((colors) => ({
+  frame: { marginHorizontal: GUTTER, marginBottom: SPACE.s, overflow: 'hidden', borderRadius: RADIUS.l },
   side: { position: 'absolute', top: SPACE.s, width: SIDE_WIDTH, gap: SPACE.xs, alignItems: 'center' },
   left: { left: 0 },
   right: { right: 0 },
@@ -22,7 +22,7 @@ const useSheet = themed((colors) => ({
   disc: {
     width: TARGET,
     height: TARGET,
-    borderRadius: ROUND.pill,
+    borderRadius: RADIUS.pill,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.card,
@@ -31,14 +31,14 @@ const useSheet = themed((colors) => ({
   caption: { fontSize: 12, lineHeight: 15 },
 }));
 
-function WallControl({ icon, label, onPress }: { icon: GlyphName; label: string; onPress: () => void }) {
-  const sheet = useSheet();
+function WallControl({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
+  const styles = useStyles();
   return (
-    <Press style={sheet.control} onPress={onPress}>
-      <Block style={sheet.disc}>
-        <Glyph name={icon} color="link" />
+    <Press style={styles.control} onPress={onPress}>
+      <Block style={styles.disc}>
+        <Icon name={icon} color="link" />
       </Block>
-      <Txt kind="tag" color="inkSecond" center maxFontSizeMultiplier={1.15} style={sheet.caption}>
+      <Txt kind="tag" color="inkSecond" center maxFontSizeMultiplier={1.15} style={styles.caption}>
         {label}
       </Txt>
     </Press>
@@ -54,18 +54,18 @@ interface PreviewProps {
 
 export function Preview({ draft, height, onTryOn, onSave }: PreviewProps) {
   const item = useDrafted(draft, (state) => state.item);
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t, language } = useWords();
   const [zoomed, setZoomed] = useState(false);
   const doorRoom = useContentWidth() - 2 * SIDE_WIDTH;
   const { look } = item.door;
   const label = `${item.name}: ${itemSummary(item, language)}`;
   return (
-    <Block testID="door-preview" style={sheet.frame}>
+    <Block testID="door-preview" style={styles.frame}>
       {/* The room is a lit picture in both themes. */}
       <SchemeContext value="light">
         <DoorInRoom look={look} height={height} maxDoorWidth={doorRoom} label={label} />
-        <Block style={[sheet.side, sheet.left]}>
+        <Block style={[styles.side, styles.left]}>
           <WallControl icon="expand-outline" label={t('configurator.enlarge')} onPress={() => setZoomed(true)} />
           <Txt
             aria-hidden
@@ -73,12 +73,12 @@ export function Preview({ draft, height, onTryOn, onSave }: PreviewProps) {
             color="inkSecond"
             center
             maxFontSizeMultiplier={1.15}
-            style={[sheet.caption, sheet.size]}
+            style={[styles.caption, styles.size]}
           >
             {`${look.widthMm} × ${look.heightMm}\n${t('common.mm')}`}
           </Txt>
         </Block>
-        <Block style={[sheet.side, sheet.right]}>
+        <Block style={[styles.side, styles.right]}>
           <WallControl icon="scan-outline" label={t('configurator.tryOn')} onPress={onTryOn} />
           <WallControl icon="bookmark-outline" label={t('configurator.save.title')} onPress={onSave} />
         </Block>

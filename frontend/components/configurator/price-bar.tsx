@@ -3,17 +3,17 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PriceParts } from '@/components/door/price-parts';
 import { ActionButton } from '@/components/ui/buttons';
-import { Glyph } from '@/components/ui/glyph';
+import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
 import { Sheet } from '@/components/ui/sheet';
 import { QuantityStepper } from '@/components/ui/stepper';
-import { Fact, Row, Rule } from '@/components/ui/surfaces';
+import { Fact, Row, Divider } from '@/components/ui/surfaces';
 import { TARGET } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
 import { useWords } from '@/hooks/use-words';
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   price: { flex: 1, minHeight: TARGET },
   details: { gap: 2 },
   shrink: { flexShrink: 1 },
@@ -37,15 +37,15 @@ export function PriceBar({ draft, quantity, editing, onQuantity, onAdd }: PriceB
   return (
     <>
       <Row>
-        <Press aria-label={`${t('common.priceDetails')}, ${total}`} style={sheet.price} onPress={() => setOpen(true)}>
+        <Press aria-label={`${t('common.priceDetails')}, ${total}`} style={styles.price} onPress={() => setOpen(true)}>
           <Txt kind="title" testID="live-price" aria-live="polite" maxFontSizeMultiplier={1.3}>
             {total}
           </Txt>
-          <Row style={sheet.details}>
-            <Txt kind="tag" color="link" maxFontSizeMultiplier={1.4} style={sheet.shrink}>
+          <Row style={styles.details}>
+            <Txt kind="tag" color="link" maxFontSizeMultiplier={1.4} style={styles.shrink}>
               {quantity > 1 ? t('common.each', { price: unit }) : t('common.priceDetails')}
             </Txt>
-            <Glyph name="chevron-up" size={14} color="link" />
+            <Icon name="chevron-up" size={14} color="link" />
           </Row>
         </Press>
         <QuantityStepper value={quantity} onChange={onQuantity} />
@@ -54,7 +54,7 @@ export function PriceBar({ draft, quantity, editing, onQuantity, onAdd }: PriceB
       {open && (
         <Sheet title={t('common.priceDetails')} onClose={() => setOpen(false)}>
           <PriceParts parts={item.door.parts} />
-          <Rule />
+          <Divider />
           <Fact label={t('configurator.oneDoor')} value={unit} strong={quantity === 1} />
           {quantity > 1 && <Fact label={t('configurator.total', { count: quantity })} value={total} strong />}
           <Txt kind="caption" color="inkFaint">

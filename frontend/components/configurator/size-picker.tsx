@@ -8,7 +8,7 @@ import { useDraftedSize, type DoorDraft } from '@/hooks/use-door-draft';
 import { useWords } from '@/hooks/use-words';
 import { ChoiceTitle } from './choice-title';
 
-const sheet = StyleSheet.create({ picker: { gap: SPACE.s }, chips: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({ picker: { gap: SPACE.s }, chips: { flexWrap: 'wrap' } });
 
 interface SizePickerProps {
   draft: DoorDraft;
@@ -19,12 +19,12 @@ export function SizePicker({ draft, onChoose }: SizePickerProps) {
   const { size, typed } = useDraftedSize(draft);
   const { t, language } = useWords();
   return (
-    <Block style={sheet.picker}>
+    <Block style={styles.picker}>
       <ChoiceTitle
         title={t('configurator.size')}
         chosen={typed ? t('configurator.customSize') : formatSize(size, language)}
       />
-      <Row role="radiogroup" aria-label={t('configurator.size')} style={sheet.chips}>
+      <Row role="radiogroup" aria-label={t('configurator.size')} style={styles.chips}>
         {sizesInOrder(draft.model).map((standard, at) => (
           <Chip
             key={at}

@@ -2,24 +2,24 @@ import { formatCount, type DoorOption, type OptionKind } from '@doors/domain';
 import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Block } from '@/components/ui/bare';
-import { Glyph } from '@/components/ui/glyph';
+import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Press } from '@/components/ui/press';
-import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
-import { feel } from '@/services/device/haptics';
+import { haptics } from '@/services/device/haptics';
 
 export const SWATCH_WIDTH = 78;
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   swatch: { alignItems: 'center', paddingTop: SPACE.s },
   ring: {
     width: 62,
     height: 62,
     padding: 2,
     marginBottom: 2,
-    borderRadius: ROUND.m + 2,
+    borderRadius: RADIUS.m + 2,
     borderWidth: 2,
     borderColor: colors.card,
     backgroundColor: colors.card,
@@ -27,7 +27,7 @@ const useSheet = themed((colors) => ({
   chosen: { borderColor: colors.link },
   face: {
     flex: 1,
-    borderRadius: ROUND.m - 2,
+    borderRadius: RADIUS.m - 2,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.inset,
@@ -38,7 +38,7 @@ const useSheet = themed((colors) => ({
     right: -6,
     width: 20,
     height: 20,
-    borderRadius: ROUND.pill,
+    borderRadius: RADIUS.pill,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.fill,
@@ -63,13 +63,13 @@ interface SwatchProps {
 }
 
 export const Swatch = memo(function Swatch({ kind, option, chosen, onChoose }: SwatchProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t, language, money } = useWords();
   const width = SWATCH_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
   const name = option?.name ?? t('configurator.none');
   const adds = option?.priceDelta ?? 0;
   const choose = () => {
-    feel.choice();
+    haptics.choice();
     onChoose(kind, option?.id ?? null);
   };
   return (
@@ -77,20 +77,20 @@ export const Swatch = memo(function Swatch({ kind, option, chosen, onChoose }: S
       role="radio"
       aria-checked={chosen}
       aria-label={`${name}, ${adds ? `+${money(adds)}` : t('common.included')}`}
-      style={[sheet.swatch, { width }]}
+      style={[styles.swatch, { width }]}
       onPress={choose}
     >
-      <Block style={[sheet.ring, chosen && sheet.chosen]}>
+      <Block style={[styles.ring, chosen && styles.chosen]}>
         {option ? (
-          <Picture url={option.swatchUrl} style={sheet.face} />
+          <Picture url={option.swatchUrl} style={styles.face} />
         ) : (
-          <Block style={sheet.face}>
-            <Glyph name="ban-outline" size={24} color="inkFaint" />
+          <Block style={styles.face}>
+            <Icon name="ban-outline" size={24} color="inkFaint" />
           </Block>
         )}
         {chosen && (
-          <Block style={sheet.tick}>
-            <Block style={sheet.mark} />
+          <Block style={styles.tick}>
+            <Block style={styles.mark} />
           </Block>
         )}
       </Block>

@@ -11,7 +11,7 @@ import { useWords } from '@/hooks/use-words';
 
 const MAX_ZOOM = 3;
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
   controls: {
     position: 'absolute',
@@ -56,9 +56,9 @@ export function ZoomView({ look, label, onClose }: { look: DoorLook; label: stri
 
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <GestureHandlerRootView style={sheet.fill}>
+      <GestureHandlerRootView style={styles.fill}>
         <GestureDetector gesture={gestures}>
-          <View collapsable={false} style={sheet.fill}>
+          <View collapsable={false} style={styles.fill}>
             <Animated.View testID="zoomed-door" style={placed}>
               <DoorInRoom
                 look={look}
@@ -70,8 +70,8 @@ export function ZoomView({ look, label, onClose }: { look: DoorLook; label: stri
             </Animated.View>
           </View>
         </GestureDetector>
-        <Row style={[sheet.controls, { top: top + SPACE.s }]}>
-          <RoundButton icon="close" label={t('common.close')} style={sheet.close} onPress={onClose} />
+        <Row style={[styles.controls, { top: top + SPACE.s }]}>
+          <RoundButton icon="close" label={t('common.close')} style={styles.close} onPress={onClose} />
           <RoundButton icon="remove" label={t('configurator.zoomOut')} onPress={() => step(-1)} />
           <RoundButton icon="add" label={t('configurator.zoomIn')} onPress={() => step(1)} />
         </Row>

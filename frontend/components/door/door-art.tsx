@@ -6,7 +6,7 @@ import { Bitmap } from '@/components/ui/bitmap';
 import { MissingPicture } from '@/components/ui/picture';
 import { mediaUri } from '@/services/media';
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   art: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center', backgroundColor: ROOM_COLORS.wallShade },
   clip: { position: 'absolute', overflow: 'hidden' },
 });
@@ -49,7 +49,7 @@ const Layer = memo(
         onError={() => onError(url)}
       />
     );
-    return clip ? <Block style={[sheet.clip, clip]}>{bitmap}</Block> : bitmap;
+    return clip ? <Block style={[styles.clip, clip]}>{bitmap}</Block> : bitmap;
   },
   (a, b) => a.url === b.url && a.onLoad === b.onLoad && samePlace(a.place, b.place) && samePlace(a.clip, b.clip),
 );
@@ -83,7 +83,7 @@ export function DoorArt({ look, scale, part, onReady }: DoorArtProps) {
   // A door with a layer missing would be a different door, so none of it is drawn.
   const complete = !layers.some((layer) => failed.includes(layer.url));
   return (
-    <Block style={[sheet.art, { width, height }]}>
+    <Block style={[styles.art, { width, height }]}>
       {complete ? (
         layers.map(({ key, url, image, clip }) => (
           <Layer

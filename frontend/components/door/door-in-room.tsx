@@ -2,14 +2,14 @@ import type { DoorLook, PricedItem } from '@doors/domain';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Block } from '@/components/ui/bare';
 import { Picture } from '@/components/ui/picture';
-import { ROUND } from '@/components/ui/tokens';
+import { RADIUS } from '@/components/ui/tokens';
 import { DoorArt } from './door-art';
 import { FLOOR_SHARE, Room } from './room';
 
 /** A standard door with the widest usual casing. Scaling to it keeps the leaf still while casings change. */
 const USUAL_HEIGHT_MM = 2120;
 
-const sheet = StyleSheet.create({ shadow: { boxShadow: '3px 0 8px rgba(60, 45, 25, 0.28)' } });
+const styles = StyleSheet.create({ shadow: { boxShadow: '3px 0 8px rgba(60, 45, 25, 0.28)' } });
 
 interface DoorInRoomProps {
   look: DoorLook;
@@ -29,7 +29,7 @@ export function DoorInRoom({ look, height, label, style, ...limits }: DoorInRoom
   );
   return (
     <Room height={height} accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={style}>
-      <Block style={sheet.shadow}>
+      <Block style={styles.shadow}>
         <DoorArt look={look} scale={scale} />
       </Block>
     </Room>
@@ -38,7 +38,7 @@ export function DoorInRoom({ look, height, label, style, ...limits }: DoorInRoom
 
 /** The thumbnail of a basket line, an order line or a design. */
 export function ItemThumbnail({ item, width = 64 }: { item: Pick<PricedItem, 'door' | 'product'>; width?: number }) {
-  const frame = { width, borderRadius: ROUND.m };
+  const frame = { width, borderRadius: RADIUS.m };
   if (!item.door) return <Picture url={item.product?.imageUrl} style={[frame, { height: width }]} />;
   return <DoorInRoom look={item.door.look} height={Math.round(width * 1.35)} style={frame} />;
 }

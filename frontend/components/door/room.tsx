@@ -6,7 +6,7 @@ const gradient = (css: string) => ({
   [Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage']: `linear-gradient(${css})`,
 });
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   wall: {
     overflow: 'hidden',
     alignItems: 'center',
@@ -26,9 +26,9 @@ export const FLOOR_SHARE = 0.08;
 export function Room({ height, style, children, ...view }: BlockProps & { height: number }) {
   const floor = Math.round(height * FLOOR_SHARE);
   return (
-    <Block {...view} style={[sheet.wall, { height, paddingBottom: floor }, style]}>
-      <Block style={[sheet.band, sheet.skirting, { height: Math.round(floor * 1.4) }]} />
-      <Block style={[sheet.band, sheet.floor, { height: floor }]} />
+    <Block {...view} style={[styles.wall, { height, paddingBottom: floor }, style]}>
+      <Block style={[styles.band, styles.skirting, { height: Math.round(floor * 1.4) }]} />
+      <Block style={[styles.band, styles.floor, { height: floor }]} />
       {children}
     </Block>
   );

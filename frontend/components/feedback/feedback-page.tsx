@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/ui/buttons';
 import { FormField } from '@/components/ui/form-field';
 import { Page } from '@/components/ui/page';
 import { Select } from '@/components/ui/select';
-import { Panel } from '@/components/ui/surfaces';
+import { Card } from '@/components/ui/surfaces';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useOwnDoor } from '@/hooks/use-shown-door';
 import { useWords } from '@/hooks/use-words';
@@ -53,7 +53,7 @@ export function FeedbackPage({ topic, systemId }: { topic: FeedbackTopic; system
           onPress={() => setAttached(true)}
         />
       )}
-      <Panel>
+      <Card>
         <Select
           label={t('feedback.topic')}
           value={chosen.value}
@@ -90,7 +90,7 @@ export function FeedbackPage({ topic, systemId }: { topic: FeedbackTopic; system
           placeholder={t(`feedback.prompts.${chosen.value}`)}
         />
         <PrivacyLine />
-      </Panel>
+      </Card>
       <LeaveGuard active={unsent} />
     </Page>
   );

@@ -6,7 +6,7 @@ import { toast } from '@/components/ui/toast';
 import { useBusy } from '@/hooks/use-busy';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
-import { feel } from '@/services/device/haptics';
+import { haptics } from '@/services/device/haptics';
 import { sendFeedback } from '@/stores/outbox';
 
 const FIELDS = feedbackFormSchema.keyof().options;
@@ -51,6 +51,6 @@ export function useFeedbackForm(topic: FeedbackTopic, attachment: ProjectAttachm
     sending: busy || done,
     /** A message that is being sent is already stored, so leaving loses nothing. */
     unsent: typed && !busy && !done,
-    send: () => run(handleSubmit(deliver, () => feel.error())),
+    send: () => run(handleSubmit(deliver, () => haptics.error())),
   };
 }

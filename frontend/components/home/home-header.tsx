@@ -2,17 +2,17 @@ import { Block } from '@/components/ui/bare';
 import { RoundButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/surfaces';
 import { toast } from '@/components/ui/toast';
-import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useScheme } from '@/hooks/use-scheme';
 import { useWords } from '@/hooks/use-words';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   header: { gap: SPACE.m, paddingTop: SPACE.xl },
   logo: {
     width: 56,
     height: 56,
-    borderRadius: ROUND.pill,
+    borderRadius: RADIUS.pill,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.wash,
@@ -30,7 +30,7 @@ const useSheet = themed((colors) => ({
 }));
 
 export function HomeHeader() {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const { scheme, switchScheme } = useScheme();
   const dark = scheme === 'dark';
@@ -38,13 +38,13 @@ export function HomeHeader() {
     if (!(await switchScheme())) toast({ text: t('common.notStored'), tone: 'bad' });
   };
   return (
-    <Row style={sheet.header}>
-      <Block style={sheet.logo}>
-        <Block style={sheet.leaf}>
-          <Block style={sheet.knob} />
+    <Row style={styles.header}>
+      <Block style={styles.logo}>
+        <Block style={styles.leaf}>
+          <Block style={styles.knob} />
         </Block>
       </Block>
-      <Block style={sheet.names}>
+      <Block style={styles.names}>
         <Txt kind="title" role="heading" maxFontSizeMultiplier={1.4}>
           {t('common.appName')}
         </Txt>

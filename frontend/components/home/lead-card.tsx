@@ -1,8 +1,8 @@
 import { ModelPicture } from '@/components/door/model-picture';
 import { Block } from '@/components/ui/bare';
-import { Glyph } from '@/components/ui/glyph';
+import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
-import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
@@ -10,14 +10,14 @@ import { useWords } from '@/hooks/use-words';
 
 const HEIGHT = 136;
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.m,
     paddingRight: SPACE.m,
     overflow: 'hidden',
-    borderRadius: ROUND.l,
+    borderRadius: RADIUS.l,
     backgroundColor: colors.card,
   },
   picture: { width: 110, height: HEIGHT, backgroundColor: colors.inset },
@@ -26,7 +26,7 @@ const useSheet = themed((colors) => ({
 
 /** Shows the finest door in the catalog, and opens it in the configurator. */
 export function LeadCard() {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const stack = useStack();
   const openTab = useOpenTab();
@@ -35,19 +35,19 @@ export function LeadCard() {
   const model = models?.find((each) => each.isPremium && each.glazed) ?? models?.[0];
   return (
     <Press
-      style={sheet.card}
+      style={styles.card}
       onPress={() => (model ? stack.navigate('Configurator', { modelId: model.id }) : openTab('Doors'))}
     >
-      <Block style={sheet.picture}>
+      <Block style={styles.picture}>
         {loaded && model && <ModelPicture model={model} index={loaded.index} height={HEIGHT} />}
       </Block>
-      <Block style={sheet.words}>
+      <Block style={styles.words}>
         <Txt kind="heading">{t('home.lead')}</Txt>
         <Txt kind="small" color="inkSecond">
           {t('home.leadHint')}
         </Txt>
       </Block>
-      <Glyph name="chevron-forward" size={20} color="inkSecond" />
+      <Icon name="chevron-forward" size={20} color="inkSecond" />
     </Press>
   );
 }

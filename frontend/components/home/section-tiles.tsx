@@ -1,7 +1,7 @@
 import { Block } from '@/components/ui/bare';
-import { GlyphTile } from '@/components/ui/glyph';
+import { IconTile } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
-import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
@@ -15,7 +15,7 @@ const SECTIONS = [
   { route: 'Feedback', icon: 'chatbubble-ellipses', tint: 'teal' },
 ] as const;
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
   tile: {
     flexGrow: 1,
@@ -24,25 +24,25 @@ const useSheet = themed((colors) => ({
     gap: SPACE.s,
     paddingVertical: SPACE.m,
     paddingHorizontal: SPACE.xs,
-    borderRadius: ROUND.l,
+    borderRadius: RADIUS.l,
     backgroundColor: colors.card,
   },
 }));
 
 export function SectionTiles() {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const stack = useStack();
   const openTab = useOpenTab();
   return (
-    <Block style={sheet.grid}>
+    <Block style={styles.grid}>
       {SECTIONS.map(({ route, icon, tint }) => (
         <Press
           key={route}
-          style={sheet.tile}
+          style={styles.tile}
           onPress={() => (route === 'Doors' ? openTab(route) : stack.navigate(route))}
         >
-          <GlyphTile name={icon} tint={tint} />
+          <IconTile name={icon} tint={tint} />
           <Txt kind="label" center maxFontSizeMultiplier={1.6}>
             {t(`home.tiles.${route}`)}
           </Txt>

@@ -1,6 +1,6 @@
 import { foldText, type SocialLink } from '@doors/domain';
 import { RoundButton } from '@/components/ui/buttons';
-import type { GlyphName } from '@/components/ui/glyph';
+import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/surfaces';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
@@ -8,7 +8,7 @@ import { useOpenLink } from '@/hooks/use-open-link';
 import { useWords } from '@/hooks/use-words';
 
 /** Staff type a network's name freely, in either script. */
-const LOGOS: [RegExp, GlyphName][] = [
+const LOGOS: [RegExp, IconName][] = [
   [/^(vk|вк)/, 'logo-vk'],
   [/telegram|телеграм/, 'paper-plane'],
   [/youtube|ютуб/, 'logo-youtube'],

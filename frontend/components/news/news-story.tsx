@@ -2,15 +2,15 @@ import type { NewsItem } from '@doors/domain';
 import { StyleSheet } from 'react-native';
 import { Page } from '@/components/ui/page';
 import { Picture } from '@/components/ui/picture';
-import { Panel, Row, Tag } from '@/components/ui/surfaces';
-import { ROUND } from '@/components/ui/tokens';
+import { Card, Row, Tag } from '@/components/ui/surfaces';
+import { RADIUS } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useKeptPictures } from '@/hooks/use-kept-pictures';
 import { useWords } from '@/hooks/use-words';
 import { longDate } from '@/locales/dates';
 
-const sheet = StyleSheet.create({
-  cover: { aspectRatio: 8 / 5, borderRadius: ROUND.l },
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 8 / 5, borderRadius: RADIUS.l },
   dateline: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });
 
@@ -19,9 +19,9 @@ export function NewsStory({ item }: { item: NewsItem }) {
   useKeptPictures([item.coverUrl]);
   return (
     <Page title={t('news.title')}>
-      <Picture url={item.coverUrl} style={sheet.cover} />
-      <Panel>
-        <Row style={sheet.dateline}>
+      <Picture url={item.coverUrl} style={styles.cover} />
+      <Card>
+        <Row style={styles.dateline}>
           <Txt kind="small" color="inkFaint">
             {longDate(item.date, language)}
           </Txt>
@@ -33,7 +33,7 @@ export function NewsStory({ item }: { item: NewsItem }) {
         <Txt selectable color="inkSecond">
           {item.body}
         </Txt>
-      </Panel>
+      </Card>
     </Page>
   );
 }

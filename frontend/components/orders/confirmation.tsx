@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
-import { GlyphTile } from '@/components/ui/glyph';
+import { IconTile } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
-import { Panel, Rule } from '@/components/ui/surfaces';
+import { Card, Divider } from '@/components/ui/surfaces';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
-import { feel } from '@/services/device/haptics';
+import { haptics } from '@/services/device/haptics';
 import { statusOf } from '@/stores/order-book';
 import type { PlacedOrder } from '@/stores/shopper-schema';
 import { OrderContact } from './order-contact';
@@ -26,7 +26,7 @@ const LOOKS = {
   refused: { name: 'alert-circle', tint: 'rose' },
 } as const;
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   lead: { alignItems: 'center', gap: SPACE.m, padding: SPACE.l },
   number: { alignItems: 'center', gap: 2 },
 });
@@ -38,7 +38,7 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
   const openTab = useOpenTab();
   const { stage, tracked, form } = order;
   useEffect(() => {
-    if (stage !== 'sending') feel[stage === 'taken' ? 'success' : 'error']();
+    if (stage !== 'sending') haptics[stage === 'taken' ? 'success' : 'error']();
   }, [stage]);
 
   const footer = (
@@ -49,8 +49,8 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
   );
   return (
     <Page title={t('orders.order')} footer={footer}>
-      <View aria-live="polite" style={sheet.lead}>
-        <GlyphTile {...LOOKS[stage]} size={72} />
+      <View aria-live="polite" style={styles.lead}>
+        <IconTile {...LOOKS[stage]} size={72} />
         <Txt kind="title" role="heading" aria-level={2} center>
           {t(`orders.outcome.${stage}`)}
         </Txt>
@@ -60,9 +60,9 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
           </Txt>
         )}
       </View>
-      <Panel>
+      <Card>
         {tracked ? (
-          <View accessible style={sheet.number}>
+          <View accessible style={styles.number}>
             <Txt kind="small" color="inkSecond">
               {t('orders.number')}
             </Txt>
@@ -74,10 +74,10 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
           <StatusTag status={statusOf(order)} />
         )}
         <OrderRemedy order={order} />
-        <Rule />
+        <Divider />
         <OrderTotals order={order} />
-      </Panel>
-      <Panel>
+      </Card>
+      <Card>
         {order.lines.slice(0, LINES_SHOWN).map((line) => (
           <OrderedLine key={line.id} line={line} />
         ))}
@@ -88,10 +88,10 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
             onPress={() => stack.navigate('OrderDetail', { orderId: order.id })}
           />
         )}
-      </Panel>
-      <Panel>
+      </Card>
+      <Card>
         <OrderContact form={form} />
-      </Panel>
+      </Card>
     </Page>
   );
 }

@@ -1,10 +1,10 @@
 import { basketTotal } from '@doors/domain';
 import { StyleSheet, View } from 'react-native';
-import { useCardSheet } from '@/components/basket/card-sheet';
+import { useCardStyles } from '@/components/ui/card-styles';
 import { ItemThumbnail } from '@/components/door/door-in-room';
-import { Glyph } from '@/components/ui/glyph';
+import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
-import { Panel, Row } from '@/components/ui/surfaces';
+import { Card, Row } from '@/components/ui/surfaces';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
@@ -15,7 +15,7 @@ import type { PlacedOrder } from '@/stores/shopper-schema';
 import { OrderRemedy } from './order-remedy';
 import { StatusTag } from './status-tag';
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
   text: { flex: 1, gap: SPACE.xs },
 });
@@ -26,17 +26,17 @@ export function useOrderTitle({ tracked }: PlacedOrder): string {
 }
 
 export function OrderCard({ order }: { order: PlacedOrder }) {
-  const cardSheet = useCardSheet();
+  const cardSheet = useCardStyles();
   const stack = useStack();
   const { language, money } = useWords();
   const title = useOrderTitle(order);
   const [first] = order.lines;
   const names = order.lines.map(({ item, quantity }) => (quantity > 1 ? `${item.name} × ${quantity}` : item.name));
   return (
-    <Panel testID="order" style={cardSheet.card}>
-      <Press style={sheet.row} onPress={() => stack.navigate('OrderDetail', { orderId: order.id })}>
+    <Card testID="order" style={cardSheet.card}>
+      <Press style={styles.row} onPress={() => stack.navigate('OrderDetail', { orderId: order.id })}>
         {first && <ItemThumbnail item={first.item} width={72} />}
-        <View style={sheet.text}>
+        <View style={styles.text}>
           <Txt kind="strong">{title}</Txt>
           <View>
             <Txt kind="caption" color="inkSecond">
@@ -53,9 +53,9 @@ export function OrderCard({ order }: { order: PlacedOrder }) {
             </Txt>
           </Row>
         </View>
-        <Glyph name="chevron-forward" size={18} color="inkFaint" />
+        <Icon name="chevron-forward" size={18} color="inkFaint" />
       </Press>
       <OrderRemedy order={order} />
-    </Panel>
+    </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { Fragment } from 'react';
 import { ActionButton } from '@/components/ui/buttons';
 import { Page } from '@/components/ui/page';
-import { Fact, Panel, Rule } from '@/components/ui/surfaces';
+import { Fact, Card, Divider } from '@/components/ui/surfaces';
 import { toast } from '@/components/ui/toast';
 import { useBusy } from '@/hooks/use-busy';
 import { useOrderTracking } from '@/hooks/use-order-tracking';
@@ -42,7 +42,7 @@ export function OrderDetails({ order }: { order: PlacedOrder }) {
 
   return (
     <Page title={title} footer={footer} refresh={refresh}>
-      <Panel>
+      <Card>
         {order.tracked ? (
           <StatusTimeline tracked={order.tracked} />
         ) : (
@@ -52,12 +52,12 @@ export function OrderDetails({ order }: { order: PlacedOrder }) {
           </>
         )}
         <OrderRemedy order={order} />
-      </Panel>
+      </Card>
       <Section title={t('checkout.summary')}>
         {order.lines.map((line, at) => (
           <Fragment key={line.id}>
             <OrderedLine withBreakdown line={line} fault={order.faults[`lines.${at}`]} />
-            <Rule />
+            <Divider />
           </Fragment>
         ))}
         <OrderTotals order={order} />

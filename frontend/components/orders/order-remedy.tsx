@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useCardSheet } from '@/components/basket/card-sheet';
+import { useCardStyles } from '@/components/ui/card-styles';
 import { ActionButton } from '@/components/ui/buttons';
 import { Sheet } from '@/components/ui/sheet';
 import { Note, Row } from '@/components/ui/surfaces';
@@ -15,7 +15,7 @@ import type { PlacedOrder } from '@/stores/shopper-schema';
 import { useRefusalReasons } from './use-refusal-reasons';
 
 function Refusal({ order }: { order: PlacedOrder }) {
-  const sheet = useCardSheet();
+  const styles = useCardStyles();
   const { t } = useWords();
   const reasons = useRefusalReasons(order);
   const stack = useStack();
@@ -39,8 +39,8 @@ function Refusal({ order }: { order: PlacedOrder }) {
   return (
     <>
       <Note tone="bad" icon="alert-circle" text={[t('orders.refused'), ...reasons].join('\n')} />
-      <Row style={sheet.controls}>
-        <ActionButton compact label={t('orders.edit')} style={sheet.grow} onPress={() => void edit()} />
+      <Row style={styles.controls}>
+        <ActionButton compact label={t('orders.edit')} style={styles.grow} onPress={() => void edit()} />
         <ActionButton compact look="danger" label={t('orders.discard')} onPress={() => setAsking(true)} />
       </Row>
       {asking && (

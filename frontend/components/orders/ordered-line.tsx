@@ -1,7 +1,7 @@
 import { lineTotal, type BasketLine } from '@doors/domain';
 import { useState } from 'react';
-import { useCardSheet } from '@/components/basket/card-sheet';
-import { ItemRow } from '@/components/basket/item-row';
+import { useCardStyles } from '@/components/ui/card-styles';
+import { ItemRow } from '@/components/ui/item-row';
 import { PriceParts } from '@/components/door/price-parts';
 import { ActionButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/surfaces';
@@ -16,16 +16,16 @@ interface OrderedLineProps {
 
 /** A line that can no longer be changed. */
 export function OrderedLine({ line: { item, quantity }, fault, withBreakdown }: OrderedLineProps) {
-  const sheet = useCardSheet();
+  const styles = useCardStyles();
   const words = useWords();
   const { t, money } = words;
   const [open, setOpen] = useState(false);
   return (
     <>
       <ItemRow item={item} faded={Boolean(fault)}>
-        <Row style={sheet.controls}>
+        <Row style={styles.controls}>
           <Txt kind="small" color="inkSecond">{`${quantity} × ${money(item.unitPrice)}`}</Txt>
-          <Txt kind="strong" style={sheet.amount}>
+          <Txt kind="strong" style={styles.amount}>
             {money(lineTotal({ unitPrice: item.unitPrice, quantity }))}
           </Txt>
         </Row>
@@ -40,7 +40,7 @@ export function OrderedLine({ line: { item, quantity }, fault, withBreakdown }: 
             icon={open ? 'chevron-up' : 'chevron-down'}
             label={t('common.priceDetails')}
             aria-expanded={open}
-            style={sheet.inline}
+            style={styles.inline}
             onPress={() => setOpen(!open)}
           />
         )}

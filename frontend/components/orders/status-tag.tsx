@@ -1,9 +1,9 @@
 import type { OrderStatus } from '@doors/domain';
-import type { GlyphName } from '@/components/ui/glyph';
+import type { IconName } from '@/components/ui/icon';
 import { Tag, type Tone } from '@/components/ui/surfaces';
 import { useWords } from '@/hooks/use-words';
 
-const LOOKS: Record<OrderStatus, { tone: Tone; icon: GlyphName }> = {
+const LOOKS: Record<OrderStatus, { tone: Tone; icon: IconName }> = {
   sending: { tone: 'notice', icon: 'time' },
   failed: { tone: 'bad', icon: 'alert-circle' },
   submitted: { tone: 'accent', icon: 'paper-plane' },

@@ -1,12 +1,12 @@
 import { NEXT_STATUSES, type ServerStatus, type TrackedOrder } from '@doors/domain';
 import { View } from 'react-native';
-import { Glyph } from '@/components/ui/glyph';
-import { SPACE, themed } from '@/components/ui/tokens';
+import { Icon } from '@/components/ui/icon';
+import { SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import { dateAndTime } from '@/locales/dates';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   step: { flexDirection: 'row', gap: SPACE.m },
   rail: { alignItems: 'center' },
   track: { flex: 1, width: 2, minHeight: SPACE.m, borderRadius: 1, backgroundColor: colors.line },
@@ -22,7 +22,7 @@ function stepsAfter(status: ServerStatus): ServerStatus[] {
 
 /** The statuses that an order has passed, with their dates, and those still ahead of it. */
 export function StatusTimeline({ tracked }: { tracked: TrackedOrder }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t, terms, language } = useWords();
   const passed = tracked.history.some((step) => step.status === tracked.status)
     ? tracked.history
@@ -36,16 +36,16 @@ export function StatusTimeline({ tracked }: { tracked: TrackedOrder }) {
         const last = index === steps.length - 1;
         const cancelled = status === 'cancelled';
         return (
-          <View key={index} accessible role="listitem" style={sheet.step}>
-            <View style={sheet.rail}>
-              <Glyph
+          <View key={index} accessible role="listitem" style={styles.step}>
+            <View style={styles.rail}>
+              <Icon
                 size={24}
                 name={cancelled ? 'close-circle' : done ? 'checkmark-circle' : 'ellipse-outline'}
                 color={done && !cancelled ? 'link' : 'inkFaint'}
               />
-              {!last && <View style={[sheet.track, index < passed.length - 1 && sheet.travelled]} />}
+              {!last && <View style={[styles.track, index < passed.length - 1 && styles.travelled]} />}
             </View>
-            <View style={[sheet.text, !last && sheet.spaced]}>
+            <View style={[styles.text, !last && styles.spaced]}>
               <Txt kind={done ? 'strong' : 'body'} color={done ? 'ink' : 'inkFaint'}>
                 {terms.orderStatus[status]}
               </Txt>

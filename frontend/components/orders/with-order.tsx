@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Page } from '@/components/ui/page';
 import { LoadingRows } from '@/components/ui/skeleton';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useOpenTab, useParams } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import { useOrder } from '@/stores/outbox';
@@ -18,7 +18,7 @@ export function WithOrder({ children }: { children: (order: PlacedOrder) => Reac
   return (
     <Page title={t('orders.order')}>
       {loaded ? (
-        <Vacancy
+        <EmptyState
           icon="receipt-outline"
           title={t('orders.missing')}
           hint={t('orders.missingHint')}

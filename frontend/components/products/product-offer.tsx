@@ -5,14 +5,14 @@ import { ActionButton } from '@/components/ui/buttons';
 import { Gallery } from '@/components/ui/gallery';
 import { Page } from '@/components/ui/page';
 import { QuantityStepper } from '@/components/ui/stepper';
-import { Panel, Row, Tag } from '@/components/ui/surfaces';
+import { Card, Row, Tag } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
 import { useKeptPictures } from '@/hooks/use-kept-pictures';
 import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
 
-const sheet = StyleSheet.create({ apart: { flexWrap: 'wrap', justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ apart: { flexWrap: 'wrap', justifyContent: 'space-between' } });
 
 export function ProductOffer({ product, catalog, index }: { product: Product } & LoadedCatalog) {
   const { t, money } = useWords();
@@ -26,7 +26,7 @@ export function ProductOffer({ product, catalog, index }: { product: Product } &
   };
   const footer = (
     <>
-      <Row style={sheet.apart}>
+      <Row style={styles.apart}>
         <Txt kind="title" testID="product-total" aria-live="polite">
           {money(lineTotal({ unitPrice: product.price, quantity }))}
         </Txt>
@@ -40,18 +40,18 @@ export function ProductOffer({ product, catalog, index }: { product: Product } &
   return (
     <Page title={category?.name ?? t('products.title')} footer={footer}>
       <Gallery urls={product.images} aspect={1} label={product.name} />
-      <Panel>
+      <Card>
         <Txt kind="title" role="heading" aria-level={2}>
           {product.name}
         </Txt>
-        <Row style={sheet.apart}>
+        <Row style={styles.apart}>
           <Txt kind="strong" color="link">
             {money(product.price)}
           </Txt>
           {product.isSample && <Tag tone="notice" label={t('common.sample')} />}
         </Row>
         {product.description ? <Txt color="inkSecond">{product.description}</Txt> : null}
-      </Panel>
+      </Card>
     </Page>
   );
 }

@@ -1,9 +1,9 @@
 import { doorParams } from '@doors/domain';
 import { useRef } from 'react';
-import { useCardSheet } from '@/components/basket/card-sheet';
-import { ItemRow, ItemStanding } from '@/components/basket/item-row';
+import { useCardStyles } from '@/components/ui/card-styles';
+import { ItemRow, ItemStanding } from '@/components/ui/item-row';
 import { ActionButton, RoundButton } from '@/components/ui/buttons';
-import { Panel, Row } from '@/components/ui/surfaces';
+import { Card, Row } from '@/components/ui/surfaces';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
 import { useReviewedItem } from '@/hooks/use-reviewed';
 import { useStack } from '@/hooks/use-routing';
@@ -17,7 +17,7 @@ export interface DesignQuestion {
 }
 
 export function DesignCard({ design, onAsk }: { design: SavedDesign; onAsk: (question: DesignQuestion) => void }) {
-  const sheet = useCardSheet();
+  const styles = useCardStyles();
   const stack = useStack();
   const { t } = useWords();
   const addToOrder = useAddToOrder();
@@ -36,7 +36,7 @@ export function DesignCard({ design, onAsk }: { design: SavedDesign; onAsk: (que
 
   return (
     <SwipeToDelete onAsk={askToDelete} onSwiping={(now) => (swiping.current = now)}>
-      <Panel testID="design" style={sheet.card}>
+      <Card testID="design" style={styles.card}>
         <ItemRow
           item={item}
           title={design.name}
@@ -45,31 +45,31 @@ export function DesignCard({ design, onAsk }: { design: SavedDesign; onAsk: (que
         >
           <ItemStanding reviewed={reviewed} />
         </ItemRow>
-        <Row style={sheet.controls}>
+        <Row style={styles.controls}>
           <ActionButton
             compact
             look="soft"
             label={fault && !gone ? t('basket.mend') : t('common.addToOrder')}
             disabled={gone}
-            style={sheet.grow}
+            style={styles.grow}
             onPress={fault ? reopen : add}
           />
           <RoundButton
             icon="create-outline"
             color="inkSecond"
             label={t('saved.renameNamed', { name: design.name })}
-            style={sheet.tool}
+            style={styles.tool}
             onPress={() => onAsk({ ask: 'rename', design })}
           />
           <RoundButton
             icon="trash-outline"
             color="inkSecond"
             label={t('saved.deleteNamed', { name: design.name })}
-            style={sheet.tool}
+            style={styles.tool}
             onPress={askToDelete}
           />
         </Row>
-      </Panel>
+      </Card>
     </SwipeToDelete>
   );
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ItemRow } from '@/components/basket/item-row';
+import { ItemRow } from '@/components/ui/item-row';
 import { ActionButton } from '@/components/ui/buttons';
 import { Field } from '@/components/ui/field';
 import { Sheet } from '@/components/ui/sheet';

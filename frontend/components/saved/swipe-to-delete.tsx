@@ -2,20 +2,20 @@ import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { Glyph } from '@/components/ui/glyph';
-import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { Icon } from '@/components/ui/icon';
+import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 
-const useSheet = themed((colors) => ({
-  frame: { borderRadius: ROUND.l },
+const useStyles = makeStyles((colors) => ({
+  frame: { borderRadius: RADIUS.l },
   behind: {
     minWidth: 96,
     marginLeft: SPACE.s,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,
-    borderRadius: ROUND.l,
+    borderRadius: RADIUS.l,
     backgroundColor: colors.bad,
   },
 }));
@@ -31,14 +31,14 @@ interface SwipeProps {
 
 /** A swipe to the left calls `onAsk`, and the card springs back while the question is open. */
 export function SwipeToDelete({ onAsk, onSwiping, children }: SwipeProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const swipeable = useRef<SwipeableMethods>(null);
   return (
-    <GestureHandlerRootView style={sheet.frame}>
+    <GestureHandlerRootView style={styles.frame}>
       <Swipeable
         ref={swipeable}
-        containerStyle={sheet.frame}
+        containerStyle={styles.frame}
         rightThreshold={64}
         overshootFriction={6}
         onSwipeableOpenStartDrag={() => onSwiping(true)}
@@ -48,8 +48,8 @@ export function SwipeToDelete({ onAsk, onSwiping, children }: SwipeProps) {
           onAsk();
         }}
         renderRightActions={() => (
-          <View aria-hidden style={sheet.behind}>
-            <Glyph name="trash-outline" color="card" />
+          <View aria-hidden style={styles.behind}>
+            <Icon name="trash-outline" color="card" />
             <Txt kind="label" color="card">
               {t('saved.delete')}
             </Txt>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Page } from '@/components/ui/page';
 import { LoadingRows } from '@/components/ui/skeleton';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useCatalog, useCatalogStatus } from '@/hooks/use-catalog';
 import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
@@ -12,7 +12,7 @@ export function CatalogPending({ rows }: { rows?: number }) {
   const { phase, refreshing, refresh } = useCatalogStatus();
   if (phase !== 'unreachable') return <LoadingRows rows={rows} />;
   return (
-    <Vacancy
+    <EmptyState
       icon="cloud-offline-outline"
       title={t('common.connect')}
       hint={t('common.connectHint')}

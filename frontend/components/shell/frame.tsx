@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Block } from '@/components/ui/bare';
-import { COLUMN_WIDTH, GUTTER, SPACE, themed } from '@/components/ui/tokens';
+import { COLUMN_WIDTH, GUTTER, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useCatalogStatus } from '@/hooks/use-catalog';
 import { useWords } from '@/hooks/use-words';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
   column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, justifyContent: 'center' },
   strip: {
@@ -24,15 +24,15 @@ const useSheet = themed((colors) => ({
 
 /** What surrounds every screen: room for the keyboard, the offline strip and the request to update. */
 export function Frame({ children }: { children: ReactNode }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const insets = useSafeAreaInsets();
   const { phase, offline, updateRequired, refreshing, refresh } = useCatalogStatus();
   return (
-    <KeyboardAvoidingView behavior="padding" style={sheet.window}>
-      <Block role="main" style={sheet.column}>
+    <KeyboardAvoidingView behavior="padding" style={styles.window}>
+      <Block role="main" style={styles.column}>
         {offline && (
-          <Block aria-live="polite" style={[sheet.strip, { paddingTop: insets.top + SPACE.s }]}>
+          <Block aria-live="polite" style={[styles.strip, { paddingTop: insets.top + SPACE.s }]}>
             <Txt kind="tag" color="onNotice">
               {t('common.offline')}
             </Txt>
@@ -44,7 +44,7 @@ export function Frame({ children }: { children: ReactNode }) {
           </Block>
         )}
         {updateRequired ? (
-          <Vacancy
+          <EmptyState
             icon="arrow-up-circle-outline"
             title={t('common.update')}
             hint={t('common.updateHint')}

@@ -1,5 +1,5 @@
 import { Page } from '@/components/ui/page';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useWords } from '@/hooks/use-words';
 
 interface GonePageProps {
@@ -13,7 +13,7 @@ export function GonePage({ title, hint, action }: GonePageProps) {
   const { t } = useWords();
   return (
     <Page title={title}>
-      <Vacancy icon="file-tray-outline" title={t('common.gone')} hint={hint} action={action} />
+      <EmptyState icon="file-tray-outline" title={t('common.gone')} hint={hint} action={action} />
     </Page>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { GlyphName } from '@/components/ui/glyph';
+import type { IconName } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { RowList, Spaced } from '@/components/ui/row-list';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useBusy } from '@/hooks/use-busy';
 import { useCatalogStatus } from '@/hooks/use-catalog';
 import { useWords } from '@/hooks/use-words';
@@ -12,7 +12,7 @@ interface ListPageProps<Item> {
   items: readonly Item[];
   keyOf: (item: Item) => string;
   rowOf: (item: Item, at: number) => ReactElement;
-  empty: { icon: GlyphName; title: string; hint: string };
+  empty: { icon: IconName; title: string; hint: string };
   /** Scrolls with the rows, above them. */
   lead?: ReactElement;
   /** Stays above the list. */
@@ -34,7 +34,7 @@ export function ListPage<Item>({ title, items, keyOf, rowOf, empty, lead, childr
         rowOf={rowOf}
         refresh={{ refreshing: busy, onRefresh: reload }}
         ListHeaderComponent={lead && items.length > 0 ? <Spaced>{lead}</Spaced> : null}
-        ListEmptyComponent={<Vacancy {...empty} action={{ label: t('common.checkAgain'), busy, onPress: reload }} />}
+        ListEmptyComponent={<EmptyState {...empty} action={{ label: t('common.checkAgain'), busy, onPress: reload }} />}
       />
     </Page>
   );

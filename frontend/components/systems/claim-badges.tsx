@@ -1,21 +1,21 @@
 import { badgesOf, type ClaimBadge, type DoorSystem } from '@doors/domain';
 import { useState } from 'react';
-import { Glyph } from '@/components/ui/glyph';
+import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
 import { Sheet } from '@/components/ui/sheet';
 import { Row } from '@/components/ui/surfaces';
-import { ROUND, SPACE, TARGET, themed } from '@/components/ui/tokens';
+import { RADIUS, SPACE, TARGET, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useClaims } from '@/hooks/use-claims';
 import { useWords } from '@/hooks/use-words';
 import { CLAIM_LOOKS, Evidence } from './evidence';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   // The targets are taller than the pills, and reach into the space around the row.
   badges: { flexWrap: 'wrap', rowGap: 0, marginVertical: -SPACE.s },
   target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: 2 },
   // With large text, "Sample" drops under the claim rather than cutting into it.
-  pill: { gap: 0, flexWrap: 'wrap', overflow: 'hidden', alignItems: 'stretch', borderRadius: ROUND.m },
+  pill: { gap: 0, flexWrap: 'wrap', overflow: 'hidden', alignItems: 'stretch', borderRadius: RADIUS.m },
   claim: {
     flexGrow: 1,
     flexShrink: 1,
@@ -31,7 +31,7 @@ const useSheet = themed((colors) => ({
 
 /** The claims that hold today. Each opens the records behind it. */
 export function ClaimBadges({ system }: { system: DoorSystem }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const claims = useClaims(system);
   const [opened, setOpened] = useState<ClaimBadge['kind'] | null>(null);
@@ -41,24 +41,24 @@ export function ClaimBadges({ system }: { system: DoorSystem }) {
   const shown =
     opened === 'tested' ? { tests: claims.tests } : { patents: [...claims.patents, ...claims.applications] };
   return (
-    <Row style={sheet.badges}>
+    <Row style={styles.badges}>
       {badges.map(({ kind, isSample }) => (
         <Press
           key={kind}
           aria-label={t(`systems.claims.${kind}`) + (isSample ? `, ${t('common.sample')}` : '')}
           accessibilityHint={t('systems.claims.opensEvidence')}
-          style={sheet.target}
+          style={styles.target}
           onPress={() => setOpened(kind)}
         >
-          <Row style={sheet.pill}>
-            <Row style={sheet.claim}>
-              <Glyph name={CLAIM_LOOKS[kind].icon} size={14} color="onWash" />
-              <Txt kind="tag" color="onWash" style={sheet.shrink}>
+          <Row style={styles.pill}>
+            <Row style={styles.claim}>
+              <Icon name={CLAIM_LOOKS[kind].icon} size={14} color="onWash" />
+              <Txt kind="tag" color="onWash" style={styles.shrink}>
                 {t(`systems.claims.${kind}`)}
               </Txt>
             </Row>
             {isSample && (
-              <Row style={sheet.sample}>
+              <Row style={styles.sample}>
                 <Txt kind="caption" color="onNotice">
                   {t('common.sample')}
                 </Txt>
@@ -69,7 +69,7 @@ export function ClaimBadges({ system }: { system: DoorSystem }) {
       ))}
       {badges.some(({ kind }) => kind === opened) && (
         <Sheet title={system.name} onClose={() => setOpened(null)}>
-          <Evidence {...shown} style={sheet.outlined} />
+          <Evidence {...shown} style={styles.outlined} />
         </Sheet>
       )}
     </Row>

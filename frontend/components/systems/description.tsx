@@ -7,7 +7,7 @@ import { useWords } from '@/hooks/use-words';
 import { Ticked } from './ticked';
 import { useFigures } from './use-figures';
 
-const sheet = StyleSheet.create({ tags: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({ tags: { flexWrap: 'wrap' } });
 
 export function Benefits({ system: { benefits, suitedTo } }: { system: DoorSystem }) {
   const { t } = useWords();
@@ -23,7 +23,7 @@ export function Benefits({ system: { benefits, suitedTo } }: { system: DoorSyste
         </Txt>
       )}
       {suitedTo.length > 0 && (
-        <Row style={sheet.tags}>
+        <Row style={styles.tags}>
           {suitedTo.map((place, at) => (
             <Tag key={at} tone="neutral" label={place} />
           ))}

@@ -1,16 +1,16 @@
-import { foldText, formatCount, mendDoor, modelFinder, NO_FILTER, sameChoice } from '@doors/domain';
+import { foldText, formatCount, reconcileDoor, modelFinder, NO_FILTER, sameChoice } from '@doors/domain';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
-import { Glyph } from '@/components/ui/glyph';
+import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
 import { SearchBox } from '@/components/ui/search-box';
 import { Sheet } from '@/components/ui/sheet';
-import { SPACE, themed } from '@/components/ui/tokens';
+import { SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { nameDoor, pickDoor, type NamedDoor } from '@/hooks/use-shown-door';
 import { useWords } from '@/hooks/use-words';
-import { feel } from '@/services/device/haptics';
+import { haptics } from '@/services/device/haptics';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { useDesigns } from '@/stores/designs';
 import { usePreference } from '@/stores/preferences';
@@ -18,7 +18,7 @@ import { DoorLine } from './door-line';
 
 const AT_A_TIME = 10;
 
-const useSheet = themed(() => ({ list: { gap: SPACE.m } }));
+const useStyles = makeStyles(() => ({ list: { gap: SPACE.m } }));
 
 interface DoorGroupProps<Entry> {
   title: string;
@@ -30,7 +30,7 @@ interface DoorGroupProps<Entry> {
 }
 
 function DoorGroup<Entry>({ title, entries, doorOf, current, onPick }: DoorGroupProps<Entry>) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t, language } = useWords();
   const [count, setCount] = useState(AT_A_TIME);
   if (entries.length === 0) return null;
@@ -41,12 +41,12 @@ function DoorGroup<Entry>({ title, entries, doorOf, current, onPick }: DoorGroup
       <Txt kind="label" color="inkFaint" role="heading" aria-level={2}>
         {title}
       </Txt>
-      <View role="radiogroup" aria-label={title} style={sheet.list}>
+      <View role="radiogroup" aria-label={title} style={styles.list}>
         {doors.map((door, at) => {
           const chosen = door.name === current.name && sameChoice(door.choice, current.choice);
           return (
             <Press key={`${at} ${door.choice.modelId}`} role="radio" aria-checked={chosen} onPress={() => onPick(door)}>
-              <DoorLine door={door}>{chosen && <Glyph name="checkmark-circle" color="link" />}</DoorLine>
+              <DoorLine door={door}>{chosen && <Icon name="checkmark-circle" color="link" />}</DoorLine>
             </Press>
           );
         })}
@@ -71,7 +71,7 @@ interface DoorPickerProps {
 
 /** Picks the door that the systems are shown with: the last configured one, a saved design, or any model. */
 export function DoorPicker({ loaded: { catalog, index }, current, onClose }: DoorPickerProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const { height } = useWindowDimensions();
   const [search, setSearch] = useState('');
@@ -82,7 +82,7 @@ export function DoorPicker({ loaded: { catalog, index }, current, onClose }: Doo
   const find = useMemo(() => modelFinder(catalog.models), [catalog.models]);
   const models = find({ ...NO_FILTER, search });
   const onPick = (door: NamedDoor) => {
-    feel.choice();
+    haptics.choice();
     pickDoor(door);
     onClose();
   };
@@ -91,13 +91,13 @@ export function DoorPicker({ loaded: { catalog, index }, current, onClose }: Doo
     <Sheet title={t('systems.door.pick')} onClose={onClose}>
       <SearchBox onChange={setSearch} />
       {/* Its height keeps the search box still while the results shrink. */}
-      <View style={[sheet.list, { minHeight: height * 0.75 }]}>
+      <View style={[styles.list, { minHeight: height * 0.75 }]}>
         <DoorGroup title={t('systems.door.last')} entries={last} doorOf={(door) => door} {...shared} />
         <DoorGroup title={t('systems.door.saved')} entries={saved} doorOf={(door) => door} {...shared} />
         <DoorGroup
           title={t('systems.door.models')}
           entries={models}
-          doorOf={(model) => nameDoor(mendDoor(model, index)?.choice, index)}
+          doorOf={(model) => nameDoor(reconcileDoor(model, index)?.choice, index)}
           {...shared}
         />
         {last.length + saved.length + models.length === 0 && (

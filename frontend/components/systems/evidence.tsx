@@ -2,8 +2,8 @@ import { formatCount, OPENINGS_A_DAY, yearsOfUse, type ClaimBadge, type Patent, 
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
-import { GlyphTile } from '@/components/ui/glyph';
-import { Fact, Note, Panel, Row, Rule, Tag } from '@/components/ui/surfaces';
+import { IconTile } from '@/components/ui/icon';
+import { Fact, Note, Card, Row, Divider, Tag } from '@/components/ui/surfaces';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useCatalogStatus } from '@/hooks/use-catalog';
@@ -18,7 +18,7 @@ export const CLAIM_LOOKS = {
   tested: { icon: 'shield-checkmark', tint: 'green' },
 } as const;
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   head: { gap: SPACE.m, alignItems: 'flex-start' },
   grow: { flex: 1, gap: 2 },
   titleLine: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
@@ -41,12 +41,12 @@ function RecordCard({ kind, subject, record: { isSample, documentUrl }, facts, s
   const openLink = useOpenLink();
   const { offline } = useCatalogStatus();
   return (
-    <Panel style={style}>
-      <Row style={sheet.head}>
-        <GlyphTile name={CLAIM_LOOKS[kind].icon} tint={CLAIM_LOOKS[kind].tint} size={48} />
-        <View style={sheet.grow}>
-          <Row style={sheet.titleLine}>
-            <Txt kind="heading" role="heading" aria-level={2} style={sheet.shrink}>
+    <Card style={style}>
+      <Row style={styles.head}>
+        <IconTile name={CLAIM_LOOKS[kind].icon} tint={CLAIM_LOOKS[kind].tint} size={48} />
+        <View style={styles.grow}>
+          <Row style={styles.titleLine}>
+            <Txt kind="heading" role="heading" aria-level={2} style={styles.shrink}>
               {t(`systems.claims.${kind}`)}
             </Txt>
             {isSample && <Tag tone="notice" label={t('common.sample')} />}
@@ -58,9 +58,9 @@ function RecordCard({ kind, subject, record: { isSample, documentUrl }, facts, s
       </Row>
       {children}
       {facts.map(([label, value]) => (
-        <View key={label} style={sheet.facts}>
+        <View key={label} style={styles.facts}>
           <Fact label={label} value={value} />
-          <Rule />
+          <Divider />
         </View>
       ))}
       {(isSample || (documentUrl && offline)) && (
@@ -77,11 +77,11 @@ function RecordCard({ kind, subject, record: { isSample, documentUrl }, facts, s
           icon="document-text-outline"
           label={t(kind === 'tested' ? 'systems.claims.openReport' : 'systems.claims.openPatent')}
           disabled={offline}
-          style={sheet.link}
+          style={styles.link}
           onPress={() => openLink(mediaUri(documentUrl))}
         />
       )}
-    </Panel>
+    </Card>
   );
 }
 

@@ -1,6 +1,6 @@
 import { ActionButton } from '@/components/ui/buttons';
 import { Page } from '@/components/ui/page';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 
@@ -20,7 +20,7 @@ export function NoSystems({ title }: { title: string }) {
   const { t } = useWords();
   return (
     <Page title={title} footer={<RequestButton />}>
-      <Vacancy icon="swap-horizontal-outline" title={t('systems.empty')} hint={t('systems.emptyHint')} />
+      <EmptyState icon="swap-horizontal-outline" title={t('systems.empty')} hint={t('systems.emptyHint')} />
     </Page>
   );
 }

@@ -1,10 +1,10 @@
 import { floorSaving, hardwareOf, linkageOf, type DoorSystem } from '@doors/domain';
 import { useWindowDimensions, View } from 'react-native';
-import { Glyph } from '@/components/ui/glyph';
+import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Press } from '@/components/ui/press';
-import { Panel, Row } from '@/components/ui/surfaces';
-import { ROUND, SPACE, themed, useContentWidth } from '@/components/ui/tokens';
+import { Card, Row } from '@/components/ui/surfaces';
+import { RADIUS, SPACE, makeStyles, useContentWidth } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
 import { ClaimBadges } from './claim-badges';
@@ -14,16 +14,16 @@ import { useFigures } from './use-figures';
 /** With large text the words drop below the picture. */
 const NARROWEST_WORDS = 140;
 
-const useSheet = themed(() => ({
+const useStyles = makeStyles(() => ({
   card: { padding: SPACE.m, paddingBottom: SPACE.l },
   opener: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.m },
-  picture: { borderRadius: ROUND.m },
+  picture: { borderRadius: RADIUS.m },
   words: { flexGrow: 1, flexShrink: 1, gap: SPACE.xs, paddingVertical: SPACE.xs },
   name: { flex: 1 },
 }));
 
 export function SystemCard({ system }: { system: DoorSystem }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { saved } = useFigures();
   const stack = useStack();
   const width = Math.min(132, Math.round(useContentWidth() / 3));
@@ -31,17 +31,17 @@ export function SystemCard({ system }: { system: DoorSystem }) {
   const hardware = hardwareOf(system);
   const percent = hardware ? floorSaving(linkageOf(hardware)).roomPercent : 0;
   return (
-    <Panel role="group" aria-label={system.name} style={sheet.card}>
-      <Press style={sheet.opener} onPress={() => stack.navigate('SystemDetail', { systemId: system.id })}>
+    <Card role="group" aria-label={system.name} style={styles.card}>
+      <Press style={styles.opener} onPress={() => stack.navigate('SystemDetail', { systemId: system.id })}>
         {system.images[0] && (
-          <Picture url={system.images[0]} style={[sheet.picture, { width, height: width * 1.25 }]} />
+          <Picture url={system.images[0]} style={[styles.picture, { width, height: width * 1.25 }]} />
         )}
-        <View style={[sheet.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
+        <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
           <Row>
-            <Txt kind="title" style={sheet.name}>
+            <Txt kind="title" style={styles.name}>
               {system.name}
             </Txt>
-            <Glyph name="chevron-forward" size={18} color="inkFaint" />
+            <Icon name="chevron-forward" size={18} color="inkFaint" />
           </Row>
           {percent > 0 && (
             <Txt kind="label" color="link">
@@ -55,6 +55,6 @@ export function SystemCard({ system }: { system: DoorSystem }) {
       </Press>
       <ClaimBadges system={system} />
       <CompatibleNote />
-    </Panel>
+    </Card>
   );
 }

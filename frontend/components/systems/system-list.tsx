@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { GlyphTile } from '@/components/ui/glyph';
+import { IconTile } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { ListRow } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
@@ -24,7 +24,7 @@ export function SystemList({ loaded }: { loaded: LoadedCatalog }) {
     <Page title={t('systems.title')}>
       <Txt color="inkSecond">{t('systems.lead')}</Txt>
       <ListRow
-        lead={<GlyphTile name="git-compare" tint="green" />}
+        lead={<IconTile name="git-compare" tint="green" />}
         title={t('systems.compare.invite')}
         detail={t('systems.compare.inviteHint')}
         onPress={() => stack.navigate('SystemCompare')}

@@ -2,7 +2,7 @@ import { hardwareOf, type DoorSystem } from '@doors/domain';
 import { Gallery } from '@/components/ui/gallery';
 import { Page } from '@/components/ui/page';
 import { Txt } from '@/components/ui/txt';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useClaims } from '@/hooks/use-claims';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
@@ -45,7 +45,7 @@ export function SystemPage({ systemId, loaded }: { systemId: string; loaded: Loa
   if (system) return <OfferedSystem key={system.id} system={system} loaded={loaded} />;
   return (
     <Page title={t('systems.title')}>
-      <Vacancy
+      <EmptyState
         icon="swap-horizontal-outline"
         title={t('systems.gone')}
         action={{ label: t('systems.seeAll'), onPress: () => stack.popTo('Systems') }}

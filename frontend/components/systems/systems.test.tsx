@@ -144,7 +144,7 @@ describe('the fit check', () => {
     const { currentRoute } = await openDetail();
     expect(screen.getByText('The wall is 15 mm too thin: it needs 115 mm.')).toBeTruthy();
     expect(button('Request a project')).toBeEnabled();
-    await press('Rail');
+    await press('ScrollRow');
     expect(currentRoute().params).toEqual({ systemId: 'rail' });
   });
 
@@ -176,7 +176,7 @@ it('compares every system and the hinged door for the opening', async () => {
   const card = (name) => screen.getByLabelText(name);
   expect(screen.getByText('Systems that fit: 1 of 3')).toBeTruthy();
   expect(card('Roto')).toHaveTextContent(/Fits.*0\.25 m².*720 mm.*115 mm.*Patented/);
-  expect(card('Rail')).toHaveTextContent(/Does not fit.*90 mm too short/);
+  expect(card('ScrollRow')).toHaveTextContent(/Does not fit.*90 mm too short/);
   expect(card('Lift')).toHaveTextContent(/Ask us whether it fits/);
   expect(card('Hinged door')).toHaveTextContent(/Fits.*0\.50 m².*750 mm/);
 });

@@ -3,7 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { RoundButton } from '@/components/ui/buttons';
 import { Press } from '@/components/ui/press';
 import { Row } from '@/components/ui/surfaces';
-import { ROUND, SPACE, TARGET, themed, usePalette } from '@/components/ui/tokens';
+import { RADIUS, SPACE, TARGET, makeStyles, usePalette } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
@@ -12,7 +12,7 @@ const SHUTTER = 80;
 const MARK = 24;
 const ZOOM_STEP = 1.1;
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   bar: { alignItems: 'flex-start', pointerEvents: 'box-none' },
   // Dark enough for white text over a white wall.
   glass: { backgroundColor: PALETTES.dark.scrim },
@@ -40,18 +40,18 @@ const useSheet = themed((colors) => ({
     width: SHUTTER,
     height: SHUTTER,
     padding: SPACE.xs,
-    borderRadius: ROUND.pill,
+    borderRadius: RADIUS.pill,
     borderWidth: SPACE.xs,
     borderColor: colors.onFill,
     backgroundColor: colors.scrim,
   },
-  disc: { flex: 1, justifyContent: 'center', borderRadius: ROUND.pill, backgroundColor: colors.onFill },
+  disc: { flex: 1, justifyContent: 'center', borderRadius: RADIUS.pill, backgroundColor: colors.onFill },
   mark: {
     position: 'absolute',
     width: MARK,
     height: MARK,
     margin: -MARK / 2,
-    borderRadius: ROUND.pill,
+    borderRadius: RADIUS.pill,
     borderWidth: SPACE.xs,
     borderColor: colors.onFill,
     backgroundColor: colors.fill,
@@ -60,21 +60,21 @@ const useSheet = themed((colors) => ({
 }));
 
 function GlassButton(button: Parameters<typeof RoundButton>[0]) {
-  return <RoundButton color="onFill" style={useSheet().glass} {...button} />;
+  return <RoundButton color="onFill" style={useStyles().glass} {...button} />;
 }
 
 export function CornerMark({ at }: { at: ScreenPoint }) {
-  return <View testID="corner-mark" style={[useSheet().mark, { left: at.x, top: at.y }]} />;
+  return <View testID="corner-mark" style={[useStyles().mark, { left: at.x, top: at.y }]} />;
 }
 
 export function HintBar({ hint, wrong }: { hint: string; wrong: boolean }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const stack = useStack();
   const { t } = useWords();
   return (
-    <Row style={sheet.bar}>
+    <Row style={styles.bar}>
       <GlassButton icon="chevron-back" label={t('common.back')} onPress={() => stack.goBack()} />
-      <View aria-live="polite" style={sheet.hint}>
+      <View aria-live="polite" style={styles.hint}>
         <Txt kind="label" center color={wrong ? 'bad' : 'ink'}>
           {hint}
         </Txt>
@@ -93,22 +93,22 @@ interface ShutterBarProps {
 }
 
 export function ShutterBar({ ready, busy, onShoot, onMarkAgain, onZoom }: ShutterBarProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const colors = usePalette();
   const { t } = useWords();
   return (
-    <Row style={sheet.controls}>
-      <Row style={sheet.side}>
-        <Press disabled={busy} style={[sheet.glass, sheet.pill]} onPress={onMarkAgain}>
+    <Row style={styles.controls}>
+      <Row style={styles.side}>
+        <Press disabled={busy} style={[styles.glass, styles.pill]} onPress={onMarkAgain}>
           <Txt kind="tag" color="onFill" center maxFontSizeMultiplier={1.15}>
             {t('tryOn.markAgain')}
           </Txt>
         </Press>
       </Row>
-      <Press aria-label={t('tryOn.shoot')} aria-busy={busy} disabled={!ready} style={sheet.ring} onPress={onShoot}>
-        <View style={sheet.disc}>{busy && <ActivityIndicator aria-hidden color={colors.fill} />}</View>
+      <Press aria-label={t('tryOn.shoot')} aria-busy={busy} disabled={!ready} style={styles.ring} onPress={onShoot}>
+        <View style={styles.disc}>{busy && <ActivityIndicator aria-hidden color={colors.fill} />}</View>
       </Press>
-      <Row style={sheet.side}>
+      <Row style={styles.side}>
         <GlassButton icon="remove" label={t('tryOn.smaller')} disabled={busy} onPress={() => onZoom(1 / ZOOM_STEP)} />
         <GlassButton icon="add" label={t('tryOn.larger')} disabled={busy} onPress={() => onZoom(ZOOM_STEP)} />
       </Row>

@@ -1,18 +1,18 @@
-import type { MendedDoor } from '@doors/domain';
+import type { ReconciledDoor } from '@doors/domain';
 import { useState } from 'react';
-import { useSettings } from '@/components/shell/use-settings';
+import { useOpenSettings } from '@/components/shell/use-open-settings';
 import { Page } from '@/components/ui/page';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useAccess } from '@/hooks/use-access';
 import { useWords } from '@/hooks/use-words';
 import { cameraAccess } from '@/services/device/camera';
 import { FittingRoom } from './fitting-room';
 
 /** The try-on once the camera may be used and works; until then, why not. */
-export function CameraGate({ door }: { door: MendedDoor }) {
+export function CameraGate({ door }: { door: ReconciledDoor }) {
   const { t } = useWords();
   const { access, ask } = useAccess(cameraAccess);
-  const { openSettings, directions } = useSettings(ask);
+  const { openSettings, directions } = useOpenSettings(ask);
   const [failed, setFailed] = useState(false);
   if (access === 'granted' && !failed) return <FittingRoom door={door} onCameraFail={() => setFailed(true)} />;
 
@@ -22,9 +22,9 @@ export function CameraGate({ door }: { door: MendedDoor }) {
   };
   return (
     <Page title={t('tryOn.title')}>
-      {access === null && <Vacancy icon="camera-outline" title={t('tryOn.asking')} hint={t('tryOn.deniedHint')} />}
+      {access === null && <EmptyState icon="camera-outline" title={t('tryOn.asking')} hint={t('tryOn.deniedHint')} />}
       {(access === 'denied' || access === 'askable') && (
-        <Vacancy
+        <EmptyState
           icon="camera-outline"
           title={t('tryOn.denied')}
           hint={t('tryOn.deniedHint')}
@@ -32,7 +32,7 @@ export function CameraGate({ door }: { door: MendedDoor }) {
         />
       )}
       {(access === 'absent' || access === 'granted') && (
-        <Vacancy
+        <EmptyState
           icon="videocam-off-outline"
           title={t('tryOn.absent')}
           hint={t('tryOn.absentHint')}

@@ -1,11 +1,11 @@
-import { lookOf, PALETTES, type Extent, type MendedDoor } from '@doors/domain';
+import { lookOf, PALETTES, type Extent, type ReconciledDoor } from '@doors/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSettings } from '@/components/shell/use-settings';
+import { useOpenSettings } from '@/components/shell/use-open-settings';
 import { Bitmap } from '@/components/ui/bitmap';
 import { toast, ToastSlot } from '@/components/ui/toast';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
@@ -17,14 +17,14 @@ import { DoorOverlay } from './door-overlay';
 import { useDoorway } from './use-doorway';
 import { usePhoto } from './use-photo';
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   room: { flex: 1, overflow: 'hidden', backgroundColor: PALETTES.dark.page },
   controls: { flex: 1, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
   toasts: { flex: 1, marginHorizontal: -GUTTER, pointerEvents: 'box-none' },
 });
 
 /** From the bottom: the live camera, the scene that a photo saves (a still and the door), touches, then controls. */
-export function FittingRoom({ door, onCameraFail }: { door: MendedDoor; onCameraFail: () => void }) {
+export function FittingRoom({ door, onCameraFail }: { door: ReconciledDoor; onCameraFail: () => void }) {
   const { t } = useWords();
   const stack = useStack();
   const insets = useSafeAreaInsets();
@@ -36,7 +36,7 @@ export function FittingRoom({ door, onCameraFail }: { door: MendedDoor; onCamera
   const [doorReady, setDoorReady] = useState(false);
 
   const look = lookOf(door);
-  const { openSettings, directions } = useSettings(() => undefined);
+  const { openSettings, directions } = useOpenSettings(() => undefined);
   const { still, busy, shoot } = usePhoto(lens, scene, openSettings);
   const { marking, pose, touches, zoom, markAgain } = useDoorway(look, view, busy);
   const step = marking.step === 'adjust' && !doorReady ? 'loading' : marking.step;
@@ -58,7 +58,7 @@ export function FittingRoom({ door, onCameraFail }: { door: MendedDoor; onCamera
   };
 
   return (
-    <GestureHandlerRootView style={sheet.room}>
+    <GestureHandlerRootView style={styles.room}>
       {focused && <StatusBar style="light" />}
       {focused && <Viewfinder ref={lens} onReady={() => setCameraReady(true)} onFail={onCameraFail} />}
       <View ref={scene} testID="scene" collapsable={false} style={StyleSheet.absoluteFill}>
@@ -85,9 +85,9 @@ export function FittingRoom({ door, onCameraFail }: { door: MendedDoor; onCamera
           {marking.step === 'second' && <CornerMark at={marking.corner} />}
         </View>
       </GestureDetector>
-      <View style={[sheet.controls, { paddingTop: insets.top + SPACE.s, paddingBottom: insets.bottom + SPACE.xl }]}>
+      <View style={[styles.controls, { paddingTop: insets.top + SPACE.s, paddingBottom: insets.bottom + SPACE.xl }]}>
         <HintBar hint={t(`tryOn.hints.${step}`)} wrong={step === 'tooClose'} />
-        <View style={sheet.toasts}>{focused && <ToastSlot />}</View>
+        <View style={styles.toasts}>{focused && <ToastSlot />}</View>
         {marking.step === 'adjust' && (
           <ShutterBar
             ready={cameraReady && doorReady}

@@ -11,7 +11,7 @@ import {
 import { useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
-import { feel } from '@/services/device/haptics';
+import { haptics } from '@/services/device/haptics';
 
 export type Marking =
   { step: 'first' | 'tooClose' } | { step: 'second'; corner: ScreenPoint } | ({ step: 'adjust' } & FittedDoor);
@@ -26,7 +26,7 @@ export function useDoorway(look: DoorLook, view: Extent, held: boolean) {
   const box = marking.step === 'adjust' ? marking.box : null;
 
   const mark = (spot: ScreenPoint) => {
-    feel.choice();
+    haptics.choice();
     setMarking((now) => {
       if (now.step === 'adjust') return now;
       if (now.step !== 'second') return { step: 'second', corner: spot };

@@ -1,12 +1,12 @@
 import { ActivityIndicator } from 'react-native';
-import { Glyph, type GlyphName } from './glyph';
+import { Icon, type IconName } from './icon';
 import { Press, type PressProps } from './press';
-import { ROUND, SPACE, TARGET, themed, usePalette } from './tokens';
+import { RADIUS, SPACE, TARGET, makeStyles, usePalette } from './tokens';
 import { Txt } from './txt';
 
 const INKS = { main: 'onFill', soft: 'onWash', plain: 'onWash', danger: 'bad' } as const;
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   button: {
     minHeight: 54,
     flexDirection: 'row',
@@ -15,7 +15,7 @@ const useSheet = themed((colors) => ({
     gap: SPACE.s,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
-    borderRadius: ROUND.m,
+    borderRadius: RADIUS.m,
   },
   compact: { minHeight: TARGET },
   label: { flexShrink: 1 },
@@ -26,7 +26,7 @@ const useSheet = themed((colors) => ({
   round: {
     width: TARGET,
     height: TARGET,
-    borderRadius: ROUND.pill,
+    borderRadius: RADIUS.pill,
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.card,
@@ -36,28 +36,28 @@ const useSheet = themed((colors) => ({
 interface ActionProps extends PressProps {
   label: string;
   look?: keyof typeof INKS;
-  icon?: GlyphName;
+  icon?: IconName;
   compact?: boolean;
   busy?: boolean;
 }
 
 export function ActionButton({ label, look = 'main', icon, compact, busy, disabled, style, ...press }: ActionProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const colors = usePalette();
   const small = compact ?? look === 'plain';
   return (
     <Press
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[sheet.button, sheet[look], small && sheet.compact, style]}
+      style={[styles.button, styles[look], small && styles.compact, style]}
       {...press}
     >
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[INKS[look]]} />
       ) : (
-        icon && <Glyph name={icon} size={small ? 18 : 20} color={INKS[look]} />
+        icon && <Icon name={icon} size={small ? 18 : 20} color={INKS[look]} />
       )}
-      <Txt kind={small ? 'label' : 'heading'} color={INKS[look]} center={look !== 'plain'} style={sheet.label}>
+      <Txt kind={small ? 'label' : 'heading'} color={INKS[look]} center={look !== 'plain'} style={styles.label}>
         {label}
       </Txt>
     </Press>
@@ -66,15 +66,15 @@ export function ActionButton({ label, look = 'main', icon, compact, busy, disabl
 
 interface RoundProps extends PressProps {
   label: string;
-  icon: GlyphName;
-  color?: Parameters<typeof Glyph>[0]['color'];
+  icon: IconName;
+  color?: Parameters<typeof Icon>[0]['color'];
 }
 
 export function RoundButton({ label, icon, color, style, ...press }: RoundProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   return (
-    <Press aria-label={label} style={[sheet.round, style]} {...press}>
-      <Glyph name={icon} color={color} />
+    <Press aria-label={label} style={[styles.round, style]} {...press}>
+      <Icon name={icon} color={color} />
     </Press>
   );
 }

@@ -1,10 +1,10 @@
-import { feel } from '@/services/device/haptics';
-import { Glyph, type GlyphName } from './glyph';
+import { haptics } from '@/services/device/haptics';
+import { Icon, type IconName } from './icon';
 import { Press, type PressProps } from './press';
-import { SPACE, TARGET, themed } from './tokens';
+import { SPACE, TARGET, makeStyles } from './tokens';
 import { Txt } from './txt';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   chip: {
     minHeight: TARGET,
     maxWidth: '100%',
@@ -24,29 +24,29 @@ const useSheet = themed((colors) => ({
 interface ChipProps extends PressProps {
   label: string;
   chosen: boolean;
-  icon?: GlyphName;
+  icon?: IconName;
   role?: 'radio' | 'checkbox' | 'button';
 }
 
 export function Chip({ label, chosen, icon, role = 'radio', onPress, ...press }: ChipProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const ink = chosen ? 'onFill' : 'ink';
   const choose = () => {
-    feel.choice();
+    haptics.choice();
     onPress();
   };
   return (
     <Press
       role={role}
       aria-checked={role === 'button' ? undefined : chosen}
-      style={[sheet.chip, chosen && sheet.chosen]}
+      style={[styles.chip, chosen && styles.chosen]}
       onPress={choose}
       {...press}
     >
-      <Txt kind="label" color={ink} style={sheet.label}>
+      <Txt kind="label" color={ink} style={styles.label}>
         {label}
       </Txt>
-      {icon && <Glyph name={icon} size={16} color={ink} />}
+      {icon && <Icon name={icon} size={16} color={ink} />}
     </Press>
   );
 }

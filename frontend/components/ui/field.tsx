@@ -2,17 +2,17 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { Block } from './bare';
 import { Row } from './surfaces';
-import { FACES, ROUND, SPACE, themed, usePalette } from './tokens';
+import { FONTS, RADIUS, SPACE, makeStyles, usePalette } from './tokens';
 import { Txt } from './txt';
 
-export const useFieldSheet = themed((colors) => ({
+export const useFieldStyles = makeStyles((colors) => ({
   field: { gap: SPACE.xs },
   box: {
     minHeight: 48,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: 14,
-    borderRadius: ROUND.m,
+    borderRadius: RADIUS.m,
     borderWidth: 1,
     borderColor: colors.line,
     backgroundColor: colors.card,
@@ -25,7 +25,7 @@ export const useFieldSheet = themed((colors) => ({
     minWidth: 0,
     paddingVertical: SPACE.m,
     paddingHorizontal: 0,
-    fontFamily: FACES.regular,
+    fontFamily: FONTS.regular,
     fontSize: 16,
     color: colors.ink,
     outlineWidth: 0,
@@ -44,7 +44,7 @@ export interface Captions {
 export function Captioned({ label, error, hint, children }: Captions & { children: ReactNode }) {
   const below = error ?? hint;
   return (
-    <Block style={useFieldSheet().field}>
+    <Block style={useFieldStyles().field}>
       <Txt kind="small" color="inkSecond">
         {label}
       </Txt>
@@ -67,11 +67,11 @@ export interface InputBoxProps extends TextInputProps {
 }
 
 export function InputBox({ label, wrong, before, after, onFocus, onBlur, ...input }: InputBoxProps) {
-  const sheet = useFieldSheet();
+  const styles = useFieldStyles();
   const colors = usePalette();
   const [focused, setFocused] = useState(false);
   return (
-    <Row style={[sheet.box, focused && sheet.focused, wrong && sheet.wrong, focused && wrong && sheet.focusedWrong]}>
+    <Row style={[styles.box, focused && styles.focused, wrong && styles.wrong, focused && wrong && styles.focusedWrong]}>
       {before}
       <TextInput
         aria-label={label}
@@ -79,7 +79,7 @@ export function InputBox({ label, wrong, before, after, onFocus, onBlur, ...inpu
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.inkFaint}
         {...input}
-        style={[sheet.input, input.multiline && sheet.tall]}
+        style={[styles.input, input.multiline && styles.tall]}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);

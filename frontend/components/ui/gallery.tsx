@@ -5,10 +5,10 @@ import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useWords } from '@/hooks/use-words';
 import { Picture } from './picture';
 import { Press } from './press';
-import { ROUND, SPACE, TARGET, themed, useContentWidth } from './tokens';
+import { RADIUS, SPACE, TARGET, makeStyles, useContentWidth } from './tokens';
 
-const useSheet = themed((colors) => ({
-  frame: { overflow: 'hidden', borderRadius: ROUND.l },
+const useStyles = makeStyles((colors) => ({
+  frame: { overflow: 'hidden', borderRadius: RADIUS.l },
   fill: { flex: 1 },
   thumbnails: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s, marginTop: SPACE.s },
   thumbnail: {
@@ -20,22 +20,22 @@ const useSheet = themed((colors) => ({
     borderColor: 'transparent',
   },
   chosen: { borderColor: colors.link },
-  small: { flex: 1, borderRadius: ROUND.s },
+  small: { flex: 1, borderRadius: RADIUS.s },
 }));
 
 /** Pictures to swipe through, as wide as the page, with thumbnails for those who do not swipe. */
 export function Gallery({ urls, aspect, label }: { urls: string[]; aspect: number; label: string }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const width = useContentWidth();
   const carousel = useRef<CarouselRef>(null);
   const [shown, setShown] = useState(0);
   const size = { width, height: Math.round(width / aspect) };
-  if (urls.length < 2) return <Picture url={urls[0]} label={label} style={[sheet.frame, size]} />;
+  if (urls.length < 2) return <Picture url={urls[0]} label={label} style={[styles.frame, size]} />;
 
   return (
     <View>
-      <GestureHandlerRootView accessible role="img" aria-label={label} style={[sheet.frame, size]}>
+      <GestureHandlerRootView accessible role="img" aria-label={label} style={[styles.frame, size]}>
         <Carousel
           ref={carousel}
           data={urls}
@@ -44,23 +44,23 @@ export function Gallery({ urls, aspect, label }: { urls: string[]; aspect: numbe
           style={size}
           onConfigurePanGesture={(pan) => pan.activeOffsetX([-10, 10])}
           onSnapToItem={setShown}
-          renderItem={({ item }) => <Picture url={item} style={sheet.fill} />}
+          renderItem={({ item }) => <Picture url={item} style={styles.fill} />}
         />
       </GestureHandlerRootView>
-      <View role="radiogroup" aria-label={label} style={sheet.thumbnails}>
+      <View role="radiogroup" aria-label={label} style={styles.thumbnails}>
         {urls.map((url, index) => (
           <Press
             key={index}
             role="radio"
             aria-checked={index === shown}
             aria-label={t('common.pictureOf', { at: index + 1, total: urls.length })}
-            style={[sheet.thumbnail, index === shown && sheet.chosen]}
+            style={[styles.thumbnail, index === shown && styles.chosen]}
             onPress={() => {
               setShown(index);
               carousel.current?.scrollTo({ index, animated: true });
             }}
           >
-            <Picture url={url} style={sheet.small} />
+            <Picture url={url} style={styles.small} />
           </Press>
         ))}
       </View>

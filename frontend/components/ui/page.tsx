@@ -7,13 +7,13 @@ import { useStack } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import { Block } from './bare';
 import { RoundButton } from './buttons';
-import { Entrance } from './entrance';
+import { FadeIn } from './fade-in';
 import { Row } from './surfaces';
 import { ToastSlot } from './toast';
-import { GUTTER, SELF_CONTAINED, SPACE, TARGET, themed, usePalette } from './tokens';
+import { GUTTER, SELF_CONTAINED, SPACE, TARGET, makeStyles, usePalette } from './tokens';
 import { Txt } from './txt';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   page: { ...SELF_CONTAINED, backgroundColor: colors.page },
   header: { paddingHorizontal: GUTTER, paddingVertical: SPACE.s },
   tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.m },
@@ -46,22 +46,22 @@ export interface PageProps {
 }
 
 function TitleBar({ title, actions, inTabs }: Pick<PageProps, 'title' | 'actions'> & { inTabs: boolean }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const stack = useStack();
   const { t } = useWords();
   return (
-    <Row style={[sheet.header, inTabs && sheet.tabHeader]}>
+    <Row style={[styles.header, inTabs && styles.tabHeader]}>
       {!inTabs && <RoundButton icon="chevron-back" label={t('common.back')} onPress={() => stack.goBack()} />}
       <Txt
         role="heading"
         kind={inTabs ? 'display' : 'heading'}
         center={!inTabs}
         maxFontSizeMultiplier={1.4}
-        style={sheet.fill}
+        style={styles.fill}
       >
         {title}
       </Txt>
-      <Row style={!inTabs && sheet.actions}>{actions}</Row>
+      <Row style={!inTabs && styles.actions}>{actions}</Row>
     </Row>
   );
 }
@@ -70,7 +70,7 @@ const FocusedToast = () => (useIsFocused() ? <ToastSlot /> : null);
 
 /** A screen: a large left title on a tab, or a back button and a centred title when pushed. */
 export function Page({ title, header, actions, footer, scroll = true, scrollRef, refresh, children }: PageProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const colors = usePalette();
   const stack = useStack();
   const insets = useSafeAreaInsets();
@@ -79,15 +79,15 @@ export function Page({ title, header, actions, footer, scroll = true, scrollRef,
   useEffect(() => stack.setOptions({ title }), [stack, title]);
 
   return (
-    <Block style={[sheet.page, { paddingTop: insets.top }]}>
+    <Block style={[styles.page, { paddingTop: insets.top }]}>
       {header === undefined ? <TitleBar title={title} actions={actions} inTabs={inTabs} /> : header}
-      <Entrance style={[sheet.fill, !footer && { marginBottom: bottom }]}>
+      <FadeIn style={[styles.fill, !footer && { marginBottom: bottom }]}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={sheet.content}
+            contentContainerStyle={styles.content}
             refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.inkFaint} />}
           >
             {children}
@@ -96,8 +96,8 @@ export function Page({ title, header, actions, footer, scroll = true, scrollRef,
           children
         )}
         <FocusedToast />
-      </Entrance>
-      {footer ? <Block style={[sheet.footer, { paddingBottom: bottom + SPACE.m }]}>{footer}</Block> : null}
+      </FadeIn>
+      {footer ? <Block style={[styles.footer, { paddingBottom: bottom + SPACE.m }]}>{footer}</Block> : null}
     </Block>
   );
 }

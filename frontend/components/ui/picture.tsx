@@ -4,14 +4,14 @@ import { useCatalogStatus } from '@/hooks/use-catalog';
 import { mediaUri } from '@/services/media';
 import { Block } from './bare';
 import { Bitmap, type BitmapProps } from './bitmap';
-import { Glyph } from './glyph';
-import { ROUND, themed } from './tokens';
+import { Icon } from './icon';
+import { RADIUS, makeStyles } from './tokens';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center', backgroundColor: colors.inset },
 }));
 
-export const THUMBNAIL = { width: 64, height: 64, borderRadius: ROUND.m } as const;
+export const THUMBNAIL = { width: 64, height: 64, borderRadius: RADIUS.m } as const;
 
 /** Stands for a picture that did not load, and asks for another try when the connection returns. */
 export function MissingPicture({ onReconnect }: { onReconnect: () => void }) {
@@ -21,7 +21,7 @@ export function MissingPicture({ onReconnect }: { onReconnect: () => void }) {
     if (wasOffline.current && !offline) onReconnect();
     wasOffline.current = offline;
   }, [offline, onReconnect]);
-  return <Glyph name="image-outline" size={26} color="inkFaint" />;
+  return <Icon name="image-outline" size={26} color="inkFaint" />;
 }
 
 interface PictureProps {
@@ -34,10 +34,10 @@ interface PictureProps {
 }
 
 export function Picture({ url, label, fit = 'cover', style }: PictureProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   return (
-    <Block accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={[sheet.frame, style]}>
+    <Block accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={[styles.frame, style]}>
       {url && url !== failedUrl ? (
         <Bitmap uri={mediaUri(url)} fit={fit} blankWhileLoading onError={() => setFailedUrl(url)} />
       ) : (

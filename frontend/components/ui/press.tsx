@@ -1,5 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
-import { useCalmMotion } from '@/hooks/use-calm-motion';
+import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
 import type { BlockProps } from './bare';
 
 export interface PressProps extends BlockProps {
@@ -8,7 +8,7 @@ export interface PressProps extends BlockProps {
   accessibilityHint?: string;
 }
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   shrunk: { transform: [{ scale: 0.96 }] },
   dimmed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
@@ -16,12 +16,12 @@ const sheet = StyleSheet.create({
 
 /** Anything that can be tapped. It is a button unless given another role. */
 export function Press({ style, role = 'button', ...pressable }: PressProps) {
-  const held = useCalmMotion() ? sheet.dimmed : sheet.shrunk;
+  const held = useReducedMotion() ? styles.dimmed : styles.shrunk;
   return (
     <Pressable
       role={role}
       {...pressable}
-      style={({ pressed }) => [style, pressed && held, pressable.disabled && sheet.disabled]}
+      style={({ pressed }) => [style, pressed && held, pressable.disabled && styles.disabled]}
     />
   );
 }

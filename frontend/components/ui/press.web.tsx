@@ -5,7 +5,7 @@ import { classes } from './bare.web';
 import { onLift } from './choose-on-lift.web';
 import type { PressProps } from './press';
 
-const sheet = StyleSheet.create({ disabled: { opacity: 0.45 } });
+const styles = StyleSheet.create({ disabled: { opacity: 0.45 } });
 
 const DISABLED = classes('block');
 const ACTION = classes('block press');
@@ -21,7 +21,7 @@ export function Press(props: PressProps) {
   const isChoice = role === 'radio' || role === 'checkbox';
   const shared = {
     ...rest,
-    style: [disabled ? DISABLED : isChoice ? CHOICE : ACTION, style, disabled && sheet.disabled],
+    style: [disabled ? DISABLED : isChoice ? CHOICE : ACTION, style, disabled && styles.disabled],
     onClick: press,
     ref: isChoice ? onLift(onPress) : undefined,
   };

@@ -4,14 +4,14 @@ import { Block } from './bare';
 import type { PageProps } from './page';
 import { GUTTER, SPACE, usePalette } from './tokens';
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   // The room below lets the last row scroll clear of a toast.
   rows: { paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.huge + SPACE.xl },
   spaced: { marginBottom: SPACE.m },
 });
 
 /** Wraps whatever stands above the rows. */
-export const Spaced = ({ children }: { children: ReactNode }) => <Block style={sheet.spaced}>{children}</Block>;
+export const Spaced = ({ children }: { children: ReactNode }) => <Block style={styles.spaced}>{children}</Block>;
 
 interface RowListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'>, Pick<PageProps, 'refresh'> {
   rowOf: (item: Item, at: number) => ReactElement;
@@ -24,7 +24,7 @@ export function RowList<Item>({ rowOf, refresh, ...list }: RowListProps<Item>) {
     <FlatList
       windowSize={7}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={sheet.rows}
+      contentContainerStyle={styles.rows}
       refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.inkFaint} />}
       renderItem={({ item, index }) => <Spaced>{rowOf(item, index)}</Spaced>}
       {...list}

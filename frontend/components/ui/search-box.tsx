@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 import { useWords } from '@/hooks/use-words';
 import { RoundButton } from './buttons';
 import { InputBox } from './field';
-import { Glyph } from './glyph';
+import { Icon } from './icon';
 
 export interface SearchHandle {
   clear(): void;
@@ -34,7 +34,7 @@ export function SearchBox({ onChange, ref }: { onChange: (text: string) => void;
       autoCapitalize="none"
       enterKeyHint="search"
       maxLength={200}
-      before={<Glyph name="search" size={20} color="inkFaint" />}
+      before={<Icon name="search" size={20} color="inkFaint" />}
       after={
         filled && (
           <RoundButton

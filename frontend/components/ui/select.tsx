@@ -1,16 +1,16 @@
 import { useRef } from 'react';
 import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
-import { feel } from '@/services/device/haptics';
-import { Captioned, useFieldSheet, type Captions } from './field';
-import { Glyph } from './glyph';
+import { haptics } from '@/services/device/haptics';
+import { Captioned, useFieldStyles, type Captions } from './field';
+import { Icon } from './icon';
 import { Press } from './press';
-import { ROUND, SPACE, themed, usePalette } from './tokens';
+import { RADIUS, SPACE, makeStyles, usePalette } from './tokens';
 import { Txt } from './txt';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   grow: { flex: 1, paddingVertical: SPACE.m },
-  list: { overflow: 'hidden', borderRadius: ROUND.m, borderColor: colors.inkFaint, backgroundColor: colors.card },
+  list: { overflow: 'hidden', borderRadius: RADIUS.m, borderColor: colors.inkFaint, backgroundColor: colors.card },
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: 48, paddingHorizontal: 14 },
 }));
 
@@ -31,8 +31,8 @@ interface SelectProps<Value> extends Captions {
 
 /** A drop-down picker. Its button is named "Label: chosen value", and its entries are radios. */
 export function Select<Value extends string>({ value, choices, onChange, disabled, ...captions }: SelectProps<Value>) {
-  const fieldSheet = useFieldSheet();
-  const sheet = useSheet();
+  const fieldStyles = useFieldStyles();
+  const styles = useStyles();
   const colors = usePalette();
   const list = useRef<IDropdownRef>(null);
   const shown = choices.find((choice) => choice.value === value)?.label ?? '';
@@ -49,7 +49,7 @@ export function Select<Value extends string>({ value, choices, onChange, disable
             accessibilityLabel={captions.label}
             flatListProps={{ role: 'radiogroup', accessibilityLabel: captions.label }}
             style={StyleSheet.absoluteFill}
-            containerStyle={StyleSheet.flatten(sheet.list)}
+            containerStyle={StyleSheet.flatten(styles.list)}
             activeColor={colors.wash}
             autoScroll={false}
             inverted={false}
@@ -58,7 +58,7 @@ export function Select<Value extends string>({ value, choices, onChange, disable
             valueField="value"
             value={value}
             onChange={(choice: (typeof choices)[number]) => {
-              feel.choice();
+              haptics.choice();
               onChange(choice.value);
             }}
             renderItem={(choice: (typeof choices)[number], chosen) => (
@@ -66,10 +66,10 @@ export function Select<Value extends string>({ value, choices, onChange, disable
                 ref={(node) => nameDialogAround(node, captions.label)}
                 role="radio"
                 aria-checked={Boolean(chosen)}
-                style={sheet.item}
+                style={styles.item}
               >
-                <Txt style={sheet.grow}>{choice.label}</Txt>
-                {chosen && <Glyph name="checkmark" size={20} color="onWash" />}
+                <Txt style={styles.grow}>{choice.label}</Txt>
+                {chosen && <Icon name="checkmark" size={20} color="onWash" />}
               </View>
             )}
           />
@@ -77,11 +77,11 @@ export function Select<Value extends string>({ value, choices, onChange, disable
         <Press
           aria-label={`${captions.label}: ${shown}`}
           disabled={disabled}
-          style={[fieldSheet.box, captions.error ? fieldSheet.wrong : null]}
+          style={[fieldStyles.box, captions.error ? fieldStyles.wrong : null]}
           onPress={open}
         >
-          <Txt style={sheet.grow}>{shown}</Txt>
-          <Glyph name="chevron-down" size={18} color="inkFaint" />
+          <Txt style={styles.grow}>{shown}</Txt>
+          <Icon name="chevron-down" size={18} color="inkFaint" />
         </Press>
       </View>
     </Captioned>

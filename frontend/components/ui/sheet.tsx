@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCalmMotion } from '@/hooks/use-calm-motion';
+import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
 import { useWords } from '@/hooks/use-words';
 import { RoundButton } from './buttons';
 import { Row } from './surfaces';
 import { FailureSlot } from './toast';
-import { COLUMN_WIDTH, GUTTER, ROUND, SPACE, themed } from './tokens';
+import { COLUMN_WIDTH, GUTTER, RADIUS, SPACE, makeStyles } from './tokens';
 import { Txt } from './txt';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
   card: {
     flexShrink: 1,
     width: '100%',
     maxWidth: COLUMN_WIDTH,
-    borderTopLeftRadius: ROUND.xl,
-    borderTopRightRadius: ROUND.xl,
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
     backgroundColor: colors.card,
   },
   header: { padding: GUTTER, paddingBottom: SPACE.s },
@@ -27,7 +27,7 @@ const useSheet = themed((colors) => ({
 
 /** A bottom sheet. Render it only while it is open. */
 export function Sheet({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const insets = useSafeAreaInsets();
   return (
@@ -36,22 +36,22 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      animationType={useCalmMotion() ? 'none' : 'fade'}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[sheet.scrim, { paddingTop: insets.top + SPACE.huge }]}>
-        <View style={[sheet.card, { zIndex: 1 }]}>
-          <Row style={sheet.header}>
-            <Txt kind="title" role="heading" style={sheet.title}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.huge }]}>
+        <View style={[styles.card, { zIndex: 1 }]}>
+          <Row style={styles.header}>
+            <Txt kind="title" role="heading" style={styles.title}>
               {title}
             </Txt>
-            <RoundButton icon="close" label={t('common.close')} style={sheet.close} onPress={onClose} />
+            <RoundButton icon="close" label={t('common.close')} style={styles.close} onPress={onClose} />
           </Row>
           <FailureSlot />
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[sheet.content, { paddingBottom: insets.bottom + SPACE.xl }]}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.xl }]}
           >
             {children}
           </ScrollView>

@@ -1,27 +1,27 @@
 import { useWords } from '@/hooks/use-words';
 import { Block } from './bare';
-import { ROUND, SPACE, themed } from './tokens';
+import { RADIUS, SPACE, makeStyles } from './tokens';
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   stack: { gap: SPACE.m },
-  card: { flexDirection: 'row', gap: SPACE.m, padding: SPACE.m, borderRadius: ROUND.l, backgroundColor: colors.card },
-  thumbnail: { width: 64, height: 64, borderRadius: ROUND.m, backgroundColor: colors.inset },
+  card: { flexDirection: 'row', gap: SPACE.m, padding: SPACE.m, borderRadius: RADIUS.l, backgroundColor: colors.card },
+  thumbnail: { width: 64, height: 64, borderRadius: RADIUS.m, backgroundColor: colors.inset },
   lines: { flex: 1, justifyContent: 'center', gap: SPACE.s },
-  line: { height: 14, width: '70%', borderRadius: ROUND.xs, backgroundColor: colors.inset },
+  line: { height: 14, width: '70%', borderRadius: RADIUS.xs, backgroundColor: colors.inset },
   short: { width: '40%' },
 }));
 
 export function LoadingRows({ rows = 5 }: { rows?: number }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   return (
-    <Block accessible role="progressbar" aria-label={t('common.loading')} style={sheet.stack}>
+    <Block accessible role="progressbar" aria-label={t('common.loading')} style={styles.stack}>
       {Array.from({ length: rows }, (_, at) => (
-        <Block key={at} style={sheet.card}>
-          <Block style={sheet.thumbnail} />
-          <Block style={sheet.lines}>
-            <Block style={sheet.line} />
-            <Block style={[sheet.line, sheet.short]} />
+        <Block key={at} style={styles.card}>
+          <Block style={styles.thumbnail} />
+          <Block style={styles.lines}>
+            <Block style={styles.line} />
+            <Block style={[styles.line, styles.short]} />
           </Block>
         </Block>
       ))}

@@ -1,15 +1,15 @@
 import { QUANTITY, within } from '@doors/domain';
 import type { ReactNode } from 'react';
 import { useWords } from '@/hooks/use-words';
-import { feel } from '@/services/device/haptics';
+import { haptics } from '@/services/device/haptics';
 import { RoundButton } from './buttons';
 import { Row } from './surfaces';
 import { toast } from './toast';
-import { ROUND, themed } from './tokens';
+import { RADIUS, makeStyles } from './tokens';
 import { Txt } from './txt';
 
-const useSheet = themed((colors) => ({
-  stepper: { gap: 0, borderRadius: ROUND.m, backgroundColor: colors.inset },
+const useStyles = makeStyles((colors) => ({
+  stepper: { gap: 0, borderRadius: RADIUS.m, backgroundColor: colors.inset },
   step: { backgroundColor: 'transparent' },
   count: { minWidth: 26 },
 }));
@@ -23,12 +23,12 @@ interface StepperProps {
 }
 
 export function Stepper({ label, down, up, children }: StepperProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   return (
-    <Row role="group" aria-label={label} style={sheet.stepper}>
-      <RoundButton icon="remove" style={sheet.step} {...down} />
+    <Row role="group" aria-label={label} style={styles.stepper}>
+      <RoundButton icon="remove" style={styles.step} {...down} />
       {children}
-      <RoundButton icon="add" style={sheet.step} {...up} />
+      <RoundButton icon="add" style={styles.step} {...up} />
     </Row>
   );
 }
@@ -40,11 +40,11 @@ interface QuantityProps {
 }
 
 export function QuantityStepper({ value, onChange, disabled }: QuantityProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t, fault } = useWords();
   const step = (by: number) => {
     if (!within(value + by, QUANTITY)) return toast({ text: fault('quantity_range') ?? '', tone: 'bad' });
-    feel.choice();
+    haptics.choice();
     onChange(value + by);
   };
   return (
@@ -53,7 +53,7 @@ export function QuantityStepper({ value, onChange, disabled }: QuantityProps) {
       down={{ label: t('common.fewer'), disabled: disabled || value <= QUANTITY.min, onPress: () => step(-1) }}
       up={{ label: t('common.more'), disabled, onPress: () => step(1) }}
     >
-      <Txt kind="strong" center testID="quantity" aria-live="polite" style={sheet.count}>
+      <Txt kind="strong" center testID="quantity" aria-live="polite" style={styles.count}>
         {value}
       </Txt>
     </Stepper>

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { Block, type BlockProps } from './bare';
-import { Glyph, type GlyphName } from './glyph';
+import { Icon, type IconName } from './icon';
 import { Press } from './press';
-import { ROUND, SPACE, themed } from './tokens';
+import { RADIUS, SPACE, makeStyles } from './tokens';
 import { Txt } from './txt';
 
-const useSheet = themed((colors) => ({
-  panel: { backgroundColor: colors.card, borderRadius: ROUND.l, padding: SPACE.l, gap: SPACE.m },
+const useStyles = makeStyles((colors) => ({
+  panel: { backgroundColor: colors.card, borderRadius: RADIUS.l, padding: SPACE.l, gap: SPACE.m },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s },
   listRow: { flexDirection: 'row', alignItems: 'center', padding: SPACE.m },
   grow: { flex: 1, gap: 2 },
@@ -19,9 +19,9 @@ const useSheet = themed((colors) => ({
     gap: SPACE.xs,
     paddingHorizontal: 10,
     paddingVertical: SPACE.xs,
-    borderRadius: ROUND.pill,
+    borderRadius: RADIUS.pill,
   },
-  note: { alignItems: 'flex-start', padding: SPACE.m, borderRadius: ROUND.m },
+  note: { alignItems: 'flex-start', padding: SPACE.m, borderRadius: RADIUS.m },
   accent: { backgroundColor: colors.wash },
   notice: { backgroundColor: colors.notice },
   neutral: { backgroundColor: colors.inset },
@@ -33,33 +33,33 @@ const INKS = { accent: 'onWash', notice: 'onNotice', neutral: 'inkSecond', good:
 export type Tone = keyof typeof INKS;
 
 /** A flat rounded card. */
-export const Panel = ({ style, ...view }: BlockProps) => <Block {...view} style={[useSheet().panel, style]} />;
+export const Card = ({ style, ...view }: BlockProps) => <Block {...view} style={[useStyles().panel, style]} />;
 
-export const Row = ({ style, ...view }: BlockProps) => <Block {...view} style={[useSheet().row, style]} />;
+export const Row = ({ style, ...view }: BlockProps) => <Block {...view} style={[useStyles().row, style]} />;
 
-export const Rule = () => <Block style={useSheet().rule} />;
+export const Divider = () => <Block style={useStyles().rule} />;
 
 /** A caption on the left and its value on the right; a long value drops to its own line. */
 export function Fact({ label, value, strong }: { label: string; value: string; strong?: boolean }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   return (
-    <Block accessible style={sheet.fact}>
-      <Txt kind={strong ? 'heading' : 'small'} color={strong ? 'ink' : 'inkSecond'} style={sheet.factLabel}>
+    <Block accessible style={styles.fact}>
+      <Txt kind={strong ? 'heading' : 'small'} color={strong ? 'ink' : 'inkSecond'} style={styles.factLabel}>
         {label}
       </Txt>
-      <Txt kind={strong ? 'heading' : 'small'} style={sheet.factValue}>
+      <Txt kind={strong ? 'heading' : 'small'} style={styles.factValue}>
         {value}
       </Txt>
     </Block>
   );
 }
 
-export function Tag({ label, tone = 'accent', icon }: { label: string; tone?: Tone; icon?: GlyphName }) {
-  const sheet = useSheet();
+export function Tag({ label, tone = 'accent', icon }: { label: string; tone?: Tone; icon?: IconName }) {
+  const styles = useStyles();
   return (
-    <Row style={[sheet.tag, sheet[tone]]}>
-      {icon && <Glyph name={icon} size={14} color={INKS[tone]} />}
-      <Txt kind="tag" color={INKS[tone]} style={sheet.factLabel}>
+    <Row style={[styles.tag, styles[tone]]}>
+      {icon && <Icon name={icon} size={14} color={INKS[tone]} />}
+      <Txt kind="tag" color={INKS[tone]} style={styles.factLabel}>
         {label}
       </Txt>
     </Row>
@@ -69,17 +69,17 @@ export function Tag({ label, tone = 'accent', icon }: { label: string; tone?: To
 interface NoteProps {
   text: string;
   tone?: Tone;
-  icon?: GlyphName;
+  icon?: IconName;
   children?: ReactNode;
 }
 
 /** A tinted message, with any action as its child. */
 export function Note({ text, tone = 'notice', icon = 'information-circle', children }: NoteProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   return (
-    <Row role={tone === 'bad' ? 'alert' : undefined} aria-live="polite" style={[sheet.note, sheet[tone]]}>
-      <Glyph name={icon} size={19} color={INKS[tone]} />
-      <Block style={[sheet.grow, { alignItems: 'flex-start' }]}>
+    <Row role={tone === 'bad' ? 'alert' : undefined} aria-live="polite" style={[styles.note, styles[tone]]}>
+      <Icon name={icon} size={19} color={INKS[tone]} />
+      <Block style={[styles.grow, { alignItems: 'flex-start' }]}>
         <Txt kind="small" color={INKS[tone]}>
           {text}
         </Txt>
@@ -100,11 +100,11 @@ interface ListRowProps {
 
 /** A card that leads to another screen. */
 export function ListRow({ lead, title, detail, children, onPress }: ListRowProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   return (
-    <Press onPress={onPress} style={[sheet.panel, sheet.listRow]}>
+    <Press onPress={onPress} style={[styles.panel, styles.listRow]}>
       {lead}
-      <Block style={sheet.grow}>
+      <Block style={styles.grow}>
         <Txt kind="strong">{title}</Txt>
         {detail ? (
           <Txt kind="small" color="inkSecond">
@@ -113,7 +113,7 @@ export function ListRow({ lead, title, detail, children, onPress }: ListRowProps
         ) : null}
         {children}
       </Block>
-      <Glyph name="chevron-forward" size={18} color="inkFaint" />
+      <Icon name="chevron-forward" size={18} color="inkFaint" />
     </Press>
   );
 }

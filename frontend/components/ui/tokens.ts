@@ -4,7 +4,7 @@ import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, huge: 40 } as const;
 export const GUTTER = SPACE.l;
-export const ROUND = { xs: 6, s: 10, m: 16, l: 24, xl: 32, pill: 999 } as const;
+export const RADIUS = { xs: 6, s: 10, m: 16, l: 24, xl: 32, pill: 999 } as const;
 export const TARGET = 44;
 
 /** On a tablet or a desktop the app is a column this wide. */
@@ -16,19 +16,19 @@ export const SELF_CONTAINED = {
   ...Platform.select<object>({ web: { contain: 'strict' } }),
 };
 
-export const FACES = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
+export const FONTS = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
 
 export const TYPE = StyleSheet.create({
-  display: { fontFamily: FACES.bold, fontSize: 34, lineHeight: 41, letterSpacing: -0.6 },
-  headline: { fontFamily: FACES.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
-  title: { fontFamily: FACES.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
-  heading: { fontFamily: FACES.semibold, fontSize: 17, lineHeight: 22 },
-  body: { fontFamily: FACES.regular, fontSize: 16, lineHeight: 23 },
-  strong: { fontFamily: FACES.semibold, fontSize: 16, lineHeight: 22 },
-  small: { fontFamily: FACES.regular, fontSize: 14, lineHeight: 19 },
-  label: { fontFamily: FACES.semibold, fontSize: 14, lineHeight: 19 },
-  caption: { fontFamily: FACES.regular, fontSize: 13, lineHeight: 17 },
-  tag: { fontFamily: FACES.semibold, fontSize: 13, lineHeight: 17 },
+  display: { fontFamily: FONTS.bold, fontSize: 34, lineHeight: 41, letterSpacing: -0.6 },
+  headline: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
+  title: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
+  heading: { fontFamily: FONTS.semibold, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 23 },
+  strong: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  small: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 19 },
+  label: { fontFamily: FONTS.semibold, fontSize: 14, lineHeight: 19 },
+  caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 17 },
+  tag: { fontFamily: FONTS.semibold, fontSize: 13, lineHeight: 17 },
 });
 
 /** For icons on tinted tiles, never for text. */
@@ -46,12 +46,12 @@ export const SchemeContext = createContext<Scheme>('light');
 export const usePalette = (): Palette => PALETTES[useContext(SchemeContext)];
 
 /** Makes a hook that gives these styles in the current theme. */
-export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
+export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   make: (colors: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ) {
   const sheets: Partial<Record<Scheme, Styles>> = {};
   const sheetFor = (scheme: Scheme) => (sheets[scheme] ??= StyleSheet.create(make(PALETTES[scheme])));
-  return function useSheet(): Styles {
+  return function useStyles(): Styles {
     return sheetFor(useContext(SchemeContext));
   };
 }

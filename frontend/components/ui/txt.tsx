@@ -1,7 +1,7 @@
 import type { Palette } from '@doors/domain';
 import { StyleSheet, type TextStyle } from 'react-native';
 import { Phrase, type PhraseProps } from './bare';
-import { themed, TYPE } from './tokens';
+import { makeStyles, TYPE } from './tokens';
 
 interface TxtProps extends PhraseProps {
   kind?: keyof typeof TYPE;
@@ -9,7 +9,7 @@ interface TxtProps extends PhraseProps {
   center?: boolean;
 }
 
-const useInks = themed(
+const useInks = makeStyles(
   (colors) =>
     Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
       keyof Palette,
@@ -17,11 +17,11 @@ const useInks = themed(
     >,
 );
 
-const sheet = StyleSheet.create({ center: { textAlign: 'center' } });
+const styles = StyleSheet.create({ center: { textAlign: 'center' } });
 
 export function Txt({ kind = 'body', color = 'ink', center, style, ...text }: TxtProps) {
   const inks = useInks();
   return (
-    <Phrase maxFontSizeMultiplier={2} {...text} style={[TYPE[kind], inks[color], center && sheet.center, style]} />
+    <Phrase maxFontSizeMultiplier={2} {...text} style={[TYPE[kind], inks[color], center && styles.center, style]} />
   );
 }

@@ -1,4 +1,4 @@
 const still = () => undefined;
 
 /** A page does not buzz. */
-export const feel = { choice: still, success: still, error: still };
+export const haptics = { choice: still, success: still, error: still };

@@ -1,7 +1,7 @@
 import { z } from '@doors/domain';
 import type { CookieOptions, Request, RequestHandler } from 'express';
 import { SESSION_COOKIE, tokenOf } from '../../middleware/admin/guards';
-import { parseOrRefuse } from '../../refusal';
+import { parseOrThrow } from '../../http-error';
 import { SESSION_MS, type StaffSessions } from '../../services/admin/sessions';
 
 const signInSchema = z.object({ password: z.string() });
@@ -15,7 +15,7 @@ export function sessionController(sessions: StaffSessions, publicUrl: string) {
   });
 
   const signIn: RequestHandler = async (req, res) => {
-    const token = await sessions.open(parseOrRefuse(signInSchema, req.body).password);
+    const token = await sessions.open(parseOrThrow(signInSchema, req.body).password);
     res.cookie(SESSION_COOKIE, token, { ...cookieFor(req), maxAge: SESSION_MS }).json({ signedIn: true });
   };
 

@@ -1,7 +1,7 @@
 import { UPLOAD_LIMITS } from '@doors/domain';
 import type { RequestHandler } from 'express';
 import multer from 'multer';
-import { codeOf, Refusal } from '../../refusal';
+import { codeOf, HttpError } from '../../http-error';
 
 const parse = multer({ limits: { fileSize: UPLOAD_LIMITS.bytes, files: 1, fields: 0 } }).single('file');
 
@@ -12,8 +12,8 @@ export const fileBody: RequestHandler = (req, res, next) => {
     const tooLarge = codeOf(error) === 'LIMIT_FILE_SIZE';
     next(
       tooLarge
-        ? new Refusal(413, 'too_large', { file: 'too_big' })
-        : new Refusal(400, 'bad_request', { file: 'invalid' }),
+        ? new HttpError(413, 'too_large', { file: 'too_big' })
+        : new HttpError(400, 'bad_request', { file: 'invalid' }),
     );
   });
 };

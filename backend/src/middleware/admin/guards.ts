@@ -1,6 +1,6 @@
 import type { Request, RequestHandler } from 'express';
 import { rateLimit } from 'express-rate-limit';
-import { Refusal } from '../../refusal';
+import { HttpError } from '../../http-error';
 import type { StaffSessions } from '../../services/admin/sessions';
 
 export const SESSION_COOKIE = 'staff_session';
@@ -13,7 +13,7 @@ export const tokenOf = (req: Request): string => {
 export const staffOnly =
   (sessions: StaffSessions): RequestHandler =>
   (req, _res, next) =>
-    next(sessions.isOpen(tokenOf(req)) ? undefined : new Refusal(401, 'unauthorized'));
+    next(sessions.isOpen(tokenOf(req)) ? undefined : new HttpError(401, 'unauthorized'));
 
 function isOwn(req: Request, publicUrl: string): boolean {
   const origin = req.get('Origin');
@@ -27,7 +27,7 @@ export const ownOriginWrites =
   (publicUrl: string): RequestHandler =>
   (req, _res, next) => {
     const reads = req.method === 'GET' || req.method === 'HEAD';
-    next(reads || isOwn(req, publicUrl) ? undefined : new Refusal(403, 'wrong_origin'));
+    next(reads || isOwn(req, publicUrl) ? undefined : new HttpError(403, 'wrong_origin'));
   };
 
 /** Ten wrong passwords in five minutes from one address. No setting turns it off. */
@@ -41,5 +41,5 @@ export const signInLimit = (): RequestHandler =>
     standardHeaders: true,
     legacyHeaders: false,
     validate: { xForwardedForHeader: false, forwardedHeader: false },
-    handler: (_req, _res, next) => next(new Refusal(429, 'too_many_requests')),
+    handler: (_req, _res, next) => next(new HttpError(429, 'too_many_requests')),
   });

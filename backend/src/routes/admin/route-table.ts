@@ -3,14 +3,14 @@ import type { RequestHandler } from 'express';
 import { answerWith } from '../../controllers/admin/answer';
 import { fileBody } from '../../middleware/admin/file-body';
 import { jsonBody } from '../../middleware/json-body';
-import { parseOrRefuse, Refusal } from '../../refusal';
+import { parseOrThrow, HttpError } from '../../http-error';
 import type { Services } from '../../services';
 import { catalogEdits } from '../../services/admin/catalog-edits';
 import { findLeafDesigns, findRecords } from '../../services/admin/catalog-lists';
 import { staffInbox } from '../../services/admin/inbox';
 import { flag } from '../../services/admin/list-query';
 import { overviewOf } from '../../services/admin/overview';
-import { found } from '../../services/admin/refusals';
+import { found } from '../../services/admin/checks';
 import { removeSamples } from '../../services/admin/samples';
 import { storeSwatch, storeUpload } from '../../services/admin/uploads';
 
@@ -42,7 +42,7 @@ function catalogRoutes(services: Services): RouteTable {
     table[`/${list}/:id`] = {
       get: answerWith(({ id }) => found(catalog.get(list, id))),
       put: [jsonBody, answerWith(({ id, body }) => edits.update(list, id, body))],
-      delete: answerWith(({ id, query }) => edits.remove(list, id, parseOrRefuse(deleteQuerySchema, query).detach)),
+      delete: answerWith(({ id, query }) => edits.remove(list, id, parseOrThrow(deleteQuerySchema, query).detach)),
     };
   }
   return table;
@@ -52,7 +52,7 @@ function inboxRoutes(services: Services): RouteTable {
   const { orders, feedback, mail } = services;
   const inbox = staffInbox(services);
   const retry = (id?: string) => {
-    if (!mail.retry(id)) throw new Refusal(404, 'not_found');
+    if (!mail.retry(id)) throw new HttpError(404, 'not_found');
     return { unsentMail: mail.unsent() };
   };
   return {

@@ -1,7 +1,7 @@
 import {
   drawDoor,
   lookOf,
-  mendDoor,
+  reconcileDoor,
   type CatalogIndex,
   type DoorChoice,
   type DoorLook,
@@ -26,7 +26,7 @@ const PORTRAIT = { width: 640, height: 800 };
 const CLOSE_UP = { scale: 0.6, floorY: 1300 };
 
 export function lookWith(model: DoorModel, index: OptionIndex, wanted?: Partial<DoorChoice>): DoorLook {
-  const door = mendDoor(model, index, wanted);
+  const door = reconcileDoor(model, index, wanted);
   if (!door) throw new Error(`The sample model ${model.id} cannot be ordered.`);
   return lookOf(door);
 }

@@ -1,4 +1,4 @@
-import { claimDate, claimsOf, indexById, linkageOf, systemFiguresSchema, type DraftLists } from '@doors/domain';
+import { moscowDate, claimsOf, indexById, linkageOf, systemFiguresSchema, type DraftLists } from '@doors/domain';
 import { inBatches } from '../batches';
 import { lookWith } from '../doors/gallery';
 import type { SampleKit } from '../kit';
@@ -28,7 +28,7 @@ export function sampleSystems({
       const figures = systemFiguresSchema.parse(system.figures);
       const linkage = linkageOf({ movement: system.mechanism, figures }, shownWith.widthMm);
       const pictures = await paintSystem(linkage, { ...lookWith(model, index), widthMm: linkage.widthMm }, readMedia);
-      const { patented, tested } = claimsOf(system, claimDate());
+      const { patented, tested } = claimsOf(system, moscowDate());
       return {
         ...system,
         figures,

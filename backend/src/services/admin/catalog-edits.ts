@@ -9,11 +9,11 @@ import {
 } from '@doors/domain';
 import { randomBytes } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { parseOrRefuse, Refusal } from '../../refusal';
+import { parseOrThrow, HttpError } from '../../http-error';
 import type { Services } from '../index';
 import { modelsOffering } from './catalog-lists';
 import { applyRules, fileFaults } from './record-rules';
-import { found, inUse, refuseFaults, requireCurrent } from './refusals';
+import { found, inUse, throwIfFaults, requireCurrent } from './checks';
 
 const anyRecord = z.record(z.string(), z.unknown());
 
@@ -24,8 +24,8 @@ const RESERVED_ID = 'create';
 export function catalogEdits({ catalog, media }: Services) {
   function checked<L extends ListName>(list: L, fields: object, stored?: RecordOf<L>): RecordOf<L> {
     const given = { ...fields, isSample: false, patented: false, tested: false };
-    const record = parseOrRefuse(LIST_SCHEMAS[list], given) as RecordOf<L>;
-    refuseFaults(fileFaults(record, stored, media));
+    const record = parseOrThrow(LIST_SCHEMAS[list], given) as RecordOf<L>;
+    throwIfFaults(fileFaults(record, stored, media));
     return applyRules(list, record, catalog);
   }
 
@@ -42,18 +42,18 @@ export function catalogEdits({ catalog, media }: Services) {
 
   return {
     create(list: ListName, body: unknown) {
-      const fields = parseOrRefuse(anyRecord, body);
+      const fields = parseOrThrow(anyRecord, body);
       const id = fields.id ?? randomBytes(8).toString('hex');
-      if (id === RESERVED_ID) refuseFaults({ id: 'invalid' });
-      if (typeof id === 'string' && catalog.get(list, id)) throw new Refusal(409, 'conflict', { id: 'invalid' });
+      if (id === RESERVED_ID) throwIfFaults({ id: 'invalid' });
+      if (typeof id === 'string' && catalog.get(list, id)) throw new HttpError(409, 'conflict', { id: 'invalid' });
       return catalog.put(list, checked(list, { ...fields, id, updatedAt: new Date().toISOString() }));
     },
 
     /** A sample that is changed becomes the staff's own; one that is saved as it was stays a sample. */
     update(list: ListName, id: string, body: unknown) {
       const stored = found(catalog.get(list, id));
-      const fields = parseOrRefuse(anyRecord, body);
-      if ((fields.id ?? id) !== id) refuseFaults({ id: 'invalid' });
+      const fields = parseOrThrow(anyRecord, body);
+      if ((fields.id ?? id) !== id) throwIfFaults({ id: 'invalid' });
       requireCurrent(stored, fields.updatedAt);
       const record = checked(list, { ...fields, id }, stored);
       return isDeepStrictEqual({ ...record, isSample: stored.isSample }, { ...stored })
@@ -72,9 +72,9 @@ export function catalogEdits({ catalog, media }: Services) {
     },
 
     updateSettings(body: unknown) {
-      const fields = parseOrRefuse(anyRecord, body);
+      const fields = parseOrThrow(anyRecord, body);
       requireCurrent(catalog.settings, fields.updatedAt);
-      catalog.write({ settings: parseOrRefuse(shopSettingsSchema, fields) });
+      catalog.write({ settings: parseOrThrow(shopSettingsSchema, fields) });
       return catalog.settings;
     },
   };

@@ -9,10 +9,10 @@ import {
   type LeafDesign,
   type ListName,
 } from '@doors/domain';
-import { parseOrRefuse } from '../../refusal';
+import { parseOrThrow } from '../../http-error';
 import type { CatalogService } from '../catalog';
 import { flag, listQuerySchema, pageOf, wordsOf } from './list-query';
-import { refuseFaults } from './refusals';
+import { throwIfFaults } from './checks';
 
 type Fields = Record<string, unknown>;
 
@@ -44,10 +44,10 @@ function compare(a: unknown, b: unknown): number {
 const offersOption = (model: DoorModel, id: string) => OPTION_KINDS.some((kind) => model[`${kind}Ids`].includes(id));
 
 export function findRecords(catalog: CatalogService, list: ListName, rawQuery: unknown) {
-  const query = parseOrRefuse(catalogQuerySchema, rawQuery);
+  const query = parseOrThrow(catalogQuerySchema, rawQuery);
   const { sort, order, optionId } = query;
-  if (sort !== undefined && !Object.hasOwn(LIST_SCHEMAS[list].shape, sort)) refuseFaults({ sort: 'invalid' });
-  const filters = Object.entries(parseOrRefuse(FILTERS[list] ?? z.object({}), rawQuery));
+  if (sort !== undefined && !Object.hasOwn(LIST_SCHEMAS[list].shape, sort)) throwIfFaults({ sort: 'invalid' });
+  const filters = Object.entries(parseOrThrow(FILTERS[list] ?? z.object({}), rawQuery));
   const words = wordsOf(query.q);
 
   const source = list === 'models' && optionId ? modelsOffering(catalog, optionId) : catalog.list(list);
@@ -66,7 +66,7 @@ export const modelsOffering = (catalog: CatalogService, optionId: string) =>
 
 /** Each relief with its panes once, under the first model that has it. */
 export function findLeafDesigns(catalog: CatalogService, rawQuery: unknown) {
-  const query = parseOrRefuse(listQuerySchema, rawQuery);
+  const query = parseOrThrow(listQuerySchema, rawQuery);
   const designs = new Map<string, LeafDesign>();
   for (const { id, name, reliefUrl, panes } of catalog.list('models')) {
     const key = JSON.stringify([reliefUrl, panes]);

@@ -1,7 +1,7 @@
 import { UPLOAD_LIMITS, type ErrorCode, type UploadPurpose } from '@doors/domain';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
-import { messageOf, Refusal } from '../../refusal';
+import { messageOf, HttpError } from '../../http-error';
 
 export { makeSwatch } from '../../pictures/swatch';
 
@@ -11,7 +11,7 @@ const LONGEST_SIDE: Record<UploadPurpose, number> = { picture: 1600, layer: 1600
 const FORMATS = ['jpeg', 'png', 'webp', 'tiff', 'gif', 'heif'];
 
 function refuse(code: ErrorCode): never {
-  throw new Refusal(422, code, { file: 'invalid' });
+  throw new HttpError(422, code, { file: 'invalid' });
 }
 
 /** The picture as upright sRGB WebP, with its transparency and none of its metadata. */

@@ -1,9 +1,9 @@
 import { FEEDBACK_TOPICS, NEXT_STATUSES, normalisePhone, SERVER_STATUSES, z, type StaffOrder } from '@doors/domain';
 import { inboxTables, type InboxPage } from '../../db/admin/inbox';
-import { parseOrRefuse, Refusal } from '../../refusal';
+import { parseOrThrow, HttpError } from '../../http-error';
 import type { Services } from '../index';
 import { listQuerySchema, wordsOf } from './list-query';
-import { found, requireCurrent } from './refusals';
+import { found, requireCurrent } from './checks';
 
 const DEFAULT_PAGE_SIZE = 100;
 
@@ -30,7 +30,7 @@ function termsOf(q: string): string[][] {
 }
 
 function readQuery(rawQuery: unknown) {
-  const { q, page, perPage = DEFAULT_PAGE_SIZE, order, ...filters } = parseOrRefuse(inboxQuerySchema, rawQuery);
+  const { q, page, perPage = DEFAULT_PAGE_SIZE, order, ...filters } = parseOrThrow(inboxQuerySchema, rawQuery);
   const window: InboxPage = { offset: (page - 1) * perPage, limit: perPage, order, terms: termsOf(q) };
   return { window, ...filters };
 }
@@ -44,7 +44,7 @@ export function staffInbox({ db, orders, feedback }: Services) {
     // The steps only lead forward, so a bare `{status}` can undo nobody's work.
     if (updatedAt !== undefined) requireCurrent(order, updatedAt);
     if (status === order.status) return order;
-    if (!NEXT_STATUSES[order.status].includes(status)) throw new Refusal(422, 'status_step', { status: 'invalid' });
+    if (!NEXT_STATUSES[order.status].includes(status)) throw new HttpError(422, 'status_step', { status: 'invalid' });
     const at = new Date(Math.max(Date.now(), Date.parse(order.updatedAt) + 1)).toISOString();
     tables.moveOrder(id, { status, at }, order.history);
     return found(orders.find(id));
@@ -72,7 +72,7 @@ export function staffInbox({ db, orders, feedback }: Services) {
       const { window, state } = readQuery(rawQuery);
       return tables.mail(window, state);
     },
-    moveOrder: (id: string, body: unknown) => db.commit(() => move(id, parseOrRefuse(moveSchema, body))),
+    moveOrder: (id: string, body: unknown) => db.commit(() => move(id, parseOrThrow(moveSchema, body))),
     eraseOrder: eraser('order', orders.find),
     eraseFeedback: eraser('feedback', feedback.find),
   };

@@ -1,10 +1,10 @@
-import { claimDate, collectionsOf, expiresSoon, type StaffOverview } from '@doors/domain';
+import { moscowDate, collectionsOf, expiresSoon, type StaffOverview } from '@doors/domain';
 import { inboxTables } from '../../db/admin/inbox';
 import type { Services } from '../index';
 import { planSampleRemoval } from './samples';
 
 export async function overviewOf({ config, catalog, mail, db }: Services): Promise<StaffOverview> {
-  const today = claimDate();
+  const today = moscowDate();
   return {
     smtpConfigured: config.smtp !== null,
     unsentMail: mail.unsent(),

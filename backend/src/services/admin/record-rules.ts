@@ -14,7 +14,7 @@ import {
 import type { CatalogService } from '../catalog';
 import type { MediaStore } from '../media';
 import { modelsOffering } from './catalog-lists';
-import { inUse, refuseFaults } from './refusals';
+import { inUse, throwIfFaults } from './checks';
 
 /** Gives the record as it is to be stored, or refuses it. */
 type Rule<L extends ListName> = (record: RecordOf<L>, catalog: CatalogService) => RecordOf<L>;
@@ -42,7 +42,7 @@ function keepSampleMarks(system: DoorSystem, catalog: CatalogService): DoorSyste
 
 const RULES: { [L in ListName]?: Rule<L> } = {
   models(model, catalog) {
-    refuseFaults(modelSaveFaults(model, catalog.index));
+    throwIfFaults(modelSaveFaults(model, catalog.index));
     const sizes = model.standardSizes;
     return {
       ...model,
@@ -64,12 +64,12 @@ const RULES: { [L in ListName]?: Rule<L> } = {
   },
 
   products(product, catalog) {
-    if (!catalog.get('categories', product.categoryId)) refuseFaults({ categoryId: 'category_unknown' });
+    if (!catalog.get('categories', product.categoryId)) throwIfFaults({ categoryId: 'category_unknown' });
     return product;
   },
 
   doorSystems(system, catalog) {
-    refuseFaults(systemSaveFaults(system));
+    throwIfFaults(systemSaveFaults(system));
     const stored = catalog.get('doorSystems', system.id);
     // The catalog works the badges out from the records as it stores them.
     return {

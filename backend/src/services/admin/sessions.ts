@@ -1,7 +1,7 @@
 import jwt from 'jsonwebtoken';
 import { createSecretKey, randomUUID } from 'node:crypto';
 import { readStaff, writeStaff, type StaffRecord } from '../../db/admin/staff-record';
-import { Refusal } from '../../refusal';
+import { HttpError } from '../../http-error';
 import type { Services } from '../index';
 import { matchesHash } from './password';
 
@@ -25,7 +25,7 @@ export function staffSessions({ meta, db }: Services) {
     /** Gives a token. Its secret is read with the hash, so a reset during the comparison voids it too. */
     async open(password: string): Promise<string> {
       const staff = readStaff(meta);
-      if (!staff || !(await matchesHash(password, staff.passwordHash))) throw new Refusal(401, 'wrong_password');
+      if (!staff || !(await matchesHash(password, staff.passwordHash))) throw new HttpError(401, 'wrong_password');
       return jwt.sign({}, keyOf(staff), { jwtid: randomUUID(), expiresIn: SESSION_MS / 1000 });
     },
 

@@ -1,8 +1,8 @@
 import { mediaUrl, OPTION_KINDS, UPLOAD_PURPOSES, z, type UploadReply } from '@doors/domain';
-import { parseOrRefuse, Refusal } from '../../refusal';
+import { parseOrThrow, HttpError } from '../../http-error';
 import type { MediaStore } from '../media';
 import { fileFaults } from './record-rules';
-import { refuseFaults } from './refusals';
+import { throwIfFaults } from './checks';
 
 /** sharp and the PDF reader are slow to load, and most runs of the server need neither. */
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- Jest runs `import()` only under an experimental flag.
@@ -16,8 +16,8 @@ export async function storeUpload(
   bytes: Buffer | undefined,
   rawQuery: unknown,
 ): Promise<UploadReply> {
-  const { purpose } = parseOrRefuse(uploadQuerySchema, rawQuery);
-  if (!bytes?.length) throw new Refusal(422, 'upload_missing', { file: 'required' });
+  const { purpose } = parseOrThrow(uploadQuerySchema, rawQuery);
+  if (!bytes?.length) throw new HttpError(422, 'upload_missing', { file: 'required' });
   const { checkPdf, recodePicture } = decoding();
   if (purpose === 'document' && bytes.toString('latin1', 0, 5) === '%PDF-') {
     await checkPdf(bytes);
@@ -27,8 +27,8 @@ export async function storeUpload(
 }
 
 export async function storeSwatch(media: MediaStore, body: unknown): Promise<UploadReply> {
-  const request = parseOrRefuse(swatchRequestSchema, body);
-  refuseFaults(fileFaults(request, undefined, media));
+  const request = parseOrThrow(swatchRequestSchema, body);
+  throwIfFaults(fileFaults(request, undefined, media));
   const { makeSwatch } = decoding();
   return {
     url: await media.saveMedia(await makeSwatch(await media.readMedia(request.layerUrl), request.kind), 'webp'),

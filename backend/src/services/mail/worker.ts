@@ -1,9 +1,9 @@
 import type { Connection } from '../../db/connection';
 import { mailTable } from '../../db/mail';
 import type { MailRow } from '../../db/tables';
-import { codeOf, messageOf } from '../../refusal';
+import { codeOf, messageOf } from '../../http-error';
 
-export interface Courier {
+export interface MailSender {
   /** Resolves to false if what the message is about has been deleted. */
   deliver(mail: MailRow): Promise<boolean>;
   close(): void;
@@ -22,7 +22,7 @@ const OUTAGE = /^E(CONNECTION|SOCKET|TIMEDOUT|DNS|TLS|AUTH|NOAUTH|PROTOCOL|PROXY
 /** Sends the queued e-mails one at a time, each until it gets through. All its state is in the `mail` table. */
 export class MailWorker {
   private readonly table: ReturnType<typeof mailTable>;
-  private courier: Courier | null = null;
+  private mailSender: MailSender | null = null;
   private running: Promise<void> | null = null;
   private rest: { end: () => void; idle: boolean } | null = null;
   private outages = 0;
@@ -39,9 +39,9 @@ export class MailWorker {
     return this.table.unsent();
   }
 
-  start(courier: Courier): void {
-    this.courier = courier;
-    this.running = this.work(courier);
+  start(mailSender: MailSender): void {
+    this.mailSender = mailSender;
+    this.running = this.work(mailSender);
   }
 
   /** Says that an e-mail has been queued. It does not cut short the wait for a mail server that is down. */
@@ -59,28 +59,28 @@ export class MailWorker {
 
   /** Lets the e-mail in hand finish, so that it is not sent twice. */
   async stop(): Promise<void> {
-    const { courier } = this;
-    this.courier = null;
+    const { mailSender } = this;
+    this.mailSender = null;
     this.rest?.end();
     await this.running;
-    courier?.close();
+    mailSender?.close();
   }
 
-  private async work(courier: Courier): Promise<void> {
+  private async work(mailSender: MailSender): Promise<void> {
     // A restart often follows mended mail settings, so nothing waits out its delay.
     await this.db.commit(() => this.table.hasten(new Date().toISOString())).catch(() => undefined);
-    while (this.courier === courier) {
+    while (this.mailSender === mailSender) {
       const mail = this.table.earliest();
       const wait = mail ? Date.parse(mail.next_attempt_at) - Date.now() : LONGEST_MESSAGE_DELAY_MS;
       // No delay is longer than the longest, unless the clock has been set back.
-      if (mail && (wait <= 0 || wait > LONGEST_MESSAGE_DELAY_MS)) await this.attempt(courier, mail);
+      if (mail && (wait <= 0 || wait > LONGEST_MESSAGE_DELAY_MS)) await this.attempt(mailSender, mail);
       else await this.pause(wait, true);
     }
   }
 
-  private async attempt(courier: Courier, mail: MailRow): Promise<void> {
+  private async attempt(mailSender: MailSender, mail: MailRow): Promise<void> {
     try {
-      const sent = await courier.deliver(mail);
+      const sent = await mailSender.deliver(mail);
       this.outages = 0;
       await this.record(() => (sent ? this.table.markSent(mail.id) : this.table.remove(mail.id)));
     } catch (error) {
@@ -100,14 +100,14 @@ export class MailWorker {
         return;
       } catch (error) {
         this.log(`The mail queue cannot be written: ${messageOf(error)}`);
-        if (!this.courier) return;
+        if (!this.mailSender) return;
         await this.pause(delayAfter(failures, LONGEST_OUTAGE_DELAY_MS), false);
       }
     }
   }
 
   private pause(ms: number, idle: boolean): Promise<void> {
-    if (!this.courier) return Promise.resolve();
+    if (!this.mailSender) return Promise.resolve();
     return new Promise((resolve) => {
       const end = () => {
         clearTimeout(timer);

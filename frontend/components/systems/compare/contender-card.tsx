@@ -1,10 +1,10 @@
 import { formatSize, type Appraisal } from '@doors/domain';
 import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Glyph, GlyphTile } from '@/components/ui/glyph';
+import { Icon, IconTile } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
-import { Panel, Row, Rule, Tag } from '@/components/ui/surfaces';
-import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { Card, Row, Divider, Tag } from '@/components/ui/surfaces';
+import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import { framePlan, Plan } from '../motion/plan';
@@ -19,9 +19,9 @@ const VERDICT_LOOKS = {
   unknown: { tone: 'neutral', icon: 'resize' },
 } as const;
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  plan: { overflow: 'hidden', borderRadius: ROUND.m, backgroundColor: colors.inset },
+  plan: { overflow: 'hidden', borderRadius: RADIUS.m, backgroundColor: colors.inset },
   words: { flex: 1, gap: SPACE.xs },
   cells: { alignItems: 'flex-start', flexWrap: 'wrap' },
   cell: { flexGrow: 1, gap: 2 },
@@ -30,7 +30,7 @@ const useSheet = themed((colors) => ({
 function Cell({ label, value, note }: { label: string; value: string; note?: string | false }) {
   const { fontScale } = useWindowDimensions();
   return (
-    <View accessible style={[useSheet().cell, { flexBasis: NARROWEST_CELL * fontScale }]}>
+    <View accessible style={[useStyles().cell, { flexBasis: NARROWEST_CELL * fontScale }]}>
       <Txt kind="caption" color="inkFaint">
         {label}
       </Txt>
@@ -46,7 +46,7 @@ function Cell({ label, value, note }: { label: string; value: string; note?: str
 
 /** The same three columns on every card, so that the eye can run down them. */
 function Findings({ appraisal: { fit, floor, passageMm, wallThicknessMm, freeWallMm } }: { appraisal: Appraisal }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const { mm, area, misfit } = useFigures();
   const thick = wallThicknessMm > 0 && t('systems.compare.thick');
@@ -64,8 +64,8 @@ function Findings({ appraisal: { fit, floor, passageMm, wallThicknessMm, freeWal
           {fit.misfits.map(misfit).join('\n')}
         </Txt>
       )}
-      <Rule />
-      <Row style={sheet.cells}>
+      <Divider />
+      <Row style={styles.cells}>
         <Cell
           label={t('systems.compare.floor')}
           value={area(floor.room)}
@@ -86,7 +86,7 @@ interface ContenderCardProps {
 }
 
 export function ContenderCard({ name, appraisal, onOpen, children }: ContenderCardProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t, language } = useWords();
   const { mm } = useFigures();
   const leafLine = ({ fit, linkage }: Appraisal) =>
@@ -94,15 +94,15 @@ export function ContenderCard({ name, appraisal, onOpen, children }: ContenderCa
       ? t('systems.compare.leaf', { size: formatSize(fit.leaf, language) })
       : t('systems.compare.nearestLeaf', { length: mm(linkage.widthMm) });
   const head = (
-    <View style={sheet.head}>
+    <View style={styles.head}>
       {appraisal ? (
-        <View style={sheet.plan}>
+        <View style={styles.plan}>
           <Plan linkage={appraisal.linkage} frame={framePlan(appraisal.linkage, PLAN_SIDE, PLAN_SIDE)} pose={0.55} />
         </View>
       ) : (
-        <GlyphTile name="construct" tint="teal" size={PLAN_SIDE} />
+        <IconTile name="construct" tint="teal" size={PLAN_SIDE} />
       )}
-      <View style={sheet.words}>
+      <View style={styles.words}>
         <Txt kind="heading">{name}</Txt>
         {appraisal && (
           <Tag
@@ -114,14 +114,14 @@ export function ContenderCard({ name, appraisal, onOpen, children }: ContenderCa
           {appraisal ? leafLine(appraisal) : t('systems.compare.noFigures')}
         </Txt>
       </View>
-      {onOpen && <Glyph name="chevron-forward" size={18} color="inkFaint" />}
+      {onOpen && <Icon name="chevron-forward" size={18} color="inkFaint" />}
     </View>
   );
   return (
-    <Panel role="group" aria-label={name}>
+    <Card role="group" aria-label={name}>
       {onOpen ? <Press onPress={onOpen}>{head}</Press> : head}
       {appraisal && <Findings appraisal={appraisal} />}
       {children}
-    </Panel>
+    </Card>
   );
 }

@@ -20,7 +20,7 @@ import { useWords } from '@/hooks/use-words';
 import { useFigures } from '../use-figures';
 import { OpeningFields } from './opening-fields';
 
-const sheet = StyleSheet.create({ chips: { flexWrap: 'wrap' }, line: { width: '100%' } });
+const styles = StyleSheet.create({ chips: { flexWrap: 'wrap' }, line: { width: '100%' } });
 
 function Verdict({ fit }: { fit: Fit }) {
   const { t, language } = useWords();
@@ -46,8 +46,8 @@ function Alternatives({ systems, opening }: { systems: DoorSystem[]; opening: Me
     .filter(({ members }) => members.length > 0);
   if (groups.length === 0) return <Txt kind="small">{t('systems.fit.noOthers')}</Txt>;
   return groups.map(({ verdict, members }) => (
-    <Row key={verdict} role="group" aria-label={t(`systems.fit.others.${verdict}`)} style={sheet.chips}>
-      <Txt kind="label" style={sheet.line}>
+    <Row key={verdict} role="group" aria-label={t(`systems.fit.others.${verdict}`)} style={styles.chips}>
+      <Txt kind="label" style={styles.line}>
         {t(`systems.fit.others.${verdict}`)}
       </Txt>
       {members.map(({ system }) => (

@@ -6,7 +6,7 @@ import { Txt } from '@/components/ui/txt';
 import type { OpeningForm } from '@/hooks/use-opening';
 import { useWords } from '@/hooks/use-words';
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s, rowGap: SPACE.m },
   half: { flexGrow: 1, flexBasis: '45%' },
   whole: { flexBasis: '100%' },
@@ -20,9 +20,9 @@ export function OpeningFields({ form, measures }: { form: OpeningForm; measures:
       <Txt kind="small" color="inkSecond">
         {t('systems.fit.how')}
       </Txt>
-      <View style={sheet.grid}>
+      <View style={styles.grid}>
         {measures.map((measure) => (
-          <View key={measure} style={largeText || measure === 'freeWallMm' ? sheet.whole : sheet.half}>
+          <View key={measure} style={largeText || measure === 'freeWallMm' ? styles.whole : styles.half}>
             <LengthField {...form.fieldOf(measure)} />
           </View>
         ))}

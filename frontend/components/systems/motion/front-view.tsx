@@ -2,12 +2,12 @@ import { doorwayLook, motionCentreX, NEXT_ROOM, RAIL, slides, type DoorLook } fr
 import { StyleSheet, View } from 'react-native';
 import { DoorArt } from '@/components/door/door-art';
 import { FLOOR_SHARE, Room } from '@/components/door/room';
-import { ROUND } from '@/components/ui/tokens';
+import { RADIUS } from '@/components/ui/tokens';
 import type { MovingViewProps } from './top-view';
 import { TurningLeaf } from './turning-face';
 
-const sheet = StyleSheet.create({
-  room: { borderRadius: ROUND.m },
+const styles = StyleSheet.create({
+  room: { borderRadius: RADIUS.m },
   placed: { position: 'absolute', bottom: 0 },
   nextWall: { justifyContent: 'flex-end', backgroundColor: NEXT_ROOM.wallLit, boxShadow: 'inset -3px 3px 8px #0004' },
   nextFloor: { height: `${NEXT_ROOM.floorShare * 100}%`, backgroundColor: NEXT_ROOM.floor },
@@ -34,17 +34,17 @@ export function FrontView({ linkage, open, width, height, door }: MovingViewProp
   const casingLeft = Math.round(insetMm * scale) - Math.round(look.casingMm * scale);
   const rail = { ...box(-RAIL.overrunMm, 2 * (widthMm + RAIL.overrunMm), RAIL.heightMm), bottom: leaf.height };
   return (
-    <Room testID="front-view" height={height} style={[sheet.room, { width }]}>
+    <Room testID="front-view" height={height} style={[styles.room, { width }]}>
       <View style={{ ...leaf, left: -Math.round(motionCentreX(linkage) * scale) }}>
-        {movement === 'pocket' && <View style={[sheet.placed, sheet.pocket, box(widthMm, widthMm, look.heightMm)]} />}
-        <View style={[sheet.placed, { left: casingLeft }]}>
+        {movement === 'pocket' && <View style={[styles.placed, styles.pocket, box(widthMm, widthMm, look.heightMm)]} />}
+        <View style={[styles.placed, { left: casingLeft }]}>
           <DoorArt look={doorway} scale={scale} part="casing" />
         </View>
-        <View style={[sheet.placed, sheet.nextWall, box(insetMm, doorway.widthMm, doorway.heightMm)]}>
-          <View style={sheet.nextFloor} />
+        <View style={[styles.placed, styles.nextWall, box(insetMm, doorway.widthMm, doorway.heightMm)]}>
+          <View style={styles.nextFloor} />
         </View>
-        {movement === 'wall_sliding' && <View style={[sheet.placed, sheet.rail, rail]} />}
-        <View style={[StyleSheet.absoluteFill, movement === 'pocket' && sheet.clip]}>
+        {movement === 'wall_sliding' && <View style={[styles.placed, styles.rail, rail]} />}
+        <View style={[StyleSheet.absoluteFill, movement === 'pocket' && styles.clip]}>
           <TurningLeaf linkage={linkage} open={open} look={look} scale={scale} />
         </View>
       </View>

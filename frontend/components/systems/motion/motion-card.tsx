@@ -2,8 +2,8 @@ import { floorSaving, leafWidthFor, linkageOf, slides, within, type Hardware } f
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Press } from '@/components/ui/press';
-import { Panel, Row, Rule } from '@/components/ui/surfaces';
-import { SPACE, themed, useContentWidth } from '@/components/ui/tokens';
+import { Card, Row, Divider } from '@/components/ui/surfaces';
+import { SPACE, makeStyles, useContentWidth } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { usePlayback } from '@/hooks/use-playback';
 import { useShownDoor } from '@/hooks/use-shown-door';
@@ -19,7 +19,7 @@ import { Scrubber } from './scrubber';
 import { TopView } from './top-view';
 import { WidthStepper } from './width-stepper';
 
-const useSheet = themed(() => ({
+const useStyles = makeStyles(() => ({
   title: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
   shrink: { flexShrink: 1 },
   stage: { alignItems: 'flex-start', marginHorizontal: -SPACE.s },
@@ -37,7 +37,7 @@ function useLeafWidth(hardware: Hardware, doorWidthMm: number | undefined) {
 }
 
 export function MotionCard({ name, hardware, loaded }: { name: string; hardware: Hardware; loaded: LoadedCatalog }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const { saved } = useFigures();
   const playback = usePlayback();
@@ -57,24 +57,24 @@ export function MotionCard({ name, hardware, loaded }: { name: string; hardware:
     </Txt>
   );
   return (
-    <Panel>
-      <Row style={sheet.title}>
+    <Card>
+      <Row style={styles.title}>
         <Txt kind="heading" role="heading" aria-level={2}>
           {t('systems.motion.title')}
         </Txt>
         {roomPercent > 0 && (
-          <Txt kind="label" color="link" style={sheet.shrink}>
+          <Txt kind="label" color="link" style={styles.shrink}>
             {saved(roomPercent)}
           </Txt>
         )}
       </Row>
-      <Row accessible role="img" aria-label={t(`systems.motion.words.${hardware.movement}`)} style={sheet.stage}>
-        <View style={[sheet.view, { width: topWidth }]}>
+      <Row accessible role="img" aria-label={t(`systems.motion.words.${hardware.movement}`)} style={styles.stage}>
+        <View style={[styles.view, { width: topWidth }]}>
           <TopView {...moving} width={topWidth} />
           {caption('top')}
         </View>
         {door && (
-          <View style={[sheet.view, { width: frontWidth }]}>
+          <View style={[styles.view, { width: frontWidth }]}>
             <FrontView {...moving} width={frontWidth} door={door.look} />
             {caption('front')}
           </View>
@@ -82,7 +82,7 @@ export function MotionCard({ name, hardware, loaded }: { name: string; hardware:
       </Row>
       <Scrubber playback={playback} />
       <Saving name={name} linkage={linkage} />
-      <Rule />
+      <Divider />
       <WidthStepper value={linkage.widthMm} span={hardware.figures.leafWidthMm} onChange={setWidth} />
       {door && (
         <Press aria-label={t('systems.door.changeLabel', { name: door.name })} onPress={() => setPicking(true)}>
@@ -94,6 +94,6 @@ export function MotionCard({ name, hardware, loaded }: { name: string; hardware:
         </Press>
       )}
       {door && picking && <DoorPicker loaded={loaded} current={door} onClose={() => setPicking(false)} />}
-    </Panel>
+    </Card>
   );
 }

@@ -5,12 +5,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
 import { SystemDetailRoute } from '@/app/screens/system-detail';
-import { useCalmMotion } from '@/hooks/use-calm-motion';
+import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
 import { renderScreen } from '@/testing/render';
 import { resetState } from '@/testing/state';
 import { faceTransforms } from './turning-face';
 
-jest.mock('@/hooks/use-calm-motion');
+jest.mock('@/hooks/use-reducedMotion-motion');
 
 const MOVEMENTS = ['hinged', 'roto', 'bifold', 'pivot', 'wall_sliding', 'pocket'];
 const linkage = (movement) => ({ movement, widthMm: 1200, pivotOffsetMm: 120 });
@@ -19,8 +19,8 @@ describe('the scrubber', () => {
   const slider = () => screen.getByLabelText('How far the door is open');
   const percent = () => slider().props['aria-valuenow'];
   const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
-  const open = async (calm = false) => {
-    useCalmMotion.mockReturnValue(calm);
+  const open = async (reducedMotion = false) => {
+    useReducedMotion.mockReturnValue(reducedMotion);
     resetState({ ...smallCatalog(), doorSystems: [aSystem()] });
     await renderScreen('SystemDetail', SystemDetailRoute, { systemId: 'roto' });
   };

@@ -1,22 +1,22 @@
 import { floorSaving, freeWallNeededMm, type Linkage } from '@doors/domain';
 import { View } from 'react-native';
 import { Fact } from '@/components/ui/surfaces';
-import { ROUND, SPACE, themed } from '@/components/ui/tokens';
+import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import { useFigures } from '../use-figures';
 
 // The bars are filled as the top view's areas are, so they are its legend too.
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   entry: { gap: SPACE.xs },
-  bar: { height: 10, minWidth: 4, borderRadius: ROUND.xs },
+  bar: { height: 10, minWidth: 4, borderRadius: RADIUS.xs },
   own: { backgroundColor: colors.link, opacity: 0.45 },
   hinged: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.inkFaint },
 }));
 
 /** The floor that the system takes against a hinged door's, as bars and in words. */
 export function Saving({ name, linkage }: { name: string; linkage: Linkage }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t, terms } = useWords();
   const { area, mm } = useFigures();
   const { used, hinged, freed, roomPercent, bothSidesPercent } = floorSaving(linkage);
@@ -29,13 +29,13 @@ export function Saving({ name, linkage }: { name: string; linkage: Linkage }) {
   ];
   return (
     <>
-      <View style={sheet.entry}>
+      <View style={styles.entry}>
         <Fact label={name} value={area(used.room)} />
-        <View style={[sheet.bar, sheet.own, { width: `${100 - roomPercent}%` }]} />
+        <View style={[styles.bar, styles.own, { width: `${100 - roomPercent}%` }]} />
       </View>
-      <View style={sheet.entry}>
+      <View style={styles.entry}>
         <Fact label={terms.mechanism.hinged} value={area(hinged)} />
-        <View style={[sheet.bar, sheet.hinged]} />
+        <View style={[styles.bar, styles.hinged]} />
       </View>
       <Txt kind="small" aria-live="polite">
         {sentences.filter(Boolean).join(' ')}

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { RoundButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/surfaces';
-import { ROUND, SPACE, TARGET, themed } from '@/components/ui/tokens';
+import { RADIUS, SPACE, TARGET, makeStyles } from '@/components/ui/tokens';
 import type { Playback } from '@/hooks/use-playback';
 import { useWords } from '@/hooks/use-words';
 
@@ -26,18 +26,18 @@ const MOVES: Record<string, number> = {
   Home: -1,
 };
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   row: { gap: SPACE.m },
   play: { backgroundColor: colors.fill },
   grow: { flex: 1 },
-  slider: { height: TARGET, justifyContent: 'center', borderRadius: ROUND.m },
-  track: { height: 6, overflow: 'hidden', borderRadius: ROUND.pill, backgroundColor: colors.line },
+  slider: { height: TARGET, justifyContent: 'center', borderRadius: RADIUS.m },
+  track: { height: 6, overflow: 'hidden', borderRadius: RADIUS.pill, backgroundColor: colors.line },
   done: { height: '100%', left: '-100%', backgroundColor: colors.link },
   thumb: {
     position: 'absolute',
     width: THUMB,
     height: THUMB,
-    borderRadius: ROUND.pill,
+    borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: colors.link,
     backgroundColor: colors.onFill,
@@ -46,7 +46,7 @@ const useSheet = themed((colors) => ({
 
 /** Plays the motion, or moves it by touch, by the arrow keys and by a screen reader's swipes. */
 export function Scrubber({ playback: { open, percent, action, toggle, restAt } }: { playback: Playback }) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const [travel, setTravel] = useState(1);
 
@@ -78,15 +78,15 @@ export function Scrubber({ playback: { open, percent, action, toggle, restAt } }
   const thumb = useAnimatedStyle(() => ({ transform: [{ translateX: open.get() * travel }] }));
 
   return (
-    <Row style={sheet.row}>
+    <Row style={styles.row}>
       <RoundButton
         icon={ICONS[action]}
         color="onFill"
         label={t(`systems.motion.${action}`)}
-        style={sheet.play}
+        style={styles.play}
         onPress={toggle}
       />
-      <GestureHandlerRootView style={sheet.grow}>
+      <GestureHandlerRootView style={styles.grow}>
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View
             accessible
@@ -99,15 +99,15 @@ export function Scrubber({ playback: { open, percent, action, toggle, restAt } }
             aria-valuenow={percent}
             aria-valuetext={t('systems.motion.openBy', { percent })}
             accessibilityActions={ADJUSTMENTS}
-            style={sheet.slider}
+            style={styles.slider}
             onAccessibilityAction={({ nativeEvent }: AccessibilityActionEvent) => move(nativeEvent.actionName)}
             onLayout={({ nativeEvent }) => setTravel(Math.max(1, nativeEvent.layout.width - THUMB))}
             {...keys}
           >
-            <View style={sheet.track}>
-              <Animated.View style={[sheet.done, done]} />
+            <View style={styles.track}>
+              <Animated.View style={[styles.done, done]} />
             </View>
-            <Animated.View style={[sheet.thumb, thumb]} />
+            <Animated.View style={[styles.thumb, thumb]} />
           </View>
         </GestureDetector>
       </GestureHandlerRootView>

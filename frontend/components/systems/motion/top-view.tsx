@@ -1,16 +1,16 @@
 import { leafAt, yardstickFor, type Linkage } from '@doors/domain';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
-import { ROUND, SPACE, themed, usePalette } from '@/components/ui/tokens';
+import { RADIUS, SPACE, makeStyles, usePalette } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
 import { useFigures } from '../use-figures';
 import { framePlan, LEAF_COLOR, onPlan, Plan, type PlanFrame } from './plan';
 
-const useSheet = themed((colors) => ({
-  floor: { overflow: 'hidden', borderRadius: ROUND.m, backgroundColor: colors.inset },
+const useStyles = makeStyles((colors) => ({
+  floor: { overflow: 'hidden', borderRadius: RADIUS.m, backgroundColor: colors.inset },
   lettering: { position: 'absolute' },
-  piece: { position: 'absolute', borderRadius: ROUND.pill },
+  piece: { position: 'absolute', borderRadius: RADIUS.pill },
 }));
 
 interface MovingLeafProps {
@@ -44,7 +44,7 @@ function Piece({
     };
   });
   const bar = { left: -length / 2, top: -thickness / 2, width: length, height: thickness, backgroundColor: color };
-  return <Animated.View style={[useSheet().piece, bar, placed]} />;
+  return <Animated.View style={[useStyles().piece, bar, placed]} />;
 }
 
 function MovingLeaf(leaf: MovingLeafProps) {
@@ -64,7 +64,7 @@ export interface MovingViewProps {
 /** The leaf from above, moving beside a hinged one. Only transforms change from frame to frame. */
 export function TopView({ linkage, open, width, height }: MovingViewProps) {
   const colors = usePalette();
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const { mm } = useFigures();
   const frame = framePlan(linkage, width, height);
@@ -73,12 +73,12 @@ export function TopView({ linkage, open, width, height }: MovingViewProps) {
   // Lettering on a drawing cannot grow with the system's text size. The words below the views say the same.
   const lettering = { kind: 'caption', color: 'inkSecond', maxFontSizeMultiplier: 1 } as const;
   return (
-    <View testID="top-view" style={[sheet.floor, { width, height }]}>
+    <View testID="top-view" style={[styles.floor, { width, height }]}>
       <Plan linkage={linkage} frame={frame} />
-      <Txt {...lettering} style={[sheet.lettering, { left: doorwayEnd.x + SPACE.xs, top: doorwayEnd.y - SPACE.xl }]}>
+      <Txt {...lettering} style={[styles.lettering, { left: doorwayEnd.x + SPACE.xs, top: doorwayEnd.y - SPACE.xl }]}>
         {mm(linkage.widthMm)}
       </Txt>
-      <Txt {...lettering} style={[sheet.lettering, { left: SPACE.s, top: doorwayEnd.y + across - 2 }]}>
+      <Txt {...lettering} style={[styles.lettering, { left: SPACE.s, top: doorwayEnd.y + across - 2 }]}>
         {t('systems.motion.hinged')}
       </Txt>
       <MovingLeaf linkage={yardstickFor(linkage)} open={open} frame={frame} thickness={1.5} color={colors.inkFaint} />

@@ -6,7 +6,7 @@ import { DoorArt } from '@/components/door/door-art';
 /** Any distance gives the same picture, provided that a face's turn about it stays under a right angle. */
 const PERSPECTIVE_MM = 2400;
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   face: { position: 'absolute', top: 0 },
   turned: { flex: 1, overflow: 'hidden' },
   shade: { backgroundColor: 'black' },
@@ -41,12 +41,12 @@ function TurningFace({ faces, at, closed, artOffsetMm, look, scale }: TurningFac
   const width = closed.widthMm * scale;
   const box = { left: (look.widthMm * scale - width) / 2, width, height: Math.round(look.heightMm * scale) };
   return (
-    <Animated.View style={[sheet.face, box, outer]}>
-      <Animated.View style={[sheet.turned, inner]}>
-        <View style={[sheet.face, { left: -artOffsetMm * scale }]}>
+    <Animated.View style={[styles.face, box, outer]}>
+      <Animated.View style={[styles.turned, inner]}>
+        <View style={[styles.face, { left: -artOffsetMm * scale }]}>
           <DoorArt look={look} scale={scale} part="leaf" />
         </View>
-        <Animated.View style={[StyleSheet.absoluteFill, sheet.shade, dimmed]} />
+        <Animated.View style={[StyleSheet.absoluteFill, styles.shade, dimmed]} />
       </Animated.View>
     </Animated.View>
   );

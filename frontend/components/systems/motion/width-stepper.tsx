@@ -4,12 +4,12 @@ import { Stepper } from '@/components/ui/stepper';
 import { Row } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
 import { useWords } from '@/hooks/use-words';
-import { feel } from '@/services/device/haptics';
+import { haptics } from '@/services/device/haptics';
 import { useFigures } from '../use-figures';
 
 const STEP_MM = 100;
 
-const sheet = StyleSheet.create({ line: { flexWrap: 'wrap', justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ line: { flexWrap: 'wrap', justifyContent: 'space-between' } });
 
 interface WidthStepperProps {
   value: number;
@@ -22,11 +22,11 @@ export function WidthStepper({ value, span, onChange }: WidthStepperProps) {
   const { t } = useWords();
   const { mm } = useFigures();
   const stepTo = (hundreds: number) => {
-    feel.choice();
+    haptics.choice();
     onChange(hundreds * STEP_MM);
   };
   return (
-    <Row style={sheet.line}>
+    <Row style={styles.line}>
       <Txt kind="small" color="inkSecond">
         {t('systems.figures.leafWidth')}
       </Txt>

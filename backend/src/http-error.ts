@@ -1,7 +1,7 @@
 import { checkWith, type ErrorCode, type StaffFaults, type z } from '@doors/domain';
 
 /** A request that the server turns down. Thrown anywhere, it is answered as `{error, fields, ...detail}`. */
-export class Refusal extends Error {
+export class HttpError extends Error {
   constructor(
     readonly status: number,
     readonly code: ErrorCode,
@@ -13,9 +13,9 @@ export class Refusal extends Error {
 }
 
 /** The parsed input, or a 422 that names each faulty field. */
-export function parseOrRefuse<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
+export function parseOrThrow<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
   const checked = checkWith(schema, input);
-  if (!checked.ok) throw new Refusal(422, 'invalid', checked.fields);
+  if (!checked.ok) throw new HttpError(422, 'invalid', checked.fields);
   return checked.value;
 }
 

@@ -11,7 +11,7 @@ import { StoreMap } from './store-map';
 import { StoreRow } from './store-row';
 import { StoreSheet } from './store-sheet';
 
-const sheet = StyleSheet.create({ city: { marginVertical: SPACE.s } });
+const styles = StyleSheet.create({ city: { marginVertical: SPACE.s } });
 
 export function StoreFinder({ stores }: { stores: Store[] }) {
   const { t } = useWords();
@@ -23,7 +23,7 @@ export function StoreFinder({ stores }: { stores: Store[] }) {
   const rowOf = ({ store, km }: ListedStore, at: number) => (
     <>
       {km === null && compareNames(store.city, listed[at - 1]?.store.city ?? '') !== 0 && (
-        <Txt kind="title" role="heading" aria-level={2} style={sheet.city}>
+        <Txt kind="title" role="heading" aria-level={2} style={styles.city}>
           {store.city}
         </Txt>
       )}

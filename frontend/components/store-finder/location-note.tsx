@@ -1,4 +1,4 @@
-import { useSettings } from '@/components/shell/use-settings';
+import { useOpenSettings } from '@/components/shell/use-open-settings';
 import { ActionButton } from '@/components/ui/buttons';
 import { Note } from '@/components/ui/surfaces';
 import { SPACE } from '@/components/ui/tokens';
@@ -9,7 +9,7 @@ import { useWords } from '@/hooks/use-words';
 /** Says how the stores are sorted, and offers the way to sort them by distance. */
 export function LocationNote({ access, ask, place, lost, retry }: ReturnType<typeof usePlace>) {
   const { t } = useWords();
-  const { openSettings, directions } = useSettings(ask);
+  const { openSettings, directions } = useOpenSettings(ask);
 
   if (access !== null && access !== 'granted') {
     return (

@@ -4,5 +4,5 @@ import { classes } from './bare.web';
 
 const ENTRANCE = classes('block entrance');
 
-export const Entrance = ({ style, children }: Pick<BlockProps, 'style' | 'children'>) =>
+export const FadeIn = ({ style, children }: Pick<BlockProps, 'style' | 'children'>) =>
   createElement('div', { style: [ENTRANCE, style], children });

@@ -7,4 +7,4 @@ const useSetting = create<boolean>((set) => {
   return query.matches;
 });
 
-export const useCalmMotion = () => useSetting();
+export const useReducedMotion = () => useSetting();

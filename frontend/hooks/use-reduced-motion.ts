@@ -8,4 +8,4 @@ const useSetting = create<boolean>((set) => {
 });
 
 /** True when the system asks for reduced motion. */
-export const useCalmMotion = () => useSetting();
+export const useReducedMotion = () => useSetting();

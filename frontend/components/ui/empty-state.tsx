@@ -1,27 +1,27 @@
 import { Block } from './bare';
 import { ActionButton } from './buttons';
-import { Glyph, type GlyphName } from './glyph';
-import { SPACE, themed } from './tokens';
+import { Icon, type IconName } from './icon';
+import { SPACE, makeStyles } from './tokens';
 import { Txt } from './txt';
 
-const useSheet = themed(() => ({
+const useStyles = makeStyles(() => ({
   box: { alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.huge, paddingHorizontal: SPACE.xl },
   action: { marginTop: SPACE.l, minWidth: 180 },
 }));
 
-interface VacancyProps {
-  icon: GlyphName;
+interface EmptyStateProps {
+  icon: IconName;
   title: string;
   hint?: string;
   action?: { label: string; onPress: () => void; busy?: boolean };
 }
 
 /** An empty, missing or failed screen: what happened, and a way on. */
-export function Vacancy({ icon, title, hint, action }: VacancyProps) {
-  const sheet = useSheet();
+export function EmptyState({ icon, title, hint, action }: EmptyStateProps) {
+  const styles = useStyles();
   return (
-    <Block style={sheet.box}>
-      <Glyph name={icon} size={56} color="inkFaint" />
+    <Block style={styles.box}>
+      <Icon name={icon} size={56} color="inkFaint" />
       <Txt kind="heading" role="heading" aria-level={2} center>
         {title}
       </Txt>
@@ -30,7 +30,7 @@ export function Vacancy({ icon, title, hint, action }: VacancyProps) {
           {hint}
         </Txt>
       ) : null}
-      {action && <ActionButton {...action} style={sheet.action} />}
+      {action && <ActionButton {...action} style={styles.action} />}
     </Block>
   );
 }

@@ -4,7 +4,7 @@ import { useContext, useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RoundButton } from '@/components/ui/buttons';
 import { Note } from '@/components/ui/surfaces';
-import { GUTTER, ROUND, SchemeContext, SPACE, themed } from '@/components/ui/tokens';
+import { GUTTER, RADIUS, SchemeContext, SPACE, makeStyles } from '@/components/ui/tokens';
 import { mapboxToken } from '@/config/map';
 import { useCatalogStatus } from '@/hooks/use-catalog';
 import { useWords } from '@/hooks/use-words';
@@ -18,9 +18,9 @@ const MARGIN_DEGREES = 0.01;
 const EDGE = SPACE.huge;
 const PADDING = { paddingTop: EDGE, paddingRight: EDGE, paddingBottom: EDGE, paddingLeft: EDGE };
 
-const useSheet = themed((colors) => ({
+const useStyles = makeStyles((colors) => ({
   slot: { marginHorizontal: GUTTER, marginBottom: SPACE.s },
-  frame: { overflow: 'hidden', borderRadius: ROUND.l, backgroundColor: colors.card },
+  frame: { overflow: 'hidden', borderRadius: RADIUS.l, backgroundColor: colors.card },
   fill: { flex: 1 },
   pin: { backgroundColor: colors.fill, borderWidth: 3, borderColor: colors.onFill },
 }));
@@ -44,7 +44,7 @@ interface StoreMapProps {
 }
 
 function PinnedMap({ stores, place, onOpen }: StoreMapProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { t } = useWords();
   const dark = useContext(SchemeContext) === 'dark';
   const height = Math.round(useWindowDimensions().height * SHARE_OF_SCREEN);
@@ -58,10 +58,10 @@ function PinnedMap({ stores, place, onOpen }: StoreMapProps) {
 
   if (phase === 'failed') return <Note icon="map" text={t('stores.mapFailed')} />;
   return (
-    <View style={[sheet.frame, { height }]}>
+    <View style={[styles.frame, { height }]}>
       {phase !== 'starting' && (
         <MapView
-          style={sheet.fill}
+          style={styles.fill}
           styleURL={dark ? StyleURL.Dark : StyleURL.Street}
           scaleBarEnabled={false}
           pitchEnabled={false}
@@ -74,7 +74,7 @@ function PinnedMap({ stores, place, onOpen }: StoreMapProps) {
           {place && <LocationPuck />}
           {stores.map(({ id, name, lat, lon }) => (
             <MarkerView key={id} coordinate={[lon, lat]} allowOverlap allowOverlapWithPuck>
-              <RoundButton icon="storefront" color="onFill" label={name} style={sheet.pin} onPress={() => onOpen(id)} />
+              <RoundButton icon="storefront" color="onFill" label={name} style={styles.pin} onPress={() => onOpen(id)} />
             </MarkerView>
           ))}
         </MapView>
@@ -85,11 +85,11 @@ function PinnedMap({ stores, place, onOpen }: StoreMapProps) {
 
 /** The stores' pins and the shopper's position. A map that failed is tried again when the connection changes. */
 export function StoreMap(map: StoreMapProps) {
-  const sheet = useSheet();
+  const styles = useStyles();
   const { offline } = useCatalogStatus();
   if (!mapboxToken() || map.stores.length === 0) return null;
   return (
-    <View style={sheet.slot}>
+    <View style={styles.slot}>
       <PinnedMap key={String(offline)} {...map} />
     </View>
   );

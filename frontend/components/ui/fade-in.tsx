@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
 import { Animated } from 'react-native';
-import { useCalmMotion } from '@/hooks/use-calm-motion';
+import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
 import type { BlockProps } from './bare';
 
 /** Fades in over 300 ms. It starts half shown, so that it can be read and tapped from its first frame. */
-export function Entrance({ style, children }: Pick<BlockProps, 'style' | 'children'>) {
-  const calm = useCalmMotion();
-  const [opacity] = useState(() => new Animated.Value(calm ? 1 : 0.5));
+export function FadeIn({ style, children }: Pick<BlockProps, 'style' | 'children'>) {
+  const reducedMotion = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(reducedMotion ? 1 : 0.5));
   useEffect(() => {
     const fade = Animated.timing(opacity, { toValue: 1, duration: 300, useNativeDriver: true });
     fade.start();

@@ -2,14 +2,14 @@ import { itemSummary, type PricedItem, type ReviewedItem } from '@doors/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemThumbnail } from '@/components/door/door-in-room';
-import { Glyph } from '@/components/ui/glyph';
-import { Press } from '@/components/ui/press';
-import { Row, Tag } from '@/components/ui/surfaces';
-import { SPACE } from '@/components/ui/tokens';
-import { Txt } from '@/components/ui/txt';
+import { Icon } from './icon';
+import { Press } from './press';
+import { Row, Tag } from './surfaces';
+import { SPACE } from './tokens';
+import { Txt } from './txt';
 import { useWords } from '@/hooks/use-words';
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   row: { gap: SPACE.m },
   text: { flex: 1, gap: SPACE.xs },
   faded: { opacity: 0.45 },
@@ -32,11 +32,11 @@ export function ItemRow({ item, title = item.name, faded, open, children }: Item
   const custom = item.door?.choice.isCustomSize && t('configurator.customSize');
   const summary = [title !== item.name && item.name, itemSummary(item, language), custom].filter(Boolean).join(' · ');
   const row = (
-    <Row style={sheet.row}>
-      <View style={faded && sheet.faded}>
+    <Row style={styles.row}>
+      <View style={faded && styles.faded}>
         <ItemThumbnail item={item} width={72} />
       </View>
-      <View style={sheet.text}>
+      <View style={styles.text}>
         <Txt kind="strong" numberOfLines={3}>
           {title}
         </Txt>
@@ -47,7 +47,7 @@ export function ItemRow({ item, title = item.name, faded, open, children }: Item
         ) : null}
         {children}
       </View>
-      {open && <Glyph name="chevron-forward" size={18} color="inkFaint" />}
+      {open && <Icon name="chevron-forward" size={18} color="inkFaint" />}
     </Row>
   );
   if (!open) return row;
@@ -73,7 +73,7 @@ export function ItemStanding({ reviewed, each }: { reviewed: ReviewedItem; each?
   }
   const price = money(reviewed.item.unitPrice);
   return (
-    <Row style={sheet.prices}>
+    <Row style={styles.prices}>
       <Txt kind={each ? 'small' : 'heading'} color={each ? 'ink' : 'link'}>
         {each ? t('common.each', { price }) : price}
       </Txt>

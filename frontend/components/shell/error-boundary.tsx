@@ -1,10 +1,10 @@
 import i18next from 'i18next';
 import { Component, type ReactNode } from 'react';
 import { Page } from '@/components/ui/page';
-import { Vacancy } from '@/components/ui/vacancy';
+import { EmptyState } from '@/components/ui/empty-state';
 
 /** Keeps a screen's crash within that screen, so that the tabs and the send queue go on working. */
-export class CrashGuard extends Component<{ children: ReactNode }, { crashed: boolean }> {
+export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
   state = { crashed: false };
 
   static getDerivedStateFromError = () => ({ crashed: true });
@@ -14,7 +14,7 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
     const { t } = i18next;
     return (
       <Page title={t('common.appName')}>
-        <Vacancy
+        <EmptyState
           icon="alert-circle-outline"
           title={t('common.broken')}
           hint={t('common.brokenHint')}

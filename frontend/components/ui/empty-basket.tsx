@@ -1,6 +1,6 @@
-import { ActionButton } from '@/components/ui/buttons';
-import { Note } from '@/components/ui/surfaces';
-import { Vacancy } from '@/components/ui/vacancy';
+import { ActionButton } from './buttons';
+import { Note } from './surfaces';
+import { EmptyState } from './empty-state';
 import { useOpenTab } from '@/hooks/use-routing';
 import { useWords } from '@/hooks/use-words';
 import { useShopper } from '@/stores/shopper';
@@ -17,7 +17,7 @@ export function EmptyBasket() {
           <ActionButton look="plain" label={t('orders.open')} onPress={() => openTab('MyOrders')} />
         </Note>
       )}
-      <Vacancy
+      <EmptyState
         icon="bag-outline"
         title={t('basket.empty')}
         hint={t('basket.emptyHint')}

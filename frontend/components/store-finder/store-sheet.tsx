@@ -2,14 +2,14 @@ import { formatPhone, type Store } from '@doors/domain';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Sheet } from '@/components/ui/sheet';
-import { Fact, Note, Row, Rule } from '@/components/ui/surfaces';
+import { Fact, Note, Row, Divider } from '@/components/ui/surfaces';
 import { SPACE } from '@/components/ui/tokens';
 import { useOpenLink } from '@/hooks/use-open-link';
 import { useWords } from '@/hooks/use-words';
 import { routeUrl } from '@/services/device/map-link';
 import { fullAddress } from './store-row';
 
-const sheet = StyleSheet.create({
+const styles = StyleSheet.create({
   actions: { flexWrap: 'wrap', gap: SPACE.m, marginTop: SPACE.xs },
   action: { flexGrow: 1 },
 });
@@ -20,23 +20,23 @@ export function StoreSheet({ store, onClose }: { store: Store; onClose: () => vo
   return (
     <Sheet title={store.name} onClose={onClose}>
       <Fact label={t('stores.address')} value={fullAddress(store)} />
-      <Rule />
+      <Divider />
       <Fact label={t('stores.hours')} value={store.hours} />
-      <Rule />
+      <Divider />
       <Fact label={t('stores.phone')} value={formatPhone(store.phone)} />
       {store.isSample && <Note text={t('stores.sampleNote')} />}
-      <Row style={sheet.actions}>
+      <Row style={styles.actions}>
         <ActionButton
           icon="navigate"
           label={t('stores.route')}
-          style={sheet.action}
+          style={styles.action}
           onPress={() => openLink(routeUrl(store))}
         />
         <ActionButton
           look="soft"
           icon="call"
           label={t('stores.call')}
-          style={sheet.action}
+          style={styles.action}
           onPress={() => openLink(`tel:${store.phone}`)}
         />
       </Row>

@@ -1,7 +1,7 @@
-import { SPACE, themed } from '@/components/ui/tokens';
+import { SPACE, makeStyles } from './tokens';
 
 /** What the cards of the basket, the designs and the orders have in common. */
-export const useCardSheet = themed((colors) => ({
+export const useCardStyles = makeStyles((colors) => ({
   card: { padding: SPACE.m },
   controls: { flexWrap: 'wrap' },
   grow: { flexGrow: 1 },

@@ -1,19 +1,19 @@
 import type { InUseDetail, NamedRecords, StaffFaults } from '@doors/domain';
-import { Refusal } from '../../refusal';
+import { HttpError } from '../../http-error';
 
 export function found<T>(record: T | undefined): T {
-  if (record === undefined) throw new Refusal(404, 'not_found');
+  if (record === undefined) throw new HttpError(404, 'not_found');
   return record;
 }
 
-export function refuseFaults(faults: StaffFaults): void {
-  if (Object.keys(faults).length > 0) throw new Refusal(422, 'invalid', faults);
+export function throwIfFaults(faults: StaffFaults): void {
+  if (Object.keys(faults).length > 0) throw new HttpError(422, 'invalid', faults);
 }
 
 /** An edit must start from the stored version, or it would silently undo someone else's. */
 export function requireCurrent(stored: { updatedAt: string }, updatedAt: unknown): void {
   if (updatedAt === stored.updatedAt) return;
-  throw new Refusal(409, 'edit_conflict', updatedAt === undefined ? { updatedAt: 'required' } : {});
+  throw new HttpError(409, 'edit_conflict', updatedAt === undefined ? { updatedAt: 'required' } : {});
 }
 
 type Named = readonly { name: string }[];
@@ -23,7 +23,7 @@ const namesOf = (records: Named): NamedRecords => ({
   names: records.slice(0, 50).map((record) => record.name),
 });
 
-export function inUse(usedBy: Named, neededBy: Named): Refusal {
+export function inUse(usedBy: Named, neededBy: Named): HttpError {
   const detail: InUseDetail = { usedBy: namesOf(usedBy), neededBy: namesOf(neededBy) };
-  return new Refusal(409, 'in_use', {}, detail);
+  return new HttpError(409, 'in_use', {}, detail);
 }

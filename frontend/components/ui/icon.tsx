@@ -1,17 +1,17 @@
 import type { Palette } from '@doors/domain';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Block } from './bare';
-import { ROUND, TINTS, usePalette } from './tokens';
+import { RADIUS, TINTS, usePalette } from './tokens';
 
-export type GlyphName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 /** An icon is decoration: the control around it carries the label. */
-export function Glyph({ name, size = 22, color = 'ink' }: { name: GlyphName; size?: number; color?: keyof Palette }) {
+export function Icon({ name, size = 22, color = 'ink' }: { name: IconName; size?: number; color?: keyof Palette }) {
   return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />;
 }
 
-export function GlyphTile({ name, tint, size = 52 }: { name: GlyphName; tint: keyof typeof TINTS; size?: number }) {
-  const tile = { width: size, height: size, borderRadius: ROUND.m, backgroundColor: `${TINTS[tint]}1F` };
+export function IconTile({ name, tint, size = 52 }: { name: IconName; tint: keyof typeof TINTS; size?: number }) {
+  const tile = { width: size, height: size, borderRadius: RADIUS.m, backgroundColor: `${TINTS[tint]}1F` };
   return (
     <Block aria-hidden style={[tile, { alignItems: 'center', justifyContent: 'center' }]}>
       <Ionicons name={name} size={size / 2} color={TINTS[tint]} />

@@ -4,13 +4,13 @@ import { domainToASCII } from 'node:url';
 import { createTransport } from 'nodemailer';
 import type { ServerConfig } from '../../config';
 import type { MailRow } from '../../db/tables';
-import { messageOf } from '../../refusal';
+import { messageOf } from '../../http-error';
 import type { Services } from '../index';
 import { feedbackLetter, orderLetter, type Letter } from './letter';
 import { letterHtml } from './letter-html';
 import { letterText } from './letter-text';
 import { drawThumbnail } from './thumbnail';
-import type { Courier } from './worker';
+import type { MailSender } from './worker';
 
 const KEPT_THUMBNAILS = 256;
 
@@ -32,7 +32,7 @@ function thumbnails({ media, log }: Services) {
   };
 }
 
-export function smtpCourier(services: Services, smtp: NonNullable<ServerConfig['smtp']>): Courier {
+export function smtpSender(services: Services, smtp: NonNullable<ServerConfig['smtp']>): MailSender {
   const { mailLanguage, publicUrl } = services.config;
   const thumbnailOf = thumbnails(services);
   const senderDomain = domainToASCII(smtp.sender.replace(/.*@/, ''));

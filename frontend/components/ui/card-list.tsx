@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { PageProps } from '@/components/ui/page';
-import { RowList, Spaced } from '@/components/ui/row-list';
-import { LoadingRows } from '@/components/ui/skeleton';
-import { Note } from '@/components/ui/surfaces';
+import type { PageProps } from './page';
+import { RowList, Spaced } from './row-list';
+import { LoadingRows } from './skeleton';
+import { Note } from './surfaces';
 import { useWords } from '@/hooks/use-words';
 import { useShopperStore } from '@/stores/shopper';
 

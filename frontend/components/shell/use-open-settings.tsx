@@ -9,7 +9,7 @@ import { useWords } from '@/hooks/use-words';
  * Leads to where a refused permission can be given. A page cannot open the browser's settings, so there, and on a
  * phone whose settings will not open, `directions` is a sheet that tells the way.
  */
-export function useSettings(onCheckAgain: () => void) {
+export function useOpenSettings(onCheckAgain: () => void) {
   const { t } = useWords();
   const [told, setTold] = useState(false);
   const inBrowser = Platform.OS === 'web';
