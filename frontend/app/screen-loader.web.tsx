@@ -1,9 +1,9 @@
 import { createElement, useEffect, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Page } from '@/components/ui/page';
 import { LoadingRows } from '@/components/ui/skeleton';
-import { EmptyState } from '@/components/ui/empty-state';
-import { useWords } from '@/hooks/use-words';
 import type { LATER_SCREENS, LaterRoute } from './later-screens';
 
 // One chunk holds them all: with several, Metro moves what they share into a script that Home must wait for.
@@ -20,7 +20,7 @@ function fetchChunk(): void {
 export const useScreensAhead = () => useEffect(() => void requestAnimationFrame(() => setTimeout(fetchChunk)), []);
 
 function LaterScreen({ name }: { name: LaterRoute }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { screens, failed } = useChunk();
   if (screens) return createElement(screens[name]());
   return (

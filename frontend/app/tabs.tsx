@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/shell/error-boundary';
-import { Block } from '@/components/ui/bare';
 import { Icon } from '@/components/ui/icon';
 import { FONTS, RADIUS, makeStyles, usePalette } from '@/components/ui/tokens';
 import type { TabRoutes } from '@/config/routes';
-import { useWords } from '@/hooks/use-words';
 import { useBasketCount } from '@/stores/basket';
 import { screenFor } from './screen-loader';
 import { HomeRoute } from './screens/home';
@@ -31,7 +31,7 @@ const useStyles = makeStyles((colors) => ({
 export function Tabs() {
   const styles = useStyles();
   const colors = usePalette();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const count = useBasketCount();
   return (
@@ -52,13 +52,13 @@ export function Tabs() {
           tabBarBadge: counted ? (count > 99 ? '99+' : count) : undefined,
           tabBarBadgeStyle: styles.badge,
           tabBarIcon: ({ focused }) => (
-            <Block style={[styles.tile, focused && styles.active]}>
+            <View style={[styles.tile, focused && styles.active]}>
               <Icon
                 name={focused ? ICONS[name] : `${ICONS[name]}-outline`}
                 size={23}
                 color={focused ? 'link' : 'inkFaint'}
               />
-            </Block>
+            </View>
           ),
         };
       }}

@@ -1,16 +1,16 @@
 import type { PricedItem } from '@doors/domain';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui/toast';
 import { addToBasket } from '@/stores/basket';
 import { useOpenTab } from './use-routing';
-import { useWords } from './use-words';
 
 /** Taps this close together are one unsteady tap, not a wish for two doors. */
 const DOUBLE_TAP_MS = 500;
 
 /** Puts an item in the basket, or in place of one of its lines, and reports the outcome. True if it is there. */
 export function useAddToOrder() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openTab = useOpenTab();
   const last = useRef({ at: 0, what: '' });
 

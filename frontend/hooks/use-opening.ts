@@ -2,8 +2,8 @@ import { millimetres, readMillimetres, type Measure, type Measurements } from '@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { setPreference, usePreference } from '@/stores/preferences';
+import { useLocale } from './use-locale';
 import { useRefusalToast } from './use-refusal-toast';
-import { useWords } from './use-words';
 
 /** A smaller figure is probably unfinished, or in centimetres. */
 const PLAUSIBLE_MM: Record<Measure, number> = { widthMm: 400, heightMm: 1500, wallThicknessMm: 50, freeWallMm: 200 };
@@ -16,7 +16,7 @@ const measured = (text: string) => millimetres.safeParse(readMillimetres(text)).
 
 /** The remembered wall opening, and the props of a `LengthField` for each of its measures. */
 export function useOpening() {
-  const { terms, fault } = useWords();
+  const { terms, fault } = useLocale();
   const stored = usePreference('opening');
   const wentThrough = useRefusalToast();
   const [typed, setTyped] = useState<Partial<Record<Measure, string>>>({});

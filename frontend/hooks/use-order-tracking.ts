@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui/toast';
 import { onWakeUp } from '@/services/wake-ups';
 import { sendAllWaiting } from '@/stores/send-queue';
@@ -7,11 +8,10 @@ import { useShopperLoaded } from '@/stores/shopper';
 import { refreshOrders } from '@/stores/tracking';
 import { useBusy } from './use-busy';
 import { useCatalogStatus } from './use-catalog';
-import { useWords } from './use-words';
 
 /** Keeps statuses fresh, quietly, while a screen is in view. Gives what pull-to-refresh needs. */
 export function useOrderTracking() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const focused = useIsFocused();
   const loaded = useShopperLoaded();
   const { offline } = useCatalogStatus();

@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui/toast';
-import { useWords } from './use-words';
 
 /** Gives a function that tells the shopper if a store turned a change down, and says whether it went through. */
 export function useRefusalToast() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (outcome: unknown): boolean => {
     let text: string;
     if (outcome === 'not_stored' || outcome === false) text = t('common.notStored');

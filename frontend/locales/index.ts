@@ -1,5 +1,6 @@
 import { LANGUAGES, type Language } from '@doors/domain/src/plain';
 import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
 import { deviceLanguages } from '@/services/device/languages';
 import { basket } from './basket';
 import { checkout } from './checkout';
@@ -47,7 +48,7 @@ const wordsIn = (language: Language) => ({
 
 const spoken = deviceLanguages().map((code) => LANGUAGES.find((language) => language === code));
 
-void i18next.init({
+void i18next.use(initReactI18next).init({
   lng: spoken.find(Boolean) ?? 'en',
   resources: { en: wordsIn('en'), ru: wordsIn('ru') },
   initAsync: false,

@@ -1,25 +1,25 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { BasketCard } from '@/components/basket/basket-card';
 import { ActionButton } from '@/components/ui/buttons';
+import { CardList } from '@/components/ui/card-list';
+import { EmptyBasket } from '@/components/ui/empty-basket';
+import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
 import { Spaced } from '@/components/ui/row-list';
-import { Note } from '@/components/ui/surfaces';
 import { hideToast } from '@/components/ui/toast';
+import { TotalRow } from '@/components/ui/total-row';
 import { Txt } from '@/components/ui/txt';
 import { useReviewedBasket } from '@/hooks/use-reviewed';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { useBasketLines } from '@/stores/basket';
 import { refreshCatalog } from '@/stores/catalog';
 import { useShopper } from '@/stores/shopper';
-import { BasketCard } from '@/components/basket/basket-card';
-import { CardList } from '@/components/ui/card-list';
-import { EmptyBasket } from '@/components/ui/empty-basket';
-import { TotalRow } from '@/components/ui/total-row';
 
 const checkPrices = () => void refreshCatalog();
 
 export function BasketRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const lines = useBasketLines();
   const { total, count, blocked, repriced } = useReviewedBasket();

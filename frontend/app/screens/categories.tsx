@@ -1,11 +1,11 @@
 import { categoriesInOrder, productsOf } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { ShelfPage } from '@/components/products/product-pages';
 import { CategoryRow } from '@/components/products/product-rows';
 import { WithCatalog } from '@/components/shell/catalog-page';
-import { useWords } from '@/hooks/use-words';
 
 export function CategoriesRoute() {
-  const title = useWords().t('products.title');
+  const title = useTranslation().t('products.title');
   return (
     <WithCatalog title={title}>
       {({ catalog }) => (

@@ -1,11 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { OrderFormPage } from '@/components/checkout/order-form';
 import { Page } from '@/components/ui/page';
 import { LoadingRows } from '@/components/ui/skeleton';
-import { useWords } from '@/hooks/use-words';
 import { useShopperLoaded } from '@/stores/shopper';
 
 export function CheckoutRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   // The form starts from the stored draft.
   if (useShopperLoaded()) return <OrderFormPage />;
   return (

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { HomeHeader } from '@/components/home/home-header';
 import { LatestNews } from '@/components/home/latest-news';
 import { LeadCard } from '@/components/home/lead-card';
@@ -6,10 +7,9 @@ import { SocialIcons } from '@/components/home/social-icons';
 import { CatalogPending } from '@/components/shell/catalog-page';
 import { Page } from '@/components/ui/page';
 import { useCatalog, useCatalogStatus } from '@/hooks/use-catalog';
-import { useWords } from '@/hooks/use-words';
 
 export function HomeRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const catalog = useCatalog()?.catalog;
   const { phase } = useCatalogStatus();
   return (

@@ -1,16 +1,16 @@
-import { CardList } from '@/components/ui/card-list';
+import { useTranslation } from 'react-i18next';
 import { OrderCard } from '@/components/orders/order-card';
 import { QueuedMessages } from '@/components/orders/queued-messages';
 import { RoundButton } from '@/components/ui/buttons';
-import { Page } from '@/components/ui/page';
+import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Page } from '@/components/ui/page';
 import { useOrderTracking } from '@/hooks/use-order-tracking';
 import { useOpenTab } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { useOrders } from '@/stores/outbox';
 
 export function MyOrdersRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openTab = useOpenTab();
   const orders = useOrders();
   const refresh = useOrderTracking();

@@ -1,11 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { NewsStory } from '@/components/news/news-story';
 import { WithCatalog } from '@/components/shell/catalog-page';
 import { GonePage } from '@/components/shell/gone-page';
 import { useParams, useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 export function NewsDetailRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const { newsId } = useParams<'NewsDetail'>();
   const title = t('news.title');

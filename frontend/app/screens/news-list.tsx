@@ -1,11 +1,11 @@
 import { newestFirst } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { NewsRow } from '@/components/news/news-row';
 import { WithCatalog } from '@/components/shell/catalog-page';
 import { ListPage } from '@/components/shell/list-page';
-import { useWords } from '@/hooks/use-words';
 
 export function NewsListRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const title = t('news.title');
   return (
     <WithCatalog title={title}>

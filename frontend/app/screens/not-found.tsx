@@ -1,10 +1,10 @@
-import { Page } from '@/components/ui/page';
+import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Page } from '@/components/ui/page';
 import { useOpenTab } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 export function NotFoundRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openTab = useOpenTab();
   return (
     <Page title={t('common.appName')}>

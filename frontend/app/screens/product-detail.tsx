@@ -1,11 +1,11 @@
+import { useTranslation } from 'react-i18next';
 import { ProductOffer } from '@/components/products/product-offer';
 import { WithdrawnPage } from '@/components/products/product-pages';
 import { WithCatalog } from '@/components/shell/catalog-page';
 import { useParams } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 export function ProductDetailRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { productId } = useParams<'ProductDetail'>();
   return (
     <WithCatalog title={t('products.title')}>

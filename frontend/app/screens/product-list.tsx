@@ -1,12 +1,12 @@
 import { productsOf } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { ShelfPage, WithdrawnPage } from '@/components/products/product-pages';
 import { ProductRow } from '@/components/products/product-rows';
 import { WithCatalog } from '@/components/shell/catalog-page';
 import { useParams } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 export function ProductListRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { categoryId } = useParams<'ProductList'>();
   return (
     <WithCatalog title={t('products.title')}>

@@ -1,15 +1,15 @@
 import { useState } from 'react';
-import { CardList } from '@/components/ui/card-list';
+import { useTranslation } from 'react-i18next';
 import { DesignCard, type DesignQuestion } from '@/components/saved/design-card';
 import { DeleteSheet, RenameSheet } from '@/components/saved/design-sheets';
-import { Page } from '@/components/ui/page';
+import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Page } from '@/components/ui/page';
 import { useOpenTab } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { useDesigns } from '@/stores/designs';
 
 export function SavedRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openTab = useOpenTab();
   const designs = useDesigns();
   const [question, setQuestion] = useState<DesignQuestion | null>(null);

@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { WithCatalog } from '@/components/shell/catalog-page';
 import { StoreFinder } from '@/components/store-finder/store-finder';
-import { useWords } from '@/hooks/use-words';
 
 export function StoresRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <WithCatalog title={t('stores.title')}>{({ catalog }) => <StoreFinder stores={catalog.stores} />}</WithCatalog>
   );

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { WithCatalog } from '@/components/shell/catalog-page';
 import { Comparison } from '@/components/systems/compare/comparison';
-import { useWords } from '@/hooks/use-words';
 
 export function SystemCompareRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return <WithCatalog title={t('systems.compare.title')}>{(loaded) => <Comparison loaded={loaded} />}</WithCatalog>;
 }

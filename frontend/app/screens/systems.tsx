@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { WithCatalog } from '@/components/shell/catalog-page';
 import { SystemList } from '@/components/systems/system-list';
-import { useWords } from '@/hooks/use-words';
 
 export function SystemsRoute() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return <WithCatalog title={t('systems.title')}>{(loaded) => <SystemList loaded={loaded} />}</WithCatalog>;
 }

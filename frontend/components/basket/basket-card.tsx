@@ -1,21 +1,24 @@
 import { doorParams, lineTotal } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { ActionButton, RoundButton } from '@/components/ui/buttons';
+import { Card } from '@/components/ui/card';
+import { useCardStyles } from '@/components/ui/card-styles';
+import { ItemRow, ItemStanding } from '@/components/ui/item-row';
+import { Row } from '@/components/ui/row';
 import { QuantityStepper } from '@/components/ui/stepper';
-import { Card, Row } from '@/components/ui/surfaces';
 import { toast } from '@/components/ui/toast';
 import { Txt } from '@/components/ui/txt';
+import { useLocale } from '@/hooks/use-locale';
 import { useRefusalToast } from '@/hooks/use-refusal-toast';
 import { useReviewedItem } from '@/hooks/use-reviewed';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { removeLine, restoreLine, stepQuantity, type BasketLine } from '@/stores/basket';
-import { useCardStyles } from '@/components/ui/card-styles';
-import { ItemRow, ItemStanding } from '@/components/ui/item-row';
 
 export function BasketCard({ line, locked }: { line: BasketLine; locked: boolean }) {
   const styles = useCardStyles();
   const stack = useStack();
-  const { t, money } = useWords();
+  const { t } = useTranslation();
+  const { money } = useLocale();
   const wentThrough = useRefusalToast();
   const reviewed = useReviewedItem(line.item);
   const { item, fault } = reviewed;

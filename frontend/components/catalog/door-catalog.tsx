@@ -1,16 +1,15 @@
 import { modelFinder, NO_FILTER, type CatalogIndex, type DoorModel } from '@doors/domain';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
-import { Block } from '@/components/ui/bare';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
 import { SearchBox, type SearchHandle } from '@/components/ui/search-box';
-import { Note } from '@/components/ui/surfaces';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { EmptyState } from '@/components/ui/empty-state';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { FilterChips, type FilterStore } from './filter-chips';
 import { ModelGrid, type GridHandle } from './model-grid';
@@ -26,7 +25,7 @@ interface ResultsProps {
 }
 
 function Results({ range, index, filter, note, empty }: ResultsProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const grid = useRef<GridHandle>(null);
   useEffect(() => filter.subscribe(() => grid.current?.toTop()), [filter]);
   const find = useMemo(() => modelFinder(range), [range]);
@@ -48,7 +47,7 @@ interface DoorCatalogProps {
 }
 
 export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = false }: DoorCatalogProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const [filter] = useState(() => createStore(() => NO_FILTER));
   const range = premiumOnly ? catalog.models.filter((model) => model.isPremium) : catalog.models;
@@ -81,10 +80,10 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
 
   return (
     <Page title={title} scroll={false}>
-      <Block style={styles.controls}>
+      <View style={styles.controls}>
         <SearchBox ref={searchBox} onChange={(search) => filter.setState({ search })} />
         <FilterChips models={range} filter={filter} offerPremium={!premiumOnly} />
-      </Block>
+      </View>
       <Results range={range} index={index} filter={filter} note={note} empty={nothing} />
     </Page>
   );

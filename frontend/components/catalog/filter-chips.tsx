@@ -1,11 +1,12 @@
 import { collectionsOf, DOOR_STYLES, type DoorFilter, type DoorModel } from '@doors/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useStore, type StoreApi } from 'zustand';
 import { Chip } from '@/components/ui/chip';
+import { Row } from '@/components/ui/row';
 import { ScrollRow } from '@/components/ui/scroll-row';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/surfaces';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 /** Each control follows its own field, so that a tap renders one chip and the results. */
 export type FilterStore = StoreApi<DoorFilter>;
@@ -30,7 +31,8 @@ interface FilterChipsProps {
 }
 
 export function FilterChips({ models, filter, offerPremium }: FilterChipsProps) {
-  const { t, terms } = useWords();
+  const { t } = useTranslation();
+  const { terms } = useLocale();
   const [picking, setPicking] = useState(false);
   const chosen = useStore(filter, (now) => now.collection);
   const pick = (collection: string | null) => {

@@ -1,10 +1,11 @@
 import { fromPrice, type CatalogIndex, type DoorModel } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ModelPicture } from '@/components/door/model-picture';
-import { Block } from '@/components/ui/bare';
 import { Press } from '@/components/ui/press';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 const useStyles = makeStyles((colors) => ({
   card: { flex: 1, margin: SPACE.m / 2, overflow: 'hidden', borderRadius: RADIUS.l, backgroundColor: colors.card },
@@ -21,12 +22,13 @@ interface ModelCardProps {
 
 export function ModelCard({ model, index, pictureHeight, onOpen }: ModelCardProps) {
   const styles = useStyles();
-  const { t, money } = useWords();
+  const { t } = useTranslation();
+  const { money } = useLocale();
   const price = fromPrice(model, index);
   return (
     <Press testID="model-card" style={styles.card} onPress={() => onOpen(model.id)}>
       <ModelPicture model={model} index={index} height={pictureHeight} />
-      <Block style={styles.words}>
+      <View style={styles.words}>
         <Txt kind="strong">{model.name}</Txt>
         <Txt kind="caption" color="inkSecond">
           {model.isPremium ? `${model.collection} · ${t('doors.premium')}` : model.collection}
@@ -34,7 +36,7 @@ export function ModelCard({ model, index, pictureHeight, onOpen }: ModelCardProp
         <Txt kind="label" color="link" style={styles.price}>
           {price === null ? t('common.gone') : `${t('doors.from')} ${money(price)}`}
         </Txt>
-      </Block>
+      </View>
     </Press>
   );
 }

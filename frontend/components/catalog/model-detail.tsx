@@ -10,16 +10,20 @@ import {
   type CatalogIndex,
   type DoorModel,
 } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ModelPicture } from '@/components/door/model-picture';
 import { ActionButton } from '@/components/ui/buttons';
+import { Card } from '@/components/ui/card';
 import { Gallery } from '@/components/ui/gallery';
+import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
-import { Note, Card, Row, Tag } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
+import { Tag } from '@/components/ui/tag';
 import { RADIUS, makeStyles, useContentWidth } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
+import { useLocale } from '@/hooks/use-locale';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 const useStyles = makeStyles(() => ({
   drawn: { overflow: 'hidden', borderRadius: RADIUS.l },
@@ -30,7 +34,8 @@ const useStyles = makeStyles(() => ({
 
 export function ModelDetail({ model, index }: { model: DoorModel; index: CatalogIndex }) {
   const styles = useStyles();
-  const { t, terms, language, money } = useWords();
+  const { t } = useTranslation();
+  const { terms, language, money } = useLocale();
   const stack = useStack();
   const width = useContentWidth();
   const footer = (

@@ -1,9 +1,8 @@
 import type { CatalogIndex, DoorModel } from '@doors/domain';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { createContext, useContext, useImperativeHandle, useRef, type ReactNode, type Ref } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Block } from '@/components/ui/bare';
-import { GUTTER, SELF_CONTAINED, SPACE, useContentWidth } from '@/components/ui/tokens';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GUTTER, SPACE, useContentWidth } from '@/components/ui/tokens';
 import { useStack } from '@/hooks/use-routing';
 import { useSettled } from '@/hooks/use-settled';
 import { ModelCard } from './model-card';
@@ -61,24 +60,23 @@ export function ModelGrid({ models, index, empty, children, ref }: ModelGridProp
   );
   const head = (
     // A short head would pull the cards of the search before into view.
-    <Block style={listed !== models && models.length < inHead && { minHeight: height }}>
-      <Block style={styles.intro}>{children}</Block>
-      <Block style={styles.cells}>
+    <View style={listed !== models && models.length < inHead && { minHeight: height }}>
+      <View style={styles.intro}>{children}</View>
+      <View style={styles.cells}>
         {models.slice(0, inHead).map((item, at) => (
-          <Block key={at} style={styles.cell}>
+          <View key={at} style={styles.cell}>
             {card({ item })}
-          </Block>
+          </View>
         ))}
-      </Block>
+      </View>
       {models.length === 0 && empty}
-    </Block>
+    </View>
   );
 
   return (
     <HeadContext value={head}>
-      <Block style={styles.frame}>
+      <View style={styles.frame}>
         <FlashList
-          style={SELF_CONTAINED}
           ref={list}
           data={listed.slice(inHead)}
           numColumns={COLUMNS}
@@ -90,7 +88,7 @@ export function ModelGrid({ models, index, empty, children, ref }: ModelGridProp
           renderItem={card}
           ListHeaderComponent={Head}
         />
-      </Block>
+      </View>
     </HeadContext>
   );
 }

@@ -1,10 +1,10 @@
 import { fromPrice, type CatalogIndex, type DoorModel } from '@doors/domain';
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { WithCatalog } from '@/components/shell/catalog-page';
 import { GonePage } from '@/components/shell/gone-page';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useOpenTab } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { keepMedia } from '@/services/media';
 
 interface WithModelProps {
@@ -14,7 +14,7 @@ interface WithModelProps {
 
 /** Renders a screen about one model that can be ordered, and keeps that model's art for offline use. */
 export function WithModel({ modelId, children }: WithModelProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openTab = useOpenTab();
   const index = useCatalog()?.index;
   const model = index?.models.get(modelId);

@@ -1,9 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/ui/form-field';
-import { useWords } from '@/hooks/use-words';
 import type { OrderControl } from './use-order-form';
 
 export function ContactFields({ control, focus }: { control: OrderControl; focus: (name: 'phone' | 'email') => void }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <>
       <FormField

@@ -1,6 +1,7 @@
 import { CITIES, deliversTo, FULFILMENTS, type City } from '@doors/domain';
 import { useImperativeHandle, useRef } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Captioned } from '@/components/ui/field';
 import { FormField } from '@/components/ui/form-field';
@@ -9,7 +10,7 @@ import { Press } from '@/components/ui/press';
 import { Select } from '@/components/ui/select';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { haptics } from '@/services/device/haptics';
 import type { OrderControl } from './use-order-form';
 
@@ -36,7 +37,8 @@ interface FulfilmentProps {
 /** The city, the way to receive the order, and the address if that way is delivery. */
 export function FulfilmentChoice({ control, scrollTo }: FulfilmentProps) {
   const styles = useStyles();
-  const { t, terms, fault } = useWords();
+  const { t } = useTranslation();
+  const { terms, fault } = useLocale();
   const city = useController({ control, name: 'city' });
   const way = useController({ control, name: 'fulfilment' });
 

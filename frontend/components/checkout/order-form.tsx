@@ -1,20 +1,20 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
-import { EmptyBasket } from '@/components/ui/empty-basket';
-import { TotalRow } from '@/components/ui/total-row';
 import { OrderedLine } from '@/components/orders/ordered-line';
-import { Section } from '@/components/ui/section';
 import { useRefusalReasons } from '@/components/orders/use-refusal-reasons';
 import { PrivacyLine } from '@/components/shell/privacy-line';
 import { ActionButton } from '@/components/ui/buttons';
+import { EmptyBasket } from '@/components/ui/empty-basket';
 import { FormField } from '@/components/ui/form-field';
+import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
-import { Note } from '@/components/ui/surfaces';
+import { Section } from '@/components/ui/section';
 import { SPACE } from '@/components/ui/tokens';
+import { TotalRow } from '@/components/ui/total-row';
 import { Txt } from '@/components/ui/txt';
 import { useReviewedBasket } from '@/hooks/use-reviewed';
 import { useOpenTab } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { correctedOrder } from '@/stores/order-book';
 import { useShopper } from '@/stores/shopper';
 import { ContactFields } from './contact-fields';
@@ -31,7 +31,7 @@ const styles = StyleSheet.create({
 });
 
 export function OrderFormPage() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openTab = useOpenTab();
   const { form, submit, sending, trouble } = useOrderForm();
   const current = useReviewedBasket();

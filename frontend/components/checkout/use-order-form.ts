@@ -8,12 +8,12 @@ import {
 } from '@doors/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useForm, type Control, type Resolver } from 'react-hook-form';
 import { toast } from '@/components/ui/toast';
 import { useBusy } from '@/hooks/use-busy';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { haptics } from '@/services/device/haptics';
 import { refreshCatalog } from '@/stores/catalog';
 import { correctedOrder } from '@/stores/order-book';
@@ -56,7 +56,7 @@ type CheckoutTrouble = 'refused' | 'basket_changed' | 'not_stored';
 
 /** The order form. What is typed is stored as a draft, so that no failure, Back or restart loses it. */
 export function useOrderForm() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const openTab = useOpenTab();
   const [defaultValues] = useState(storedValues);

@@ -1,16 +1,18 @@
 import { doorParams, OPTION_KINDS, type CatalogIndex, type DoorItem, type DoorModel, type Size } from '@doors/domain';
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconTile } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
+import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
-import { ListRow, Note } from '@/components/ui/surfaces';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
 import type { StackRoutes } from '@/config/routes';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
 import { useDoorDraft, useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
+import { useLocale } from '@/hooks/use-locale';
 import { useRememberDoor } from '@/hooks/use-remember-door';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { haptics } from '@/services/device/haptics';
 import { useBasketLine } from '@/stores/basket';
 import { CustomSize } from './custom-size';
@@ -35,7 +37,8 @@ const styles = StyleSheet.create({
 });
 
 function ReplacedNote({ draft }: { draft: DoorDraft }) {
-  const { t, terms } = useWords();
+  const { t } = useTranslation();
+  const { terms } = useLocale();
   const parts = useDrafted(draft, ({ replaced }) =>
     replaced.map((part) => (part === 'size' ? t('configurator.size') : terms.optionKind[part])).join(', '),
   );
@@ -49,7 +52,7 @@ interface ConfiguratorProps {
 }
 
 export function Configurator({ model, index, params }: ConfiguratorProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const addToOrder = useAddToOrder();
   const line = useBasketLine(params.lineId);

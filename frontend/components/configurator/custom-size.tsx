@@ -1,13 +1,14 @@
 import { CUSTOM_HEIGHT, CUSTOM_WIDTH, customSizeSurcharge, isStandardSize } from '@doors/domain';
-import { StyleSheet } from 'react-native';
-import { Block } from '@/components/ui/bare';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { LengthField } from '@/components/ui/length-field';
-import { Note, Row } from '@/components/ui/surfaces';
+import { Note } from '@/components/ui/note';
+import { Row } from '@/components/ui/row';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { typedSizeFaults, useDraftedSize, type DoorDraft } from '@/hooks/use-door-draft';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 const styles = StyleSheet.create({
   custom: { gap: SPACE.s },
@@ -23,17 +24,18 @@ const SIDES = [
 /** The width and height of a made-to-measure door, and what that adds. Nothing for a standard one. */
 export function CustomSize({ draft, onType }: { draft: DoorDraft; onType: () => void }) {
   const { size, typed } = useDraftedSize(draft);
-  const { t, money, fault } = useWords();
+  const { t } = useTranslation();
+  const { money, fault } = useLocale();
   if (!typed) return null;
   const faults = typedSizeFaults(typed);
   const price = money(customSizeSurcharge(draft.model));
   const couldBeStandard = !faults.widthMm && !faults.heightMm && isStandardSize(draft.model, size);
 
   return (
-    <Block style={styles.custom}>
+    <View style={styles.custom}>
       <Row style={styles.fields}>
         {SIDES.map(({ side, label, span }) => (
-          <Block key={side} style={styles.half}>
+          <View key={side} style={styles.half}>
             <LengthField
               label={t(label)}
               value={typed[side]}
@@ -46,7 +48,7 @@ export function CustomSize({ draft, onType }: { draft: DoorDraft; onType: () => 
                 onType();
               }}
             />
-          </Block>
+          </View>
         ))}
       </Row>
       {couldBeStandard ? (
@@ -63,6 +65,6 @@ export function CustomSize({ draft, onType }: { draft: DoorDraft; onType: () => 
           {t('configurator.surcharge', { price })}
         </Txt>
       )}
-    </Block>
+    </View>
   );
 }

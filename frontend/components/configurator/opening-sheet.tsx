@@ -9,16 +9,18 @@ import {
   type Size,
 } from '@doors/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { LengthField } from '@/components/ui/length-field';
+import { Note } from '@/components/ui/note';
+import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
-import { Note, Row } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useLocale } from '@/hooks/use-locale';
 import { useOpening } from '@/hooks/use-opening';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 interface OpeningSheetProps {
   model: DoorModel;
@@ -27,7 +29,8 @@ interface OpeningSheetProps {
 }
 
 function Advice({ model, opening, onChoose, onClose }: OpeningSheetProps & { opening: Size }) {
-  const { t, language, money } = useWords();
+  const { t } = useTranslation();
+  const { language, money } = useLocale();
   const stack = useStack();
   const settings = useCatalog()?.catalog.settings;
   if (!settings) return null;
@@ -79,7 +82,7 @@ function Advice({ model, opening, onChoose, onClose }: OpeningSheetProps & { ope
 
 /** Turns a measured wall opening into the size to order. The opening is shared with the door systems' fit check. */
 function OpeningSheet({ model, onChoose, onClose }: OpeningSheetProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { opening, fieldOf } = useOpening();
   const { widthMm, heightMm } = opening;
   const field = (side: keyof Size) => (
@@ -104,7 +107,7 @@ function OpeningSheet({ model, onChoose, onClose }: OpeningSheetProps) {
 }
 
 export function OpeningButton(props: Omit<OpeningSheetProps, 'onClose'>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [open, setOpen] = useState(false);
   return (
     <>

@@ -1,11 +1,10 @@
 import { offeredOptions, type DoorOption, type OptionKind } from '@doors/domain';
 import { useEffect, useRef, useState } from 'react';
-import type { ScrollView } from 'react-native';
-import { Block } from '@/components/ui/bare';
+import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
 import { ScrollRow } from '@/components/ui/scroll-row';
 import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
-import { useLayersAtHand } from '@/hooks/use-layers-at-hand';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { ChoiceTitle } from './choice-title';
 import { Swatch, SWATCH_WIDTH } from './swatch';
 
@@ -17,7 +16,8 @@ interface KindProps {
 const useChosenId = ({ kind, draft }: KindProps) => useDrafted(draft, ({ item }) => item.door.choice[`${kind}Id`]);
 
 function ChosenOption(props: KindProps) {
-  const { t, terms } = useWords();
+  const { t } = useTranslation();
+  const { terms } = useLocale();
   const chosen = props.draft.index.options.get(useChosenId(props) ?? '');
   const name = chosen?.name ?? t('configurator.none');
   return (
@@ -43,9 +43,8 @@ function Swatches({ offered, kind, draft }: KindProps & { offered: (DoorOption |
 
 /** One kind of option, showing only what this model allows. */
 export function OptionRow({ kind, draft }: KindProps) {
-  const { terms } = useWords();
+  const { terms } = useLocale();
   const offered = offeredOptions(draft.model, kind, draft.index);
-  useLayersAtHand(offered.flatMap((option) => option?.layerUrl ?? []));
 
   // A reopened design may have its choice far along the row.
   const rail = useRef<ScrollView>(null);
@@ -58,7 +57,7 @@ export function OptionRow({ kind, draft }: KindProps) {
 
   if (!offered.some(Boolean)) return null;
   return (
-    <Block>
+    <View>
       <ChosenOption kind={kind} draft={draft} />
       <ScrollRow
         ref={rail}
@@ -68,6 +67,6 @@ export function OptionRow({ kind, draft }: KindProps) {
       >
         <Swatches offered={offered} kind={kind} draft={draft} />
       </ScrollRow>
-    </Block>
+    </View>
   );
 }

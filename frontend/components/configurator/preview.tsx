@@ -1,13 +1,14 @@
 import { itemSummary } from '@doors/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { DoorInRoom } from '@/components/door/door-in-room';
-import { Block } from '@/components/ui/bare';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
 import { GUTTER, RADIUS, SchemeContext, SPACE, TARGET, makeStyles, useContentWidth } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { ZoomView } from './zoom-view';
 
 /** The controls stand on the wall at each side, and the door never reaches them. */
@@ -35,9 +36,9 @@ function WallControl({ icon, label, onPress }: { icon: IconName; label: string; 
   const styles = useStyles();
   return (
     <Press style={styles.control} onPress={onPress}>
-      <Block style={styles.disc}>
+      <View style={styles.disc}>
         <Icon name={icon} color="link" />
-      </Block>
+      </View>
       <Txt kind="tag" color="inkSecond" center maxFontSizeMultiplier={1.15} style={styles.caption}>
         {label}
       </Txt>
@@ -55,17 +56,18 @@ interface PreviewProps {
 export function Preview({ draft, height, onTryOn, onSave }: PreviewProps) {
   const item = useDrafted(draft, (state) => state.item);
   const styles = useStyles();
-  const { t, language } = useWords();
+  const { t } = useTranslation();
+  const { language } = useLocale();
   const [zoomed, setZoomed] = useState(false);
   const doorRoom = useContentWidth() - 2 * SIDE_WIDTH;
   const { look } = item.door;
   const label = `${item.name}: ${itemSummary(item, language)}`;
   return (
-    <Block testID="door-preview" style={styles.frame}>
+    <View testID="door-preview" style={styles.frame}>
       {/* The room is a lit picture in both themes. */}
       <SchemeContext value="light">
         <DoorInRoom look={look} height={height} maxDoorWidth={doorRoom} label={label} />
-        <Block style={[styles.side, styles.left]}>
+        <View style={[styles.side, styles.left]}>
           <WallControl icon="expand-outline" label={t('configurator.enlarge')} onPress={() => setZoomed(true)} />
           <Txt
             aria-hidden
@@ -77,13 +79,13 @@ export function Preview({ draft, height, onTryOn, onSave }: PreviewProps) {
           >
             {`${look.widthMm} × ${look.heightMm}\n${t('common.mm')}`}
           </Txt>
-        </Block>
-        <Block style={[styles.side, styles.right]}>
+        </View>
+        <View style={[styles.side, styles.right]}>
           <WallControl icon="scan-outline" label={t('configurator.tryOn')} onPress={onTryOn} />
           <WallControl icon="bookmark-outline" label={t('configurator.save.title')} onPress={onSave} />
-        </Block>
+        </View>
         {zoomed && <ZoomView look={look} label={label} onClose={() => setZoomed(false)} />}
       </SchemeContext>
-    </Block>
+    </View>
   );
 }

@@ -1,17 +1,20 @@
 import { lineTotal } from '@doors/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PriceParts } from '@/components/door/price-parts';
 import { ActionButton } from '@/components/ui/buttons';
+import { Divider } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
+import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
 import { QuantityStepper } from '@/components/ui/stepper';
-import { Fact, Row, Divider } from '@/components/ui/surfaces';
 import { TARGET } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 const styles = StyleSheet.create({
   price: { flex: 1, minHeight: TARGET },
@@ -30,7 +33,8 @@ interface PriceBarProps {
 
 export function PriceBar({ draft, quantity, editing, onQuantity, onAdd }: PriceBarProps) {
   const item = useDrafted(draft, (state) => state.item);
-  const { t, money } = useWords();
+  const { t } = useTranslation();
+  const { money } = useLocale();
   const [open, setOpen] = useState(false);
   const unit = money(item.unitPrice);
   const total = money(lineTotal({ unitPrice: item.unitPrice, quantity }));

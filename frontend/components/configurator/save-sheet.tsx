@@ -1,12 +1,12 @@
 import type { DoorItem } from '@doors/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/buttons';
 import { Field } from '@/components/ui/field';
+import { Note } from '@/components/ui/note';
 import { Sheet } from '@/components/ui/sheet';
-import { Note } from '@/components/ui/surfaces';
 import { toast } from '@/components/ui/toast';
 import { useOpenTab } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { newId } from '@/services/new-id';
 import { DESIGN_NAME_MAX, saveDesign, useDesigns } from '@/stores/designs';
 
@@ -19,7 +19,7 @@ interface SaveSheetProps {
 }
 
 export function SaveSheet({ item, designId, onSaved, onClose }: SaveSheetProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openTab = useOpenTab();
   const existing = useDesigns().find((design) => design.id === designId);
   const [name, setName] = useState(existing?.name ?? item.name);

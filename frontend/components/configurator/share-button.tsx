@@ -1,13 +1,15 @@
 import { doorPath, itemSummary, type DoorItem } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { RoundButton } from '@/components/ui/buttons';
 import { toast } from '@/components/ui/toast';
 import { API_URL } from '@/config/api';
 import { useCatalog } from '@/hooks/use-catalog';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { shareLink } from '@/services/device/share';
 
 export function ShareButton({ checkedDoor }: { checkedDoor: () => DoorItem | null }) {
-  const { t, language } = useWords();
+  const { t } = useTranslation();
+  const { language } = useLocale();
   const site = useCatalog()?.catalog.publicUrl ?? API_URL;
   const share = () => {
     const item = checkedDoor();

@@ -1,11 +1,11 @@
 import { formatSize, nearestCustomSize, sameSize, sizesInOrder, takesCustomSize, type Size } from '@doors/domain';
-import { StyleSheet } from 'react-native';
-import { Block } from '@/components/ui/bare';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/chip';
-import { Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { SPACE } from '@/components/ui/tokens';
 import { useDraftedSize, type DoorDraft } from '@/hooks/use-door-draft';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { ChoiceTitle } from './choice-title';
 
 const styles = StyleSheet.create({ picker: { gap: SPACE.s }, chips: { flexWrap: 'wrap' } });
@@ -17,9 +17,10 @@ interface SizePickerProps {
 
 export function SizePicker({ draft, onChoose }: SizePickerProps) {
   const { size, typed } = useDraftedSize(draft);
-  const { t, language } = useWords();
+  const { t } = useTranslation();
+  const { language } = useLocale();
   return (
-    <Block style={styles.picker}>
+    <View style={styles.picker}>
       <ChoiceTitle
         title={t('configurator.size')}
         chosen={typed ? t('configurator.customSize') : formatSize(size, language)}
@@ -41,6 +42,6 @@ export function SizePicker({ draft, onChoose }: SizePickerProps) {
           />
         )}
       </Row>
-    </Block>
+    </View>
   );
 }

@@ -1,13 +1,13 @@
 import { formatCount, type DoorOption, type OptionKind } from '@doors/domain';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { Block } from '@/components/ui/bare';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Press } from '@/components/ui/press';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { haptics } from '@/services/device/haptics';
 
 export const SWATCH_WIDTH = 78;
@@ -64,7 +64,8 @@ interface SwatchProps {
 
 export const Swatch = memo(function Swatch({ kind, option, chosen, onChoose }: SwatchProps) {
   const styles = useStyles();
-  const { t, language, money } = useWords();
+  const { t } = useTranslation();
+  const { language, money } = useLocale();
   const width = SWATCH_WIDTH * Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
   const name = option?.name ?? t('configurator.none');
   const adds = option?.priceDelta ?? 0;
@@ -80,20 +81,20 @@ export const Swatch = memo(function Swatch({ kind, option, chosen, onChoose }: S
       style={[styles.swatch, { width }]}
       onPress={choose}
     >
-      <Block style={[styles.ring, chosen && styles.chosen]}>
+      <View style={[styles.ring, chosen && styles.chosen]}>
         {option ? (
           <Picture url={option.swatchUrl} style={styles.face} />
         ) : (
-          <Block style={styles.face}>
+          <View style={styles.face}>
             <Icon name="ban-outline" size={24} color="inkFaint" />
-          </Block>
+          </View>
         )}
         {chosen && (
-          <Block style={styles.tick}>
-            <Block style={styles.mark} />
-          </Block>
+          <View style={styles.tick}>
+            <View style={styles.mark} />
+          </View>
         )}
-      </Block>
+      </View>
       <Txt kind="tag" center>
         {name}
       </Txt>

@@ -1,13 +1,13 @@
 import type { DoorLook } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoorInRoom } from '@/components/door/door-in-room';
 import { RoundButton } from '@/components/ui/buttons';
-import { Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { GUTTER, SPACE, TARGET } from '@/components/ui/tokens';
-import { useWords } from '@/hooks/use-words';
 
 const MAX_ZOOM = 3;
 
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
 
 /** The door on the whole screen: pinch, drag, double-tap, or use the buttons. */
 export function ZoomView({ look, label, onClose }: { look: DoorLook; label: string; onClose: () => void }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const zoom = useSharedValue(1);

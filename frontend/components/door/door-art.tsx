@@ -1,7 +1,6 @@
 import { drawDoor, ROOM_COLORS, type Box, type DoorLayer, type DoorLook } from '@doors/domain';
 import { memo, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Block } from '@/components/ui/bare';
+import { StyleSheet, View } from 'react-native';
 import { Bitmap } from '@/components/ui/bitmap';
 import { MissingPicture } from '@/components/ui/picture';
 import { mediaUri } from '@/services/media';
@@ -49,7 +48,7 @@ const Layer = memo(
         onError={() => onError(url)}
       />
     );
-    return clip ? <Block style={[styles.clip, clip]}>{bitmap}</Block> : bitmap;
+    return clip ? <View style={[styles.clip, clip]}>{bitmap}</View> : bitmap;
   },
   (a, b) => a.url === b.url && a.onLoad === b.onLoad && samePlace(a.place, b.place) && samePlace(a.clip, b.clip),
 );
@@ -83,7 +82,7 @@ export function DoorArt({ look, scale, part, onReady }: DoorArtProps) {
   // A door with a layer missing would be a different door, so none of it is drawn.
   const complete = !layers.some((layer) => failed.includes(layer.url));
   return (
-    <Block style={[styles.art, { width, height }]}>
+    <View style={[styles.art, { width, height }]}>
       {complete ? (
         layers.map(({ key, url, image, clip }) => (
           <Layer
@@ -99,6 +98,6 @@ export function DoorArt({ look, scale, part, onReady }: DoorArtProps) {
       ) : (
         <MissingPicture onReconnect={() => setFailed([])} />
       )}
-    </Block>
+    </View>
   );
 }

@@ -1,6 +1,5 @@
 import type { DoorLook, PricedItem } from '@doors/domain';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Block } from '@/components/ui/bare';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Picture } from '@/components/ui/picture';
 import { RADIUS } from '@/components/ui/tokens';
 import { DoorArt } from './door-art';
@@ -29,9 +28,9 @@ export function DoorInRoom({ look, height, label, style, ...limits }: DoorInRoom
   );
   return (
     <Room height={height} accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={style}>
-      <Block style={styles.shadow}>
+      <View style={styles.shadow}>
         <DoorArt look={look} scale={scale} />
-      </Block>
+      </View>
     </Room>
   );
 }

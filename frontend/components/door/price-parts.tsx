@@ -1,10 +1,12 @@
 import { pricePartLabel, type PricePart } from '@doors/domain';
-import { Fact } from '@/components/ui/surfaces';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from 'react-i18next';
+import { Fact } from '@/components/ui/fact';
+import { useLocale } from '@/hooks/use-locale';
 
 /** A door's price, line by line. */
 export function PriceParts({ parts }: { parts: PricePart[] }) {
-  const { t, language, money } = useWords();
+  const { t } = useTranslation();
+  const { language, money } = useLocale();
   return parts.map((part) => (
     <Fact
       key={part.kind}

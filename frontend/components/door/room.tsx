@@ -1,6 +1,5 @@
 import { ROOM_COLORS } from '@doors/domain';
-import { Platform, StyleSheet } from 'react-native';
-import { Block, type BlockProps } from '@/components/ui/bare';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 const gradient = (css: string) => ({
   [Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage']: `linear-gradient(${css})`,
@@ -23,13 +22,13 @@ const styles = StyleSheet.create({
 export const FLOOR_SHARE = 0.08;
 
 /** A lit wall with a skirting board and a floor. Its children stand on the floor, centred. */
-export function Room({ height, style, children, ...view }: BlockProps & { height: number }) {
+export function Room({ height, style, children, ...view }: ViewProps & { height: number }) {
   const floor = Math.round(height * FLOOR_SHARE);
   return (
-    <Block {...view} style={[styles.wall, { height, paddingBottom: floor }, style]}>
-      <Block style={[styles.band, styles.skirting, { height: Math.round(floor * 1.4) }]} />
-      <Block style={[styles.band, styles.floor, { height: floor }]} />
+    <View {...view} style={[styles.wall, { height, paddingBottom: floor }, style]}>
+      <View style={[styles.band, styles.skirting, { height: Math.round(floor * 1.4) }]} />
+      <View style={[styles.band, styles.floor, { height: floor }]} />
       {children}
-    </Block>
+    </View>
   );
 }

@@ -1,14 +1,17 @@
 import { formatMm, type DoorSystem, type Measurements } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DoorLine } from '@/components/systems/door-line';
 import { RoundButton } from '@/components/ui/buttons';
+import { Card, Divider } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { IconTile } from '@/components/ui/icon';
-import { Fact, Card, Row, Divider } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
+import { useLocale } from '@/hooks/use-locale';
 import { MEASURES } from '@/hooks/use-opening';
 import type { NamedDoor } from '@/hooks/use-shown-door';
-import { useWords } from '@/hooks/use-words';
 
 const useStyles = makeStyles((colors) => ({
   head: { gap: SPACE.m },
@@ -25,7 +28,8 @@ export interface Project {
 
 export function AttachmentCard({ project, onRemove }: { project: Project; onRemove: () => void }) {
   const styles = useStyles();
-  const { t, terms, language } = useWords();
+  const { t } = useTranslation();
+  const { terms, language } = useLocale();
   const { system, measurements, door } = project;
   return (
     <Card role="group" aria-label={t('feedback.attached')}>

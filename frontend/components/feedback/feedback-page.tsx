@@ -1,15 +1,16 @@
 import { FEEDBACK_TOPICS, type FeedbackTopic, type ProjectAttachment } from '@doors/domain';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { PrivacyLine } from '@/components/shell/privacy-line';
 import { ActionButton } from '@/components/ui/buttons';
+import { Card } from '@/components/ui/card';
 import { FormField } from '@/components/ui/form-field';
 import { Page } from '@/components/ui/page';
 import { Select } from '@/components/ui/select';
-import { Card } from '@/components/ui/surfaces';
 import { useCatalog } from '@/hooks/use-catalog';
+import { useLocale } from '@/hooks/use-locale';
 import { useOwnDoor } from '@/hooks/use-shown-door';
-import { useWords } from '@/hooks/use-words';
 import { usePreference } from '@/stores/preferences';
 import { AttachmentCard, type Project } from './attachment-card';
 import { LeaveGuard } from './leave-guard';
@@ -31,7 +32,8 @@ const attachmentOf = ({ system, measurements, door }: Project): ProjectAttachmen
 });
 
 export function FeedbackPage({ topic, systemId }: { topic: FeedbackTopic; systemId?: string }) {
-  const { t, terms } = useWords();
+  const { t } = useTranslation();
+  const { terms } = useLocale();
   const project = useProject(systemId);
   const [attached, setAttached] = useState(true);
   const attachment = project && attached ? attachmentOf(project) : null;

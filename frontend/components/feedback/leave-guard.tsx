@@ -1,15 +1,15 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/buttons';
 import { Sheet } from '@/components/ui/sheet';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { askBeforeClosing } from '@/services/device/closing';
 
 /** While `active`, asks before any way of leaving the screen loses what was typed. */
 export function LeaveGuard({ active }: { active: boolean }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(active, ({ data }) => setLeaving(data.action));

@@ -2,10 +2,10 @@ import { feedbackFormSchema, type FeedbackForm, type FeedbackTopic, type Project
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui/toast';
 import { useBusy } from '@/hooks/use-busy';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { haptics } from '@/services/device/haptics';
 import { sendFeedback } from '@/stores/outbox';
 
@@ -16,7 +16,7 @@ const stranded: { form?: FeedbackForm } = {};
 const strand = (form?: FeedbackForm) => void (stranded.form = form);
 
 export function useFeedbackForm(topic: FeedbackTopic, attachment: ProjectAttachment | null) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const [busy, run] = useBusy();
   const [done, setDone] = useState(false);

@@ -1,11 +1,11 @@
-import { Block } from '@/components/ui/bare';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RoundButton } from '@/components/ui/buttons';
-import { Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { toast } from '@/components/ui/toast';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useScheme } from '@/hooks/use-scheme';
-import { useWords } from '@/hooks/use-words';
 
 const useStyles = makeStyles((colors) => ({
   header: { gap: SPACE.m, paddingTop: SPACE.xl },
@@ -31,7 +31,7 @@ const useStyles = makeStyles((colors) => ({
 
 export function HomeHeader() {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { scheme, switchScheme } = useScheme();
   const dark = scheme === 'dark';
   const onSwitch = async () => {
@@ -39,19 +39,19 @@ export function HomeHeader() {
   };
   return (
     <Row style={styles.header}>
-      <Block style={styles.logo}>
-        <Block style={styles.leaf}>
-          <Block style={styles.knob} />
-        </Block>
-      </Block>
-      <Block style={styles.names}>
+      <View style={styles.logo}>
+        <View style={styles.leaf}>
+          <View style={styles.knob} />
+        </View>
+      </View>
+      <View style={styles.names}>
         <Txt kind="title" role="heading" maxFontSizeMultiplier={1.4}>
           {t('common.appName')}
         </Txt>
         <Txt kind="caption" color="inkSecond">
           {t('home.tagline')}
         </Txt>
-      </Block>
+      </View>
       <RoundButton
         icon={dark ? 'sunny' : 'moon'}
         color="inkSecond"

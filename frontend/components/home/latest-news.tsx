@@ -1,14 +1,14 @@
 import { newestFirst, type NewsItem } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { NewsRow } from '@/components/news/news-row';
 import { ActionButton } from '@/components/ui/buttons';
-import { Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { TARGET } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 export function LatestNews({ news }: { news: NewsItem[] }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   if (news.length === 0) return null;
   return (

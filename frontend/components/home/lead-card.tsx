@@ -1,12 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { ModelPicture } from '@/components/door/model-picture';
-import { Block } from '@/components/ui/bare';
 import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 const HEIGHT = 136;
 
@@ -27,7 +27,7 @@ const useStyles = makeStyles((colors) => ({
 /** Shows the finest door in the catalog, and opens it in the configurator. */
 export function LeadCard() {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const openTab = useOpenTab();
   const loaded = useCatalog();
@@ -38,15 +38,15 @@ export function LeadCard() {
       style={styles.card}
       onPress={() => (model ? stack.navigate('Configurator', { modelId: model.id }) : openTab('Doors'))}
     >
-      <Block style={styles.picture}>
+      <View style={styles.picture}>
         {loaded && model && <ModelPicture model={model} index={loaded.index} height={HEIGHT} />}
-      </Block>
-      <Block style={styles.words}>
+      </View>
+      <View style={styles.words}>
         <Txt kind="heading">{t('home.lead')}</Txt>
         <Txt kind="small" color="inkSecond">
           {t('home.leadHint')}
         </Txt>
-      </Block>
+      </View>
       <Icon name="chevron-forward" size={20} color="inkSecond" />
     </Press>
   );

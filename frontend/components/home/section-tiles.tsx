@@ -1,10 +1,10 @@
-import { Block } from '@/components/ui/bare';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { IconTile } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 const SECTIONS = [
   { route: 'Doors', icon: 'albums', tint: 'blue' },
@@ -31,11 +31,11 @@ const useStyles = makeStyles((colors) => ({
 
 export function SectionTiles() {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const openTab = useOpenTab();
   return (
-    <Block style={styles.grid}>
+    <View style={styles.grid}>
       {SECTIONS.map(({ route, icon, tint }) => (
         <Press
           key={route}
@@ -48,6 +48,6 @@ export function SectionTiles() {
           </Txt>
         </Press>
       ))}
-    </Block>
+    </View>
   );
 }

@@ -1,11 +1,11 @@
 import { foldText, type SocialLink } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { RoundButton } from '@/components/ui/buttons';
 import type { IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useOpenLink } from '@/hooks/use-open-link';
-import { useWords } from '@/hooks/use-words';
 
 /** Staff type a network's name freely, in either script. */
 const LOGOS: [RegExp, IconName][] = [
@@ -21,7 +21,7 @@ const LOGOS: [RegExp, IconName][] = [
 const logoOf = (network: string) => LOGOS.find(([name]) => name.test(foldText(network)))?.[1] ?? 'globe-outline';
 
 export function SocialIcons({ links }: { links: SocialLink[] }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openLink = useOpenLink();
   if (links.length === 0) return null;
   return (

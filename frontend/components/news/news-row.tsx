@@ -1,13 +1,13 @@
 import type { NewsItem } from '@doors/domain';
+import { ListRow } from '@/components/ui/list-row';
 import { Picture, THUMBNAIL } from '@/components/ui/picture';
-import { ListRow } from '@/components/ui/surfaces';
+import { useLocale } from '@/hooks/use-locale';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { longDate } from '@/locales/dates';
 
 export function NewsRow({ item }: { item: NewsItem }) {
   const stack = useStack();
-  const { language } = useWords();
+  const { language } = useLocale();
   return (
     <ListRow
       lead={<Picture url={item.coverUrl} style={THUMBNAIL} />}

@@ -1,12 +1,15 @@
 import type { NewsItem } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/card';
 import { Page } from '@/components/ui/page';
 import { Picture } from '@/components/ui/picture';
-import { Card, Row, Tag } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
+import { Tag } from '@/components/ui/tag';
 import { RADIUS } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useKeptPictures } from '@/hooks/use-kept-pictures';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { longDate } from '@/locales/dates';
 
 const styles = StyleSheet.create({
@@ -15,7 +18,8 @@ const styles = StyleSheet.create({
 });
 
 export function NewsStory({ item }: { item: NewsItem }) {
-  const { t, language } = useWords();
+  const { t } = useTranslation();
+  const { language } = useLocale();
   useKeptPictures([item.coverUrl]);
   return (
     <Page title={t('news.title')}>

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
+import { Card, Divider } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
-import { Card, Divider } from '@/components/ui/surfaces';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { haptics } from '@/services/device/haptics';
 import { statusOf } from '@/stores/order-book';
 import type { PlacedOrder } from '@/stores/shopper-schema';
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
 
 /** Follows the order, so that one left waiting turns into its confirmation when it gets through. */
 export function Confirmation({ order }: { order: PlacedOrder }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const openTab = useOpenTab();
   const { stage, tracked, form } = order;

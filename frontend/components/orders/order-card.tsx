@@ -1,14 +1,16 @@
 import { basketTotal } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCardStyles } from '@/components/ui/card-styles';
 import { ItemThumbnail } from '@/components/door/door-in-room';
+import { Card } from '@/components/ui/card';
+import { useCardStyles } from '@/components/ui/card-styles';
 import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
-import { Card, Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
+import { useLocale } from '@/hooks/use-locale';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { longDate } from '@/locales/dates';
 import { statusOf } from '@/stores/order-book';
 import type { PlacedOrder } from '@/stores/shopper-schema';
@@ -21,14 +23,14 @@ const styles = StyleSheet.create({
 });
 
 export function useOrderTitle({ tracked }: PlacedOrder): string {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return tracked ? t('orders.numbered', { number: tracked.number }) : t('orders.unnumbered');
 }
 
 export function OrderCard({ order }: { order: PlacedOrder }) {
   const cardSheet = useCardStyles();
   const stack = useStack();
-  const { language, money } = useWords();
+  const { language, money } = useLocale();
   const title = useOrderTitle(order);
   const [first] = order.lines;
   const names = order.lines.map(({ item, quantity }) => (quantity > 1 ? `${item.name} × ${quantity}` : item.name));

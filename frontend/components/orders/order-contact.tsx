@@ -1,13 +1,15 @@
 import { formatPhone } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Fact } from '@/components/ui/surfaces';
+import { Fact } from '@/components/ui/fact';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { PlacedOrder } from '@/stores/shopper-schema';
 
 /** What the shopper filled in, leaving out the fields left blank. */
 export function OrderContact({ form }: { form: PlacedOrder['form'] }) {
-  const { t, terms } = useWords();
+  const { t } = useTranslation();
+  const { terms } = useLocale();
   const facts = [
     ['name', form.customerName],
     ['phone', formatPhone(form.phone)],

@@ -1,13 +1,16 @@
 import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/buttons';
+import { Card, Divider } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { Page } from '@/components/ui/page';
-import { Fact, Card, Divider } from '@/components/ui/surfaces';
+import { Section } from '@/components/ui/section';
 import { toast } from '@/components/ui/toast';
 import { useBusy } from '@/hooks/use-busy';
+import { useLocale } from '@/hooks/use-locale';
 import { useOrderTracking } from '@/hooks/use-order-tracking';
 import { useRefusalToast } from '@/hooks/use-refusal-toast';
 import { useOpenTab } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { dateAndTime } from '@/locales/dates';
 import { addAllToBasket } from '@/stores/basket';
 import { statusOf } from '@/stores/order-book';
@@ -17,12 +20,12 @@ import { OrderContact } from './order-contact';
 import { OrderRemedy } from './order-remedy';
 import { OrderTotals } from './order-totals';
 import { OrderedLine } from './ordered-line';
-import { Section } from '@/components/ui/section';
 import { StatusTag } from './status-tag';
 import { StatusTimeline } from './status-timeline';
 
 export function OrderDetails({ order }: { order: PlacedOrder }) {
-  const { t, language } = useWords();
+  const { t } = useTranslation();
+  const { language } = useLocale();
   const title = useOrderTitle(order);
   const openTab = useOpenTab();
   const wentThrough = useRefusalToast();

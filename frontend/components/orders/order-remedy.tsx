@@ -1,13 +1,14 @@
 import { useState } from 'react';
-import { useCardStyles } from '@/components/ui/card-styles';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/buttons';
+import { useCardStyles } from '@/components/ui/card-styles';
+import { Note } from '@/components/ui/note';
+import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
-import { Note, Row } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
 import { useBusy } from '@/hooks/use-busy';
 import { useRefusalToast } from '@/hooks/use-refusal-toast';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { refreshCatalog } from '@/stores/catalog';
 import { discardOrder, editOrder, retryOrder } from '@/stores/outbox';
 import { currentShopper } from '@/stores/shopper';
@@ -16,7 +17,7 @@ import { useRefusalReasons } from './use-refusal-reasons';
 
 function Refusal({ order }: { order: PlacedOrder }) {
   const styles = useCardStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const reasons = useRefusalReasons(order);
   const stack = useStack();
   const openTab = useOpenTab();
@@ -56,7 +57,7 @@ function Refusal({ order }: { order: PlacedOrder }) {
 
 /** What is wrong with an order and what the shopper can do about it. Nothing for one that is on its way. */
 export function OrderRemedy({ order }: { order: PlacedOrder }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const wentThrough = useRefusalToast();
   const [busy, run] = useBusy();

@@ -1,12 +1,13 @@
 import { lineTotal, type BasketLine } from '@doors/domain';
 import { useState } from 'react';
-import { useCardStyles } from '@/components/ui/card-styles';
-import { ItemRow } from '@/components/ui/item-row';
+import { useTranslation } from 'react-i18next';
 import { PriceParts } from '@/components/door/price-parts';
 import { ActionButton } from '@/components/ui/buttons';
-import { Row } from '@/components/ui/surfaces';
+import { useCardStyles } from '@/components/ui/card-styles';
+import { ItemRow } from '@/components/ui/item-row';
+import { Row } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 
 interface OrderedLineProps {
   line: BasketLine;
@@ -17,8 +18,8 @@ interface OrderedLineProps {
 /** A line that can no longer be changed. */
 export function OrderedLine({ line: { item, quantity }, fault, withBreakdown }: OrderedLineProps) {
   const styles = useCardStyles();
-  const words = useWords();
-  const { t, money } = words;
+  const { t } = useTranslation();
+  const { money, fault: faultText } = useLocale();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -31,7 +32,7 @@ export function OrderedLine({ line: { item, quantity }, fault, withBreakdown }: 
         </Row>
         {fault ? (
           <Txt kind="tag" color="bad">
-            {words.fault(fault)}
+            {faultText(fault)}
           </Txt>
         ) : null}
         {withBreakdown && item.door && (

@@ -1,14 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/buttons';
+import { Note } from '@/components/ui/note';
 import { Spaced } from '@/components/ui/row-list';
-import { Note } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
 import { useRefusalToast } from '@/hooks/use-refusal-toast';
-import { useWords } from '@/hooks/use-words';
 import { discardMessage, useQueuedMessages } from '@/stores/outbox';
 
 /** Feedback that has not reached the shop. A refused message shows its text, so that it can be copied and resent. */
 export function QueuedMessages() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const wentThrough = useRefusalToast();
   const messages = useQueuedMessages();
   const refused = messages.filter((message) => message.refused);

@@ -1,7 +1,8 @@
 import type { OrderStatus } from '@doors/domain';
 import type { IconName } from '@/components/ui/icon';
-import { Tag, type Tone } from '@/components/ui/surfaces';
-import { useWords } from '@/hooks/use-words';
+import { Tag } from '@/components/ui/tag';
+import type { Tone } from '@/components/ui/tones';
+import { useLocale } from '@/hooks/use-locale';
 
 const LOOKS: Record<OrderStatus, { tone: Tone; icon: IconName }> = {
   sending: { tone: 'notice', icon: 'time' },
@@ -14,5 +15,5 @@ const LOOKS: Record<OrderStatus, { tone: Tone; icon: IconName }> = {
 };
 
 export const StatusTag = ({ status }: { status: OrderStatus }) => (
-  <Tag {...LOOKS[status]} label={useWords().terms.orderStatus[status]} />
+  <Tag {...LOOKS[status]} label={useLocale().terms.orderStatus[status]} />
 );

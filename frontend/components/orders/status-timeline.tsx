@@ -1,9 +1,10 @@
 import { NEXT_STATUSES, type ServerStatus, type TrackedOrder } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { dateAndTime } from '@/locales/dates';
 
 const useStyles = makeStyles((colors) => ({
@@ -23,7 +24,8 @@ function stepsAfter(status: ServerStatus): ServerStatus[] {
 /** The statuses that an order has passed, with their dates, and those still ahead of it. */
 export function StatusTimeline({ tracked }: { tracked: TrackedOrder }) {
   const styles = useStyles();
-  const { t, terms, language } = useWords();
+  const { t } = useTranslation();
+  const { terms, language } = useLocale();
   const passed = tracked.history.some((step) => step.status === tracked.status)
     ? tracked.history
     : [...tracked.history, { status: tracked.status, at: null }];

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Page } from '@/components/ui/page';
 import { LoadingRows } from '@/components/ui/skeleton';
-import { EmptyState } from '@/components/ui/empty-state';
 import { useOpenTab, useParams } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { useOrder } from '@/stores/outbox';
 import { useShopperLoaded } from '@/stores/shopper';
 import type { PlacedOrder } from '@/stores/shopper-schema';
 
 /** Renders a screen for the order that its route names, or says that this device has no such order. */
 export function WithOrder({ children }: { children: (order: PlacedOrder) => ReactNode }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openTab = useOpenTab();
   const order = useOrder(useParams<'OrderDetail' | 'OrderPlaced'>().orderId);
   const loaded = useShopperLoaded();

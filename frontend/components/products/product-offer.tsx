@@ -1,21 +1,25 @@
 import { lineTotal, QUANTITY, quoteItem, type Product } from '@doors/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
+import { Card } from '@/components/ui/card';
 import { Gallery } from '@/components/ui/gallery';
 import { Page } from '@/components/ui/page';
+import { Row } from '@/components/ui/row';
 import { QuantityStepper } from '@/components/ui/stepper';
-import { Card, Row, Tag } from '@/components/ui/surfaces';
+import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
 import { useKeptPictures } from '@/hooks/use-kept-pictures';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import type { LoadedCatalog } from '@/stores/catalog';
 
 const styles = StyleSheet.create({ apart: { flexWrap: 'wrap', justifyContent: 'space-between' } });
 
 export function ProductOffer({ product, catalog, index }: { product: Product } & LoadedCatalog) {
-  const { t, money } = useWords();
+  const { t } = useTranslation();
+  const { money } = useLocale();
   const addToOrder = useAddToOrder();
   const [quantity, setQuantity] = useState(QUANTITY.min);
   useKeptPictures(product.images);

@@ -1,13 +1,15 @@
 import type { Product, ProductCategory } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '@/components/ui/list-row';
 import { Picture, THUMBNAIL } from '@/components/ui/picture';
-import { ListRow } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
+import { useLocale } from '@/hooks/use-locale';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 export function CategoryRow({ category, products }: { category: ProductCategory; products: Product[] }) {
   const stack = useStack();
-  const { t, money } = useWords();
+  const { t } = useTranslation();
+  const { money } = useLocale();
   return (
     <ListRow
       lead={<Picture url={products.flatMap((product) => product.images)[0]} style={THUMBNAIL} />}
@@ -26,7 +28,7 @@ export function CategoryRow({ category, products }: { category: ProductCategory;
 
 export function ProductRow({ product }: { product: Product }) {
   const stack = useStack();
-  const { money } = useWords();
+  const { money } = useLocale();
   return (
     <ListRow
       lead={<Picture url={product.images[0]} style={THUMBNAIL} />}

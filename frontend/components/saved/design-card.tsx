@@ -1,13 +1,14 @@
 import { doorParams } from '@doors/domain';
 import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton, RoundButton } from '@/components/ui/buttons';
+import { Card } from '@/components/ui/card';
 import { useCardStyles } from '@/components/ui/card-styles';
 import { ItemRow, ItemStanding } from '@/components/ui/item-row';
-import { ActionButton, RoundButton } from '@/components/ui/buttons';
-import { Card, Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
 import { useReviewedItem } from '@/hooks/use-reviewed';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import type { SavedDesign } from '@/stores/designs';
 import { SwipeToDelete } from './swipe-to-delete';
 
@@ -19,7 +20,7 @@ export interface DesignQuestion {
 export function DesignCard({ design, onAsk }: { design: SavedDesign; onAsk: (question: DesignQuestion) => void }) {
   const styles = useCardStyles();
   const stack = useStack();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const addToOrder = useAddToOrder();
   const reviewed = useReviewedItem(design.item);
   const { item, fault } = reviewed;

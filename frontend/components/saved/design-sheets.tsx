@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { ItemRow } from '@/components/ui/item-row';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/buttons';
 import { Field } from '@/components/ui/field';
+import { ItemRow } from '@/components/ui/item-row';
+import { Note } from '@/components/ui/note';
 import { Sheet } from '@/components/ui/sheet';
-import { Note } from '@/components/ui/surfaces';
 import { toast } from '@/components/ui/toast';
-import { useWords } from '@/hooks/use-words';
 import { deleteDesign, DESIGN_NAME_MAX, renameDesign, type SavedDesign } from '@/stores/designs';
 
 interface DesignSheetProps {
@@ -14,7 +14,7 @@ interface DesignSheetProps {
 }
 
 export function RenameSheet({ design, onClose }: DesignSheetProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [name, setName] = useState(design.name);
   const [error, setError] = useState<string>();
   const save = async () => {
@@ -41,7 +41,7 @@ export function RenameSheet({ design, onClose }: DesignSheetProps) {
 }
 
 export function DeleteSheet({ design, onClose }: DesignSheetProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [failed, setFailed] = useState(false);
   const confirm = async () => {
     if (!(await deleteDesign(design.id))) return setFailed(true);

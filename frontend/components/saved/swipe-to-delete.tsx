@@ -1,11 +1,11 @@
 import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon } from '@/components/ui/icon';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
 
 const useStyles = makeStyles((colors) => ({
   frame: { borderRadius: RADIUS.l },
@@ -32,7 +32,7 @@ interface SwipeProps {
 /** A swipe to the left calls `onAsk`, and the card springs back while the question is open. */
 export function SwipeToDelete({ onAsk, onSwiping, children }: SwipeProps) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const swipeable = useRef<SwipeableMethods>(null);
   return (
     <GestureHandlerRootView style={styles.frame}>

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Page } from '@/components/ui/page';
 import { LoadingRows } from '@/components/ui/skeleton';
-import { EmptyState } from '@/components/ui/empty-state';
 import { useCatalog, useCatalogStatus } from '@/hooks/use-catalog';
-import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
 
 /** What shows in place of the catalog until its first load has worked. */
 export function CatalogPending({ rows }: { rows?: number }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { phase, refreshing, refresh } = useCatalogStatus();
   if (phase !== 'unreachable') return <LoadingRows rows={rows} />;
   return (

@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { Component, type ReactNode } from 'react';
-import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Page } from '@/components/ui/page';
 
 /** Keeps a screen's crash within that screen, so that the tabs and the send queue go on working. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Block } from '@/components/ui/bare';
+import { EmptyState } from '@/components/ui/empty-state';
 import { COLUMN_WIDTH, GUTTER, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { EmptyState } from '@/components/ui/empty-state';
 import { useCatalogStatus } from '@/hooks/use-catalog';
-import { useWords } from '@/hooks/use-words';
 
 const useStyles = makeStyles((colors) => ({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
@@ -25,14 +24,14 @@ const useStyles = makeStyles((colors) => ({
 /** What surrounds every screen: room for the keyboard, the offline strip and the request to update. */
 export function Frame({ children }: { children: ReactNode }) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { phase, offline, updateRequired, refreshing, refresh } = useCatalogStatus();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.window}>
-      <Block role="main" style={styles.column}>
+      <View role="main" style={styles.column}>
         {offline && (
-          <Block aria-live="polite" style={[styles.strip, { paddingTop: insets.top + SPACE.s }]}>
+          <View aria-live="polite" style={[styles.strip, { paddingTop: insets.top + SPACE.s }]}>
             <Txt kind="tag" color="onNotice">
               {t('common.offline')}
             </Txt>
@@ -41,7 +40,7 @@ export function Frame({ children }: { children: ReactNode }) {
                 {t('common.offlineHint')}
               </Txt>
             )}
-          </Block>
+          </View>
         )}
         {updateRequired ? (
           <EmptyState
@@ -53,7 +52,7 @@ export function Frame({ children }: { children: ReactNode }) {
         ) : (
           <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
         )}
-      </Block>
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -1,6 +1,6 @@
-import { Page } from '@/components/ui/page';
+import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
-import { useWords } from '@/hooks/use-words';
+import { Page } from '@/components/ui/page';
 
 interface GonePageProps {
   title: string;
@@ -10,7 +10,7 @@ interface GonePageProps {
 
 /** Stands for a record that a link or an open screen names, but the catalog no longer has. */
 export function GonePage({ title, hint, action }: GonePageProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <Page title={title}>
       <EmptyState icon="file-tray-outline" title={t('common.gone')} hint={hint} action={action} />

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/empty-state';
 import type { IconName } from '@/components/ui/icon';
 import { Page } from '@/components/ui/page';
 import { RowList, Spaced } from '@/components/ui/row-list';
-import { EmptyState } from '@/components/ui/empty-state';
 import { useBusy } from '@/hooks/use-busy';
 import { useCatalogStatus } from '@/hooks/use-catalog';
-import { useWords } from '@/hooks/use-words';
 
 interface ListPageProps<Item> {
   title: string;
@@ -21,7 +21,7 @@ interface ListPageProps<Item> {
 
 /** A screen that lists catalog records, however many. Pulling it down refreshes the catalog. */
 export function ListPage<Item>({ title, items, keyOf, rowOf, empty, lead, children }: ListPageProps<Item>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { refresh } = useCatalogStatus();
   const [busy, run] = useBusy();
   const reload = () => run(refresh);

@@ -1,13 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Txt } from '@/components/ui/txt';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useOpenLink } from '@/hooks/use-open-link';
-import { useWords } from '@/hooks/use-words';
 
 /** What a form's contact details are used for. */
 export function PrivacyLine() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openLink = useOpenLink();
   const url = useCatalog()?.catalog.settings.privacyPolicyUrl;
   return (

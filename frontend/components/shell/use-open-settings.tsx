@@ -1,16 +1,16 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Linking, Platform } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Sheet } from '@/components/ui/sheet';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
 
 /**
  * Leads to where a refused permission can be given. A page cannot open the browser's settings, so there, and on a
  * phone whose settings will not open, `directions` is a sheet that tells the way.
  */
 export function useOpenSettings(onCheckAgain: () => void) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [told, setTold] = useState(false);
   const inBrowser = Platform.OS === 'web';
 

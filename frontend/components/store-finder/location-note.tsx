@@ -1,14 +1,14 @@
+import { useTranslation } from 'react-i18next';
 import { useOpenSettings } from '@/components/shell/use-open-settings';
 import { ActionButton } from '@/components/ui/buttons';
-import { Note } from '@/components/ui/surfaces';
+import { Note } from '@/components/ui/note';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import type { usePlace } from '@/hooks/use-place';
-import { useWords } from '@/hooks/use-words';
 
 /** Says how the stores are sorted, and offers the way to sort them by distance. */
 export function LocationNote({ access, ask, place, lost, retry }: ReturnType<typeof usePlace>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { openSettings, directions } = useOpenSettings(ask);
 
   if (access !== null && access !== 'granted') {

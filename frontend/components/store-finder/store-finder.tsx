@@ -1,11 +1,11 @@
 import { compareNames, storesInOrder, type ListedStore, type Store } from '@doors/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListPage } from '@/components/shell/list-page';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { usePlace } from '@/hooks/use-place';
-import { useWords } from '@/hooks/use-words';
 import { LocationNote } from './location-note';
 import { StoreMap } from './store-map';
 import { StoreRow } from './store-row';
@@ -14,7 +14,7 @@ import { StoreSheet } from './store-sheet';
 const styles = StyleSheet.create({ city: { marginVertical: SPACE.s } });
 
 export function StoreFinder({ stores }: { stores: Store[] }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const location = usePlace();
   const [openId, setOpenId] = useState<string | null>(null);
   const listed = storesInOrder(stores, location.place);

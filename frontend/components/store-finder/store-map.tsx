@@ -1,13 +1,13 @@
 import type { Place, Store } from '@doors/domain';
 import { Camera, LocationPuck, MapView, MarkerView, StyleURL } from '@rnmapbox/maps';
 import { useContext, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { RoundButton } from '@/components/ui/buttons';
-import { Note } from '@/components/ui/surfaces';
+import { Note } from '@/components/ui/note';
 import { GUTTER, RADIUS, SchemeContext, SPACE, makeStyles } from '@/components/ui/tokens';
 import { mapboxToken } from '@/config/map';
 import { useCatalogStatus } from '@/hooks/use-catalog';
-import { useWords } from '@/hooks/use-words';
 import { startMapbox } from '@/services/device/mapbox';
 
 const SHARE_OF_SCREEN = 0.32;
@@ -45,7 +45,7 @@ interface StoreMapProps {
 
 function PinnedMap({ stores, place, onOpen }: StoreMapProps) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const dark = useContext(SchemeContext) === 'dark';
   const height = Math.round(useWindowDimensions().height * SHARE_OF_SCREEN);
   const [phase, setPhase] = useState<'starting' | 'loading' | 'drawn' | 'failed'>('starting');

@@ -1,11 +1,14 @@
 import { formatPhone, type Store } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
+import { Divider } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
+import { Note } from '@/components/ui/note';
+import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
-import { Fact, Note, Row, Divider } from '@/components/ui/surfaces';
 import { SPACE } from '@/components/ui/tokens';
 import { useOpenLink } from '@/hooks/use-open-link';
-import { useWords } from '@/hooks/use-words';
 import { routeUrl } from '@/services/device/map-link';
 import { fullAddress } from './store-row';
 
@@ -15,7 +18,7 @@ const styles = StyleSheet.create({
 });
 
 export function StoreSheet({ store, onClose }: { store: Store; onClose: () => void }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openLink = useOpenLink();
   return (
     <Sheet title={store.name} onClose={onClose}>

@@ -1,13 +1,13 @@
 import { badgesOf, type ClaimBadge, type DoorSystem } from '@doors/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
+import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/surfaces';
 import { RADIUS, SPACE, TARGET, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useClaims } from '@/hooks/use-claims';
-import { useWords } from '@/hooks/use-words';
 import { CLAIM_LOOKS, Evidence } from './evidence';
 
 const useStyles = makeStyles((colors) => ({
@@ -32,7 +32,7 @@ const useStyles = makeStyles((colors) => ({
 /** The claims that hold today. Each opens the records behind it. */
 export function ClaimBadges({ system }: { system: DoorSystem }) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const claims = useClaims(system);
   const [opened, setOpened] = useState<ClaimBadge['kind'] | null>(null);
   const badges = badgesOf(claims);

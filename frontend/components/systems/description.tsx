@@ -1,16 +1,19 @@
 import { slides, type DoorSystem, type Hardware } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Fact } from '@/components/ui/fact';
+import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
-import { Fact, Row, Tag } from '@/components/ui/surfaces';
+import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { Ticked } from './ticked';
 import { useFigures } from './use-figures';
 
 const styles = StyleSheet.create({ tags: { flexWrap: 'wrap' } });
 
 export function Benefits({ system: { benefits, suitedTo } }: { system: DoorSystem }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   if (benefits.length + suitedTo.length === 0) return null;
   return (
     <Section title={t(benefits.length > 0 ? 'systems.benefits' : 'systems.suitedTo')}>
@@ -34,7 +37,7 @@ export function Benefits({ system: { benefits, suitedTo } }: { system: DoorSyste
 }
 
 export function Description({ text }: { text: string }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   if (text === '') return null;
   return (
     <Section title={t('systems.about')}>
@@ -48,7 +51,8 @@ export function Description({ text }: { text: string }) {
 }
 
 export function FigureList({ hardware: { movement, figures } }: { hardware: Hardware }) {
-  const { t, terms } = useWords();
+  const { t } = useTranslation();
+  const { terms } = useLocale();
   const { mm, span } = useFigures();
   const { maxLeafWeightKg: kg, minWallThicknessMm: wallMm, passageLostMm } = figures;
   return (

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { ItemThumbnail } from '@/components/door/door-in-room';
 import { SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
+import { useLocale } from '@/hooks/use-locale';
 import type { NamedDoor } from '@/hooks/use-shown-door';
-import { useWords } from '@/hooks/use-words';
 
 const useStyles = makeStyles(() => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
@@ -15,7 +15,7 @@ const useStyles = makeStyles(() => ({
 /** A door's thumbnail and name, with a caption above or else its options below. */
 export function DoorLine({ door, above, children }: { door: NamedDoor; above?: string; children?: ReactNode }) {
   const styles = useStyles();
-  const { language } = useWords();
+  const { language } = useLocale();
   return (
     <View style={styles.row}>
       <ItemThumbnail item={door.item} width={44} />

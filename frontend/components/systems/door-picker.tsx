@@ -1,5 +1,6 @@
 import { foldText, formatCount, reconcileDoor, modelFinder, NO_FILTER, sameChoice } from '@doors/domain';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Icon } from '@/components/ui/icon';
@@ -8,8 +9,8 @@ import { SearchBox } from '@/components/ui/search-box';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
+import { useLocale } from '@/hooks/use-locale';
 import { nameDoor, pickDoor, type NamedDoor } from '@/hooks/use-shown-door';
-import { useWords } from '@/hooks/use-words';
 import { haptics } from '@/services/device/haptics';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { useDesigns } from '@/stores/designs';
@@ -31,7 +32,8 @@ interface DoorGroupProps<Entry> {
 
 function DoorGroup<Entry>({ title, entries, doorOf, current, onPick }: DoorGroupProps<Entry>) {
   const styles = useStyles();
-  const { t, language } = useWords();
+  const { t } = useTranslation();
+  const { language } = useLocale();
   const [count, setCount] = useState(AT_A_TIME);
   if (entries.length === 0) return null;
   const doors = entries.slice(0, count).flatMap((entry) => doorOf(entry) ?? []);
@@ -72,7 +74,7 @@ interface DoorPickerProps {
 /** Picks the door that the systems are shown with: the last configured one, a saved design, or any model. */
 export function DoorPicker({ loaded: { catalog, index }, current, onClose }: DoorPickerProps) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [search, setSearch] = useState('');
   const named = (doors: (NamedDoor | null)[]) =>

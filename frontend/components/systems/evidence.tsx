@@ -1,14 +1,19 @@
 import { formatCount, OPENINGS_A_DAY, yearsOfUse, type ClaimBadge, type Patent, type TestReport } from '@doors/domain';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
+import { Card, Divider } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { IconTile } from '@/components/ui/icon';
-import { Fact, Note, Card, Row, Divider, Tag } from '@/components/ui/surfaces';
+import { Note } from '@/components/ui/note';
+import { Row } from '@/components/ui/row';
+import { Tag } from '@/components/ui/tag';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useCatalogStatus } from '@/hooks/use-catalog';
+import { useLocale } from '@/hooks/use-locale';
 import { useOpenLink } from '@/hooks/use-open-link';
-import { useWords } from '@/hooks/use-words';
 import { longDate } from '@/locales/dates';
 import { mediaUri } from '@/services/media';
 
@@ -37,7 +42,7 @@ interface RecordCardProps {
 }
 
 function RecordCard({ kind, subject, record: { isSample, documentUrl }, facts, style, children }: RecordCardProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openLink = useOpenLink();
   const { offline } = useCatalogStatus();
   return (
@@ -89,7 +94,8 @@ type Styled = Pick<RecordCardProps, 'style'>;
 
 /** A patent in force, or an application. Take it from `useClaims`, which leaves out the rest. */
 function PatentCard({ patent, style }: { patent: Patent } & Styled) {
-  const { t, terms, language } = useWords();
+  const { t } = useTranslation();
+  const { terms, language } = useLocale();
   const until = patent.status === 'granted' && patent.expiresOn && longDate(patent.expiresOn, language);
   return (
     <RecordCard
@@ -112,7 +118,8 @@ function PatentCard({ patent, style }: { patent: Patent } & Styled) {
 }
 
 function ReportCard({ report, style }: { report: TestReport } & Styled) {
-  const { t, language } = useWords();
+  const { t } = useTranslation();
+  const { language } = useLocale();
   const { cycles, laboratory, isIndependent } = report;
   const years = yearsOfUse(cycles ?? 0);
   return (

@@ -1,12 +1,12 @@
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/buttons';
-import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Page } from '@/components/ui/page';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 /** Opens Feedback on the door system topic, with this system attached if there is one. */
 export function RequestButton({ systemId }: { systemId?: string }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   return (
     <ActionButton
@@ -17,7 +17,7 @@ export function RequestButton({ systemId }: { systemId?: string }) {
 }
 
 export function NoSystems({ title }: { title: string }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <Page title={title} footer={<RequestButton />}>
       <EmptyState icon="swap-horizontal-outline" title={t('systems.empty')} hint={t('systems.emptyHint')} />

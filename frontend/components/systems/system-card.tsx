@@ -1,9 +1,10 @@
 import { floorSaving, hardwareOf, linkageOf, type DoorSystem } from '@doors/domain';
 import { useWindowDimensions, View } from 'react-native';
+import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Press } from '@/components/ui/press';
-import { Card, Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { RADIUS, SPACE, makeStyles, useContentWidth } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';

@@ -1,18 +1,18 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
-import { ListRow } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
 import { pickDoor } from '@/hooks/use-shown-door';
-import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { NoSystems, RequestButton } from './request';
 import { SystemCard } from './system-card';
 import { useSectionPictures } from './use-section-pictures';
 
 export function SystemList({ loaded }: { loaded: LoadedCatalog }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const { doorSystems } = loaded.catalog;
   useSectionPictures(loaded);

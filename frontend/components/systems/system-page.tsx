@@ -1,11 +1,11 @@
 import { hardwareOf, type DoorSystem } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '@/components/ui/empty-state';
 import { Gallery } from '@/components/ui/gallery';
 import { Page } from '@/components/ui/page';
 import { Txt } from '@/components/ui/txt';
-import { EmptyState } from '@/components/ui/empty-state';
 import { useClaims } from '@/hooks/use-claims';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { ClaimBadges } from './claim-badges';
 import { Benefits, Description, FigureList } from './description';
@@ -17,7 +17,7 @@ import { CompatibleNote } from './ticked';
 import { useSectionPictures } from './use-section-pictures';
 
 function OfferedSystem({ system, loaded }: { system: DoorSystem; loaded: LoadedCatalog }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { patents, applications, tests } = useClaims(system);
   const hardware = hardwareOf(system);
   const { id, name, images, summary } = system;
@@ -39,7 +39,7 @@ function OfferedSystem({ system, loaded }: { system: DoorSystem; loaded: LoadedC
 }
 
 export function SystemPage({ systemId, loaded }: { systemId: string; loaded: LoadedCatalog }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const system = loaded.catalog.doorSystems.find(({ id }) => id === systemId);
   if (system) return <OfferedSystem key={system.id} system={system} loaded={loaded} />;

@@ -1,8 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/icon';
-import { Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
 
 const styles = StyleSheet.create({ line: { alignItems: 'flex-start' }, words: { flex: 1 } });
 
@@ -23,4 +23,4 @@ export const Ticked = ({ text, icon = 'checkmark-circle', color }: TickedProps) 
   </Row>
 );
 
-export const CompatibleNote = () => <Ticked color="good" text={useWords().t('systems.compatible')} />;
+export const CompatibleNote = () => <Ticked color="good" text={useTranslation().t('systems.compatible')} />;

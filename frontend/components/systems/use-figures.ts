@@ -1,9 +1,11 @@
 import { formatDecimal, formatMm, type Measure, type Misfit, type Span } from '@doors/domain';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '@/hooks/use-locale';
 
 /** Lengths, areas and the fit check's findings in words. */
 export function useFigures() {
-  const { t, terms, language } = useWords();
+  const { t } = useTranslation();
+  const { terms, language } = useLocale();
   const mm = (value: number) => formatMm(value, language);
   return {
     mm,

@@ -1,12 +1,12 @@
 import { PALETTES, type ScreenPoint } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { RoundButton } from '@/components/ui/buttons';
 import { Press } from '@/components/ui/press';
-import { Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { RADIUS, SPACE, TARGET, makeStyles, usePalette } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 
 const SHUTTER = 80;
 const MARK = 24;
@@ -70,7 +70,7 @@ export function CornerMark({ at }: { at: ScreenPoint }) {
 export function HintBar({ hint, wrong }: { hint: string; wrong: boolean }) {
   const styles = useStyles();
   const stack = useStack();
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <Row style={styles.bar}>
       <GlassButton icon="chevron-back" label={t('common.back')} onPress={() => stack.goBack()} />
@@ -95,7 +95,7 @@ interface ShutterBarProps {
 export function ShutterBar({ ready, busy, onShoot, onMarkAgain, onZoom }: ShutterBarProps) {
   const styles = useStyles();
   const colors = usePalette();
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <Row style={styles.controls}>
       <Row style={styles.side}>

@@ -1,16 +1,16 @@
 import type { ReconciledDoor } from '@doors/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useOpenSettings } from '@/components/shell/use-open-settings';
-import { Page } from '@/components/ui/page';
 import { EmptyState } from '@/components/ui/empty-state';
+import { Page } from '@/components/ui/page';
 import { useAccess } from '@/hooks/use-access';
-import { useWords } from '@/hooks/use-words';
 import { cameraAccess } from '@/services/device/camera';
 import { FittingRoom } from './fitting-room';
 
 /** The try-on once the camera may be used and works; until then, why not. */
 export function CameraGate({ door }: { door: ReconciledDoor }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { access, ask } = useAccess(cameraAccess);
   const { openSettings, directions } = useOpenSettings(ask);
   const [failed, setFailed] = useState(false);

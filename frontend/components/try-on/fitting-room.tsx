@@ -2,6 +2,7 @@ import { lookOf, PALETTES, type Extent, type ReconciledDoor } from '@doors/domai
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +11,6 @@ import { Bitmap } from '@/components/ui/bitmap';
 import { toast, ToastSlot } from '@/components/ui/toast';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { Viewfinder, type Lens } from '@/services/device/camera';
 import { CornerMark, HintBar, ShutterBar } from './camera-controls';
 import { DoorOverlay } from './door-overlay';
@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
 
 /** From the bottom: the live camera, the scene that a photo saves (a still and the door), touches, then controls. */
 export function FittingRoom({ door, onCameraFail }: { door: ReconciledDoor; onCameraFail: () => void }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const insets = useSafeAreaInsets();
   const focused = useIsFocused();

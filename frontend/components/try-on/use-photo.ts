@@ -1,9 +1,9 @@
 import { useState, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import type { BitmapProps } from '@/components/ui/bitmap';
 import { toast } from '@/components/ui/toast';
 import { useBusy } from '@/hooks/use-busy';
-import { useWords } from '@/hooks/use-words';
 import type { Lens } from '@/services/device/camera';
 import { mayAddPhotos, savePhotoOf } from '@/services/device/photos';
 
@@ -13,7 +13,7 @@ const nextFrame = () => new Promise((resolve) => requestAnimationFrame(resolve))
 
 /** A live camera cannot be captured, so a photo is made by laying a `still` under the door and saving the scene. */
 export function usePhoto(lens: RefObject<Lens | null>, scene: RefObject<View | null>, openSettings: () => void) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [still, setStill] = useState<Still | null>(null);
   const [busy, run] = useBusy();
 

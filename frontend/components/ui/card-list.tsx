@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShopperStore } from '@/stores/shopper';
+import { Note } from './note';
 import type { PageProps } from './page';
 import { RowList, Spaced } from './row-list';
 import { LoadingRows } from './skeleton';
-import { Note } from './surfaces';
-import { useWords } from '@/hooks/use-words';
-import { useShopperStore } from '@/stores/shopper';
 
 interface CardListProps<Entry> extends Pick<PageProps, 'refresh'> {
   entries: Entry[];
@@ -15,7 +15,7 @@ interface CardListProps<Entry> extends Pick<PageProps, 'refresh'> {
 
 /** The shopper's designs, basket lines or orders. It never calls the list empty before storage has been read. */
 export function CardList<Entry extends { id: string }>({ entries, card, empty, above, refresh }: CardListProps<Entry>) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const health = useShopperStore((store) => store.health);
   const trouble = health === 'damaged' || health === 'unreadable' ? t(`basket.storage.${health}`) : null;
   return (

@@ -1,13 +1,13 @@
-import { ActionButton } from './buttons';
-import { Note } from './surfaces';
-import { EmptyState } from './empty-state';
+import { useTranslation } from 'react-i18next';
 import { useOpenTab } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { useShopper } from '@/stores/shopper';
+import { ActionButton } from './buttons';
+import { EmptyState } from './empty-state';
+import { Note } from './note';
 
 /** It also points to an order that is still unsent, so that nobody fills the basket again for it. */
 export function EmptyBasket() {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const openTab = useOpenTab();
   const unsent = useShopper((shopper) => shopper.orders.some((order) => order.stage !== 'taken'));
   return (

@@ -1,4 +1,4 @@
-import { Block } from './bare';
+import { View } from 'react-native';
 import { ActionButton } from './buttons';
 import { Icon, type IconName } from './icon';
 import { SPACE, makeStyles } from './tokens';
@@ -20,7 +20,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, hint, action }: EmptyStateProps) {
   const styles = useStyles();
   return (
-    <Block style={styles.box}>
+    <View style={styles.box}>
       <Icon name={icon} size={56} color="inkFaint" />
       <Txt kind="heading" role="heading" aria-level={2} center>
         {title}
@@ -31,6 +31,6 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps) {
         </Txt>
       ) : null}
       {action && <ActionButton {...action} style={styles.action} />}
-    </Block>
+    </View>
   );
 }

@@ -1,10 +1,9 @@
 import { useEffect, useState } from 'react';
-import { Animated } from 'react-native';
+import { Animated, type ViewProps } from 'react-native';
 import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
-import type { BlockProps } from './bare';
 
 /** Fades in over 300 ms. It starts half shown, so that it can be read and tapped from its first frame. */
-export function FadeIn({ style, children }: Pick<BlockProps, 'style' | 'children'>) {
+export function FadeIn({ style, children }: Pick<ViewProps, 'style' | 'children'>) {
   const reducedMotion = useReducedMotion();
   const [opacity] = useState(() => new Animated.Value(reducedMotion ? 1 : 0.5));
   useEffect(() => {

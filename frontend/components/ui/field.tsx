@@ -1,7 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
-import { Block } from './bare';
-import { Row } from './surfaces';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Row } from './row';
 import { FONTS, RADIUS, SPACE, makeStyles, usePalette } from './tokens';
 import { Txt } from './txt';
 
@@ -44,7 +43,7 @@ export interface Captions {
 export function Captioned({ label, error, hint, children }: Captions & { children: ReactNode }) {
   const below = error ?? hint;
   return (
-    <Block style={useFieldStyles().field}>
+    <View style={useFieldStyles().field}>
       <Txt kind="small" color="inkSecond">
         {label}
       </Txt>
@@ -54,7 +53,7 @@ export function Captioned({ label, error, hint, children }: Captions & { childre
           {below}
         </Txt>
       ) : null}
-    </Block>
+    </View>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { Field, type FieldProps } from './field';
 
 interface FormFieldProps<Values extends FieldValues, Output> extends FieldProps {
@@ -13,7 +13,7 @@ export function FormField<Values extends FieldValues, Output>({
   name,
   ...rest
 }: FormFieldProps<Values, Output>) {
-  const { fault } = useWords();
+  const { fault } = useLocale();
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

@@ -1,8 +1,8 @@
 import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
-import { useWords } from '@/hooks/use-words';
 import { Picture } from './picture';
 import { Press } from './press';
 import { RADIUS, SPACE, TARGET, makeStyles, useContentWidth } from './tokens';
@@ -26,7 +26,7 @@ const useStyles = makeStyles((colors) => ({
 /** Pictures to swipe through, as wide as the page, with thumbnails for those who do not swipe. */
 export function Gallery({ urls, aspect, label }: { urls: string[]; aspect: number; label: string }) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const width = useContentWidth();
   const carousel = useRef<CarouselRef>(null);
   const [shown, setShown] = useState(0);

@@ -1,6 +1,6 @@
 import type { Palette } from '@doors/domain';
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { Block } from './bare';
+import { View } from 'react-native';
 import { RADIUS, TINTS, usePalette } from './tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -13,8 +13,8 @@ export function Icon({ name, size = 22, color = 'ink' }: { name: IconName; size?
 export function IconTile({ name, tint, size = 52 }: { name: IconName; tint: keyof typeof TINTS; size?: number }) {
   const tile = { width: size, height: size, borderRadius: RADIUS.m, backgroundColor: `${TINTS[tint]}1F` };
   return (
-    <Block aria-hidden style={[tile, { alignItems: 'center', justifyContent: 'center' }]}>
+    <View aria-hidden style={[tile, { alignItems: 'center', justifyContent: 'center' }]}>
       <Ionicons name={name} size={size / 2} color={TINTS[tint]} />
-    </Block>
+    </View>
   );
 }

@@ -1,13 +1,15 @@
 import { itemSummary, type PricedItem, type ReviewedItem } from '@doors/domain';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ItemThumbnail } from '@/components/door/door-in-room';
+import { useLocale } from '@/hooks/use-locale';
 import { Icon } from './icon';
 import { Press } from './press';
-import { Row, Tag } from './surfaces';
+import { Row } from './row';
+import { Tag } from './tag';
 import { SPACE } from './tokens';
 import { Txt } from './txt';
-import { useWords } from '@/hooks/use-words';
 
 const styles = StyleSheet.create({
   row: { gap: SPACE.m },
@@ -28,7 +30,8 @@ interface ItemRowProps {
 
 /** A door or a product: its picture, name and configuration, with any prices as children. */
 export function ItemRow({ item, title = item.name, faded, open, children }: ItemRowProps) {
-  const { t, language } = useWords();
+  const { t } = useTranslation();
+  const { language } = useLocale();
   const custom = item.door?.choice.isCustomSize && t('configurator.customSize');
   const summary = [title !== item.name && item.name, itemSummary(item, language), custom].filter(Boolean).join(' · ');
   const row = (
@@ -60,7 +63,8 @@ export function ItemRow({ item, title = item.name, faded, open, children }: Item
 
 /** Today's price beside the earlier one, or why the item cannot be ordered. */
 export function ItemStanding({ reviewed, each }: { reviewed: ReviewedItem; each?: boolean }) {
-  const { t, money, fault } = useWords();
+  const { t } = useTranslation();
+  const { money, fault } = useLocale();
   if (reviewed.fault) {
     return (
       <>

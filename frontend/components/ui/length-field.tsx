@@ -1,5 +1,5 @@
 import { looksLikeCentimetres, readMillimetres } from '@doors/domain';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from 'react-i18next';
 import { Field, type FieldProps } from './field';
 import { Txt } from './txt';
 
@@ -11,7 +11,7 @@ interface LengthFieldProps extends FieldProps {
 
 /** Millimetres as people type them. Read the text with the domain's `readMillimetres`. */
 export function LengthField({ smallestMm, error, hint, ...field }: LengthFieldProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const mm = readMillimetres(field.value);
   const unreadable = mm === null && field.value.trim() !== '' ? t('common.wholeMm') : undefined;
   const centimetres =

@@ -1,20 +1,19 @@
 import { useIsFocused } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect, type ReactNode, type Ref } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
-import { Block } from './bare';
 import { RoundButton } from './buttons';
 import { FadeIn } from './fade-in';
-import { Row } from './surfaces';
+import { Row } from './row';
 import { ToastSlot } from './toast';
-import { GUTTER, SELF_CONTAINED, SPACE, TARGET, makeStyles, usePalette } from './tokens';
+import { GUTTER, SPACE, TARGET, makeStyles, usePalette } from './tokens';
 import { Txt } from './txt';
 
 const useStyles = makeStyles((colors) => ({
-  page: { ...SELF_CONTAINED, backgroundColor: colors.page },
+  page: { flex: 1, backgroundColor: colors.page },
   header: { paddingHorizontal: GUTTER, paddingVertical: SPACE.s },
   tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.m },
   fill: { flex: 1 },
@@ -48,7 +47,7 @@ export interface PageProps {
 function TitleBar({ title, actions, inTabs }: Pick<PageProps, 'title' | 'actions'> & { inTabs: boolean }) {
   const styles = useStyles();
   const stack = useStack();
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
     <Row style={[styles.header, inTabs && styles.tabHeader]}>
       {!inTabs && <RoundButton icon="chevron-back" label={t('common.back')} onPress={() => stack.goBack()} />}
@@ -79,7 +78,7 @@ export function Page({ title, header, actions, footer, scroll = true, scrollRef,
   useEffect(() => stack.setOptions({ title }), [stack, title]);
 
   return (
-    <Block style={[styles.page, { paddingTop: insets.top }]}>
+    <View style={[styles.page, { paddingTop: insets.top }]}>
       {header === undefined ? <TitleBar title={title} actions={actions} inTabs={inTabs} /> : header}
       <FadeIn style={[styles.fill, !footer && { marginBottom: bottom }]}>
         {scroll ? (
@@ -97,7 +96,7 @@ export function Page({ title, header, actions, footer, scroll = true, scrollRef,
         )}
         <FocusedToast />
       </FadeIn>
-      {footer ? <Block style={[styles.footer, { paddingBottom: bottom + SPACE.m }]}>{footer}</Block> : null}
-    </Block>
+      {footer ? <View style={[styles.footer, { paddingBottom: bottom + SPACE.m }]}>{footer}</View> : null}
+    </View>
   );
 }

@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useCatalogStatus } from '@/hooks/use-catalog';
 import { mediaUri } from '@/services/media';
-import { Block } from './bare';
 import { Bitmap, type BitmapProps } from './bitmap';
 import { Icon } from './icon';
 import { RADIUS, makeStyles } from './tokens';
@@ -37,12 +36,12 @@ export function Picture({ url, label, fit = 'cover', style }: PictureProps) {
   const styles = useStyles();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   return (
-    <Block accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={[styles.frame, style]}>
+    <View accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={[styles.frame, style]}>
       {url && url !== failedUrl ? (
         <Bitmap uri={mediaUri(url)} fit={fit} blankWhileLoading onError={() => setFailedUrl(url)} />
       ) : (
         <MissingPicture onReconnect={() => setFailedUrl(null)} />
       )}
-    </Block>
+    </View>
   );
 }

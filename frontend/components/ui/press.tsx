@@ -1,8 +1,7 @@
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
-import type { BlockProps } from './bare';
 
-export interface PressProps extends BlockProps {
+export interface PressProps extends ViewProps {
   onPress: () => void;
   disabled?: boolean;
   accessibilityHint?: string;

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList, RefreshControl, StyleSheet, type FlatListProps } from 'react-native';
-import { Block } from './bare';
+import { FlatList, RefreshControl, StyleSheet, View, type FlatListProps } from 'react-native';
 import type { PageProps } from './page';
 import { GUTTER, SPACE, usePalette } from './tokens';
 
@@ -11,7 +10,7 @@ const styles = StyleSheet.create({
 });
 
 /** Wraps whatever stands above the rows. */
-export const Spaced = ({ children }: { children: ReactNode }) => <Block style={styles.spaced}>{children}</Block>;
+export const Spaced = ({ children }: { children: ReactNode }) => <View style={styles.spaced}>{children}</View>;
 
 interface RowListProps<Item> extends Omit<FlatListProps<Item>, 'renderItem'>, Pick<PageProps, 'refresh'> {
   rowOf: (item: Item, at: number) => ReactElement;

@@ -1,6 +1,6 @@
 import { startTransition, useImperativeHandle, useRef, useState, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
-import { useWords } from '@/hooks/use-words';
 import { RoundButton } from './buttons';
 import { InputBox } from './field';
 import { Icon } from './icon';
@@ -11,7 +11,7 @@ export interface SearchHandle {
 
 /** The field holds its own text, so that a keystroke renders the results and nothing else. */
 export function SearchBox({ onChange, ref }: { onChange: (text: string) => void; ref?: Ref<SearchHandle> }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   const [filled, setFilled] = useState(false);
   const report = (text: string) => {

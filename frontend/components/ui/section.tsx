@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Card } from './surfaces';
+import { Card } from './card';
 import { Txt } from './txt';
 
 /** A card with a heading. */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
-import { useWords } from '@/hooks/use-words';
 import { RoundButton } from './buttons';
-import { Row } from './surfaces';
+import { Row } from './row';
 import { FailureSlot } from './toast';
 import { COLUMN_WIDTH, GUTTER, RADIUS, SPACE, makeStyles } from './tokens';
 import { Txt } from './txt';
@@ -28,7 +28,7 @@ const useStyles = makeStyles((colors) => ({
 /** A bottom sheet. Render it only while it is open. */
 export function Sheet({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
     <Modal

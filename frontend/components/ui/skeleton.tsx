@@ -1,5 +1,5 @@
-import { useWords } from '@/hooks/use-words';
-import { Block } from './bare';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RADIUS, SPACE, makeStyles } from './tokens';
 
 const useStyles = makeStyles((colors) => ({
@@ -13,18 +13,18 @@ const useStyles = makeStyles((colors) => ({
 
 export function LoadingRows({ rows = 5 }: { rows?: number }) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   return (
-    <Block accessible role="progressbar" aria-label={t('common.loading')} style={styles.stack}>
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.stack}>
       {Array.from({ length: rows }, (_, at) => (
-        <Block key={at} style={styles.card}>
-          <Block style={styles.thumbnail} />
-          <Block style={styles.lines}>
-            <Block style={styles.line} />
-            <Block style={[styles.line, styles.short]} />
-          </Block>
-        </Block>
+        <View key={at} style={styles.card}>
+          <View style={styles.thumbnail} />
+          <View style={styles.lines}>
+            <View style={styles.line} />
+            <View style={[styles.line, styles.short]} />
+          </View>
+        </View>
       ))}
-    </Block>
+    </View>
   );
 }

@@ -1,9 +1,10 @@
 import { QUANTITY, within } from '@doors/domain';
 import type { ReactNode } from 'react';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '@/hooks/use-locale';
 import { haptics } from '@/services/device/haptics';
 import { RoundButton } from './buttons';
-import { Row } from './surfaces';
+import { Row } from './row';
 import { toast } from './toast';
 import { RADIUS, makeStyles } from './tokens';
 import { Txt } from './txt';
@@ -41,7 +42,8 @@ interface QuantityProps {
 
 export function QuantityStepper({ value, onChange, disabled }: QuantityProps) {
   const styles = useStyles();
-  const { t, fault } = useWords();
+  const { t } = useTranslation();
+  const { fault } = useLocale();
   const step = (by: number) => {
     if (!within(value + by, QUANTITY)) return toast({ text: fault('quantity_range') ?? '', tone: 'bad' });
     haptics.choice();

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { create } from 'zustand';
 import { haptics } from '@/services/device/haptics';
-import { Block } from './bare';
 import { ActionButton } from './buttons';
 import { Icon } from './icon';
-import { Note, Row } from './surfaces';
+import { Note } from './note';
+import { Row } from './row';
 import { GUTTER, RADIUS, SchemeContext, SPACE, makeStyles } from './tokens';
 import { Txt } from './txt';
 
@@ -62,9 +62,9 @@ export function FailureSlot() {
   const [earlier] = useState(shown);
   if (shown === earlier || shown?.tone !== 'bad') return null;
   return (
-    <Block style={styles.failure}>
+    <View style={styles.failure}>
       <Note tone="bad" icon="alert-circle" text={shown.text} />
-    </Block>
+    </View>
   );
 }
 
@@ -72,8 +72,8 @@ export function FailureSlot() {
 export function ToastSlot() {
   const shown = useShown((state) => state.toast);
   return (
-    <Block role="status" style={useStyles().slot}>
+    <View role="status" style={useStyles().slot}>
       <SchemeContext value="dark">{shown && <ToastBar shown={shown} />}</SchemeContext>
-    </Block>
+    </View>
   );
 }

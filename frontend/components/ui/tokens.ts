@@ -1,6 +1,6 @@
 import { PALETTES, type Palette } from '@doors/domain/src/plain';
 import { createContext, useContext } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, huge: 40 } as const;
 export const GUTTER = SPACE.l;
@@ -9,12 +9,6 @@ export const TARGET = 44;
 
 /** On a tablet or a desktop the app is a column this wide. */
 export const COLUMN_WIDTH = 560;
-
-/** Fills its parent. A browser can then lay it out again without all that surrounds it. */
-export const SELF_CONTAINED = {
-  ...StyleSheet.absoluteFill,
-  ...Platform.select<object>({ web: { contain: 'strict' } }),
-};
 
 export const FONTS = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
 
@@ -49,10 +43,10 @@ export const usePalette = (): Palette => PALETTES[useContext(SchemeContext)];
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   make: (colors: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ) {
-  const sheets: Partial<Record<Scheme, Styles>> = {};
-  const sheetFor = (scheme: Scheme) => (sheets[scheme] ??= StyleSheet.create(make(PALETTES[scheme])));
+  const byScheme: Partial<Record<Scheme, Styles>> = {};
+  const stylesFor = (scheme: Scheme) => (byScheme[scheme] ??= StyleSheet.create(make(PALETTES[scheme])));
   return function useStyles(): Styles {
-    return sheetFor(useContext(SchemeContext));
+    return stylesFor(useContext(SchemeContext));
   };
 }
 

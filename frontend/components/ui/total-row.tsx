@@ -1,11 +1,13 @@
-import { Row } from './surfaces';
-import { Txt } from './txt';
-import { useWords } from '@/hooks/use-words';
+import { useTranslation } from 'react-i18next';
+import { useLocale } from '@/hooks/use-locale';
 import { useCardStyles } from './card-styles';
+import { Row } from './row';
+import { Txt } from './txt';
 
 export function TotalRow({ count, total }: { count: number; total: number }) {
   const styles = useCardStyles();
-  const { t, money } = useWords();
+  const { t } = useTranslation();
+  const { money } = useLocale();
   return (
     <Row accessible aria-live="polite" style={styles.controls}>
       <Txt kind="small" color="inkSecond">

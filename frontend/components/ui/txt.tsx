@@ -1,12 +1,12 @@
 import type { Palette } from '@doors/domain';
-import { StyleSheet, type TextStyle } from 'react-native';
-import { Phrase, type PhraseProps } from './bare';
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 import { makeStyles, TYPE } from './tokens';
 
-interface TxtProps extends PhraseProps {
+interface TxtProps extends TextProps {
   kind?: keyof typeof TYPE;
   color?: keyof Palette;
   center?: boolean;
+  'aria-level'?: number;
 }
 
 const useInks = makeStyles(
@@ -22,6 +22,6 @@ const styles = StyleSheet.create({ center: { textAlign: 'center' } });
 export function Txt({ kind = 'body', color = 'ink', center, style, ...text }: TxtProps) {
   const inks = useInks();
   return (
-    <Phrase maxFontSizeMultiplier={2} {...text} style={[TYPE[kind], inks[color], center && styles.center, style]} />
+    <Text maxFontSizeMultiplier={2} {...text} style={[TYPE[kind], inks[color], center && styles.center, style]} />
   );
 }

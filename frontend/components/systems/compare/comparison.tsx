@@ -1,10 +1,11 @@
 import { appraiseHinged, rankSystems } from '@doors/domain';
-import { Section } from '@/components/ui/section';
+import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/ui/page';
+import { Section } from '@/components/ui/section';
 import { Txt } from '@/components/ui/txt';
+import { useLocale } from '@/hooks/use-locale';
 import { MEASURES, useOpening } from '@/hooks/use-opening';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { ClaimBadges } from '../claim-badges';
 import { OpeningFields } from '../fit/opening-fields';
@@ -13,7 +14,8 @@ import { ContenderCard } from './contender-card';
 
 /** Every system and the hinged door, for the shopper's opening. */
 export function Comparison({ loaded: { catalog } }: { loaded: LoadedCatalog }) {
-  const { t, terms } = useWords();
+  const { t } = useTranslation();
+  const { terms } = useLocale();
   const stack = useStack();
   const form = useOpening();
   const title = t('systems.compare.title');

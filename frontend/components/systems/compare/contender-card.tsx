@@ -1,12 +1,15 @@
 import { formatSize, type Appraisal } from '@doors/domain';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { Card, Divider } from '@/components/ui/card';
 import { Icon, IconTile } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
-import { Card, Row, Divider, Tag } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
+import { Tag } from '@/components/ui/tag';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { framePlan, Plan } from '../motion/plan';
 import { useFigures } from '../use-figures';
 
@@ -47,7 +50,7 @@ function Cell({ label, value, note }: { label: string; value: string; note?: str
 /** The same three columns on every card, so that the eye can run down them. */
 function Findings({ appraisal: { fit, floor, passageMm, wallThicknessMm, freeWallMm } }: { appraisal: Appraisal }) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { mm, area, misfit } = useFigures();
   const thick = wallThicknessMm > 0 && t('systems.compare.thick');
   const wall =
@@ -87,7 +90,8 @@ interface ContenderCardProps {
 
 export function ContenderCard({ name, appraisal, onOpen, children }: ContenderCardProps) {
   const styles = useStyles();
-  const { t, language } = useWords();
+  const { t } = useTranslation();
+  const { language } = useLocale();
   const { mm } = useFigures();
   const leafLine = ({ fit, linkage }: Appraisal) =>
     fit.verdict === 'fits'

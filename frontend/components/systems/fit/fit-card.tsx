@@ -8,22 +8,25 @@ import {
   type Hardware,
   type Measurements,
 } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Section } from '@/components/ui/section';
 import { ActionButton } from '@/components/ui/buttons';
 import { Chip } from '@/components/ui/chip';
-import { Note, Row } from '@/components/ui/surfaces';
+import { Note } from '@/components/ui/note';
+import { Row } from '@/components/ui/row';
+import { Section } from '@/components/ui/section';
 import { Txt } from '@/components/ui/txt';
+import { useLocale } from '@/hooks/use-locale';
 import { useOpening } from '@/hooks/use-opening';
 import { useStack } from '@/hooks/use-routing';
-import { useWords } from '@/hooks/use-words';
 import { useFigures } from '../use-figures';
 import { OpeningFields } from './opening-fields';
 
 const styles = StyleSheet.create({ chips: { flexWrap: 'wrap' }, line: { width: '100%' } });
 
 function Verdict({ fit }: { fit: Fit }) {
-  const { t, language } = useWords();
+  const { t } = useTranslation();
+  const { language } = useLocale();
   const { mm, misfit, missing } = useFigures();
   switch (fit.verdict) {
     case 'unknown':
@@ -38,7 +41,7 @@ function Verdict({ fit }: { fit: Fit }) {
 }
 
 function Alternatives({ systems, opening }: { systems: DoorSystem[]; opening: Measurements }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const ranked = rankSystems(systems, opening);
   const groups = (['fits', 'unknown'] as const)
@@ -65,7 +68,7 @@ function Alternatives({ systems, opening }: { systems: DoorSystem[]; opening: Me
 }
 
 export function FitCard({ hardware, systems }: { hardware: Hardware; systems: DoorSystem[] }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const stack = useStack();
   const form = useOpening();
   const fit = checkFit(hardware, form.opening);

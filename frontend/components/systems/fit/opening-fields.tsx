@@ -1,10 +1,10 @@
 import type { Measure } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LengthField } from '@/components/ui/length-field';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import type { OpeningForm } from '@/hooks/use-opening';
-import { useWords } from '@/hooks/use-words';
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.s, rowGap: SPACE.m },
@@ -13,7 +13,7 @@ const styles = StyleSheet.create({
 });
 
 export function OpeningFields({ form, measures }: { form: OpeningForm; measures: Measure[] }) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const largeText = useWindowDimensions().fontScale > 1.2;
   return (
     <>

@@ -1,13 +1,14 @@
 import { floorSaving, leafWidthFor, linkageOf, slides, within, type Hardware } from '@doors/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Card, Divider } from '@/components/ui/card';
 import { Press } from '@/components/ui/press';
-import { Card, Row, Divider } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { SPACE, makeStyles, useContentWidth } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { usePlayback } from '@/hooks/use-playback';
 import { useShownDoor } from '@/hooks/use-shown-door';
-import { useWords } from '@/hooks/use-words';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { usePreference } from '@/stores/preferences';
 import { DoorLine } from '../door-line';
@@ -38,7 +39,7 @@ function useLeafWidth(hardware: Hardware, doorWidthMm: number | undefined) {
 
 export function MotionCard({ name, hardware, loaded }: { name: string; hardware: Hardware; loaded: LoadedCatalog }) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { saved } = useFigures();
   const playback = usePlayback();
   const door = useShownDoor(loaded);

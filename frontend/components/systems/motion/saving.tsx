@@ -1,9 +1,10 @@
 import { floorSaving, freeWallNeededMm, type Linkage } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Fact } from '@/components/ui/surfaces';
+import { Fact } from '@/components/ui/fact';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
+import { useLocale } from '@/hooks/use-locale';
 import { useFigures } from '../use-figures';
 
 // The bars are filled as the top view's areas are, so they are its legend too.
@@ -17,7 +18,8 @@ const useStyles = makeStyles((colors) => ({
 /** The floor that the system takes against a hinged door's, as bars and in words. */
 export function Saving({ name, linkage }: { name: string; linkage: Linkage }) {
   const styles = useStyles();
-  const { t, terms } = useWords();
+  const { t } = useTranslation();
+  const { terms } = useLocale();
   const { area, mm } = useFigures();
   const { used, hinged, freed, roomPercent, bothSidesPercent } = floorSaving(linkage);
   const { movement } = linkage;

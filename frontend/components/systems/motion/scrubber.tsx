@@ -1,13 +1,13 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { RoundButton } from '@/components/ui/buttons';
-import { Row } from '@/components/ui/surfaces';
+import { Row } from '@/components/ui/row';
 import { RADIUS, SPACE, TARGET, makeStyles } from '@/components/ui/tokens';
 import type { Playback } from '@/hooks/use-playback';
-import { useWords } from '@/hooks/use-words';
 
 const THUMB = 24;
 const STEP = 0.1;
@@ -47,7 +47,7 @@ const useStyles = makeStyles((colors) => ({
 /** Plays the motion, or moves it by touch, by the arrow keys and by a screen reader's swipes. */
 export function Scrubber({ playback: { open, percent, action, toggle, restAt } }: { playback: Playback }) {
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const [travel, setTravel] = useState(1);
 
   const poseAt = (x: number) => {

@@ -1,9 +1,9 @@
 import { leafAt, yardstickFor, type Linkage } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { RADIUS, SPACE, makeStyles, usePalette } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
 import { useFigures } from '../use-figures';
 import { framePlan, LEAF_COLOR, onPlan, Plan, type PlanFrame } from './plan';
 
@@ -65,7 +65,7 @@ export interface MovingViewProps {
 export function TopView({ linkage, open, width, height }: MovingViewProps) {
   const colors = usePalette();
   const styles = useStyles();
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { mm } = useFigures();
   const frame = framePlan(linkage, width, height);
   const doorwayEnd = onPlan(frame, { x: linkage.widthMm, y: 0 });

@@ -1,9 +1,9 @@
 import type { Span } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Row } from '@/components/ui/row';
 import { Stepper } from '@/components/ui/stepper';
-import { Row } from '@/components/ui/surfaces';
 import { Txt } from '@/components/ui/txt';
-import { useWords } from '@/hooks/use-words';
 import { haptics } from '@/services/device/haptics';
 import { useFigures } from '../use-figures';
 
@@ -19,7 +19,7 @@ interface WidthStepperProps {
 
 /** Steps to the next whole hundred of millimetres. */
 export function WidthStepper({ value, span, onChange }: WidthStepperProps) {
-  const { t } = useWords();
+  const { t } = useTranslation();
   const { mm } = useFigures();
   const stepTo = (hundreds: number) => {
     haptics.choice();
