@@ -8,6 +8,7 @@ export const uuid = z.guid().toLowerCase();
 export const timestamp = z.iso.datetime({ offset: true });
 export const calendarDate = z.iso.date('date_invalid');
 export const roubles = z.int().min(0).max(MAX_PRICE);
+export const signedRoubles = z.int().min(-MAX_PRICE).max(MAX_PRICE);
 export const millimetres = z.int().min(0).max(10_000);
 export const shortText = z.string().trim().min(1).max(200);
 export const optionalText = (max: number) => z.string().trim().max(max).default('');
@@ -22,8 +23,23 @@ export const webUrl = z
   .max(2000)
   .regex(/^https?:\/\/[^\s/?#]+([/?#]\S*)?$/i, 'url_invalid');
 
+/** The maker's own code for a record. It is text, so `001949` keeps its zeros. */
+export const article = z
+  .string()
+  .trim()
+  .max(64)
+  .nullable()
+  .overwrite((text) => text || null)
+  .default(null);
+
 /** What every stored catalog record carries. The server sets `updatedAt`. */
-export const recordBase = z.object({ id: recordId, isSample: z.boolean().default(false), updatedAt: timestamp });
+export const recordBase = z.object({
+  id: recordId,
+  isSample: z.boolean().default(false),
+  /** To a shopper, a hidden record is exactly as if removed. */
+  hidden: z.boolean().default(false),
+  updatedAt: timestamp,
+});
 
 export const sizeSchema = z.object({ widthMm: millimetres.min(1), heightMm: millimetres.min(1) });
 export type Size = z.infer<typeof sizeSchema>;

@@ -40,6 +40,7 @@ const dark: typeof light = {
 
 /** The brand's colors, for the app, the admin page and e-mails. */
 export const PALETTES = { light, dark };
+export type Scheme = keyof typeof PALETTES;
 export type Palette = typeof light;
 
 /** The room that doors stand in. It is a picture, so it is the same in both themes. */

@@ -2,3 +2,4 @@
 export * from './format';
 export * from './palette';
 export * from './terms';
+export * from './clamp';

@@ -1,15 +1,8 @@
-import type { Pane } from './catalog/door-records';
+import type { ArtErrorCode, ArtFieldCode } from './art/art-api';
+import type { RangeErrorCode, RangeFieldCode } from './range/range-api';
+import type { InboxErrorCode, InboxFieldCode } from './revision/staff-order';
+import type { SystemFieldCode } from './systems/system-faults';
 import type { FieldCode } from './validation';
-
-export const UPLOAD_LIMITS = { bytes: 20 * 1024 * 1024, pixels: 50_000_000 };
-
-/** What an upload is for, which decides its stored size, and whether a PDF is taken (`document`). */
-export const UPLOAD_PURPOSES = ['picture', 'layer', 'document'] as const;
-export type UploadPurpose = (typeof UPLOAD_PURPOSES)[number];
-
-export interface UploadReply {
-  url: string;
-}
 
 export interface ListReply<T> {
   data: T[];
@@ -17,15 +10,8 @@ export interface ListReply<T> {
 }
 
 /** Faults of a field that only the server can see. */
-export type StaffFieldCode = FieldCode | 'file_unknown' | 'picture_needed' | 'category_unknown' | 'centimetres';
-
-/** A relief and its panes that some model already uses. */
-export interface LeafDesign {
-  id: string;
-  reliefUrl: string;
-  panes: Pane[];
-  modelName: string;
-}
+export type StaffFieldCode = FieldCode | ArtFieldCode | RangeFieldCode | InboxFieldCode | SystemFieldCode;
+export type StaffFaults = Record<string, StaffFieldCode>;
 
 export interface MailEntry {
   id: string;
@@ -52,12 +38,6 @@ export interface StaffOverview {
   expiringPatents: { systemId: string; systemName: string; number: string; expiresOn: string }[];
 }
 
-export interface SampleRemoval {
-  removed: number;
-  /** Samples that the staff's own records use. */
-  kept: number;
-}
-
 /** The `error` of a refused request. */
 export type ErrorCode =
   | 'malformed_json'
@@ -71,27 +51,9 @@ export type ErrorCode =
   | 'wrong_password'
   | 'wrong_origin'
   | 'edit_conflict'
-  | 'in_use'
-  | 'status_step'
   | 'method_not_allowed'
-  | 'upload_missing'
-  | 'upload_not_image'
-  | 'upload_heic'
-  | 'upload_damaged'
-  | 'upload_bad_pdf'
-  | 'upload_too_many_pixels'
   | 'storage_full'
-  | 'server_error';
-
-/** `names` holds the first fifty. */
-export interface NamedRecords {
-  total: number;
-  names: string[];
-}
-
-/** Sent with `in_use`. */
-export interface InUseDetail {
-  usedBy: NamedRecords;
-  /** Those that could not do without the record. While there are any, it cannot be deleted. */
-  neededBy: NamedRecords;
-}
+  | 'server_error'
+  | ArtErrorCode
+  | RangeErrorCode
+  | InboxErrorCode;

@@ -2,7 +2,7 @@ import type { Language } from './format';
 
 const en = {
   optionKind: { color: 'Color', casing: 'Casing', decor: 'Decor', glass: 'Glass' },
-  pricePart: { base: 'Base price', custom_size: 'Custom size, 20%' },
+  pricePart: { base: 'Base price', custom_size: 'Custom size, 20%', second_leaf: 'Second leaf' },
   style: { classic: 'Classic', modern: 'Modern' },
   city: { spb: 'St. Petersburg', msk: 'Moscow', other: 'Other' },
   fulfilment: { delivery: 'Delivery', pickup: 'Pickup', manager_contact: 'Manager will contact' },
@@ -51,7 +51,7 @@ const en = {
 
 const ru: typeof en = {
   optionKind: { color: 'Цвет', casing: 'Наличник', decor: 'Декор', glass: 'Стекло' },
-  pricePart: { base: 'Базовая цена', custom_size: 'Нестандартный размер, 20%' },
+  pricePart: { base: 'Базовая цена', custom_size: 'Нестандартный размер, 20%', second_leaf: 'Вторая створка' },
   style: { classic: 'Классика', modern: 'Модерн' },
   city: { spb: 'Санкт-Петербург', msk: 'Москва', other: 'Другой' },
   fulfilment: { delivery: 'Доставка', pickup: 'Самовывоз', manager_contact: 'Менеджер свяжется' },

@@ -25,7 +25,10 @@ export const anyShop = fc
     const all: DoorOption[] = OPTION_KINDS.flatMap((kind) =>
       idsOf(kind).map((id) => ({ ...options[0], id, kind })),
     ).map((option, at) => ({ ...option, priceDelta: deltas[at] }));
-    return { model, index: { models: indexById([model]), options: indexById(all), products: new Map() } };
+    return {
+      model,
+      index: { models: indexById([model]), options: indexById(all), products: new Map(), categories: new Map() },
+    };
   });
 
 /** Every combination of option ids, valid or not. */

@@ -37,7 +37,10 @@ export const smallCatalog = (): Catalog =>
     minAppVersion: '1.0.0',
     settings: {},
     models: [
-      model('neva', 'Neva 1', 12_000, { decorIds: ['none', 'gold'] }),
+      model('neva', 'Neva 1', 12_000, {
+        decorIds: ['none', 'gold'],
+        allowsDouble: true,
+      }),
       model('line', 'Line 5', 14_300, { collection: 'Nord', style: 'modern' }),
       model('verona', 'Верона Ёлка', 48_903, {
         collection: 'Sevilla',
@@ -67,6 +70,44 @@ export const smallCatalog = (): Catalog =>
     socialLinks: [],
   });
 
+const fitting = (id: string, categoryId: string, name: string, price: number, more = {}) => ({
+  id,
+  categoryId,
+  name,
+  price,
+  updatedAt: STAMP,
+  ...more,
+});
+
+/** The small catalog with articles, handles on its doors, and four kinds of fittings. */
+export function fittedCatalog(): Catalog {
+  const small = smallCatalog();
+  const handle = { handleAt: { x: 0.08, y: 0.5 }, handleUrl: '/media/stock-handle.webp' };
+  return catalogSchema.parse({
+    ...small,
+    models: small.models.map((one, at) => ({ ...one, ...handle, article: `00${101 + at}` })),
+    categories: ['Handles', 'Hinges', 'Locks', 'Extensions'].map((name, sort) => ({
+      id: name.toLowerCase(),
+      name,
+      sort,
+      offeredWithDoor: true,
+      updatedAt: STAMP,
+    })),
+    products: [
+      fitting('lever', 'handles', 'Brass lever', 2900, {
+        article: 'H-1',
+        perLeaf: true,
+        layerUrl: '/media/lever.webp',
+      }),
+      fitting('knob', 'handles', 'Chrome knob', 1900, { perLeaf: true, layerUrl: '/media/knob.webp' }),
+      fitting('hinge', 'hinges', 'Brass hinge', 700, { perDoor: 2, perLeaf: true }),
+      fitting('privacy', 'locks', 'Privacy lock', 1200),
+      fitting('narrow', 'extensions', 'Extension 100', 1500, { wallMm: { min: 81, max: 160 } }),
+      fitting('wide', 'extensions', 'Extension 200', 2300, { wallMm: { min: 161, max: 260 } }),
+    ],
+  });
+}
+
 export const smallIndex = () => indexCatalog(smallCatalog());
 
 /** Neva 1 in white, 12,000 ₽. */
@@ -79,6 +120,12 @@ export const plainDoor = (more: Partial<DoorChoice> = {}): DoorChoice => ({
   widthMm: 800,
   heightMm: 2000,
   isCustomSize: false,
+  room: '',
+  opening: null,
+  hinges: null,
+  swing: null,
+  leaves: 1,
+  fittingIds: [],
   ...more,
 });
 
@@ -102,6 +149,8 @@ export const anOrder = (more: Partial<OrderRequest> = {}): OrderRequest => ({
   fulfilment: 'delivery',
   address: '1 Sample Street',
   comment: '',
+  storeId: null,
+  cityName: null,
   lines: [doorLine()],
   total: 12_000,
   createdAt: STAMP,

@@ -10,6 +10,7 @@ import {
   socialLinkSchema,
   storeSchema,
   type Product,
+  type ProductCategory,
 } from './content-records';
 import { doorModelSchema, doorOptionSchema, type DoorModel, type DoorOption } from './door-records';
 
@@ -28,8 +29,9 @@ export const LIST_NAMES = Object.keys(LIST_SCHEMAS) as ListName[];
 export type RecordOf<L extends ListName> = z.infer<(typeof LIST_SCHEMAS)[L]>;
 export type CatalogLists = { [L in ListName]: RecordOf<L>[] };
 
-/** Records before the server has stamped them. */
-export type DraftLists = { [L in ListName]: Omit<RecordOf<L>, 'updatedAt'>[] };
+/** A record before the server has stamped it and filled in its defaults. */
+export type DraftOf<L extends ListName> = Omit<z.input<(typeof LIST_SCHEMAS)[L]>, 'updatedAt'>;
+export type DraftLists = { [L in ListName]: DraftOf<L>[] };
 
 const listShapes = Object.fromEntries(LIST_NAMES.map((name) => [name, z.array(LIST_SCHEMAS[name])])) as {
   [L in ListName]: z.ZodArray<(typeof LIST_SCHEMAS)[L]>;
@@ -57,6 +59,7 @@ export interface CatalogIndex {
   models: ReadonlyMap<string, DoorModel>;
   options: ReadonlyMap<string, DoorOption>;
   products: ReadonlyMap<string, Product>;
+  categories: ReadonlyMap<string, ProductCategory>;
 }
 
 export const indexById = <T extends { id: string }>(records: readonly T[]) =>
@@ -66,4 +69,5 @@ export const indexCatalog = (lists: Pick<CatalogLists, keyof CatalogIndex>): Cat
   models: indexById(lists.models),
   options: indexById(lists.options),
   products: indexById(lists.products),
+  categories: indexById(lists.categories),
 });

@@ -1,4 +1,5 @@
 import {
+  article,
   calendarDate,
   gallery,
   mediaUrl,
@@ -16,13 +17,27 @@ import { z } from '../validation';
 export const productSchema = recordBase.extend({
   categoryId: recordId,
   name: shortText,
+  article,
   price: roubles.min(1),
   images: gallery,
   description: optionalText(5000),
+  /** As a fitting: how many one door takes. */
+  perDoor: z.int().min(1).max(50).default(1),
+  /** A double door takes twice as many. */
+  perLeaf: z.boolean().default(false),
+  /** The walls that it suits, if that matters. */
+  wallMm: spanSchema.nullable().default(null),
+  /** A handle's picture, drawn on the door in place of the model's own. */
+  layerUrl: mediaUrl.nullable().default(null),
 });
 export type Product = z.infer<typeof productSchema>;
 
-export const categorySchema = recordBase.extend({ name: shortText, sort: z.int().min(0).max(100_000).default(0) });
+export const categorySchema = recordBase.extend({
+  name: shortText,
+  sort: z.int().min(0).max(100_000).default(0),
+  /** Its products are fittings, with a row in the configurator. */
+  offeredWithDoor: z.boolean().default(false),
+});
 export type ProductCategory = z.infer<typeof categorySchema>;
 
 export const storeSchema = recordBase.extend({
@@ -55,8 +70,10 @@ export const appVersion = z
 export const catalogSettingsSchema = z.object({
   privacyPolicyUrl: webUrl.nullable().default(null),
   /** How much wider and taller than the leaf a wall opening must be. */
-  widthAllowance: spanSchema.default({ min: 80, max: 90 }),
-  heightAllowance: spanSchema.default({ min: 60, max: 70 }),
+  widthAllowance: spanSchema.default({ min: 80, max: 100 }),
+  heightAllowance: spanSchema.default({ min: 50, max: 80 }),
+  /** What a door's price includes, shown beside it. When empty, the app says "Leaf and casing". */
+  priceCovers: optionalText(80),
 });
 export type CatalogSettings = z.infer<typeof catalogSettingsSchema>;
 

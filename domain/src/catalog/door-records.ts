@@ -1,4 +1,15 @@
-import { gallery, mediaUrl, optionalText, recordBase, recordId, roubles, shortText, sizeSchema } from '../fields';
+import {
+  article,
+  gallery,
+  mediaUrl,
+  optionalText,
+  recordBase,
+  recordId,
+  roubles,
+  shortText,
+  signedRoubles,
+  sizeSchema,
+} from '../fields';
 import { z } from '../validation';
 
 export const OPTION_KINDS = ['color', 'casing', 'decor', 'glass'] as const;
@@ -14,20 +25,32 @@ export const DEFAULT_CASING_MM = 70;
 
 const fraction = z.number().min(0).max(1);
 
-/** A glass pane, in fractions of the leaf from its top left corner. */
-export const paneSchema = z
-  .object({ x: fraction, y: fraction, width: fraction.gt(0), height: fraction.gt(0) })
-  .refine((pane) => pane.x + pane.width <= 1.0001 && pane.y + pane.height <= 1.0001, 'too_big');
+/** In fractions of a leaf or a photo, from its top left corner. */
+export const pointSchema = z.object({ x: fraction, y: fraction });
+export const areaSchema = pointSchema
+  .extend({ width: fraction.gt(0), height: fraction.gt(0) })
+  .refine((area) => area.x + area.width <= 1.0001 && area.y + area.height <= 1.0001, 'too_big');
+
+export const PANE_SHAPES = ['rectangle', 'arch', 'oval'] as const;
+
+export const paneSchema = areaSchema.safeExtend({
+  /** A rectangle unless given. */
+  shape: z.enum(PANE_SHAPES).optional(),
+  /** How much of an arched pane's height its curve takes. */
+  rise: z.number().gt(0).max(0.5).optional(),
+});
 export type Pane = z.infer<typeof paneSchema>;
 
 const optionIds = z.array(recordId).max(500);
 
 export const doorModelSchema = recordBase.extend({
   name: shortText,
+  article,
   collection: shortText,
   style: z.enum(DOOR_STYLES),
   isPremium: z.boolean().default(false),
   allowsCustomSize: z.boolean().default(false),
+  allowsDouble: z.boolean().default(false),
   basePrice: roubles.min(1),
   images: gallery,
   description: optionalText(5000),
@@ -39,6 +62,10 @@ export const doorModelSchema = recordBase.extend({
   glazed: z.boolean().default(false),
   reliefUrl: mediaUrl.nullable().default(null),
   panes: z.array(paneSchema).max(40).default([]),
+  /** The handle's spindle. With null none is drawn, which suits a relief that holds its own. */
+  handleAt: pointSchema.nullable().default(null),
+  /** The handle that shows until the shopper chooses one. The server fills in the stock one. */
+  handleUrl: mediaUrl.nullable().default(null),
 });
 export type DoorModel = z.infer<typeof doorModelSchema>;
 
@@ -46,9 +73,10 @@ export const doorOptionSchema = recordBase.extend({
   id: recordId.refine((id) => id !== NONE_ID),
   kind: z.enum(OPTION_KINDS),
   name: shortText,
+  article,
   swatchUrl: mediaUrl,
   layerUrl: mediaUrl,
-  priceDelta: roubles,
+  priceDelta: signedRoubles,
   isStainedGlass: z.boolean().default(false),
   /** How wide a casing is. Null for the other kinds. */
   widthMm: z.int().min(10).max(300).nullable().default(null),

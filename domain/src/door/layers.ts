@@ -1,9 +1,18 @@
-import { DEFAULT_CASING_MM, paneSchema, type Pane } from '../catalog/door-records';
+import { DEFAULT_CASING_MM, paneSchema, pointSchema, type Pane } from '../catalog/door-records';
 import { z } from '../validation';
-import type { ResolvedDoor } from './choice';
+import type { ResolvedDoor } from './resolve';
 
 /** The leaf that art is drawn for. A casing's image frames this leaf with the casing's own width. */
 export const ART_LEAF = { widthMm: 800, heightMm: 2000 };
+
+/** A handle's image is a square this wide, with the spindle in its middle and the lever pointing right. */
+export const HANDLE_ART_MM = 320;
+
+export const DEFAULT_ARCH_RISE = 0.15;
+
+/** The dark line where a double door's leaves meet. */
+const SEAM_MM = 6;
+export const SEAM_COLOR = 'rgba(0, 0, 0, 0.45)';
 
 /** Where glass shows on a model that offers some but marks no pane. */
 const PLAIN_PANE: Pane = { x: 0.2, y: 0.08, width: 0.6, height: 0.55 };
@@ -19,10 +28,15 @@ export const doorLookSchema = z.object({
   decorUrl: z.string().nullable(),
   reliefUrl: z.string().nullable(),
   casingUrl: z.string().nullable(),
+  handleUrl: z.string().nullable().default(null),
+  handleAt: pointSchema.nullable().default(null),
+  leaves: z.literal([1, 2]).default(1),
+  /** Art has its handle on the left, so a single door with its hinges there is drawn mirrored. */
+  mirrored: z.boolean().default(false),
 });
 export type DoorLook = z.infer<typeof doorLookSchema>;
 
-export const lookOf = ({ model, options, choice }: ResolvedDoor): DoorLook => ({
+export const lookOf = ({ model, options, choice, fittings }: ResolvedDoor): DoorLook => ({
   widthMm: choice.widthMm,
   heightMm: choice.heightMm,
   casingMm: options.casing?.widthMm ?? DEFAULT_CASING_MM,
@@ -32,6 +46,10 @@ export const lookOf = ({ model, options, choice }: ResolvedDoor): DoorLook => ({
   decorUrl: options.decor?.layerUrl ?? null,
   reliefUrl: model.reliefUrl,
   casingUrl: options.casing?.layerUrl ?? null,
+  handleUrl: fittings.find(({ product }) => product.layerUrl)?.product.layerUrl ?? model.handleUrl,
+  handleAt: model.handleAt,
+  leaves: choice.leaves,
+  mirrored: choice.hinges === 'left',
 });
 
 export interface Box {
@@ -49,13 +67,20 @@ export interface DoorLayer {
   /** The whole image is stretched over `image`, and only what falls within `clip` shows. */
   image: Box;
   clip: Box;
+  /** The image is flipped left to right within its own box. */
+  mirrored?: boolean;
+  /** Only the ellipse within `clip` shows. */
+  oval?: boolean;
 }
 
 /** In millimetres from the casing's top left corner, with the layers from the bottom up. */
 export interface DoorDrawing {
   width: number;
   height: number;
+  /** All that the casing frames: one leaf or two. */
   leaf: Box;
+  /** On a double door, to be filled with `SEAM_COLOR` over the layers. */
+  seam: Box | null;
   layers: DoorLayer[];
 }
 
@@ -95,28 +120,71 @@ function casingSlices(leaf: Box) {
   }));
 }
 
-export function drawDoor(look: DoorLook): DoorDrawing {
-  const leaf: Box = { x: look.casingMm, y: look.casingMm, width: look.widthMm, height: look.heightMm };
-  const whole: Box = { x: 0, y: 0, width: leaf.width + 2 * look.casingMm, height: leaf.height + look.casingMm };
-  const layers: DoorLayer[] = [];
-  const place = (key: string, part: DoorLayer['part'], url: string | null, image: Box, clip = image) => {
-    if (url) layers.push({ key, part, url, image, clip });
-  };
+/** What shows of the glass in one pane. An arch is an ellipse over a rectangle. */
+function paneClips(box: Box, { shape, rise = DEFAULT_ARCH_RISE }: Pane): Pick<DoorLayer, 'clip' | 'oval'>[] {
+  if (shape === 'oval') return [{ clip: box, oval: true }];
+  if (shape !== 'arch') return [{ clip: box }];
+  const curve = rise * box.height;
+  return [
+    { clip: { ...box, height: 2 * curve }, oval: true },
+    { clip: { ...box, y: box.y + curve, height: box.height - curve } },
+  ];
+}
 
-  const panes = (look.panes.length > 0 ? look.panes : [PLAIN_PANE]).map((pane) => ({
-    x: leaf.x + pane.x * leaf.width,
-    y: leaf.y + pane.y * leaf.height,
-    width: pane.width * leaf.width,
-    height: pane.height * leaf.height,
-  }));
+type OptionalLayer = Omit<DoorLayer, 'url'> & { url: string | null };
+
+const over = (box: Box) => ({ image: box, clip: box });
+
+function leafLayers(look: DoorLook, leaf: Box, mirrored: boolean, prefix = ''): OptionalLayer[] {
+  const onLeaf = ({ x, y, width, height }: Box): Box => ({
+    x: leaf.x + (mirrored ? 1 - x - width : x) * leaf.width,
+    y: leaf.y + y * leaf.height,
+    width: width * leaf.width,
+    height: height * leaf.height,
+  });
+  const panes = look.panes.length > 0 ? look.panes : [PLAIN_PANE];
   // One sheet runs behind all the panes, so a stained-glass picture continues across the bars.
-  const sheet = boundsOf(panes);
+  const sheet = boundsOf(panes.map(onLeaf));
+  const glass = panes.flatMap((pane) => paneClips(onLeaf(pane), pane));
 
-  place('casing-color', 'casing', look.colorUrl, whole);
-  place('color', 'leaf', look.colorUrl, leaf);
-  panes.forEach((pane, at) => place(`glass-${at}`, 'leaf', look.glassUrl, sheet, pane));
-  place('decor', 'leaf', look.decorUrl, leaf);
-  place('relief', 'leaf', look.reliefUrl, leaf);
-  casingSlices(leaf).forEach(({ image, clip }, at) => place(`casing-${at}`, 'casing', look.casingUrl, image, clip));
-  return { width: whole.width, height: whole.height, leaf, layers };
+  const spindle = look.handleAt && onLeaf({ ...look.handleAt, width: 0, height: 0 });
+  const side = HANDLE_ART_MM;
+  const handle = spindle && { x: spindle.x - side / 2, y: spindle.y - side / 2, width: side, height: side };
+
+  return [
+    { key: 'color', url: look.colorUrl, ...over(leaf) },
+    ...glass.map((clip, at) => ({ key: `glass-${at}`, url: look.glassUrl, image: sheet, ...clip })),
+    { key: 'decor', url: look.decorUrl, ...over(leaf) },
+    { key: 'relief', url: look.reliefUrl, ...over(leaf) },
+    ...(handle ? [{ key: 'handle', url: look.handleUrl, ...over(handle) }] : []),
+  ].map((layer) => ({ ...layer, key: prefix + layer.key, part: 'leaf', mirrored }));
+}
+
+export function drawDoor(look: DoorLook): DoorDrawing {
+  const { casingMm, widthMm, heightMm } = look;
+  const isDouble = look.leaves === 2;
+  const first: Box = { x: casingMm, y: casingMm, width: widthMm, height: heightMm };
+  const second: Box = { ...first, x: casingMm + widthMm };
+  const leaf = isDouble ? boundsOf([first, second]) : first;
+  const whole: Box = { x: 0, y: 0, width: leaf.width + 2 * casingMm, height: heightMm + casingMm };
+
+  const layers: OptionalLayer[] = [
+    { key: 'casing-color', part: 'casing', url: look.colorUrl, ...over(whole) },
+    // A pair's handles meet in the middle.
+    ...leafLayers(look, first, isDouble || look.mirrored),
+    ...(isDouble ? leafLayers(look, second, false, 'second-') : []),
+    ...casingSlices(leaf).map((slice, at): OptionalLayer => ({
+      key: `casing-${at}`,
+      part: 'casing',
+      url: look.casingUrl,
+      ...slice,
+    })),
+  ];
+  return {
+    width: whole.width,
+    height: whole.height,
+    leaf,
+    seam: isDouble ? { ...second, x: second.x - SEAM_MM / 2, width: SEAM_MM } : null,
+    layers: layers.filter((layer): layer is DoorLayer => Boolean(layer.url)),
+  };
 }

@@ -1,19 +1,41 @@
 import { NONE_ID, OPTION_KINDS, type OptionKind } from '../catalog/door-records';
-import type { DoorChoice } from './choice';
+import { doorChoiceSchema, type DoorChoice } from './choice';
 
-/** A door as a link's query carries it. `size` is `800x2000`, and `custom` is `1` for a custom size. */
-export type DoorParams = { modelId: string } & Partial<Record<OptionKind | 'size' | 'custom', string>>;
+type ParamName = OptionKind | 'size' | 'custom' | 'room' | 'opening' | 'hinges' | 'swing' | 'leaves' | 'fittings';
 
-export const doorParams = (choice: DoorChoice): DoorParams => ({
+/**
+ * A door as a link's query carries it. `size` is `800x2000`, `custom` is `1` for a custom size, and `opening` is
+ * `890x2070x120` with a gap for each unknown measure. `fittings` has dots between its ids.
+ */
+export type DoorParams = { modelId: string } & Partial<Record<ParamName, string>>;
+
+export const doorParams = ({ room, opening, hinges, swing, fittingIds, ...choice }: DoorChoice): DoorParams => ({
   modelId: choice.modelId,
   ...Object.fromEntries(OPTION_KINDS.map((kind) => [kind, choice[`${kind}Id`] ?? NONE_ID])),
   size: `${choice.widthMm}x${choice.heightMm}`,
-  ...(choice.isCustomSize ? { custom: '1' } : {}),
+  ...(choice.isCustomSize && { custom: '1' }),
+  ...(room && { room }),
+  ...(opening && { opening: [opening.widthMm, opening.heightMm, opening.wallMm].join('x') }),
+  ...(hinges && { hinges }),
+  ...(swing && { swing }),
+  ...(choice.leaves === 2 && { leaves: '2' }),
+  ...(fittingIds.length > 0 && { fittings: fittingIds.join('.') }),
 });
 
 /** What a link asks for. Pass it to `reconcileDoor`, which names whatever the catalog does not offer. */
 export function wantedByParams(params: DoorParams): Partial<DoorChoice> {
-  const wanted: Partial<DoorChoice> = { colorId: params.color, casingId: params.casing };
+  const { room, opening, hinges, swing } = doorChoiceSchema.shape;
+  const [widthMm, heightMm, wallMm] = (params.opening ?? '').split('x').map((mm) => (mm ? Number(mm) : null));
+  const wanted: Partial<DoorChoice> = {
+    colorId: params.color,
+    casingId: params.casing,
+    room: room.safeParse(params.room).data,
+    opening: opening.safeParse({ widthMm, heightMm, wallMm }).data,
+    hinges: hinges.safeParse(params.hinges).data,
+    swing: swing.safeParse(params.swing).data,
+    leaves: params.leaves === '2' ? 2 : 1,
+    fittingIds: params.fittings?.split('.').filter(Boolean),
+  };
   for (const kind of ['decor', 'glass'] as const) wanted[`${kind}Id`] = params[kind] === NONE_ID ? null : params[kind];
   if (params.size === undefined) return wanted;
   const [, width, height] = /^(\d+)x(\d+)$/.exec(params.size) ?? [];

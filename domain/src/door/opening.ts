@@ -1,7 +1,7 @@
 import type { CatalogSettings } from '../catalog/content-records';
 import type { DoorModel } from '../catalog/door-records';
 import { within, type Size } from '../fields';
-import { CUSTOM_HEIGHT, CUSTOM_WIDTH, customSizeFaults, takesCustomSize } from './choice';
+import { CUSTOM_HEIGHT, CUSTOM_WIDTH, customSizeFaults, takesCustomSize } from './offer';
 
 type Allowances = Pick<CatalogSettings, 'widthAllowance' | 'heightAllowance'>;
 

@@ -1,7 +1,17 @@
 import type { CatalogIndex } from '../catalog/catalog';
+import { clamp } from '../clamp';
 import { sameChoice } from '../door/choice';
 import { z, type FieldCode } from '../validation';
-import { linesTotal, MAX_LINES, pricedItemSchema, QUANTITY, quoteItem, type OrderLine, type PricedItem } from './lines';
+import {
+  linesTotal,
+  MAX_LINES,
+  pricedItemSchema,
+  QUANTITY,
+  quoteItem,
+  type OrderLine,
+  type PricedItem,
+  type PricedLine,
+} from './lines';
 
 /** `item` is as it was when added, so that a later price shows as a change and a removed model still has a name. */
 export const basketLineSchema = z.object({ id: z.string(), item: pricedItemSchema, quantity: z.int().min(1) });
@@ -11,7 +21,7 @@ export const sameItem = (a: PricedItem, b: PricedItem) =>
   a.door && b.door ? sameChoice(a.door.choice, b.door.choice) : a.product?.id === b.product?.id;
 
 export const clampQuantity = (quantity: number) =>
-  Math.min(QUANTITY.max, Math.max(QUANTITY.min, Math.round(quantity) || QUANTITY.min));
+  clamp(Math.round(quantity) || QUANTITY.min, QUANTITY.min, QUANTITY.max);
 
 export interface BasketAddition {
   lines: BasketLine[];
@@ -58,4 +68,6 @@ export function reviewItem(kept: PricedItem, index: CatalogIndex): ReviewedItem 
   return { item: quote.item, wasPrice: quote.item.unitPrice === kept.unitPrice ? null : kept.unitPrice, fault: null };
 }
 
-export const basketTotal = (lines: readonly BasketLine[]) => linesTotal(lines.map(orderLineOf));
+export const pricedLineOf = ({ id, item, quantity }: BasketLine): PricedLine => ({ id, quantity, ...item });
+
+export const basketTotal = (lines: readonly BasketLine[]) => linesTotal(lines.map(pricedLineOf));

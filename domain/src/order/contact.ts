@@ -15,6 +15,12 @@ export const formatPhone = (phone: string) => phone.replace(/^\+7(\d{3})(\d{3})(
 const EMAIL = /^[^\s@<>()[\]\\,;:"\p{Cc}]{1,64}@(?:[^\s@<>()[\]\\,;:".\p{Cc}]+\.)+[^\s@<>()[\]\\,;:".\p{Cc}]{2,}$/u;
 export const isEmail = (text: string) => text.length <= 254 && EMAIL.test(text);
 
+/** A link that calls or writes. An address is encoded, so that a ? in it cannot add a subject or a copy. */
+export const contactHref = (contact: string) =>
+  isEmail(contact)
+    ? `mailto:${new URLSearchParams({ to: contact }).toString().slice('to='.length).replace('%40', '@')}`
+    : `tel:${contact}`;
+
 /** Text whose length, in characters after trimming, lies within the bounds. */
 export const textOfLength = (min: number, max: number, code: FieldCode) =>
   z

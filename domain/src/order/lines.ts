@@ -1,9 +1,11 @@
 import type { CatalogIndex } from '../catalog/catalog';
-import { choiceOf, designSchema, doorChoiceSchema, resolveDoor, type ResolvedDoor } from '../door/choice';
+import type { Product } from '../catalog/content-records';
+import { choiceOf, designSchema, doorChoiceSchema } from '../door/choice';
+import { fittingAmount, pricedFittingSchema, priceFitting } from '../door/fittings';
 import { doorLookSchema, lookOf } from '../door/layers';
 import { priceDoor, pricePartSchema } from '../door/price';
+import { resolveDoor, type ResolvedDoor } from '../door/resolve';
 import { recordId, type Span } from '../fields';
-import { formatSize, type Language } from '../format';
 import { z, type Checked, type FieldCode, type FieldErrors } from '../validation';
 
 export const QUANTITY: Span = { min: 1, max: 50 };
@@ -26,8 +28,18 @@ export type OrderLine = z.infer<typeof orderLineSchema>;
 /** A door or a product with its names, price and picture copied in, so that it reads the same for good. */
 export const pricedItemSchema = z.object({
   name: z.string(),
+  article: z.string().nullable().default(null),
+  /** Without a door's fittings. `itemPrice` adds them. */
   unitPrice: z.int(),
-  door: z.object({ choice: doorChoiceSchema, parts: z.array(pricePartSchema), look: doorLookSchema }).nullable(),
+  door: z
+    .object({
+      collection: z.string().default(''),
+      choice: doorChoiceSchema,
+      parts: z.array(pricePartSchema),
+      fittings: z.array(pricedFittingSchema).default([]),
+      look: doorLookSchema,
+    })
+    .nullable(),
   product: z.object({ id: recordId, imageUrl: z.string().nullable() }).nullable(),
 });
 export type PricedItem = z.infer<typeof pricedItemSchema>;
@@ -39,10 +51,20 @@ export type Quote = { ok: true; item: PricedItem } | { ok: false; fault: FieldCo
 
 export function itemOfDoor(resolved: ResolvedDoor) {
   const { unitPrice, parts } = priceDoor(resolved);
-  const door = { choice: resolved.choice, parts, look: lookOf(resolved) };
-  return { name: resolved.model.name, unitPrice, door, product: null } satisfies PricedItem;
+  const { name, article, collection } = resolved.model;
+  const fittings = resolved.fittings.map(priceFitting);
+  const door = { collection, choice: resolved.choice, parts, fittings, look: lookOf(resolved) };
+  return { name, article, unitPrice, door, product: null } satisfies PricedItem;
 }
 export type DoorItem = ReturnType<typeof itemOfDoor>;
+
+export const itemOfProduct = ({ id, name, article, price, images }: Product): PricedItem => ({
+  name,
+  article,
+  unitPrice: price,
+  door: null,
+  product: { id, imageUrl: images[0] ?? null },
+});
 
 /** Prices a door or a product from the current catalog, or says why it cannot be ordered. */
 export function quoteItem(
@@ -52,9 +74,7 @@ export function quoteItem(
   if (wanted.type === 'product') {
     if (wanted.productId === null) return { ok: false, fault: 'required' };
     const found = index.products.get(wanted.productId);
-    if (!found) return { ok: false, fault: 'product_removed' };
-    const product = { id: found.id, imageUrl: found.images[0] ?? null };
-    return { ok: true, item: { name: found.name, unitPrice: found.price, door: null, product } };
+    return found ? { ok: true, item: itemOfProduct(found) } : { ok: false, fault: 'product_removed' };
   }
   if (wanted.designSnapshot === null) return { ok: false, fault: 'required' };
   const resolved = resolveDoor(choiceOf(wanted.designSnapshot), index);
@@ -74,15 +94,15 @@ export function priceLines(lines: readonly OrderLine[], index: CatalogIndex): Ch
   return priced.length === lines.length ? { ok: true, value: priced } : { ok: false, fields };
 }
 
-type Counted = Pick<OrderLine, 'unitPrice' | 'quantity'>;
+type Priced = Pick<PricedItem, 'unitPrice' | 'door'>;
+type Counted = Priced & { quantity: number };
 
-export const lineTotal = (line: Counted) => line.unitPrice * line.quantity;
+/** What one piece adds to an order: a product, or a door with its fittings. */
+export const itemPrice = ({ unitPrice, door }: Priced) =>
+  door
+    ? door.fittings.reduce((sum, fitting) => sum + fittingAmount(fitting, door.choice.leaves), unitPrice)
+    : unitPrice;
+
+export const lineTotal = (line: Counted) => itemPrice(line) * line.quantity;
 
 export const linesTotal = (lines: readonly Counted[]) => lines.reduce((sum, line) => sum + lineTotal(line), 0);
-
-/** "Walnut · Fluted · Iris · 800 × 2000 mm"; empty for a product. */
-export function itemSummary({ door }: Pick<PricedItem, 'door'>, language: Language): string {
-  if (!door) return '';
-  const options = door.parts.filter((part) => part.kind !== 'base' && part.kind !== 'custom_size');
-  return [...options.map((part) => part.name), formatSize(door.choice, language)].join(' · ');
-}

@@ -1,7 +1,8 @@
-import { timestamp, uuid } from '../fields';
+import { recordId, timestamp, uuid } from '../fields';
+import { revisionSchema } from '../revision/revision';
 import { z } from '../validation';
 import { optionalEmail, personName, phoneField, textOfLength } from './contact';
-import { MAX_LINES, orderLineSchema, type PricedLine } from './lines';
+import { MAX_LINES, orderLineSchema } from './lines';
 import { SERVER_STATUSES } from './status';
 
 export const CITIES = ['spb', 'msk', 'other'] as const;
@@ -24,6 +25,12 @@ const formFields = z.object({
   comment: textOfLength(0, 2000, 'comment_length')
     .nullish()
     .transform((text) => text ?? ''),
+  /** The store to pick it up from, if the shopper chose one. */
+  storeId: recordId.nullable().default(null),
+  /** The town, for the city `other`. */
+  cityName: textOfLength(0, 100, 'town_length')
+    .nullish()
+    .transform((text) => text || null),
 });
 
 // `when` runs these beside the other fields' checks, so that a form shows all its faults at once.
@@ -32,7 +39,14 @@ const forDelivery = ({ value }: { value: unknown }) =>
 
 export const orderFormSchema = formFields
   .refine((form) => deliversTo(form.city), { path: ['fulfilment'], error: 'delivery_city', when: forDelivery })
-  .refine((form) => Boolean(form.address), { path: ['address'], error: 'address_required', when: forDelivery });
+  .refine((form) => Boolean(form.address), { path: ['address'], error: 'address_required', when: forDelivery })
+  // What was typed for a choice that has since been changed must not reach staff.
+  .overwrite((form) => ({
+    ...form,
+    address: form.fulfilment === 'delivery' ? form.address : null,
+    storeId: form.fulfilment === 'pickup' ? form.storeId : null,
+    cityName: form.city === 'other' ? form.cityName : null,
+  }));
 export type OrderFormInput = z.input<typeof orderFormSchema>;
 export type OrderForm = z.output<typeof orderFormSchema>;
 
@@ -62,15 +76,9 @@ export type StatusStep = z.infer<typeof statusStepSchema>;
 export const trackedOrderSchema = orderReceiptSchema.extend({
   createdAt: timestamp,
   history: z.array(statusStepSchema),
+  /** The manager's latest, if there is one. `total` is then its total. */
+  revision: revisionSchema.optional(),
 });
 export type TrackedOrder = z.infer<typeof trackedOrderSchema>;
 
 export const trackingReplySchema = z.object({ orders: z.array(trackedOrderSchema) });
-
-/** An order as staff see it. The device id is a secret, so it is not here. */
-export interface StaffOrder extends OrderForm, TrackedOrder {
-  lines: PricedLine[];
-  /** The total that the shopper saw; `total` is the server's. */
-  shownTotal: number;
-  updatedAt: string;
-}

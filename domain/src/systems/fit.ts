@@ -1,5 +1,5 @@
 import type { CatalogSettings } from '../catalog/content-records';
-import { CUSTOM_HEIGHT, CUSTOM_WIDTH } from '../door/choice';
+import { CUSTOM_HEIGHT, CUSTOM_WIDTH } from '../door/offer';
 import { ART_LEAF } from '../door/layers';
 import { within, type Size, type Span } from '../fields';
 import type { Measurements } from '../order/feedback';

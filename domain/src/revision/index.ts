@@ -1,0 +1,3 @@
+export * from './line-changes';
+export * from './revision';
+export * from './staff-order';
