@@ -46,6 +46,6 @@ module.exports = defineConfig([
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   forbid(['domain/**'], ['node:*', 'react*', 'expo*', '@doors/*'], 'The domain has no I/O and no React.'),
-  ...oneWay('frontend', [['app'], ['components', 'hooks'], ['stores'], ['services']], (folder) => `@/${folder}/*`),
+  ...oneWay('frontend', [['app'], ['components'], ['hooks'], ['stores'], ['services']], (folder) => `@/${folder}/*`),
   ...oneWay('backend/src', [['routes'], ['controllers'], ['services'], ['db']], (folder) => `**/${folder}/*`),
 ]);

@@ -15,6 +15,7 @@ export interface ServerConfig {
   trustProxy: number;
   rateLimitPerMinute: number;
   sampleModels: number;
+  sampleLanguage: Language;
 }
 
 const count = (max: number) => z.string().trim().regex(/^\d+$/).transform(Number).pipe(z.int().max(max));
@@ -57,6 +58,8 @@ export function readConfig(env: Record<string, string | undefined>): ServerConfi
     return parsed.data;
   }
 
+  const language = (name: string) => setting(name, word.pipe(z.enum(LANGUAGES)), LANGUAGES.join(' or ')) ?? 'en';
+
   const port = setting('PORT', count(65_535), 'a whole number from 0 to 65535') ?? 3000;
   const host =
     setting(
@@ -75,10 +78,11 @@ export function readConfig(env: Record<string, string | undefined>): ServerConfi
       localAddress(host, port),
     adminPassword: env.ADMIN_PASSWORD || null,
     smtp: url && staff ? { url, staff, sender: senderOf(url, staff) } : null,
-    mailLanguage: setting('MAIL_LANGUAGE', word.pipe(z.enum(LANGUAGES)), LANGUAGES.join(' or ')) ?? 'en',
+    mailLanguage: language('MAIL_LANGUAGE'),
     trustProxy: setting('TRUST_PROXY', proxies, 'the number of proxies in front of the server, such as 1') ?? 0,
     rateLimitPerMinute: setting('RATE_LIMIT_PER_MINUTE', count(1e9), 'a whole number, or 0 for no limit') ?? 60,
     sampleModels: setting('SAMPLE_MODELS', count(20_000), 'a whole number from 0 to 20000') ?? 120,
+    sampleLanguage: language('SAMPLE_LANGUAGE'),
   };
   if (faults.length > 0) throw new Error(faults.join('\n'));
   return config;

@@ -1,9 +1,8 @@
-import { PALETTES } from '@doors/domain/src/plain';
+import { PALETTES, type Scheme } from '@doors/domain/src/plain';
 import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import type { Scheme } from '@/components/ui/tokens';
 import { useShopperLoaded } from '@/stores/shopper';
 import { FONT_FILES } from './fonts';
 

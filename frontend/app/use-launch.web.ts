@@ -1,8 +1,7 @@
-import { PALETTES } from '@doors/domain/src/plain';
+import { PALETTES, type Scheme } from '@doors/domain/src/plain';
 import { useFonts } from 'expo-font';
 import i18next from 'i18next';
 import { useEffect } from 'react';
-import type { Scheme } from '@/components/ui/tokens';
 import { FONT_FILES } from './fonts';
 
 /** A browser lays text out again when a font arrives, so nothing waits for them. */

@@ -6,7 +6,8 @@ export type TabRoutes = Record<'Home' | 'Doors' | 'Saved' | 'Basket' | 'MyOrders
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Premium: undefined;
-  DoorDetail: { modelId: string };
+  /** `color` is the one that the catalog was filtered by. */
+  DoorDetail: { modelId: string; color?: string };
   /** `designId` or `lineId` names the saved design or the basket line that is being edited. */
   Configurator: DoorParams & { designId?: string; lineId?: string };
   TryOn: DoorParams;
@@ -16,7 +17,8 @@ export type StackRoutes = {
   Systems: undefined;
   SystemDetail: { systemId: string };
   SystemCompare: undefined;
-  Feedback: { topic?: FeedbackTopic; systemId?: string } | undefined;
+  /** A project's topic attaches the shopper's opening and door. `orderNumber` asks about that order. */
+  Feedback: { topic?: FeedbackTopic; systemId?: string; orderNumber?: string } | undefined;
   Categories: undefined;
   ProductList: { categoryId: string };
   ProductDetail: { productId: string };

@@ -1,8 +1,8 @@
 import type { PricedItem } from '@doors/domain';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui/toast';
 import { addToBasket } from '@/stores/basket';
+import { toast } from '@/stores/toast';
 import { useOpenTab } from './use-routing';
 
 /** Taps this close together are one unsteady tap, not a wish for two doors. */

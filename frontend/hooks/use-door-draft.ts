@@ -39,7 +39,7 @@ function deriveDraft({ wanted, typing }: DraftInput, model: DoorModel, index: Ca
   return { item: itemOfDoor(door), replaced: door.replaced, typed, sizeIsValid: !typed || canBeMade(typed) };
 }
 
-export type DraftState = ReturnType<typeof grant>;
+export type DraftState = ReturnType<typeof deriveDraft>;
 
 function openDraft(input: StoreApi<DraftInput>, model: DoorModel, index: CatalogIndex) {
   let last: { from: DraftInput; state: DraftState } | undefined;

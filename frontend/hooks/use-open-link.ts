@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { toast } from '@/components/ui/toast';
+import { toast } from '@/stores/toast';
 
 /** Hands a URL to the system, and says so if nothing there can open it. */
 export function useOpenLink() {

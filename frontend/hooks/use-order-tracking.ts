@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui/toast';
 import { onWakeUp } from '@/services/wake-ups';
 import { sendAllWaiting } from '@/stores/send-queue';
 import { useShopperLoaded } from '@/stores/shopper';
+import { toast } from '@/stores/toast';
 import { refreshOrders } from '@/stores/tracking';
 import { useBusy } from './use-busy';
 import { useCatalogStatus } from './use-catalog';

@@ -9,7 +9,7 @@ import {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { useReducedMotion } from './use-reducedMotion-motion';
+import { useReducedMotion } from './use-reduced-motion';
 
 const FIRST_POSE = 0.5;
 const STROKE_MS = 2200;
@@ -38,7 +38,9 @@ export function usePlayback() {
     [open],
   );
   // It stops when the screen is left, and when reduced motion is switched on.
-  useFocusEffect(useCallback(() => (reducedMotion ? undefined : () => restAt(open.get())), [reducedMotion, open, restAt]));
+  useFocusEffect(
+    useCallback(() => (reducedMotion ? undefined : () => restAt(open.get())), [reducedMotion, open, restAt]),
+  );
 
   const toggle = () => {
     const now = open.get();

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui/toast';
+import { toast } from '@/stores/toast';
 
 /** Gives a function that tells the shopper if a store turned a change down, and says whether it went through. */
 export function useRefusalToast() {

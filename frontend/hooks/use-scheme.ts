@@ -1,5 +1,5 @@
+import type { Scheme } from '@doors/domain';
 import { useColorScheme } from 'react-native';
-import type { Scheme } from '@/components/ui/tokens';
 import { setPreference, usePreference } from '@/stores/preferences';
 
 /** The theme, and its switch. Switching back to what the system has makes the app follow the system again. */

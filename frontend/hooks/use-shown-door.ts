@@ -1,4 +1,11 @@
-import { reconcileDoor, quoteItem, type CatalogIndex, type DoorChoice, type DoorLook, type PricedItem } from '@doors/domain';
+import {
+  reconcileDoor,
+  quoteItem,
+  type CatalogIndex,
+  type DoorChoice,
+  type DoorLook,
+  type PricedItem,
+} from '@doors/domain';
 import { create } from 'zustand';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { usePreference } from '@/stores/preferences';

@@ -15,6 +15,7 @@ export const NEW_SHOPPER: Shopper = {
   lockedTo: null,
   correcting: [],
   draft: {},
+  messageDraft: null,
   theme: null,
   opening: { widthMm: null, heightMm: null, wallThicknessMm: null, freeWallMm: null },
   lastDoor: null,

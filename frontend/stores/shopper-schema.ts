@@ -4,6 +4,7 @@ import {
   CITIES,
   designSchema,
   doorChoiceSchema,
+  FEEDBACK_TOPICS,
   FULFILMENTS,
   measurementsSchema,
   pricedItemSchema,
@@ -76,6 +77,14 @@ function shopperSchema(lose: () => void) {
     /** Refused orders whose lines are back in the basket. The next order replaces them. */
     correcting: listOf(z.string()),
     draft: or(draftSchema, {}),
+    /** A message that was begun and not sent. */
+    messageDraft: or(
+      z
+        .object({ topic: z.enum(FEEDBACK_TOPICS), message: z.string() })
+        .nullable()
+        .default(null),
+      null,
+    ),
     theme: or(z.enum(['light', 'dark']).nullable(), null),
     opening: or(measurementsSchema, measurementsSchema.parse({})),
     lastDoor: or(doorChoiceSchema.nullable(), null),

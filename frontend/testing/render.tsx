@@ -3,9 +3,9 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
-import { hideToast } from '@/components/ui/toast';
 import { STACK_PATHS } from '@/config/routes';
 import { queryClient } from '@/services/query-client';
+import { hideToast } from '@/stores/toast';
 
 const Stack = createNativeStackNavigator();
 const Elsewhere = () => null;

@@ -19,7 +19,8 @@ export class RequestError extends Error {
   }
 }
 
-export const asRequestError = (error: unknown) => (error instanceof RequestError ? error : new RequestError('server_error'));
+export const asRequestError = (error: unknown) =>
+  error instanceof RequestError ? error : new RequestError('server_error');
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 

@@ -11,6 +11,10 @@ export const BARE_LOOK: DoorLook = {
   decorUrl: null,
   reliefUrl: null,
   casingUrl: null,
+  handleUrl: null,
+  handleAt: null,
+  leaves: 1,
+  mirrored: false,
 };
 
 /** The model's default door, or its unpainted leaf while it cannot be ordered. */

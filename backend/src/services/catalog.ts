@@ -8,6 +8,7 @@ import {
   type CatalogLists,
   type CatalogReply,
   type DoorSystem,
+  type DraftOf,
   type ListName,
   type RecordOf,
   type ShopSettings,
@@ -17,10 +18,8 @@ import { catalogTables, type CatalogHead, type Deletion, type StoredRecord } fro
 import type { Connection } from '../db/connection';
 import { parseOrThrow } from '../http-error';
 
-export type Draft<L extends ListName> = Omit<RecordOf<L>, 'updatedAt'>;
-
 export interface CatalogChange {
-  put?: { [L in ListName]?: readonly Draft<L>[] };
+  put?: { [L in ListName]?: readonly DraftOf<L>[] };
   remove?: { [L in ListName]?: readonly string[] };
   settings?: ShopSettings;
 }
@@ -51,7 +50,12 @@ export class CatalogService {
     this.tables = catalogTables(db);
     this.head = this.tables.head() ?? this.begin();
     this.remember(this.head, this.tables.records(), this.tables.deletions());
-    this.index = { models: this.map('models'), options: this.map('options'), products: this.map('products') };
+    this.index = {
+      models: this.map('models'),
+      options: this.map('options'),
+      products: this.map('products'),
+      categories: this.map('categories'),
+    };
   }
 
   /** True for a database that nothing has been written to, not even an empty sample catalog. */
@@ -81,7 +85,7 @@ export class CatalogService {
   }
 
   /** Adds or replaces a record, and gives it as stored. */
-  put<L extends ListName>(list: L, draft: Draft<L>): RecordOf<L> {
+  put<L extends ListName>(list: L, draft: DraftOf<L>): RecordOf<L> {
     this.write({ put: { [list]: [draft] } });
     return this.map(list).get((draft as { id: string }).id) as RecordOf<L>;
   }

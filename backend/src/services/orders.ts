@@ -38,8 +38,8 @@ export function orderService(db: Connection, catalog: CatalogService, onMail: ()
     const now = new Date();
     const at = now.toISOString();
     const number = newOrderNumber(now, orders.hasNumber);
-    const { customerName, phone, email, city, fulfilment, address, comment } = request;
-    const form: OrderForm = { customerName, phone, email, city, fulfilment, address, comment };
+    const { customerName, phone, email, city, fulfilment, address, comment, storeId, cityName } = request;
+    const form: OrderForm = { customerName, phone, email, city, fulfilment, address, comment, storeId, cityName };
     const row: OrderRow = {
       id: request.id,
       number,

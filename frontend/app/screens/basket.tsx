@@ -7,7 +7,6 @@ import { EmptyBasket } from '@/components/ui/empty-basket';
 import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
 import { Spaced } from '@/components/ui/row-list';
-import { hideToast } from '@/components/ui/toast';
 import { TotalRow } from '@/components/ui/total-row';
 import { Txt } from '@/components/ui/txt';
 import { useReviewedBasket } from '@/hooks/use-reviewed';
@@ -15,6 +14,7 @@ import { useStack } from '@/hooks/use-routing';
 import { useBasketLines } from '@/stores/basket';
 import { refreshCatalog } from '@/stores/catalog';
 import { useShopper } from '@/stores/shopper';
+import { hideToast } from '@/stores/toast';
 
 const checkPrices = () => void refreshCatalog();
 

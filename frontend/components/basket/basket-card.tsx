@@ -6,13 +6,13 @@ import { useCardStyles } from '@/components/ui/card-styles';
 import { ItemRow, ItemStanding } from '@/components/ui/item-row';
 import { Row } from '@/components/ui/row';
 import { QuantityStepper } from '@/components/ui/stepper';
-import { toast } from '@/components/ui/toast';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
 import { useRefusalToast } from '@/hooks/use-refusal-toast';
 import { useReviewedItem } from '@/hooks/use-reviewed';
 import { useStack } from '@/hooks/use-routing';
 import { removeLine, restoreLine, stepQuantity, type BasketLine } from '@/stores/basket';
+import { toast } from '@/stores/toast';
 
 export function BasketCard({ line, locked }: { line: BasketLine; locked: boolean }) {
   const styles = useCardStyles();
@@ -70,7 +70,7 @@ export function BasketCard({ line, locked }: { line: BasketLine; locked: boolean
           />
           <RoundButton icon="trash-outline" color="inkSecond" {...removal} style={styles.tool} />
           <Txt kind="heading" color="link" testID="line-total" style={styles.amount}>
-            {money(lineTotal({ unitPrice: item.unitPrice, quantity: line.quantity }))}
+            {money(lineTotal({ ...item, quantity: line.quantity }))}
           </Txt>
         </Row>
       )}

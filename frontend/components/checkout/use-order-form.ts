@@ -11,7 +11,6 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useForm, type Control, type Resolver } from 'react-hook-form';
-import { toast } from '@/components/ui/toast';
 import { useBusy } from '@/hooks/use-busy';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { haptics } from '@/services/device/haptics';
@@ -20,6 +19,7 @@ import { correctedOrder } from '@/stores/order-book';
 import { placeOrder } from '@/stores/outbox';
 import { setPreference } from '@/stores/preferences';
 import { currentShopper } from '@/stores/shopper';
+import { toast } from '@/stores/toast';
 
 const DRAFT_PAUSE_MS = 300;
 

@@ -1,4 +1,12 @@
-import { doorParams, OPTION_KINDS, type CatalogIndex, type DoorItem, type DoorModel, type Size } from '@doors/domain';
+import {
+  DOOR_TERMS,
+  doorParams,
+  OPTION_KINDS,
+  type CatalogIndex,
+  type DoorItem,
+  type DoorModel,
+  type Size,
+} from '@doors/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -38,9 +46,10 @@ const styles = StyleSheet.create({
 
 function ReplacedNote({ draft }: { draft: DoorDraft }) {
   const { t } = useTranslation();
-  const { terms } = useLocale();
+  const { terms, language } = useLocale();
+  const { caption, double } = DOOR_TERMS[language];
   const parts = useDrafted(draft, ({ replaced }) =>
-    replaced.map((part) => (part === 'size' ? t('configurator.size') : terms.optionKind[part])).join(', '),
+    replaced.map((part) => ({ ...terms.optionKind, ...caption, leaves: double })[part]).join(', '),
   );
   return parts ? <Note text={t('configurator.replaced', { parts: parts.toLowerCase() })} /> : null;
 }

@@ -37,7 +37,7 @@ export function PriceBar({ draft, quantity, editing, onQuantity, onAdd }: PriceB
   const { money } = useLocale();
   const [open, setOpen] = useState(false);
   const unit = money(item.unitPrice);
-  const total = money(lineTotal({ unitPrice: item.unitPrice, quantity }));
+  const total = money(lineTotal({ ...item, quantity }));
   return (
     <>
       <Row>

@@ -5,10 +5,10 @@ import { ActionButton } from '@/components/ui/buttons';
 import { Field } from '@/components/ui/field';
 import { Note } from '@/components/ui/note';
 import { Sheet } from '@/components/ui/sheet';
-import { toast } from '@/components/ui/toast';
 import { useOpenTab } from '@/hooks/use-routing';
 import { newId } from '@/services/new-id';
 import { DESIGN_NAME_MAX, saveDesign, useDesigns } from '@/stores/designs';
+import { toast } from '@/stores/toast';
 
 interface SaveSheetProps {
   item: DoorItem;

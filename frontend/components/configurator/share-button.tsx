@@ -1,11 +1,11 @@
 import { doorPath, itemSummary, type DoorItem } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '@/components/ui/buttons';
-import { toast } from '@/components/ui/toast';
 import { API_URL } from '@/config/api';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLocale } from '@/hooks/use-locale';
 import { shareLink } from '@/services/device/share';
+import { toast } from '@/stores/toast';
 
 export function ShareButton({ checkedDoor }: { checkedDoor: () => DoorItem | null }) {
   const { t } = useTranslation();

@@ -3,11 +3,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui/toast';
 import { useBusy } from '@/hooks/use-busy';
 import { useStack } from '@/hooks/use-routing';
 import { haptics } from '@/services/device/haptics';
 import { sendFeedback } from '@/stores/outbox';
+import { toast } from '@/stores/toast';
 
 const FIELDS = feedbackFormSchema.keyof().options;
 

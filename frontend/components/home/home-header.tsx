@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RoundButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/row';
-import { toast } from '@/components/ui/toast';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useScheme } from '@/hooks/use-scheme';
+import { toast } from '@/stores/toast';
 
 const useStyles = makeStyles((colors) => ({
   header: { gap: SPACE.m, paddingTop: SPACE.xl },

@@ -27,7 +27,7 @@ export function OrderedLine({ line: { item, quantity }, fault, withBreakdown }: 
         <Row style={styles.controls}>
           <Txt kind="small" color="inkSecond">{`${quantity} × ${money(item.unitPrice)}`}</Txt>
           <Txt kind="strong" style={styles.amount}>
-            {money(lineTotal({ unitPrice: item.unitPrice, quantity }))}
+            {money(lineTotal({ ...item, quantity }))}
           </Txt>
         </Row>
         {fault ? (

@@ -32,7 +32,7 @@ export function ProductOffer({ product, catalog, index }: { product: Product } &
     <>
       <Row style={styles.apart}>
         <Txt kind="title" testID="product-total" aria-live="polite">
-          {money(lineTotal({ unitPrice: product.price, quantity }))}
+          {money(lineTotal({ unitPrice: product.price, door: null, quantity }))}
         </Txt>
         <QuantityStepper value={quantity} onChange={setQuantity} />
       </Row>

@@ -5,8 +5,8 @@ import { Field } from '@/components/ui/field';
 import { ItemRow } from '@/components/ui/item-row';
 import { Note } from '@/components/ui/note';
 import { Sheet } from '@/components/ui/sheet';
-import { toast } from '@/components/ui/toast';
 import { deleteDesign, DESIGN_NAME_MAX, renameDesign, type SavedDesign } from '@/stores/designs';
+import { toast } from '@/stores/toast';
 
 interface DesignSheetProps {
   design: SavedDesign;

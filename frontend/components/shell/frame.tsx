@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/ui/empty-state';
-import { COLUMN_WIDTH, GUTTER, SPACE, makeStyles } from '@/components/ui/tokens';
+import { GUTTER, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useCatalogStatus } from '@/hooks/use-catalog';
 
 const useStyles = makeStyles((colors) => ({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
-  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, justifyContent: 'center' },
+  column: { flex: 1, width: '100%', justifyContent: 'center' },
   strip: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -74,7 +74,13 @@ function PinnedMap({ stores, place, onOpen }: StoreMapProps) {
           {place && <LocationPuck />}
           {stores.map(({ id, name, lat, lon }) => (
             <MarkerView key={id} coordinate={[lon, lat]} allowOverlap allowOverlapWithPuck>
-              <RoundButton icon="storefront" color="onFill" label={name} style={styles.pin} onPress={() => onOpen(id)} />
+              <RoundButton
+                icon="storefront"
+                color="onFill"
+                label={name}
+                style={styles.pin}
+                onPress={() => onOpen(id)}
+              />
             </MarkerView>
           ))}
         </MapView>

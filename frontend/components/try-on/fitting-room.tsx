@@ -8,10 +8,11 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenSettings } from '@/components/shell/use-open-settings';
 import { Bitmap } from '@/components/ui/bitmap';
-import { toast, ToastSlot } from '@/components/ui/toast';
+import { ToastSlot } from '@/components/ui/toast';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
 import { useStack } from '@/hooks/use-routing';
 import { Viewfinder, type Lens } from '@/services/device/camera';
+import { toast } from '@/stores/toast';
 import { CornerMark, HintBar, ShutterBar } from './camera-controls';
 import { DoorOverlay } from './door-overlay';
 import { useDoorway } from './use-doorway';

@@ -2,10 +2,10 @@ import { useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import type { BitmapProps } from '@/components/ui/bitmap';
-import { toast } from '@/components/ui/toast';
 import { useBusy } from '@/hooks/use-busy';
 import type { Lens } from '@/services/device/camera';
 import { mayAddPhotos, savePhotoOf } from '@/services/device/photos';
+import { toast } from '@/stores/toast';
 
 type Still = Pick<BitmapProps, 'uri' | 'onLoad' | 'onError'>;
 

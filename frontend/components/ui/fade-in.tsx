@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Animated, type ViewProps } from 'react-native';
-import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
 /** Fades in over 300 ms. It starts half shown, so that it can be read and tapped from its first frame. */
 export function FadeIn({ style, children }: Pick<ViewProps, 'style' | 'children'>) {

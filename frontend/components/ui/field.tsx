@@ -70,7 +70,9 @@ export function InputBox({ label, wrong, before, after, onFocus, onBlur, ...inpu
   const colors = usePalette();
   const [focused, setFocused] = useState(false);
   return (
-    <Row style={[styles.box, focused && styles.focused, wrong && styles.wrong, focused && wrong && styles.focusedWrong]}>
+    <Row
+      style={[styles.box, focused && styles.focused, wrong && styles.wrong, focused && wrong && styles.focusedWrong]}
+    >
       {before}
       <TextInput
         aria-label={label}

@@ -5,7 +5,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { Picture } from './picture';
 import { Press } from './press';
-import { RADIUS, SPACE, TARGET, makeStyles, useContentWidth } from './tokens';
+import { useContentWidth } from './layout';
+import { RADIUS, SPACE, TARGET, makeStyles } from './tokens';
 
 const useStyles = makeStyles((colors) => ({
   frame: { overflow: 'hidden', borderRadius: RADIUS.l },

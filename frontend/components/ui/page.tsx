@@ -7,13 +7,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStack } from '@/hooks/use-routing';
 import { RoundButton } from './buttons';
 import { FadeIn } from './fade-in';
+import { COLUMN_WIDTH, PANE_GAP, useIsWide, WIDE_WIDTH } from './layout';
 import { Row } from './row';
 import { ToastSlot } from './toast';
-import { GUTTER, SPACE, TARGET, makeStyles, usePalette } from './tokens';
+import { GUTTER, RADIUS, SPACE, TARGET, makeStyles, usePalette } from './tokens';
 import { Txt } from './txt';
 
 const useStyles = makeStyles((colors) => ({
-  page: { flex: 1, backgroundColor: colors.page },
+  page: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
+  panes: { flex: 1, width: '100%', flexDirection: 'row', gap: PANE_GAP },
+  pane: { flex: 1, padding: GUTTER },
   header: { paddingHorizontal: GUTTER, paddingVertical: SPACE.s },
   tabHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.m },
   fill: { flex: 1 },
@@ -27,6 +30,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
+  floatingFooter: { margin: GUTTER, marginTop: 0, borderTopWidth: 0, borderRadius: RADIUS.l },
 }));
 
 export interface PageProps {
@@ -37,6 +41,10 @@ export interface PageProps {
   actions?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
+  /** For a grid: on a wide screen the page is not held to a column. */
+  wide?: boolean;
+  /** The left one of two panes, which does not scroll. Give it only while `useIsWide()`. */
+  leftPane?: ReactNode;
   /** False when the children scroll themselves; they then have no gutters. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
@@ -68,7 +76,9 @@ function TitleBar({ title, actions, inTabs }: Pick<PageProps, 'title' | 'actions
 const FocusedToast = () => (useIsFocused() ? <ToastSlot /> : null);
 
 /** A screen: a large left title on a tab, or a back button and a centred title when pushed. */
-export function Page({ title, header, actions, footer, scroll = true, scrollRef, refresh, children }: PageProps) {
+export function Page(props: PageProps) {
+  const { title, header, actions, footer, wide, leftPane, scroll = true, scrollRef, refresh, children } = props;
+  const isWide = useIsWide();
   const styles = useStyles();
   const colors = usePalette();
   const stack = useStack();
@@ -79,24 +89,37 @@ export function Page({ title, header, actions, footer, scroll = true, scrollRef,
 
   return (
     <View style={[styles.page, { paddingTop: insets.top }]}>
-      {header === undefined ? <TitleBar title={title} actions={actions} inTabs={inTabs} /> : header}
-      <FadeIn style={[styles.fill, !footer && { marginBottom: bottom }]}>
-        {scroll ? (
-          <ScrollView
-            ref={scrollRef}
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-            refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.inkFaint} />}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        <FocusedToast />
-      </FadeIn>
-      {footer ? <View style={[styles.footer, { paddingBottom: bottom + SPACE.m }]}>{footer}</View> : null}
+      <View style={[styles.panes, { maxWidth: wide || leftPane ? WIDE_WIDTH : COLUMN_WIDTH }]}>
+        {leftPane ? (
+          <View style={styles.fill}>
+            <View style={styles.pane}>{leftPane}</View>
+          </View>
+        ) : null}
+        <View style={styles.fill}>
+          {header === undefined ? <TitleBar title={title} actions={actions} inTabs={inTabs} /> : header}
+          <FadeIn style={[styles.fill, !footer && { marginBottom: bottom }]}>
+            {scroll ? (
+              <ScrollView
+                ref={scrollRef}
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+                refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.inkFaint} />}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              children
+            )}
+            <FocusedToast />
+          </FadeIn>
+          {footer ? (
+            <View style={[styles.footer, isWide && styles.floatingFooter, { paddingBottom: bottom + SPACE.m }]}>
+              {footer}
+            </View>
+          ) : null}
+        </View>
+      </View>
     </View>
   );
 }

@@ -1,10 +1,11 @@
 import { Pressable, StyleSheet, type ViewProps } from 'react-native';
-import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 
 export interface PressProps extends ViewProps {
   onPress: () => void;
   disabled?: boolean;
-  accessibilityHint?: string;
+  /** For a button that people tap several times in a row, such as a stepper's. */
+  repeats?: boolean;
 }
 
 const styles = StyleSheet.create({
@@ -14,7 +15,7 @@ const styles = StyleSheet.create({
 });
 
 /** Anything that can be tapped. It is a button unless given another role. */
-export function Press({ style, role = 'button', ...pressable }: PressProps) {
+export function Press({ style, role = 'button', repeats: _, ...pressable }: PressProps) {
   const held = useReducedMotion() ? styles.dimmed : styles.shrunk;
   return (
     <Pressable

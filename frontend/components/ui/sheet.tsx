@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { RoundButton } from './buttons';
+import { COLUMN_WIDTH } from './layout';
 import { Row } from './row';
 import { FailureSlot } from './toast';
-import { COLUMN_WIDTH, GUTTER, RADIUS, SPACE, makeStyles } from './tokens';
+import { GUTTER, RADIUS, SPACE, makeStyles } from './tokens';
 import { Txt } from './txt';
 
 const useStyles = makeStyles((colors) => ({

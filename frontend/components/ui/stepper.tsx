@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '@/hooks/use-locale';
 import { haptics } from '@/services/device/haptics';
+import { toast } from '@/stores/toast';
 import { RoundButton } from './buttons';
 import { Row } from './row';
-import { toast } from './toast';
 import { RADIUS, makeStyles } from './tokens';
 import { Txt } from './txt';
 

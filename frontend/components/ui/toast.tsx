@@ -1,30 +1,12 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { create } from 'zustand';
-import { haptics } from '@/services/device/haptics';
+import { View } from 'react-native';
+import { hideToast, useToastStore, type Toast } from '@/stores/toast';
 import { ActionButton } from './buttons';
 import { Icon } from './icon';
 import { Note } from './note';
 import { Row } from './row';
 import { GUTTER, RADIUS, SchemeContext, SPACE, makeStyles } from './tokens';
 import { Txt } from './txt';
-
-interface Toast {
-  text: string;
-  tone?: 'good' | 'bad';
-  action?: { label: string; onPress: () => void };
-}
-
-const useShown = create<{ toast: Toast | null }>(() => ({ toast: null }));
-
-export const hideToast = () => useShown.setState({ toast: null });
-
-/** Reports an outcome above the current page's footer. It stays through a change of screen. */
-export function toast(next: Toast): void {
-  if (next.tone) haptics[next.tone === 'good' ? 'success' : 'error']();
-  AccessibilityInfo.announceForAccessibility(next.text);
-  useShown.setState({ toast: next });
-}
 
 const useStyles = makeStyles((colors) => ({
   slot: { position: 'absolute', left: GUTTER, right: GUTTER, bottom: SPACE.m, pointerEvents: 'box-none' },
@@ -58,7 +40,7 @@ function ToastBar({ shown }: { shown: Toast }) {
 /** For a sheet, which covers the page's toasts: a failure reported since it opened. */
 export function FailureSlot() {
   const styles = useStyles();
-  const shown = useShown((state) => state.toast);
+  const shown = useToastStore((state) => state.toast);
   const [earlier] = useState(shown);
   if (shown === earlier || shown?.tone !== 'bad') return null;
   return (
@@ -70,7 +52,7 @@ export function FailureSlot() {
 
 /** Where toasts appear. `Page` has one; a screen without `Page` adds its own. */
 export function ToastSlot() {
-  const shown = useShown((state) => state.toast);
+  const shown = useToastStore((state) => state.toast);
   return (
     <View role="status" style={useStyles().slot}>
       <SchemeContext value="dark">{shown && <ToastBar shown={shown} />}</SchemeContext>

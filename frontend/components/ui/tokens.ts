@@ -1,14 +1,11 @@
-import { PALETTES, type Palette } from '@doors/domain/src/plain';
+import { PALETTES, type Palette, type Scheme } from '@doors/domain/src/plain';
 import { createContext, useContext } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32, huge: 40 } as const;
 export const GUTTER = SPACE.l;
 export const RADIUS = { xs: 6, s: 10, m: 16, l: 24, xl: 32, pill: 999 } as const;
 export const TARGET = 44;
-
-/** On a tablet or a desktop the app is a column this wide. */
-export const COLUMN_WIDTH = 560;
 
 export const FONTS = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold', bold: 'Inter_700Bold' } as const;
 
@@ -35,7 +32,6 @@ export const TINTS = {
   teal: '#0EA5B7',
 } as const;
 
-export type Scheme = keyof typeof PALETTES;
 export const SchemeContext = createContext<Scheme>('light');
 export const usePalette = (): Palette => PALETTES[useContext(SchemeContext)];
 
@@ -49,6 +45,3 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return stylesFor(useContext(SchemeContext));
   };
 }
-
-/** The width between the gutters. */
-export const useContentWidth = () => Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * GUTTER;

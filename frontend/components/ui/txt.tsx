@@ -21,7 +21,5 @@ const styles = StyleSheet.create({ center: { textAlign: 'center' } });
 
 export function Txt({ kind = 'body', color = 'ink', center, style, ...text }: TxtProps) {
   const inks = useInks();
-  return (
-    <Text maxFontSizeMultiplier={2} {...text} style={[TYPE[kind], inks[color], center && styles.center, style]} />
-  );
+  return <Text maxFontSizeMultiplier={2} {...text} style={[TYPE[kind], inks[color], center && styles.center, style]} />;
 }

@@ -7,7 +7,11 @@ import { allowOnly } from '../../middleware/errors';
 import { jsonBody } from '../../middleware/json-body';
 import type { Services } from '../../services';
 import { staffSessions } from '../../services/admin/sessions';
-import { staffRoutes, type RouteTable } from './route-table';
+import { artRoutes } from './art';
+import { catalogRoutes } from './catalog';
+import { inboxRoutes } from './inbox';
+import { mailRoutes } from './mail';
+import type { RouteTable } from './route-table';
 
 /** Mounted at /admin/api. Only signing in comes before the guard, so no route can be left open by mistake. */
 export function adminRoutes(services: Services): Router {
@@ -22,7 +26,10 @@ export function adminRoutes(services: Services): Router {
 
   const table: RouteTable = {
     '/session': { get: answerWith(() => ({ signedIn: true })), delete: signOut },
-    ...staffRoutes(services),
+    ...catalogRoutes(services),
+    ...artRoutes(services),
+    ...inboxRoutes(services),
+    ...mailRoutes(services),
   };
   for (const [path, methods] of Object.entries(table)) {
     const route = router.route(path);

@@ -32,7 +32,9 @@ function drawOptions(plans: ModelPlan[], { saveMedia }: SampleMedia): Promise<Do
       widthMm,
       layerUrl,
       swatchUrl,
+      article: null,
       isSample: true,
+      hidden: false,
       updatedAt: UNSTAMPED,
     };
   });

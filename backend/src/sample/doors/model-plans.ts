@@ -81,6 +81,11 @@ function planModel(collection: SampleCollection, leaf: LeafDesign, turn: number)
     number: ((series[1] - 1 + turn) % SERIES_LENGTH) + 1,
     fields: {
       isSample: true,
+      hidden: false,
+      article: null,
+      allowsDouble: true,
+      handleAt: null,
+      handleUrl: null,
       collection: collection.name,
       style: collection.style,
       isPremium,

@@ -66,7 +66,7 @@ export function catalogEdits({ catalog, media }: Services) {
       const stored = found(catalog.get(list, id));
       const products = list === 'categories' ? catalog.list('products').filter((one) => one.categoryId === id) : [];
       if (products.length > 0) throw inUse(products, products);
-      if ('layerUrl' in stored) removeOption(stored, detach);
+      if ('priceDelta' in stored) removeOption(stored, detach);
       else catalog.remove(list, id);
       return stored;
     },

@@ -63,7 +63,7 @@ function itemOf(source: PricedItem, quantity: number, language: Language): Lette
   const { door, unitPrice } = source;
   const sum = {
     label: `${quantity} × ${formatRoubles(unitPrice, language)}`,
-    value: formatRoubles(lineTotal({ unitPrice, quantity }), language),
+    value: formatRoubles(lineTotal({ ...source, quantity }), language),
   };
   if (!door) return { source, detail: '', parts: [], sum };
 

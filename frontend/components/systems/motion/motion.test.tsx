@@ -5,12 +5,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/src/jestUtils';
 import { SystemDetailRoute } from '@/app/screens/system-detail';
-import { useReducedMotion } from '@/hooks/use-reducedMotion-motion';
+import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { renderScreen } from '@/testing/render';
 import { resetState } from '@/testing/state';
 import { faceTransforms } from './turning-face';
 
-jest.mock('@/hooks/use-reducedMotion-motion');
+jest.mock('@/hooks/use-reduced-motion');
 
 const MOVEMENTS = ['hinged', 'roto', 'bifold', 'pivot', 'wall_sliding', 'pocket'];
 const linkage = (movement) => ({ movement, widthMm: 1200, pivotOffsetMm: 120 });

@@ -1,0 +1,37 @@
+import { LIST_NAMES, z } from '@doors/domain';
+import { answerWith } from '../../controllers/admin/answer';
+import { parseOrThrow } from '../../http-error';
+import { jsonBody } from '../../middleware/json-body';
+import type { Services } from '../../services';
+import { catalogEdits } from '../../services/admin/catalog-edits';
+import { findRecords } from '../../services/admin/catalog-lists';
+import { found } from '../../services/admin/checks';
+import { flag } from '../../services/admin/list-query';
+import { removeSamples } from '../../services/admin/samples';
+import type { RouteTable } from './route-table';
+
+const deleteQuerySchema = z.object({ detach: flag.default(false) });
+
+export function catalogRoutes(services: Services): RouteTable {
+  const { catalog } = services;
+  const edits = catalogEdits(services);
+  const table: RouteTable = {
+    '/settings': {
+      get: answerWith(() => catalog.settings),
+      put: [jsonBody, answerWith(({ body }) => edits.updateSettings(body))],
+    },
+    '/samples': { delete: answerWith(() => removeSamples(catalog)) },
+  };
+  for (const list of LIST_NAMES) {
+    table[`/${list}`] = {
+      get: answerWith(({ query }) => findRecords(catalog, list, query)),
+      post: [jsonBody, answerWith(({ body }) => edits.create(list, body), 201)],
+    };
+    table[`/${list}/:id`] = {
+      get: answerWith(({ id }) => found(catalog.get(list, id))),
+      put: [jsonBody, answerWith(({ id, body }) => edits.update(list, id, body))],
+      delete: answerWith(({ id, query }) => edits.remove(list, id, parseOrThrow(deleteQuerySchema, query).detach)),
+    };
+  }
+  return table;
+}
