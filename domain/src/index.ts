@@ -8,6 +8,7 @@ export * from './plain';
 export * from './range';
 export * from './revision';
 export * from './staff-api';
+export * from './staff-overview';
 export * from './systems';
 export * from './typed-text';
 export * from './validation';

@@ -28,16 +28,6 @@ export interface MailEntry {
   nextAttemptAt: string | null;
 }
 
-export interface StaffOverview {
-  smtpConfigured: boolean;
-  unsentMail: number;
-  newOrders: number;
-  sampleRecords: number;
-  collections: string[];
-  /** Patents in force that `expiresSoon` flags. */
-  expiringPatents: { systemId: string; systemName: string; number: string; expiresOn: string }[];
-}
-
 /** The `error` of a refused request. */
 export type ErrorCode =
   | 'malformed_json'
