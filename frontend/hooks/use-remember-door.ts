@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { setPreference } from '@/stores/preferences';
+import { rememberDoor } from '@/stores/project';
 import type { DoorDraft } from './use-door-draft';
 import { useStack } from './use-routing';
 
@@ -7,7 +7,7 @@ import { useStack } from './use-routing';
 export function useRememberDoor(draft: DoorDraft): void {
   const stack = useStack();
   useEffect(() => {
-    const remember = () => void setPreference('lastDoor', draft.now().item.door.choice);
+    const remember = () => void rememberDoor(draft.now().item.door.choice);
     const stop = stack.addListener('blur', remember);
     return () => {
       stop();
