@@ -1,12 +1,23 @@
 import fc from 'fast-check';
 import { SEEDED } from '../testing/arbitraries';
 import { smallCatalog } from '../testing/shop';
-import { foldText, formatRoubles, modelFinder, NO_FILTER, readMillimetres, readRoubles } from '.';
+import { foldText, formatRoubles, modelFinder, NO_FILTER, readMillimetres, readRoubles, readSignedRoubles } from '.';
 
 test.each([
   ['13 500', 13_500],
   [' 13\u202f500 ₽', 13_500],
   ['13,500 руб.', 13_500],
+  ['12 500,00', 12_500],
+  ['12500.00', 12_500],
+  ['12,500.00', 12_500],
+  ['12.500,00 рублей', 12_500],
+  ['12 500,000', 12_500],
+  ['₽ 836.00', 836],
+  ['7419.999999999999', 7420],
+  ['12 500,50', null],
+  ['12,500,00', null],
+  ['836.000', null],
+  ['1000+', null],
   ['13,5', null],
   ['13.500', null],
   ['0,500', null],
@@ -15,6 +26,16 @@ test.each([
   ['', null],
 ])('the price %j reads as %s', (typed, value) => {
   expect(readRoubles(typed)).toBe(value);
+});
+
+test.each([
+  ['-500', -500],
+  ['− 1 500,00 ₽', -1500],
+  ['+300', 300],
+  ['-0', 0],
+  ['--5', null],
+])('the signed price %j reads as %s', (typed, value) => {
+  expect(readSignedRoubles(typed)).toBe(value);
 });
 
 test.each([

@@ -2,7 +2,7 @@ import { InputAdornment, TextField } from '@mui/material';
 import { useState } from 'react';
 import { Columns } from '../parts/page';
 import { useCommonWords } from '../words/common';
-import { FIGURE_READERS, useFigureWords, type FigureKind } from './figures';
+import { FIGURE_READERS, SIGNED_KINDS, useFigureWords, type FigureKind } from './figures';
 import { useField, type FieldProps } from './use-field';
 
 /** The form holds the number, or the typed text while it is not one, which no schema accepts. */
@@ -36,7 +36,7 @@ export function FigureBox({
       error={Boolean(message)}
       helperText={message ?? hint}
       slotProps={{
-        htmlInput: { inputMode: kind === 'signedMm' || kind === 'degrees' ? 'text' : 'numeric' },
+        htmlInput: { inputMode: SIGNED_KINDS.includes(kind) ? 'text' : 'numeric' },
         input: { endAdornment: unit && <InputAdornment position="end">{unit}</InputAdornment> },
       }}
     />
