@@ -22,8 +22,8 @@ export function readMillimetres(text: string): number | null {
 
 const CURRENCY = /^(?:₽|rub)|(?:₽|руб(?:л[а-я]{1,2})?|р|rub|rur)\.?$/i;
 
-/** Whole roubles, bare or in groups of three, and then a fraction behind some other mark than the groups'. */
-const AMOUNT = /^(\d{1,15}|[1-9]\d{0,2}([ ,.'’])\d{3}(?:\2\d{3}){0,3})(?:([,.])(\d+))?$/;
+/** Whole roubles, in groups of three or bare, and then a fraction behind some other mark than the groups'. */
+const AMOUNT = /^([1-9]\d{0,2}([ ,.'’])\d{3}(?:\2\d{3}){0,3}|\d{1,15})(?:([,.])(\d+))?$/;
 
 /** Reads a sum of money, kopecks included. `13.500` may be thirteen or thirteen thousand, so it gives null. */
 export function readAmount(text: string): number | null {
