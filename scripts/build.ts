@@ -13,7 +13,7 @@ const TARGETS: Record<string, { source: string; make: () => Promise<unknown> }> 
     make: () =>
       build({
         absWorkingDir: ROOT,
-        entryPoints: ['backend/src/cli.ts'],
+        entryPoints: { cli: 'backend/src/cli.ts', worker: 'backend/src/jobs/worker.ts' },
         outdir: 'dist/server',
         bundle: true,
         platform: 'node',

@@ -1,16 +1,51 @@
-import { drawDoor, pricePartLabel, ROOM_COLORS, type DoorLook, type PricePart } from '@doors/domain';
+import {
+  drawDoor,
+  pricePartLabel,
+  ROOM_COLORS,
+  SEAM_COLOR,
+  type DoorLayer,
+  type DoorLook,
+  type PricePart,
+} from '@doors/domain';
 import { Box } from '@mui/material';
-import type { ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { useFormats } from '../words/wording';
 import { Facts } from './page';
 
-/** The domain's layers, as SVG content in millimetres. A nested `svg` clips what it holds. */
-export const DoorLayers = ({ look }: { look: DoorLook }) =>
-  drawDoor(look).layers.map(({ key, url, image, clip }) => (
-    <svg key={key} {...clip} viewBox={`${clip.x} ${clip.y} ${clip.width} ${clip.height}`}>
-      <image href={url} {...image} preserveAspectRatio="none" />
+/** A nested `svg` clips what it holds. */
+function Layer({ layer: { url, image, clip, mirrored, oval } }: { layer: DoorLayer }) {
+  const ovalId = useId();
+  return (
+    <svg {...clip} viewBox={`${clip.x} ${clip.y} ${clip.width} ${clip.height}`}>
+      {oval && (
+        <clipPath id={ovalId}>
+          <rect {...clip} rx={clip.width / 2} ry={clip.height / 2} />
+        </clipPath>
+      )}
+      <g clipPath={oval ? `url(#${ovalId})` : undefined}>
+        <image
+          href={url}
+          {...image}
+          preserveAspectRatio="none"
+          transform={mirrored ? `translate(${2 * image.x + image.width}) scale(-1 1)` : undefined}
+        />
+      </g>
     </svg>
-  ));
+  );
+}
+
+/** The domain's layers, as SVG content in millimetres. */
+export function DoorLayers({ look }: { look: DoorLook }) {
+  const { layers, seam } = drawDoor(look);
+  return (
+    <>
+      {layers.map((layer) => (
+        <Layer key={layer.key} layer={layer} />
+      ))}
+      {seam && <rect {...seam} fill={SEAM_COLOR} />}
+    </>
+  );
+}
 
 interface DoorPictureProps {
   look: DoorLook;
@@ -49,7 +84,7 @@ interface ThumbProps {
   children?: ReactNode;
 }
 
-export const Thumb = ({ url, size = 56, fit = 'cover', children }: ThumbProps) => (
+export const Thumb = ({ url, size = 56, fit = 'contain', children }: ThumbProps) => (
   <Box
     display="grid"
     flexShrink={0}

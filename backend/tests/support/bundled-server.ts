@@ -16,7 +16,8 @@ beforeAll(() => {
   mkdirSync(path.join(ROOT, '.cache'), { recursive: true });
   folder = mkdtempSync(path.join(ROOT, '.cache', 'server-under-test-'));
   buildSync({
-    entryPoints: [path.join(ROOT, 'backend/src/cli.ts')],
+    absWorkingDir: ROOT,
+    entryPoints: { cli: 'backend/src/cli.ts', worker: 'backend/src/jobs/worker.ts' },
     outdir: path.join(folder, 'server'),
     bundle: true,
     platform: 'node',

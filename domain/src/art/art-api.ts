@@ -2,6 +2,10 @@ import type { Pane } from '../catalog/door-records';
 
 export const UPLOAD_LIMITS = { bytes: 20 * 1024 * 1024, pixels: 50_000_000 };
 
+/** The layers that are drawn over the finish, and so must be mostly transparent. */
+export const OVERLAY_KINDS = ['relief', 'casing', 'decor', 'handle'] as const;
+export type OverlayKind = (typeof OVERLAY_KINDS)[number];
+
 /** What an upload is for, which decides its stored size, and whether a PDF is taken (`document`). */
 export const UPLOAD_PURPOSES = ['picture', 'layer', 'document'] as const;
 export type UploadPurpose = (typeof UPLOAD_PURPOSES)[number];
@@ -18,7 +22,7 @@ export interface LeafDesign {
   modelName: string;
 }
 
-export type ArtFieldCode = 'file_unknown' | 'picture_needed';
+export type ArtFieldCode = 'file_unknown' | 'picture_needed' | `opaque_${OverlayKind}`;
 
 export type ArtErrorCode =
   | 'upload_missing'

@@ -31,6 +31,10 @@ export const areaSchema = pointSchema
   .extend({ width: fraction.gt(0), height: fraction.gt(0) })
   .refine((area) => area.x + area.width <= 1.0001 && area.y + area.height <= 1.0001, 'too_big');
 
+export type Spot = z.infer<typeof pointSchema>;
+export type Area = z.infer<typeof areaSchema>;
+
+export const MAX_PANES = 40;
 export const PANE_SHAPES = ['rectangle', 'arch', 'oval'] as const;
 
 export const paneSchema = areaSchema.safeExtend({
@@ -40,6 +44,10 @@ export const paneSchema = areaSchema.safeExtend({
   rise: z.number().gt(0).max(0.5).optional(),
 });
 export type Pane = z.infer<typeof paneSchema>;
+
+/** The photo that a relief was made from, kept so that staff can correct it later. */
+export const reliefSourceSchema = z.object({ imageUrl: mediaUrl, leaf: areaSchema, mirrored: z.boolean() });
+export type ReliefSource = z.infer<typeof reliefSourceSchema>;
 
 const optionIds = z.array(recordId).max(500);
 
@@ -61,7 +69,8 @@ export const doorModelSchema = recordBase.extend({
   glassIds: optionIds.default([]),
   glazed: z.boolean().default(false),
   reliefUrl: mediaUrl.nullable().default(null),
-  panes: z.array(paneSchema).max(40).default([]),
+  reliefSource: reliefSourceSchema.nullish(),
+  panes: z.array(paneSchema).max(MAX_PANES).default([]),
   /** The handle's spindle. With null none is drawn, which suits a relief that holds its own. */
   handleAt: pointSchema.nullable().default(null),
   /** The handle that shows until the shopper chooses one. The server fills in the stock one. */

@@ -1,9 +1,7 @@
 import { UPLOAD_LIMITS, type ErrorCode, type UploadPurpose } from '@doors/domain';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
-import { messageOf, HttpError } from '../../http-error';
-
-export { makeSwatch } from '../../pictures/swatch';
+import { messageOf, HttpError } from '../http-error';
 
 const LONGEST_SIDE: Record<UploadPurpose, number> = { picture: 1600, layer: 1600, document: 2400 };
 
