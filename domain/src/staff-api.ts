@@ -15,7 +15,8 @@ export type StaffFaults = Record<string, StaffFieldCode>;
 
 export interface MailEntry {
   id: string;
-  kind: 'order' | 'feedback';
+  /** A `revision` goes to the shopper, and the others to staff. */
+  kind: 'order' | 'feedback' | 'revision';
   /** The id of the order or feedback that it is about. */
   recordId: string;
   /** The order's number or the sender's name. */

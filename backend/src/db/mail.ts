@@ -2,6 +2,14 @@ import type { MailEntry } from '@doors/domain';
 import type { Connection } from './connection';
 import type { MailRow } from './tables';
 
+export interface QueuedMail extends MailRow {
+  /** Which of its order's revisions a `revision` e-mail tells of. */
+  revision: number | null;
+  /** JSON: the addresses that have it already. */
+  delivered_to: string;
+  next_attempt_at: string;
+}
+
 export const mailEntryOf = (row: MailRow): MailEntry => ({
   id: String(row.id),
   kind: row.kind,
@@ -18,10 +26,10 @@ const UNSENT = 'next_attempt_at IS NOT NULL';
 
 export function mailTable({ sqlite }: Connection) {
   const insert = sqlite.prepare(
-    `INSERT INTO mail (kind, record_id, label, state, attempts, created_at, next_attempt_at)
-     VALUES (?, ?, ?, 'waiting', 0, ?, ?)`,
+    `INSERT INTO mail (kind, record_id, label, revision, state, attempts, created_at, next_attempt_at)
+     VALUES (?, ?, ?, ?, 'waiting', 0, ?, ?)`,
   );
-  const earliest = sqlite.prepare<[], MailRow & { next_attempt_at: string }>(
+  const earliest = sqlite.prepare<[], QueuedMail>(
     `SELECT * FROM mail WHERE ${UNSENT} ORDER BY next_attempt_at, id LIMIT 1`,
   );
   const unsent = sqlite.prepare<[], number>(`SELECT count(*) FROM mail WHERE ${UNSENT}`).pluck();
@@ -33,8 +41,8 @@ export function mailTable({ sqlite }: Connection) {
   const drop = sqlite.prepare('DELETE FROM mail WHERE id = ?');
 
   return {
-    add: (kind: MailEntry['kind'], recordId: string, label: string, now: string) =>
-      insert.run(kind, recordId, label, now, now),
+    add: (kind: MailEntry['kind'], recordId: string, label: string, now: string, revision: number | null = null) =>
+      insert.run(kind, recordId, label, revision, now, now),
     earliest: () => earliest.get(),
     unsent: () => unsent.get() ?? 0,
     markSent: (id: number) => attempted.run('sent', null, null, id),

@@ -1,11 +1,10 @@
 import type { Connection } from '../../db/connection';
-import { mailTable } from '../../db/mail';
-import type { MailRow } from '../../db/tables';
+import { mailTable, type QueuedMail } from '../../db/mail';
 import { codeOf, messageOf } from '../../http-error';
 
 export interface MailSender {
   /** Resolves to false if what the message is about has been deleted. */
-  deliver(mail: MailRow): Promise<boolean>;
+  deliver(mail: QueuedMail): Promise<boolean>;
   close(): void;
 }
 
@@ -78,7 +77,7 @@ export class MailWorker {
     }
   }
 
-  private async attempt(mailSender: MailSender, mail: MailRow): Promise<void> {
+  private async attempt(mailSender: MailSender, mail: QueuedMail): Promise<void> {
     try {
       const sent = await mailSender.deliver(mail);
       this.outages = 0;
