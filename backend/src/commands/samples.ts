@@ -7,10 +7,11 @@ import { mediaStore } from '../services/media';
 export const DRAW_COMMAND = 'draw-samples';
 
 /** Runs in the child process. It writes only media, so one that outlives a killed server can do no harm. */
-export async function drawSamples({ dataFolder, sampleModels }: ServerConfig): Promise<void> {
+export async function drawSamples({ dataFolder, sampleModels, sampleLanguage }: ServerConfig): Promise<void> {
   process.once('disconnect', () => process.exit());
   const { buildSampleCatalog } = await import('../sample');
-  process.send?.(await buildSampleCatalog({ modelCount: sampleModels, saveMedia: mediaStore(dataFolder).saveMedia }));
+  const { saveMedia } = mediaStore(dataFolder);
+  process.send?.(await buildSampleCatalog({ modelCount: sampleModels, language: sampleLanguage, saveMedia }));
 }
 
 /** Drawing takes far more memory than serving does, and only the end of a process gives all of it back. */

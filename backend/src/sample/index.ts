@@ -1,4 +1,4 @@
-import type { DraftLists } from '@doors/domain';
+import type { DraftLists, Language } from '@doors/domain';
 import { sampleDoors } from './doors';
 import type { SampleMedia, SaveMedia } from './kit';
 import { sampleNews } from './news';
@@ -8,6 +8,7 @@ import { sampleSystems } from './systems';
 
 interface SampleOrder {
   modelCount: number;
+  language?: Language;
   saveMedia: SaveMedia;
 }
 
@@ -31,7 +32,7 @@ function remembering(save: SaveMedia): SampleMedia {
 const unstamped = <T extends { updatedAt: string }>(records: T[]) => records.map(({ updatedAt, ...draft }) => draft);
 
 /** A whole invented catalog with its pictures, the same every time. With no models there is nothing at all. */
-export async function buildSampleCatalog({ modelCount, saveMedia }: SampleOrder): Promise<DraftLists> {
+export async function buildSampleCatalog({ modelCount, language = 'en', saveMedia }: SampleOrder): Promise<DraftLists> {
   if (modelCount < 1) {
     return {
       models: [],
@@ -45,7 +46,7 @@ export async function buildSampleCatalog({ modelCount, saveMedia }: SampleOrder)
     };
   }
   const media = remembering(saveMedia);
-  const kit = { ...media, ...(await sampleDoors(modelCount, media)) };
+  const kit = { ...media, language, ...(await sampleDoors(modelCount, media)) };
   const [doorSystems, goods, news] = await Promise.all([sampleSystems(kit), sampleProducts(kit), sampleNews(kit)]);
   return {
     models: unstamped(kit.models),

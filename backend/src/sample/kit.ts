@@ -1,4 +1,4 @@
-import type { DoorModel, DoorOption } from '@doors/domain';
+import type { DoorModel, DoorOption, Language } from '@doors/domain';
 import type { ReadMedia } from '../pictures/door-picture';
 
 /** Stores a file and returns its URL. */
@@ -12,6 +12,7 @@ export interface SampleMedia {
 
 /** What it takes to draw sample doors. There is always at least one model. */
 export interface SampleKit extends SampleMedia {
+  language: Language;
   models: DoorModel[];
   options: DoorOption[];
 }

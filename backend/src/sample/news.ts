@@ -4,7 +4,7 @@ import { fromSvg } from '../pictures/pixels';
 import { stageDoor } from '../pictures/placement';
 import { casingShadowSvg } from '../pictures/room';
 import { interiorSvg, type Interior } from './art/interior';
-import { encodePicture } from './art/layer';
+import { encodePicture } from '../drawing/layer';
 import { inBatches } from './batches';
 import { lookWith } from './doors/gallery';
 import type { SampleKit } from './kit';

@@ -1,9 +1,9 @@
 import { ROOM_COLORS } from '@doors/domain';
 import type { Staging } from '../../pictures/placement';
 import { roomSvg } from '../../pictures/room';
-import { metalFills } from './metal';
-import { seededBytes } from './noise';
-import { disc, glow, lifted, moved, path, ramp, rect, repeated, stroke } from './svg';
+import { metalFills } from '../../drawing/metal';
+import { seededBytes } from '../../drawing/noise';
+import { disc, glow, lifted, moved, path, ramp, rect, repeated, stroke } from '../../drawing/svg';
 
 // Furniture is drawn in millimetres, from the point where its middle meets the skirting board.
 

@@ -1,5 +1,5 @@
-import { glint, rolled, wholeSheet } from './glazing';
-import { disc, mirrored, moved, path, ramp, rect, repeated } from './svg';
+import { glint, rolled, wholeSheet } from '../../drawing/glazing';
+import { disc, mirrored, moved, path, ramp, rect, repeated } from '../../drawing/svg';
 
 const HUES = {
   pale: ['#F6F5E9', '#DDE6DE'],

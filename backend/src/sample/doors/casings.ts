@@ -1,9 +1,9 @@
-import { cutAll, type Cut } from '../art/carving';
-import { LEAF_MM } from '../art/layer';
-import { bead, facets, ogee, rollOff, rollOn, type Profile } from '../art/profiles';
-import { drawJoinery, joint, tint, type Joinery } from '../art/relief';
-import { circle, oblong } from '../art/shapes';
-import { mirrored, stroke, times } from '../art/svg';
+import { cutAll, type Cut } from '../../drawing/carving';
+import { LEAF_MM } from '../../drawing/layer';
+import { bead, facets, ogee, rollOff, rollOn, type Profile } from '../../drawing/profiles';
+import { drawJoinery, joint, tint, type Joinery } from '../../drawing/relief';
+import { circle, oblong } from '../../drawing/shapes';
+import { mirrored, stroke, times } from '../../drawing/svg';
 import type { SampleOption } from './sample-option';
 
 /** Far enough below the floor that a moulding never turns the corner there. */

@@ -1,8 +1,8 @@
-import { cutAll } from '../art/carving';
-import { PROFILES } from '../art/profiles';
-import { joint } from '../art/relief';
-import { arched, bar, cells, circle, inside, lozenge, notched, oblong, outside, star } from '../art/shapes';
-import { times } from '../art/svg';
+import { cutAll } from '../../drawing/carving';
+import { PROFILES } from '../../drawing/profiles';
+import { joint } from '../../drawing/relief';
+import { arched, bar, cells, circle, inside, lozenge, notched, oblong, outside, star } from '../../drawing/shapes';
+import { times } from '../../drawing/svg';
 import { FRAMED, type LeafDesign } from './leaf-design';
 
 const { raised, smallRaised, bolection, applied, coffer, groove, stud } = PROFILES;

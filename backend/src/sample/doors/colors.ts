@@ -1,7 +1,7 @@
 import { fromSvg } from '../../pictures/pixels';
-import { LAYER_PX } from '../art/layer';
-import { ramp, rect } from '../art/svg';
-import { drawWood, type Figure } from '../art/wood';
+import { LAYER_PX } from '../../drawing/layer';
+import { ramp, rect } from '../../drawing/svg';
+import { drawWood, type Figure } from '../../drawing/wood';
 import type { SampleOption } from './sample-option';
 
 const fill = (paint: string) => rect(0, 0, LAYER_PX.width, LAYER_PX.height, paint);

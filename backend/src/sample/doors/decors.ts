@@ -1,6 +1,6 @@
 import { fromSvg } from '../../pictures/pixels';
-import { LAYER_PX, LEAF_MM } from '../art/layer';
-import { disc, mirrored, moved, path, rect, repeated, stroke } from '../art/svg';
+import { LAYER_PX, LEAF_MM } from '../../drawing/layer';
+import { disc, mirrored, moved, path, rect, repeated, stroke } from '../../drawing/svg';
 import type { DecorArea } from './leaf-design';
 import type { SampleOption } from './sample-option';
 

@@ -12,7 +12,7 @@ import { fromPixels, fromSvg, overlayAt, pixelCache, toPixels } from '../../pict
 import { stageDoor, type Staging } from '../../pictures/placement';
 import { casingShadowSvg, roomSvg } from '../../pictures/room';
 import { interiorSvg, type Interior } from '../art/interior';
-import { encodePicture } from '../art/layer';
+import { encodePicture } from '../../drawing/layer';
 import { pasteAll } from '../art/paste';
 import { inBatches } from '../batches';
 import type { SampleMedia } from '../kit';

@@ -12,7 +12,7 @@ import {
   stem,
   type Hue,
 } from '../art/leadwork';
-import { mirrored, repeated } from '../art/svg';
+import { mirrored, repeated } from '../../drawing/svg';
 
 export const iris =
   lead('M36 420H444M36 700H444M240 36V180') +

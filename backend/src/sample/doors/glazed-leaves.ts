@@ -1,8 +1,8 @@
-import { cutAll, type Cut } from '../art/carving';
-import { PROFILES, type Profile } from '../art/profiles';
-import { joint, tint } from '../art/relief';
-import { bar, cells, notched, oblong, type Outline } from '../art/shapes';
-import { times } from '../art/svg';
+import { cutAll, type Cut } from '../../drawing/carving';
+import { PROFILES, type Profile } from '../../drawing/profiles';
+import { joint, tint } from '../../drawing/relief';
+import { bar, cells, notched, oblong, type Outline } from '../../drawing/shapes';
+import { times } from '../../drawing/svg';
 import { across, STILE_JOINTS } from './classic-leaves';
 import { FRAMED, type GlassRoom, type LeafDesign } from './leaf-design';
 

@@ -1,8 +1,8 @@
 import { indexById, OPTION_KINDS, type DoorModel, type DoorOption } from '@doors/domain';
 import { makeSwatch } from '../../pictures/swatch';
-import { encodeLayer } from '../art/layer';
-import { drawRelief } from '../art/relief';
-import { times } from '../art/svg';
+import { encodeLayer } from '../../drawing/layer';
+import { drawRelief } from '../../drawing/relief';
+import { times } from '../../drawing/svg';
 import { inBatches } from '../batches';
 import type { SampleMedia } from '../kit';
 import { paintGalleries } from './gallery';

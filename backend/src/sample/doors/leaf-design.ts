@@ -1,6 +1,6 @@
 import type { Box } from '@doors/domain';
-import type { Handle } from '../art/handles';
-import type { Joinery } from '../art/relief';
+import type { Handle } from '../../drawing/handles';
+import type { Joinery } from '../../drawing/relief';
 
 /** The parts of a leaf that a decor may need to find uncut: its outer 100 mm, its hinge-side stile, or all of it. */
 export type DecorArea = 'border' | 'stile' | 'face';

@@ -1,6 +1,6 @@
 import { NONE_ID, type DoorModel, type OptionKind } from '@doors/domain';
-import { LEAF_MM } from '../art/layer';
-import { times } from '../art/svg';
+import { LEAF_MM } from '../../drawing/layer';
+import { times } from '../../drawing/svg';
 import { CLASSIC_COLLECTIONS } from './classic-collections';
 import { DECORS } from './decors';
 import { GLASS_ROOMS, type LeafDesign } from './leaf-design';

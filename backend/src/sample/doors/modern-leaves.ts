@@ -1,8 +1,8 @@
-import { cutAll } from '../art/carving';
-import { PROFILES } from '../art/profiles';
-import { tint } from '../art/relief';
-import { arched, bar, cells, inside, oblong, outside } from '../art/shapes';
-import { path, repeated, times } from '../art/svg';
+import { cutAll } from '../../drawing/carving';
+import { PROFILES } from '../../drawing/profiles';
+import { tint } from '../../drawing/relief';
+import { arched, bar, cells, inside, oblong, outside } from '../../drawing/shapes';
+import { path, repeated, times } from '../../drawing/svg';
 import { across, STILE_JOINTS } from './classic-leaves';
 import { FRAMED, type LeafDesign } from './leaf-design';
 

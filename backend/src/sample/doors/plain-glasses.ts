@@ -1,6 +1,6 @@
 import { fromSvg } from '../../pictures/pixels';
-import { glint, rolled, SHEET, tinted } from '../art/glazing';
-import { faded, glow, path, ramp, rect, repeated, stroke } from '../art/svg';
+import { glint, rolled, SHEET, tinted } from '../../drawing/glazing';
+import { faded, glow, path, ramp, rect, repeated, stroke } from '../../drawing/svg';
 import type { GlassRoom } from './leaf-design';
 import type { SampleOption } from './sample-option';
 

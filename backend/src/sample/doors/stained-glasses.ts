@@ -1,5 +1,5 @@
 import { drawLeaded, inTurn, piece, pane, jewel, lead, both, placed, border } from '../art/leadwork';
-import { moved, repeated } from '../art/svg';
+import { moved, repeated } from '../../drawing/svg';
 import { iris, lotus, peacock, rose, sunrise, tulips, vine } from './glass-motifs';
 import type { GlassRoom } from './leaf-design';
 import type { SampleGlass } from './plain-glasses';

@@ -1,5 +1,5 @@
-import { handleSvg, type Handle } from '../art/handles';
-import { moved } from '../art/svg';
+import { handleSvg, type Handle } from '../../drawing/handles';
+import { moved } from '../../drawing/svg';
 import type { SampleProduct, Still } from './studio';
 
 const shown = (handle: Handle, span = 210, centre = '-54 -3'): Still => ({

@@ -1,5 +1,5 @@
-import { metalFills, plate, screw, type Metal, type MetalFills } from '../art/metal';
-import { disc, lifted, mirrored, moved, path, rect, repeated } from '../art/svg';
+import { metalFills, plate, screw, type Metal, type MetalFills } from '../../drawing/metal';
+import { disc, lifted, mirrored, moved, path, rect, repeated } from '../../drawing/svg';
 import type { SampleProduct, Still } from './studio';
 
 /** A piece of ironmongery in one metal, lying on the ground. */

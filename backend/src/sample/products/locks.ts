@@ -1,5 +1,5 @@
-import { keyhole, metalFills, plate, rosette, screw, type MetalFills } from '../art/metal';
-import { disc, lifted, moved, path, rect } from '../art/svg';
+import { keyhole, metalFills, plate, rosette, screw, type MetalFills } from '../../drawing/metal';
+import { disc, lifted, moved, path, rect } from '../../drawing/svg';
 import { inMetal } from './hinges';
 import type { SampleProduct } from './studio';
 

@@ -1,6 +1,6 @@
-import { seededBytes } from '../art/noise';
-import { bead, facets, ogee, rollOff, rollOn, type Profile } from '../art/profiles';
-import { lifted, moved, path, ramp, stroke, times } from '../art/svg';
+import { seededBytes } from '../../drawing/noise';
+import { bead, facets, ogee, rollOff, rollOn, type Profile } from '../../drawing/profiles';
+import { lifted, moved, path, ramp, stroke, times } from '../../drawing/svg';
 import type { SampleProduct, Still } from './studio';
 
 const PAINTED = { face: '#EFEDE7', end: '#C4A57C', grainDepth: 0 };

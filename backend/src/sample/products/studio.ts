@@ -1,6 +1,6 @@
 import { fromSvg } from '../../pictures/pixels';
-import { encodePicture } from '../art/layer';
-import { glow, moved, rect } from '../art/svg';
+import { encodePicture } from '../../drawing/layer';
+import { glow, moved, rect } from '../../drawing/svg';
 
 const SQUARE = { width: 640, height: 640 };
 

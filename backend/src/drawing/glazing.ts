@@ -1,5 +1,5 @@
 import type { Sharp } from 'sharp';
-import { fromSvg, stackOn } from '../../pictures/pixels';
+import { fromSvg, stackOn } from '../pictures/pixels';
 import { noiseField } from './noise';
 import { faded, path, ramp, rect } from './svg';
 

@@ -1,6 +1,6 @@
 import type { Box } from '@doors/domain';
 import type { Sharp } from 'sharp';
-import { fromSvg, overlayAt, stackOn, toPixels, type PixelSize } from '../../pictures/pixels';
+import { fromSvg, overlayAt, stackOn, toPixels, type PixelSize } from '../pictures/pixels';
 import { carve, type Cut } from './carving';
 import { handleSvg, type Handle } from './handles';
 import { LAYER_PX, LEAF_MM } from './layer';

@@ -1,5 +1,5 @@
 import type { Sharp } from 'sharp';
-import { fromPixels, fromSvg, toPixels } from '../../pictures/pixels';
+import { fromPixels, fromSvg, toPixels } from '../pictures/pixels';
 import { LAYER_PX } from './layer';
 import { noiseField, seededBytes } from './noise';
 import { ramp, rect } from './svg';

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import sharp from 'sharp';
-import type { PixelSize } from '../../pictures/pixels';
+import type { PixelSize } from '../pictures/pixels';
 
 /** Random bytes that are the same for a seed on every machine. */
 export const seededBytes = (seed: string, count: number): Buffer =>

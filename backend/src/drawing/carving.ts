@@ -1,5 +1,5 @@
 import type { Sharp } from 'sharp';
-import { fromPixels, type PixelSize } from '../../pictures/pixels';
+import { fromPixels, type PixelSize } from '../pictures/pixels';
 import type { Profile } from './profiles';
 import type { Outline } from './shapes';
 
