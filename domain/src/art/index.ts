@@ -1,1 +1,2 @@
 export * from './art-api';
+export * from './stock';
