@@ -31,7 +31,7 @@ export const areaSchema = pointSchema
   .extend({ width: fraction.gt(0), height: fraction.gt(0) })
   .refine((area) => area.x + area.width <= 1.0001 && area.y + area.height <= 1.0001, 'too_big');
 
-export type Spot = z.infer<typeof pointSchema>;
+export type Point = z.infer<typeof pointSchema>;
 export type Area = z.infer<typeof areaSchema>;
 
 export const MAX_PANES = 40;
