@@ -1,4 +1,4 @@
-import { millimetres, recordId, timestamp } from '../fields';
+import { millimetres, recordId, sameSize, timestamp } from '../fields';
 import { z } from '../validation';
 
 export const ROOM_MAX = 40;
@@ -36,6 +36,18 @@ export const doorChoiceSchema = z.object({
   fittingIds: z.array(recordId).max(50).default([]),
 });
 export type DoorChoice = z.infer<typeof doorChoiceSchema>;
+
+export type DoorSize = Pick<DoorChoice, 'widthMm' | 'heightMm' | 'leaves' | 'isCustomSize'>;
+
+export const sizeOf = ({ widthMm, heightMm, leaves, isCustomSize }: DoorSize): DoorSize => ({
+  widthMm,
+  heightMm,
+  leaves,
+  isCustomSize,
+});
+
+export const sameDoorSize = (a: DoorSize, b: DoorSize) =>
+  sameSize(a, b) && a.leaves === b.leaves && a.isCustomSize === b.isCustomSize;
 
 export const designSchema = doorChoiceSchema.extend({
   id: z.string().max(64),

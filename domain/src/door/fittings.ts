@@ -35,6 +35,17 @@ export function lookUpFittings(ids: readonly string[], index: Partial<FittingInd
   return { fittings: fittings.sort((a, b) => compareCategories(a.category, b.category)), fault };
 }
 
+/** `ids` with `productId` in place of whatever its category held. Null is "None". */
+export function withFitting(
+  ids: readonly string[],
+  categoryId: string,
+  productId: string | null,
+  index: Pick<FittingIndex, 'products'>,
+): string[] {
+  const others = ids.filter((id) => index.products.get(id)?.categoryId !== categoryId);
+  return productId === null ? others : [...others, productId];
+}
+
 /** A fitting as an order keeps it. `price` is one piece's. */
 export const pricedFittingSchema = z.object({
   id: recordId,

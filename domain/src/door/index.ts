@@ -9,4 +9,5 @@ export * from './opening';
 export * from './overlay';
 export * from './price';
 export * from './resolve';
+export * from './size-advice';
 export * from './summary';

@@ -1,5 +1,6 @@
 import { NONE_ID, OPTION_KINDS, type OptionKind } from '../catalog/door-records';
 import { doorChoiceSchema, type DoorChoice } from './choice';
+import type { PricedFitting } from './fittings';
 
 type ParamName = OptionKind | 'size' | 'custom' | 'room' | 'opening' | 'hinges' | 'swing' | 'leaves' | 'fittings';
 
@@ -9,9 +10,15 @@ type ParamName = OptionKind | 'size' | 'custom' | 'room' | 'opening' | 'hinges' 
  */
 export type DoorParams = { modelId: string } & Partial<Record<ParamName, string>>;
 
-export const doorParams = ({ room, opening, hinges, swing, fittingIds, ...choice }: DoorChoice): DoorParams => ({
+const finishParams = (choice: Pick<DoorChoice, 'modelId' | `${OptionKind}Id`>) => ({
   modelId: choice.modelId,
   ...Object.fromEntries(OPTION_KINDS.map((kind) => [kind, choice[`${kind}Id`] ?? NONE_ID])),
+});
+
+const fittingParams = (ids: string[]) => (ids.length > 0 ? { fittings: ids.join('.') } : {});
+
+export const doorParams = ({ room, opening, hinges, swing, fittingIds, ...choice }: DoorChoice): DoorParams => ({
+  ...finishParams(choice),
   size: `${choice.widthMm}x${choice.heightMm}`,
   ...(choice.isCustomSize && { custom: '1' }),
   ...(room && { room }),
@@ -19,8 +26,14 @@ export const doorParams = ({ room, opening, hinges, swing, fittingIds, ...choice
   ...(hinges && { hinges }),
   ...(swing && { swing }),
   ...(choice.leaves === 2 && { leaves: '2' }),
-  ...(fittingIds.length > 0 && { fittings: fittingIds.join('.') }),
+  ...fittingParams(fittingIds),
 });
+
+/** "Another door like this one": its model, finish and fittings, without whatever belongs to its own opening. */
+export function anotherDoorParams({ choice, fittings }: { choice: DoorChoice; fittings: PricedFitting[] }): DoorParams {
+  const fittingIds = fittings.filter(({ wallMm }) => !wallMm).map(({ id }) => id);
+  return { ...finishParams(choice), ...fittingParams(fittingIds) };
+}
 
 /** What a link asks for. Pass it to `reconcileDoor`, which names whatever the catalog does not offer. */
 export function wantedByParams(params: DoorParams): Partial<DoorChoice> {

@@ -41,6 +41,10 @@ export function offeredOptions(model: DoorModel, kind: OptionKind, index: Option
   return [...offered];
 }
 
+/** The kinds in which the model has anything to choose: a solid door has no glass. */
+export const offeredKinds = (model: DoorModel, index: OptionIndex) =>
+  OPTION_KINDS.filter((kind) => offeredOptions(model, kind, index).some(Boolean));
+
 export function customSizeFaults(size: Size): { widthMm?: FieldCode; heightMm?: FieldCode } {
   const fits = (value: number, span: Span) => Number.isInteger(value) && within(value, span);
   return {
@@ -48,6 +52,8 @@ export function customSizeFaults(size: Size): { widthMm?: FieldCode; heightMm?: 
     ...(fits(size.heightMm, CUSTOM_HEIGHT) ? {} : { heightMm: 'height_range' }),
   };
 }
+
+export const inCustomRange = (size: Size) => Object.keys(customSizeFaults(size)).length === 0;
 
 /** Where a custom size starts from. Staff may list a standard size that lies outside the custom range. */
 export const nearestCustomSize = ({ widthMm, heightMm }: Size): Size => ({

@@ -1,40 +1,55 @@
 import type { CatalogSettings } from '../catalog/content-records';
-import type { DoorModel } from '../catalog/door-records';
-import { within, type Size } from '../fields';
-import { CUSTOM_HEIGHT, CUSTOM_WIDTH, customSizeFaults, takesCustomSize } from './offer';
+import { millimetres, within, type Size, type Span } from '../fields';
+import { looksLikeCentimetres, readMillimetres } from '../typed-text';
+import type { DoorChoice, WallOpening } from './choice';
 
-type Allowances = Pick<CatalogSettings, 'widthAllowance' | 'heightAllowance'>;
+export type Allowances = Pick<CatalogSettings, 'widthAllowance' | 'heightAllowance'>;
 
-export type SizeAdvice =
-  | { kind: 'standard' | 'custom'; size: Size }
-  /** `needed` is the leaf that the opening calls for; `nearest` is the closest standard one. */
-  | { kind: 'no_custom_size' | 'out_of_range'; needed: Size; nearest: Size | undefined };
+export const SIZE_SIDES = ['widthMm', 'heightMm'] as const;
+export const OPENING_SIDES = [...SIZE_SIDES, 'wallMm'] as const;
+export type OpeningSide = keyof WallOpening;
 
-/** The smallest and largest wall opening that take this leaf. */
-export const openingFor = (leaf: Size, { widthAllowance, heightAllowance }: Allowances) => ({
-  width: { min: leaf.widthMm + widthAllowance.min, max: leaf.widthMm + widthAllowance.max },
-  height: { min: leaf.heightMm + heightAllowance.min, max: leaf.heightMm + heightAllowance.max },
-});
+/** A smaller figure is probably unfinished, or in centimetres. */
+export const SMALLEST_OPENING: Record<OpeningSide, number> = { widthMm: 400, heightMm: 1500, wallMm: 40 };
 
-/** Which leaf to order for a wall opening: a standard one where it fits, since it carries no surcharge. */
-export function adviseSize(model: DoorModel, opening: Size, allowances: Allowances): SizeAdvice {
-  const standard = model.standardSizes.find((leaf) => {
-    const { width, height } = openingFor(leaf, allowances);
-    return within(opening.widthMm, width) && within(opening.heightMm, height);
-  });
-  if (standard) return { kind: 'standard', size: standard };
+export interface OpeningReading {
+  /** Null for an empty field, and with a fault. */
+  mm: number | null;
+  fault?: 'unreadable' | 'centimetres' | 'too_small' | 'too_big';
+}
 
-  // The widest gap is the easiest to fit; a narrower one is used only to reach the smallest leaf that is made.
-  const leafFor = (space: number, gap: Allowances['widthAllowance'], smallest: number) =>
-    Math.min(Math.max(space - gap.max, smallest), space - gap.min);
-  const needed = {
-    widthMm: leafFor(opening.widthMm, allowances.widthAllowance, CUSTOM_WIDTH.min),
-    heightMm: leafFor(opening.heightMm, allowances.heightAllowance, CUSTOM_HEIGHT.min),
+/** One typed measure of a wall opening. Centimetres are never taken for millimetres. */
+export function readOpeningSide(side: OpeningSide, text: string): OpeningReading {
+  if (text.trim() === '') return { mm: null };
+  const mm = readMillimetres(text);
+  if (mm === null) return { mm, fault: 'unreadable' };
+  if (looksLikeCentimetres(mm, SMALLEST_OPENING[side])) return { mm: null, fault: 'centimetres' };
+  if (mm * 10 < SMALLEST_OPENING[side]) return { mm: null, fault: 'too_small' };
+  return millimetres.safeParse(mm).success ? { mm } : { mm: null, fault: 'too_big' };
+}
+
+/** Null until both the width and the height are measured. */
+export const openingSize = (opening: WallOpening | null): Size | null =>
+  opening?.widthMm && opening.heightMm ? { widthMm: opening.widthMm, heightMm: opening.heightMm } : null;
+
+/** The smallest and largest wall opening that take this door. A pair is two leaves plus one allowance. */
+export function openingFor(door: Size & { leaves?: number }, { widthAllowance, heightAllowance }: Allowances) {
+  const around = (mm: number, gap: Span): Span => ({ min: mm + gap.min, max: mm + gap.max });
+  return {
+    width: around(door.widthMm * (door.leaves ?? 1), widthAllowance),
+    height: around(door.heightMm, heightAllowance),
   };
-  const makeable = Object.keys(customSizeFaults(needed)).length === 0;
-  if (makeable && takesCustomSize(model)) return { kind: 'custom', size: needed };
+}
 
-  const distance = (leaf: Size) => Math.abs(leaf.widthMm - needed.widthMm) + Math.abs(leaf.heightMm - needed.heightMm);
-  const [nearest] = [...model.standardSizes].sort((a, b) => distance(a) - distance(b));
-  return { kind: makeable ? 'no_custom_size' : 'out_of_range', needed, nearest };
+/** For each measured side of its opening that the door does not fit, what it needs there. This warns and never blocks. */
+export function openingMisfits(
+  door: Pick<DoorChoice, 'widthMm' | 'heightMm' | 'leaves' | 'opening'>,
+  allowances: Allowances,
+): Partial<Record<OpeningSide, Span>> {
+  const { width, height } = openingFor(door, allowances);
+  const { widthMm, heightMm } = door.opening ?? {};
+  return {
+    ...(widthMm && !within(widthMm, width) && { widthMm: width }),
+    ...(heightMm && !within(heightMm, height) && { heightMm: height }),
+  };
 }

@@ -3,7 +3,15 @@ import { OPTION_KINDS, type DoorModel, type DoorOption, type OptionKind } from '
 import type { FieldCode } from '../validation';
 import { knownOpening, type DoorChoice } from './choice';
 import { lookUpFittings, type Fitting, type FittingIndex } from './fittings';
-import { allowsNone, customSizeFaults, isStandardSize, offeredOptions, optionOfKind, takesCustomSize } from './offer';
+import {
+  allowsNone,
+  customSizeFaults,
+  isStandardSize,
+  offeredKinds,
+  offeredOptions,
+  optionOfKind,
+  takesCustomSize,
+} from './offer';
 
 function sizeFault(model: DoorModel, choice: DoorChoice): FieldCode | null {
   if (!choice.isCustomSize) return isStandardSize(model, choice) ? null : 'size_unavailable';
@@ -93,4 +101,14 @@ export function reconcileDoor(
     replaced.push('size');
   }
   return { choice, model, options, fittings, replaced };
+}
+
+/** What `reconcileDoor` should keep on a change of model. Having no glass where there was none to choose is no choice. */
+export function choicesMade(
+  { model, choice }: Pick<ResolvedDoor, 'model' | 'choice'>,
+  index: Pick<CatalogIndex, 'options'>,
+): Partial<DoorChoice> {
+  const { decorId, glassId, ...rest } = choice;
+  const kinds = offeredKinds(model, index);
+  return { ...rest, ...(kinds.includes('decor') && { decorId }), ...(kinds.includes('glass') && { glassId }) };
 }

@@ -1,6 +1,6 @@
 import { formatMm, formatSize, type Language } from '../format';
 import type { PricedItem } from '../order/lines';
-import type { DoorChoice } from './choice';
+import type { DoorChoice, DoorSize } from './choice';
 import { DOOR_TERMS } from './door-terms';
 import { fittingCount, type PricedFitting } from './fittings';
 import { isOptionPart } from './price';
@@ -8,10 +8,7 @@ import { isOptionPart } from './price';
 const joined = (parts: (string | false | null)[], between: string) => parts.filter(Boolean).join(between);
 
 /** "800 × 2000 mm", or "Double, 2 × 650 × 2000 mm, custom size". */
-export function sizeText(
-  door: Pick<DoorChoice, 'widthMm' | 'heightMm' | 'leaves' | 'isCustomSize'>,
-  language: Language,
-) {
+export function sizeText(door: DoorSize, language: Language) {
   const { double, customSize } = DOOR_TERMS[language];
   const size = formatSize(door, language);
   return joined([door.leaves === 2 ? `${double}, 2\u00a0×\u00a0${size}` : size, door.isCustomSize && customSize], ', ');

@@ -40,7 +40,7 @@ function Advice({ model, opening, onChoose, onClose }: OpeningSheetProps & { ope
     next();
   };
 
-  if ('size' in advice) {
+  if (advice.size) {
     const values = { size: formatSize(advice.size, language), price: money(customSizeSurcharge(model)) };
     return (
       <>
@@ -53,7 +53,7 @@ function Advice({ model, opening, onChoose, onClose }: OpeningSheetProps & { ope
     );
   }
   const { kind, needed, nearest } = advice;
-  const why = t(`configurator.opening.${kind}`, {
+  const why = t(`configurator.opening.${kind === 'no_double' ? 'out_of_range' : kind}`, {
     size: formatSize(needed, language),
     width: CUSTOM_WIDTH,
     height: CUSTOM_HEIGHT,
