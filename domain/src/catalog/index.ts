@@ -1,5 +1,5 @@
-export * from './catalog-merge';
 export * from './catalog';
+export * from './catalog-merge';
 export * from './content-records';
 export * from './door-filter';
 export * from './door-records';
@@ -7,4 +7,5 @@ export * from './name-order';
 export * from './news';
 export * from './products';
 export * from './record-faults';
+export * from './search';
 export * from './stores';

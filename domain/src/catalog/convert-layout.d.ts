@@ -1,0 +1,4 @@
+declare module 'convert-layout/ru' {
+  const layout: Record<'fromEn' | 'toEn', (text: string) => string>;
+  export default layout;
+}
