@@ -28,6 +28,7 @@ export const doors = pair(
     configure: 'Configure',
     goneHint: 'This model is not in the catalog. It may have been withdrawn, or the link may be wrong.',
     browse: 'Browse doors',
+    pictureLoading: 'The picture is loading',
   },
   {
     search: 'Поиск по названию',
@@ -59,5 +60,6 @@ export const doors = pair(
     configure: 'Настроить',
     goneHint: 'Этой модели нет в каталоге. Возможно, её сняли с продажи или ссылка неверна.',
     browse: 'Смотреть двери',
+    pictureLoading: 'Изображение загружается',
   },
 );

@@ -1,5 +1,6 @@
 import { API_URL } from '@/config/api';
 import { callServer } from './api';
+import { logger } from './logger';
 import { deleteMediaFile, listMediaFiles, writeMediaFile } from './storage/media-files';
 
 const PREFIX = '/media/';
@@ -10,7 +11,6 @@ const DOWNLOAD_TIMEOUT_MS = 60_000;
 const kept = new Map<string, string>();
 const downloading = new Set<string>();
 let wanted: string[] = [];
-const listeners = new Set<(url: string) => void>();
 let listing: Promise<void> | undefined;
 
 /** Finds the files that earlier launches kept. Without them, pictures come from the server. */
@@ -23,10 +23,11 @@ export const openMedia = () =>
 /** Where to load a picture from: the kept file if there is one, else the server. */
 export const mediaUri = (url: string): string => kept.get(url) ?? API_URL + url;
 
-/** Tells of each picture whose `mediaUri` has just become a kept file. */
-export function onMediaKept(listener: (url: string) => void): () => void {
-  listeners.add(listener);
-  return () => listeners.delete(listener);
+/** For a picture that failed to load. If it came from a kept file, the next try asks the server. */
+export function dropBrokenMedia(url: string): void {
+  if (!kept.delete(url)) return;
+  logger.warn(`The kept picture ${url} is damaged`);
+  deleteMediaFile(url.slice(PREFIX.length)).catch((cause) => logger.warn(`Could not delete ${url}`, cause));
 }
 
 async function download(url: string): Promise<void> {
@@ -35,7 +36,6 @@ async function download(url: string): Promise<void> {
     // A Wi-Fi login page also answers 200, and would be kept for good.
     if (!response.ok || !response.headers.get('Content-Type')?.startsWith('image/')) return;
     kept.set(url, await writeMediaFile(url.slice(PREFIX.length), response));
-    for (const listener of listeners) listener(url);
   };
   const failure = await callServer(url, {}, keep, DOWNLOAD_TIMEOUT_MS);
   downloading.delete(url);

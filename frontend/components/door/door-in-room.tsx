@@ -24,7 +24,7 @@ export function DoorInRoom({ look, height, label, style, ...limits }: DoorInRoom
   const { maxDoorWidth = Infinity, headroom = height * 0.05 } = limits;
   const scale = Math.min(
     (height * (1 - FLOOR_SHARE) - headroom) / Math.max(look.heightMm + look.casingMm, USUAL_HEIGHT_MM),
-    maxDoorWidth / (look.widthMm + 2 * look.casingMm),
+    maxDoorWidth / (look.leaves * look.widthMm + 2 * look.casingMm),
   );
   return (
     <Room height={height} accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={style}>
@@ -39,5 +39,7 @@ export function DoorInRoom({ look, height, label, style, ...limits }: DoorInRoom
 export function ItemThumbnail({ item, width = 64 }: { item: Pick<PricedItem, 'door' | 'product'>; width?: number }) {
   const frame = { width, borderRadius: RADIUS.m };
   if (!item.door) return <Picture url={item.product?.imageUrl} style={[frame, { height: width }]} />;
-  return <DoorInRoom look={item.door.look} height={Math.round(width * 1.35)} style={frame} />;
+  return (
+    <DoorInRoom look={item.door.look} height={Math.round(width * 1.35)} maxDoorWidth={width * 0.88} style={frame} />
+  );
 }

@@ -1,30 +1,25 @@
-import { useDeferredValue } from 'react';
 import type { BitmapProps } from './bitmap';
 
 /** expo-image replaces its element when the source changes, which blanks a frame; one `img` does not. */
-export function Bitmap({ uri, fit, place, blankWhileLoading, onLoad, onError }: BitmapProps) {
-  // Asking for a picture takes a browser as long as drawing its card, so a recycled card shows its words first.
-  const recycled = useDeferredValue(blankWhileLoading ? uri : undefined);
-  const src = recycled ?? uri;
-  const visibility = src === uri ? undefined : 'hidden';
+export function Bitmap({ uri, fit, place, mirrored, blur, blankWhileLoading, onAspect, onLoad, onError }: BitmapProps) {
   return (
     <img
-      key={recycled}
+      key={blankWhileLoading ? uri : undefined}
       alt=""
-      src={src}
+      src={uri}
       draggable={false}
       style={{
         position: 'absolute',
-        left: 0,
-        top: 0,
-        width: '100%',
-        height: '100%',
+        ...(place ?? { left: 0, top: 0, width: '100%', height: '100%' }),
         objectFit: fit,
-        visibility,
-        ...place,
+        transform: mirrored ? 'scaleX(-1)' : undefined,
+        filter: blur ? `blur(${blur}px)` : undefined,
       }}
-      onLoad={onLoad}
-      onError={src === uri ? onError : undefined}
+      onLoad={({ currentTarget }) => {
+        onAspect?.(currentTarget.naturalWidth / currentTarget.naturalHeight);
+        onLoad?.();
+      }}
+      onError={onError}
     />
   );
 }

@@ -25,10 +25,21 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 /** Pictures to swipe through, as wide as the page, with thumbnails for those who do not swipe. */
-export function Gallery({ urls, aspect, label }: { urls: string[]; aspect: number; label: string }) {
+export function Gallery({
+  urls,
+  aspect,
+  label,
+  ...given
+}: {
+  urls: string[];
+  aspect: number;
+  label: string;
+  width?: number;
+}) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const width = useContentWidth();
+  const contentWidth = useContentWidth();
+  const width = given.width ?? contentWidth;
   const carousel = useRef<CarouselRef>(null);
   const [shown, setShown] = useState(0);
   const size = { width, height: Math.round(width / aspect) };
