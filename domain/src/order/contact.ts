@@ -33,6 +33,7 @@ export const textOfLength = (min: number, max: number, code: FieldCode) =>
 
 export const personName = textOfLength(2, 60, 'name_length');
 
+/** Checks the shape alone, so that a stored or sample number always reads. What a shopper types takes `shopperPhone`. */
 export const phoneField = z
   .string()
   .refine((typed) => normalisePhone(typed) !== null, 'phone_invalid')

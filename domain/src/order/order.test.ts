@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { SEEDED } from '../../testing/arbitraries';
 import { anOrder, doorLine, plainDoor, smallIndex } from '../../testing/shop';
-import { checkWith, FIELD_CODES, linesTotal, orderRequestSchema, priceLines } from '..';
+import { checkWith, FIELD_CODES, linesTotal, priceLines } from '..';
+import { orderRequestSchema } from '../forms';
 
 const check = (change) => checkWith(orderRequestSchema, anOrder(change));
 
