@@ -18,6 +18,8 @@ export const NEW_SHOPPER: Shopper = {
   messageDraft: null,
   theme: null,
   opening: { widthMm: null, heightMm: null, wallThicknessMm: null, freeWallMm: null },
+  openingRoom: '',
+  pickedDoor: null,
   lastDoor: null,
 };
 

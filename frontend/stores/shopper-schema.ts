@@ -80,13 +80,20 @@ function shopperSchema(lose: () => void) {
     /** A message that was begun and not sent. */
     messageDraft: or(
       z
-        .object({ topic: z.enum(FEEDBACK_TOPICS), message: z.string() })
+        .object({
+          topic: z.enum(FEEDBACK_TOPICS),
+          message: z.string(),
+          systemId: z.string().optional(),
+          orderNumber: z.string().optional(),
+        })
         .nullable()
         .default(null),
       null,
     ),
     theme: or(z.enum(['light', 'dark']).nullable(), null),
     opening: or(measurementsSchema, measurementsSchema.parse({})),
+    openingRoom: or(z.string().default(''), ''),
+    pickedDoor: or(z.object({ name: z.string(), choice: doorChoiceSchema }).nullable().default(null), null),
     lastDoor: or(doorChoiceSchema.nullable(), null),
   });
 }
