@@ -3,6 +3,7 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { Platform } from 'react-native';
+import { STACK_PATHS, TAB_PATHS } from '@/config/routes';
 
 const MODULES = path.join(__dirname, '..', 'node_modules');
 const EXPO = path.join(MODULES, 'expo');
@@ -11,16 +12,25 @@ const EXPO = path.join(MODULES, 'expo');
 const copy = mkdtempSync(path.join(tmpdir(), 'door-prebuild-'));
 const read = (...parts: string[]) => readFileSync(path.resolve(copy, ...parts), 'utf8');
 
+let apiUrl = 'https://doors.example.com/';
+
 const runExpo = (tool: string, ...args: string[]) =>
   execFileSync(process.execPath, [path.join(EXPO, 'bin', tool), ...args, '--platform', Platform.OS], {
     cwd: copy,
-    env: { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_GIT_STATUS: '1' },
+    env: {
+      ...process.env,
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_GIT_STATUS: '1',
+      EXPO_PUBLIC_API_URL: apiUrl,
+    },
     encoding: 'utf8',
     stdio: 'pipe',
   });
 
 beforeAll(() => {
-  for (const name of ['app.config.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'metro.config.js', 'index.ts', 'package.json', 'assets']) {
     cpSync(path.join(__dirname, name), path.join(copy, name), { recursive: true });
   }
   symlinkSync(MODULES, path.join(copy, 'node_modules'), 'junction');
@@ -52,11 +62,11 @@ function libraryManifests(): string[] {
 }
 
 if (Platform.OS === 'ios') {
-  const ASKED = ['Camera', 'LocationWhenInUse', 'PhotoLibraryAdd'];
+  const REASONS = ['Camera', 'LocationWhenInUse', 'Motion', 'PhotoLibrary', 'PhotoLibraryAdd'];
 
-  test('iOS asks only for the camera, location while in use and adding photos', () => {
+  test('iOS has a reason for all that the app and its libraries link, and no others', () => {
     const plist = read('ios/DoorCatalog/Info.plist');
-    expect(reasonsIn(plist).filter((reason) => reason !== 'LocalNetwork')).toEqual(ASKED);
+    expect(reasonsIn(plist).filter((reason) => reason !== 'LocalNetwork')).toEqual(REASONS);
     expect(plist).not.toContain('UIBackgroundModes');
     // The development client finds Metro on the local network. A build step drops that entry from a release.
     expect(plist).toMatch(/NSLocalNetworkUsageDescription<\/key>\s*<string>Expo Dev Launcher/);
@@ -68,8 +78,20 @@ if (Platform.OS === 'ios') {
     ['ru', /^\w+ = "[А-Я]/],
   ])('iOS gives each reason in %s', (language, wording) => {
     const strings = read(`ios/DoorCatalog/Supporting/${language}.lproj/InfoPlist.strings`);
-    expect(reasonsIn(strings)).toEqual(ASKED);
+    expect(reasonsIn(strings)).toEqual(REASONS);
     for (const line of strings.trim().split('\n')) expect(line).toMatch(wording);
+  });
+
+  test('iOS starts through the scene life cycle, with a delegate that Expo ships', () => {
+    const [, delegate] = /UISceneDelegateClassName<\/key>\s*<string>(\w+)/.exec(read('ios/DoorCatalog/Info.plist'));
+    expect(read(EXPO, 'ios/AppDelegates/ExpoAppSceneDelegate.swift')).toContain(`@objc(${delegate})`);
+    const appDelegate = read('ios/DoorCatalog/AppDelegate.swift');
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('UIWindow(frame');
+  });
+
+  test('iOS claims the server’s links', () => {
+    expect(read('ios/DoorCatalog/DoorCatalog.entitlements')).toContain('<string>applinks:doors.example.com</string>');
   });
 } else {
   const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
@@ -87,6 +109,17 @@ if (Platform.OS === 'ios') {
     expect(read(MANIFEST)).toMatch(/WRITE_EXTERNAL_STORAGE" android:maxSdkVersion="32"/);
   });
 
+  test('Android claims the server’s links to screens, and leaves the admin page and files to the browser', () => {
+    const [filter] = /<intent-filter android:autoVerify="true".*?<\/intent-filter>/s.exec(read(MANIFEST));
+    const prefixes = [
+      ...filter.matchAll(/scheme="https" android:host="doors.example.com" android:pathPrefix="(.+?)"/g),
+    ];
+    const opens = (link) => prefixes.some(([, prefix]) => link.startsWith(prefix));
+    const { Home, OrderPlaced, NotFound, ...linked } = { ...TAB_PATHS, ...STACK_PATHS };
+    expect(Object.values(linked).filter((screen) => !opens(`/${screen}`))).toEqual([]);
+    expect(['/admin', '/media/report.pdf'].filter(opens)).toEqual([]);
+  });
+
   test('Android lets the stored state grow past 6 MB', () => {
     expect(read('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=64');
   });
@@ -95,3 +128,9 @@ if (Platform.OS === 'ios') {
     expect(read(MANIFEST)).toContain('android:allowBackup="false"');
   });
 }
+
+test('a release is not bundled without the server’s address', () => {
+  apiUrl = '';
+  const bundle = () => runExpo('cli', 'export:embed', '--dev', 'false', '--bundle-output', path.join(copy, 'main.js'));
+  expect(bundle).toThrow('Set EXPO_PUBLIC_API_URL');
+});

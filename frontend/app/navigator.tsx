@@ -24,7 +24,8 @@ export function Navigator() {
   return (
     <NavigationContainer linking={LINKING} theme={{ ...base, colors }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        // From iOS 26 a swipe anywhere goes back, so a swipe along a row of options would close the screen.
+        screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
         screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -4,7 +4,9 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Frame } from '@/components/shell/frame';
+import { NoServer } from '@/components/shell/no-server';
 import { SchemeContext } from '@/components/ui/tokens';
+import { API_URL } from '@/config/api';
 import { useScheme } from '@/hooks/use-scheme';
 import { queryClient } from '@/services/query-client';
 import { startStores } from '@/stores/start';
@@ -14,13 +16,13 @@ import { useLaunch } from './use-launch';
 export function Root() {
   const { scheme } = useScheme();
   const ready = useLaunch(scheme);
-  useEffect(() => startStores(), []);
+  useEffect(() => (API_URL ? startStores() : undefined), []);
   return (
     <QueryClientProvider client={queryClient}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <SchemeContext value={scheme}>
           <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-          <Frame>{ready && <Navigator />}</Frame>
+          <Frame>{API_URL ? ready && <Navigator /> : <NoServer />}</Frame>
         </SchemeContext>
       </SafeAreaProvider>
     </QueryClientProvider>

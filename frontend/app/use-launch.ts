@@ -3,6 +3,9 @@ import { useFonts } from 'expo-font';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
+import { Appearance } from 'react-native';
+import { logger } from '@/services/logger';
+import { usePreference } from '@/stores/preferences';
 import { useShopperLoaded } from '@/stores/shopper';
 import { FONT_FILES } from './fonts';
 
@@ -17,5 +20,12 @@ export function useLaunch(scheme: Scheme): boolean {
     if (ready) hide();
   }, [ready]);
   useEffect(() => void setBackgroundColorAsync(PALETTES[scheme].page), [scheme]);
+  useEffect(() => {
+    if (failure) logger.warn('The fonts did not load', failure);
+  }, [failure]);
+
+  // Keyboards, dialogs and share sheets follow this.
+  const chosen = usePreference('theme');
+  useEffect(() => Appearance.setColorScheme(chosen ?? 'unspecified'), [chosen]);
   return ready;
 }
