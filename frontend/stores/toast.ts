@@ -12,6 +12,11 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 
 export const hideToast = () => useToastStore.setState({ toast: null });
 
+/** Clears the way for an error that has appeared on the screen. */
+export function hideGoodNews(): void {
+  if (useToastStore.getState().toast?.tone !== 'bad') hideToast();
+}
+
 /** Reports an outcome above the footer of the current screen, or of the one that the same action opens. */
 export function toast(next: Toast): void {
   if (next.tone) haptics[next.tone === 'good' ? 'success' : 'error']();

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/ui/empty-state';
+import { TapShield } from '@/components/ui/tap-shield';
 import { GUTTER, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCatalogStatus } from '@/hooks/use-catalog';
 
 const useStyles = makeStyles((colors) => ({
   window: { flex: 1, alignItems: 'center', backgroundColor: colors.page },
   column: { flex: 1, width: '100%', justifyContent: 'center' },
   strip: {
+    zIndex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
@@ -27,11 +30,16 @@ export function Frame({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { phase, offline, updateRequired, refreshing, refresh } = useCatalogStatus();
+  useAnnouncement(offline ? t('common.offline') : undefined);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.window}>
       <View role="main" style={styles.column}>
         {offline && (
-          <View aria-live="polite" style={[styles.strip, { paddingTop: insets.top + SPACE.s }]}>
+          // The room that a screen leaves for the status bar slides under the strip, so the insets stay true for all.
+          <View
+            aria-live="polite"
+            style={[styles.strip, { paddingTop: insets.top + SPACE.s, marginBottom: -insets.top }]}
+          >
             <Txt kind="tag" color="onNotice">
               {t('common.offline')}
             </Txt>
@@ -50,9 +58,10 @@ export function Frame({ children }: { children: ReactNode }) {
             action={{ label: t('common.checkAgain'), busy: refreshing, onPress: () => void refresh() }}
           />
         ) : (
-          <SafeAreaInsetsContext value={offline ? { ...insets, top: 0 } : insets}>{children}</SafeAreaInsetsContext>
+          children
         )}
       </View>
+      <TapShield />
     </KeyboardAvoidingView>
   );
 }

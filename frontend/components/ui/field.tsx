@@ -1,5 +1,8 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useContext, useEffect, useRef, useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { hideGoodNews } from '@/stores/toast';
+import { KeepInViewContext } from './form-scroll-view';
 import { Row } from './row';
 import { FONTS, RADIUS, SPACE, makeStyles, usePalette } from './tokens';
 import { Txt } from './txt';
@@ -40,10 +43,15 @@ export interface Captions {
 }
 
 /** A control with its label above and its error, or else its hint, below. */
-export function Captioned({ label, error, hint, children }: Captions & { children: ReactNode }) {
+export function Captioned({ label, error, hint, children, ref }: Captions & { children: ReactNode; ref?: Ref<View> }) {
+  const styles = useFieldStyles();
   const below = error ?? hint;
+  useAnnouncement(error && `${label}: ${error}`);
+  useEffect(() => {
+    if (error) hideGoodNews();
+  }, [error]);
   return (
-    <View style={useFieldStyles().field}>
+    <View ref={ref} collapsable={false} style={styles.field}>
       <Txt kind="small" color="inkSecond">
         {label}
       </Txt>
@@ -57,6 +65,25 @@ export function Captioned({ label, error, hint, children }: Captions & { childre
   );
 }
 
+type FocusProps = Pick<TextInputProps, 'onFocus' | 'onBlur'>;
+
+function useFocused({ onFocus, onBlur }: FocusProps): [boolean, FocusProps] {
+  const [focused, setFocused] = useState(false);
+  return [
+    focused,
+    {
+      onFocus(event) {
+        setFocused(true);
+        onFocus?.(event);
+      },
+      onBlur(event) {
+        setFocused(false);
+        onBlur?.(event);
+      },
+    },
+  ];
+}
+
 export interface InputBoxProps extends TextInputProps {
   label: string;
   wrong?: boolean;
@@ -68,7 +95,7 @@ export interface InputBoxProps extends TextInputProps {
 export function InputBox({ label, wrong, before, after, onFocus, onBlur, ...input }: InputBoxProps) {
   const styles = useFieldStyles();
   const colors = usePalette();
-  const [focused, setFocused] = useState(false);
+  const [focused, focusProps] = useFocused({ onFocus, onBlur });
   return (
     <Row
       style={[styles.box, focused && styles.focused, wrong && styles.wrong, focused && wrong && styles.focusedWrong]}
@@ -79,26 +106,33 @@ export function InputBox({ label, wrong, before, after, onFocus, onBlur, ...inpu
         aria-invalid={wrong}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.inkFaint}
+        // iOS scrolls the page to the caret only if the field does not scroll itself.
+        scrollEnabled={!input.multiline}
         {...input}
         style={[styles.input, input.multiline && styles.tall]}
-        onFocus={(event) => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setFocused(false);
-          onBlur?.(event);
-        }}
+        {...focusProps}
       />
       {after}
     </Row>
   );
 }
 
-export type FieldProps = Captions & InputBoxProps;
+export interface FieldProps extends Captions, InputBoxProps {
+  /** When it changes, a focused field is brought into view again. */
+  submitCount?: number;
+}
 
-export const Field = ({ error, hint, ...input }: FieldProps) => (
-  <Captioned label={input.label} error={error} hint={hint}>
-    <InputBox wrong={Boolean(error)} {...input} />
-  </Captioned>
-);
+export function Field({ error, hint, submitCount, onFocus, onBlur, ...input }: FieldProps) {
+  const keepInView = useContext(KeepInViewContext);
+  const whole = useRef<View>(null);
+  const [focused, focusProps] = useFocused({ onFocus, onBlur });
+  useEffect(
+    () => (focused && whole.current ? keepInView?.(whole.current) : undefined),
+    [focused, error, submitCount, keepInView],
+  );
+  return (
+    <Captioned ref={whole} label={input.label} error={error} hint={hint}>
+      <InputBox wrong={Boolean(error)} {...input} {...focusProps} />
+    </Captioned>
+  );
+}

@@ -1,4 +1,4 @@
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useController, useFormState, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useLocale } from '@/hooks/use-locale';
 import { Field, type FieldProps } from './field';
 
@@ -18,8 +18,10 @@ export function FormField<Values extends FieldValues, Output>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
+  const { submitCount } = useFormState({ control, name });
   return (
     <Field
+      submitCount={submitCount}
       {...rest}
       ref={ref}
       value={value ?? ''}

@@ -2,11 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, useEffect, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStack } from '@/hooks/use-routing';
 import { RoundButton } from './buttons';
 import { FadeIn } from './fade-in';
+import { FormScrollView } from './form-scroll-view';
 import { COLUMN_WIDTH, PANE_GAP, useIsWide, WIDE_WIDTH } from './layout';
 import { Row } from './row';
 import { ToastSlot } from './toast';
@@ -99,15 +100,13 @@ export function Page(props: PageProps) {
           {header === undefined ? <TitleBar title={title} actions={actions} inTabs={inTabs} /> : header}
           <FadeIn style={[styles.fill, !footer && { marginBottom: bottom }]}>
             {scroll ? (
-              <ScrollView
+              <FormScrollView
                 ref={scrollRef}
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
                 refreshControl={refresh && <RefreshControl {...refresh} tintColor={colors.inkFaint} />}
               >
                 {children}
-              </ScrollView>
+              </FormScrollView>
             ) : (
               children
             )}

@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { Keyboard, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Keyboard, StatusBar, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { haptics } from '@/services/device/haptics';
 import { Captioned, useFieldStyles, type Captions } from './field';
@@ -36,6 +36,8 @@ export function Select<Value extends string>({ value, choices, onChange, disable
   const colors = usePalette();
   const list = useRef<IDropdownRef>(null);
   const shown = choices.find((choice) => choice.value === value)?.label ?? '';
+  // The library adds Android's status bar to what it measures, which in an edge-to-edge window counts it twice.
+  const statusBar = StatusBar.currentHeight ?? 0;
   const open = () => {
     Keyboard.dismiss();
     list.current?.open();
@@ -43,7 +45,7 @@ export function Select<Value extends string>({ value, choices, onChange, disable
   return (
     <Captioned {...captions}>
       <View>
-        <View aria-hidden style={ANCHOR}>
+        <View aria-hidden testID="select-anchor" style={[ANCHOR, { top: -statusBar, bottom: statusBar }]}>
           <Dropdown
             ref={list}
             accessibilityLabel={captions.label}

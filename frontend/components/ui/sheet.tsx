@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { RoundButton } from './buttons';
-import { COLUMN_WIDTH } from './layout';
+import { FormScrollView } from './form-scroll-view';
+import { useIsWide } from './layout';
 import { Row } from './row';
+import { shieldLastTap, TapShield } from './tap-shield';
 import { FailureSlot } from './toast';
 import { GUTTER, RADIUS, SPACE, makeStyles } from './tokens';
 import { Txt } from './txt';
@@ -15,22 +17,27 @@ const useStyles = makeStyles((colors) => ({
   card: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: COLUMN_WIDTH,
+    zIndex: 1,
     borderTopLeftRadius: RADIUS.xl,
     borderTopRightRadius: RADIUS.xl,
     backgroundColor: colors.card,
   },
+  centred: { justifyContent: 'center' },
+  dialog: { maxWidth: 560, marginBottom: SPACE.huge, borderRadius: RADIUS.xl, overflow: 'hidden' },
   header: { padding: GUTTER, paddingBottom: SPACE.s },
   title: { flex: 1 },
   close: { backgroundColor: colors.inset },
   content: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingTop: SPACE.xs },
 }));
 
-/** A bottom sheet. Render it only while it is open. */
+/** A bottom sheet, or a dialog on a wide screen. Render it only while it is open. */
 export function Sheet({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  // Whatever closed it, a second tap must not reach the page beneath.
+  useEffect(() => shieldLastTap, []);
   return (
     <Modal
       transparent
@@ -40,8 +47,11 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACE.huge }]}>
-        <View style={[styles.card, { zIndex: 1 }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isWide && styles.centred, { paddingTop: insets.top + SPACE.huge }]}
+      >
+        <View style={[styles.card, isWide && styles.dialog]}>
           <Row style={styles.header}>
             <Txt kind="title" role="heading" style={styles.title}>
               {title}
@@ -49,16 +59,13 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
             <RoundButton icon="close" label={t('common.close')} style={styles.close} onPress={onClose} />
           </Row>
           <FailureSlot />
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.xl }]}
-          >
+          <FormScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.xl }]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         </View>
         <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 }

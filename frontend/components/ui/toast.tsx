@@ -20,7 +20,14 @@ function ToastBar({ shown }: { shown: Toast }) {
   const { text, tone, action } = shown;
   useEffect(() => {
     const timer = setTimeout(hideToast, shown.action || shown.tone === 'bad' ? 7000 : 4000);
-    return () => clearTimeout(timer);
+    // A toast that comes with a change of screen moves there. Once it has been seen, it ends with its screen.
+    let seen = false;
+    const seenTimer = setTimeout(() => (seen = true), 50);
+    return () => {
+      clearTimeout(timer);
+      clearTimeout(seenTimer);
+      if (seen && useToastStore.getState().toast === shown) hideToast();
+    };
   }, [shown]);
   const act = () => {
     hideToast();
