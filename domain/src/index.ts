@@ -3,6 +3,7 @@ export * from './catalog';
 export * from './diagram';
 export * from './door';
 export * from './fields';
+export * from './invented-content';
 export * from './order';
 export * from './plain';
 export * from './range';
