@@ -1,3 +1,4 @@
+import { clamp } from '@doors/domain';
 import type { Sharp } from 'sharp';
 import { fromPixels, type PixelSize } from '../pictures/pixels';
 import type { Profile } from './profiles';
@@ -54,8 +55,6 @@ function heightMap(cuts: Cut[], size: PixelSize, scale: number): Float32Array {
   return map;
 }
 
-const limited = (value: number, low: number, high: number) => max(low, min(high, value));
-
 /** How much lighter (above zero) or darker than a flat face the pixel at `at` looks. */
 function toneAt(map: Float32Array, at: number, stride: number): number {
   const corner = map[at] ?? 0;
@@ -63,20 +62,20 @@ function toneAt(map: Float32Array, at: number, stride: number): number {
   const rising = (map[at + 1] ?? 0) - (map[at + stride] ?? 0);
   const here = corner + falling / 2;
   // A square edge is never quite square, and catches the light as a steep chamfer would.
-  const slopeX = limited((falling + rising) / 2, -3, 1.2);
-  const slopeY = limited((falling - rising) / 2, -3, 1.2);
+  const slopeX = clamp((falling + rising) / 2, -3, 1.2);
+  const slopeY = clamp((falling - rising) / 2, -3, 1.2);
   const steepness = slopeX * slopeX + slopeY * slopeY;
   const lit = (1 + slopeX * 0.85 + slopeY * 1.05) / sqrt(1 + steepness) - 1;
 
   let shadow = 0;
   for (let reach = 1; reach < 9; reach += 2) {
     const rise = (map[at - reach * stride - reach + (reach >> 2)] ?? 0) - here;
-    if (rise > 0) shadow += limited(rise / reach - 0.25, 0, 1);
+    if (rise > 0) shadow += clamp(rise / reach - 0.25, 0, 1);
   }
   const around = (map[at - 2] ?? 0) + (map[at + 3] ?? 0) + (map[at - 2 * stride] ?? 0) + (map[at + 3 * stride] ?? 0);
-  const hollow = limited(around / 4 - here, -0.7, 2);
-  const light = lit > 0 ? lit * limited(0.52 - hollow * 1.4, 0, 0.52) : lit * 0.26;
-  return light - min(1, steepness) * 0.04 - shadow * 0.058 - hollow * 0.19 + limited(here * 0.006, -0.05, 0);
+  const hollow = clamp(around / 4 - here, -0.7, 2);
+  const light = lit > 0 ? lit * clamp(0.52 - hollow * 1.4, 0, 0.52) : lit * 0.26;
+  return light - min(1, steepness) * 0.04 - shadow * 0.058 - hollow * 0.19 + clamp(here * 0.006, -0.05, 0);
 }
 
 /**

@@ -1,5 +1,8 @@
+import { HANDLE_ART_MM } from '@doors/domain';
+import type { Sharp } from 'sharp';
+import { fromSvg } from '../pictures/pixels';
 import { keyhole, metalFills, plate, rosette, screw, type Metal, type MetalFills } from './metal';
-import { disc, lifted, path, rect, repeated, stroke } from './svg';
+import { disc, lifted, moved, path, rect, repeated, stroke } from './svg';
 
 const scrollLever = (fills: MetalFills) =>
   path(
@@ -47,3 +50,10 @@ export function handleSvg([shape, metal]: Handle): string {
   const [base, grip] = HANDLES[shape](fills);
   return fills.defs + lifted(2, base) + lifted(8, grip);
 }
+
+/** A handle's layer, at a pixel to the millimetre. */
+export const drawHandle = (handle: Handle): Sharp =>
+  fromSvg(moved(`translate(${HANDLE_ART_MM / 2} ${HANDLE_ART_MM / 2})`, handleSvg(handle)), {
+    width: HANDLE_ART_MM,
+    height: HANDLE_ART_MM,
+  });

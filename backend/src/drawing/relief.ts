@@ -2,10 +2,8 @@ import type { Box } from '@doors/domain';
 import type { Sharp } from 'sharp';
 import { fromSvg, overlayAt, stackOn, toPixels, type PixelSize } from '../pictures/pixels';
 import { carve, type Cut } from './carving';
-import { handleSvg, type Handle } from './handles';
 import { LAYER_PX, LEAF_MM } from './layer';
-import { metalFills } from './metal';
-import { moved, rect, stroke } from './svg';
+import { rect, stroke } from './svg';
 
 export interface Joinery {
   cuts: Cut[];
@@ -27,15 +25,11 @@ export const joint = (outline: string) => stroke(outline, '#000', 1.6, 'stroke-o
 export const tint = ({ x, y, width, height }: Box, amount: number) =>
   rect(x, y, width, height, amount > 0 ? '#FFF8EE' : '#000', `opacity="${Math.abs(amount)}"`);
 
-const HANDLE_AT = { x: 64, y: 1030 };
-
-export function drawRelief({ cuts, marks = '' }: Joinery, handle: Handle): Promise<Sharp> {
+export function drawRelief({ cuts, marks = '' }: Joinery): Promise<Sharp> {
   const { width, height } = LEAF_MM;
   const reveal =
     stroke(`M0 ${height}V0H${width}`, '#000', 20, 'stroke-opacity=".08"') +
     stroke(`M0 ${height}V0H${width}V${height}`, '#000', 7, 'stroke-opacity=".5"') +
     rect(0, height - 7, width, 7, '#0d0905', 'opacity=".8"');
-  const hinges = [190, 1700].map((y) => rect(width - 10, y, 10, 100, metalFills(handle[1]).post, 'rx="3"')).join('');
-  const hardware = moved(`translate(${HANDLE_AT.x} ${HANDLE_AT.y})`, handleSvg(handle)) + hinges;
-  return drawJoinery({ cuts, marks: marks + reveal + hardware }, LEAF_MM);
+  return drawJoinery({ cuts, marks: marks + reveal }, LEAF_MM);
 }

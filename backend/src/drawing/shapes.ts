@@ -1,4 +1,4 @@
-import type { Box } from '@doors/domain';
+import { clamp, type Box } from '@doors/domain';
 
 const { abs, max, min, sqrt, SQRT1_2 } = Math;
 
@@ -40,6 +40,23 @@ export function arched(outline: Outline, rise: number): Outline {
   return trimmed(outline, (px, py) => radius - distance(px - cx, min(0, py - cy)));
 }
 
+/** The ellipse that fills the box. Its `inset` is an estimate that is close near the edge, where mouldings run. */
+export function oval({ x, y, width, height }: Box): Outline {
+  const [rx, ry] = [width / 2, height / 2];
+  const inset = (px: number, py: number) => {
+    const [u, v] = [(px - x - rx) / rx, (py - y - ry) / ry];
+    const reach = distance(u, v);
+    return reach === 0 ? min(rx, ry) : ((1 - reach) * reach) / distance(u / rx, v / ry);
+  };
+  return { x, y, width, height, inset };
+}
+
+/** With half an ellipse for its top, which takes the fraction `rise` of its height. */
+export function ovalTopped(outline: Outline, rise: number): Outline {
+  const top = oval({ ...outline, height: 2 * rise * outline.height });
+  return trimmed(outline, (px, py) => top.inset(px, min(py, top.y + top.height / 2)));
+}
+
 /** With a quarter circle bitten out of each corner. */
 export function notched(outline: Outline, radius: number): Outline {
   const { x, y, width, height } = outline;
@@ -68,7 +85,7 @@ export function bar(x1: number, y1: number, x2: number, y2: number, thickness: n
   return {
     ...oblong(min(x1, x2) - half, min(y1, y2) - half, abs(dx) + thickness, abs(dy) + thickness),
     inset: (px, py) => {
-      const along = max(0, min(1, ((px - x1) * dx + (py - y1) * dy) / (dx * dx + dy * dy)));
+      const along = clamp(((px - x1) * dx + (py - y1) * dy) / (dx * dx + dy * dy), 0, 1);
       return half - distance(px - x1 - along * dx, py - y1 - along * dy);
     },
   };

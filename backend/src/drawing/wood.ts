@@ -1,10 +1,11 @@
+import { clamp } from '@doors/domain';
 import type { Sharp } from 'sharp';
 import { fromPixels, fromSvg, toPixels } from '../pictures/pixels';
 import { LAYER_PX } from './layer';
 import { noiseField, seededBytes } from './noise';
 import { ramp, rect } from './svg';
 
-const { abs, floor, max, min, sqrt } = Math;
+const { abs, floor, sqrt } = Math;
 
 /** How a veneer was cut from the log. Each figure is a weight on one part of the grain. */
 export const FIGURES = {
@@ -60,7 +61,7 @@ export async function drawWood(seed: string, figure: Figure, tones: readonly str
         signed(bands, at) * cut.bands +
         signed(streaks, at + floor(sway * 7)) * cut.streaks +
         signed(pores, at) * cut.pores;
-      pixels[at] = palette[max(0, min(255, floor(tone * 255)))] ?? 0;
+      pixels[at] = palette[clamp(floor(tone * 255), 0, 255)] ?? 0;
     }
   }
   return fromPixels({ data, raw: { width, height, channels: 4 } }).removeAlpha();

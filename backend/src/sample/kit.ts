@@ -1,6 +1,9 @@
 import type { DoorModel, DoorOption, Language } from '@doors/domain';
 import type { ReadMedia } from '../pictures/door-picture';
 
+/** The domain's functions take stored records. The server stamps the real time later. */
+export const UNSTAMPED = new Date(0).toISOString();
+
 /** Stores a file and returns its URL. */
 export type SaveMedia = (bytes: Buffer, extension: 'webp' | 'pdf') => Promise<string>;
 

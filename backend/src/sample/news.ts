@@ -1,5 +1,5 @@
-import { drawDoor, indexById, type DraftLists } from '@doors/domain';
-import { layerOverlays } from '../pictures/door-picture';
+import { indexById, type DraftLists } from '@doors/domain';
+import { doorOverlays } from '../pictures/door-picture';
 import { fromSvg } from '../pictures/pixels';
 import { stageDoor } from '../pictures/placement';
 import { casingShadowSvg } from '../pictures/room';
@@ -119,9 +119,7 @@ async function paintCover({ modelIds, isClose, ...interior }: Cover, { models, o
   const room = doors.map(
     ({ staging }, at) => (at === 0 ? interiorSvg(staging, interior) : '') + casingShadowSvg(staging),
   );
-  const layers = await Promise.all(
-    doors.map(({ look, staging }) => layerOverlays(drawDoor(look).layers, readMedia, staging)),
-  );
+  const layers = await Promise.all(doors.map(({ look, staging }) => doorOverlays(look, readMedia, staging)));
   return encodePicture(fromSvg(room.join(''), COVER).composite(layers.flat()));
 }
 

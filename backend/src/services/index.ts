@@ -8,6 +8,7 @@ import { feedbackService, type FeedbackService } from './feedback';
 import { MailWorker } from './mail/worker';
 import { mediaStore, type MediaStore } from './media';
 import { orderService, type OrderService } from './orders';
+import { stockService, type StockService } from './stock';
 
 export interface Services {
   config: ServerConfig;
@@ -17,6 +18,7 @@ export interface Services {
   meta: Meta;
   catalog: CatalogService;
   media: MediaStore;
+  stock: StockService;
   orders: OrderService;
   feedback: FeedbackService;
   mail: MailWorker;
@@ -33,6 +35,7 @@ interface Overrides {
 export function openServices(config: ServerConfig, { databaseFile, log = console.log }: Overrides = {}): Services {
   mkdirSync(config.dataFolder, { recursive: true, mode: 0o700 });
   const db = connect(databaseFile ?? path.join(config.dataFolder, DATABASE_FILE));
+  const meta = metaTable(db);
   const catalog = new CatalogService(db);
   const mail = new MailWorker(db, log);
   const wakeMail = () => mail.wake();
@@ -40,9 +43,10 @@ export function openServices(config: ServerConfig, { databaseFile, log = console
     config,
     log,
     db,
-    meta: metaTable(db),
+    meta,
     catalog,
     media: mediaStore(config.dataFolder),
+    stock: stockService(meta, config.dataFolder),
     orders: orderService(db, catalog, wakeMail),
     feedback: feedbackService(db, catalog, wakeMail),
     mail,

@@ -1,7 +1,7 @@
 import { mediaUrl } from '@doors/domain';
 import { createHash, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rename, rm, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export const MEDIA_FOLDER = 'media';
@@ -20,7 +20,14 @@ export async function syncToDisk(target: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
-/** Files named by their content. None is ever changed or removed, since orders and phones refer to them for good. */
+/** False if there is no such file. */
+const touch = (file: string) =>
+  utimes(file, new Date(), new Date()).then(
+    () => true,
+    () => false,
+  );
+
+/** Files named by their content, so none ever changes. */
 export function mediaStore(dataFolder: string) {
   const folder = path.join(dataFolder, MEDIA_FOLDER);
   const fileOf = (url: string) => path.join(folder, path.basename(mediaUrl.parse(url)));
@@ -28,7 +35,8 @@ export function mediaStore(dataFolder: string) {
   /** Gives the file's URL once it is on the disk, whole. */
   async function saveMedia(bytes: Buffer, extension: MediaExtension): Promise<string> {
     const url = `/media/${createHash('sha256').update(bytes).digest('hex').slice(0, 20)}.${extension}`;
-    if (existsSync(fileOf(url))) return url;
+    // An unused file is removed by its age, which storing it again starts afresh.
+    if (await touch(fileOf(url))) return url;
     await mkdir(folder, { recursive: true });
     const partial = path.join(folder, `.${randomUUID()}`);
     try {

@@ -26,6 +26,7 @@ export function adminRoutes(services: Services): Router {
 
   const table: RouteTable = {
     '/session': { get: answerWith(() => ({ signedIn: true })), delete: signOut },
+    '/stock': { get: answerWith(services.stock.art) },
     ...catalogRoutes(services),
     ...artRoutes(services),
     ...inboxRoutes(services),

@@ -2,13 +2,19 @@ import type { SampleCollection } from './sample-collection';
 
 export const CLASSIC_COLLECTIONS = {
   petersburg: {
-    name: 'Petersburg',
-    series: ['Neva', 1],
+    name: { en: 'Petersburg', ru: 'Петербург' },
+    series: [{ en: 'Neva', ru: 'Нева' }, 1],
     style: 'classic',
     prices: { min: 10_500, max: 25_500 },
     making: [
-      'The Petersburg collection is built on a finger-jointed pine frame that stays true through damp autumns and heated winters.',
-      'Like every Petersburg door, it takes its proportions from the city’s old apartment houses and is finished on all six sides.',
+      {
+        en: 'The Petersburg collection is built on a finger-jointed pine frame that stays true through damp autumns and heated winters.',
+        ru: 'Каркас дверей коллекции «Петербург» собран из сращённого бруса сосны: его не ведёт ни сырой осенью, ни в отопительный сезон.',
+      },
+      {
+        en: 'Like every Petersburg door, it takes its proportions from the city’s old apartment houses and is finished on all six sides.',
+        ru: 'Как и вся коллекция «Петербург», дверь наследует пропорции доходных домов и отделана со всех сторон, включая торцы.',
+      },
     ],
     leaves: [
       'twoPanel',
@@ -27,41 +33,20 @@ export const CLASSIC_COLLECTIONS = {
     decors: ['gold-line', 'silver-line', 'meander'],
     glasses: ['satin', 'clear', 'bronze', 'diamond', 'iris', 'tulips', 'harlequin', 'rain'],
   },
-  sevilla: {
-    name: 'Sevilla',
-    series: ['Verona', 2],
-    style: 'classic',
-    isPremium: true,
-    prices: { min: 41_000, max: 80_500 },
-    making: [
-      'Sevilla doors are made in Spain from solid fine wood, with veneers matched leaf by leaf and seven coats of lacquer.',
-      'It is made in Spain for the Sevilla collection, from fine wood that is seasoned for two years before it is cut.',
-    ],
-    leaves: [
-      'halfLight',
-      'medallion',
-      'palaceLight',
-      'palace',
-      'tallLight',
-      'archPanel',
-      'marginLight',
-      'diamond',
-      'threePanel',
-      'sixLight',
-    ],
-    colors: ['walnut', 'mahogany', 'cherry', 'oak', 'ivory', 'chestnut', 'olive', 'ash', 'beech', 'ebony', 'white'],
-    casings: ['fluted', 'ogee', 'cornice', 'round', 'flat'],
-    decors: ['gold-line', 'marquetry', 'scrolls', 'meander'],
-    glasses: ['iris', 'satin', 'peacock', 'bronze', 'vine', 'rose', 'tulips', 'lotus', 'alhambra', 'diamond', 'clear'],
-  },
   provence: {
-    name: 'Provence',
-    series: ['Arles', 3],
+    name: { en: 'Provence', ru: 'Прованс' },
+    series: [{ en: 'Arles', ru: 'Арль' }, 3],
     style: 'classic',
     prices: { min: 12_800, max: 27_800 },
     making: [
-      'Provence doors are brushed with soft, chalky enamels and sealed so that they wipe clean.',
-      'It is part of Provence, a country collection with eased edges and a solid birch frame.',
+      {
+        en: 'Provence doors are brushed with soft, chalky enamels and sealed so that they wipe clean.',
+        ru: 'Двери «Прованс» окрашены мягкими меловыми эмалями и покрыты защитным лаком, поэтому их легко мыть.',
+      },
+      {
+        en: 'It is part of Provence, a country collection with eased edges and a solid birch frame.',
+        ru: 'Модель из коллекции «Прованс»: загородный стиль, скруглённые кромки и каркас из массива берёзы.',
+      },
     ],
     leaves: [
       'sixLight',
@@ -81,13 +66,19 @@ export const CLASSIC_COLLECTIONS = {
     glasses: ['clear', 'rain', 'linen', 'harlequin', 'tulips', 'rose', 'vine', 'satin', 'milk'],
   },
   imperial: {
-    name: 'Imperial',
-    series: ['Pavlovsk', 1],
+    name: { en: 'Imperial', ru: 'Империал' },
+    series: [{ en: 'Pavlovsk', ru: 'Павловск' }, 1],
     style: 'classic',
     prices: { min: 24_000, max: 47_000 },
     making: [
-      'Imperial doors are 44 mm thick, with a solid core that shuts out the sound of the next room.',
-      'It belongs to Imperial, whose mouldings are drawn from the palaces around St. Petersburg and sanded between coats.',
+      {
+        en: 'Imperial doors are 44 mm thick, with a solid core that shuts out the sound of the next room.',
+        ru: 'Полотно «Империал» толщиной 44 мм со сплошным заполнением не пропускает шум из соседней комнаты.',
+      },
+      {
+        en: 'It belongs to Imperial, whose mouldings are drawn from the palaces around St. Petersburg and sanded between coats.',
+        ru: 'Профили коллекции «Империал» взяты из дворцов петербургских пригородов, а каждый слой эмали отшлифован.',
+      },
     ],
     leaves: [
       'palace',
@@ -106,41 +97,20 @@ export const CLASSIC_COLLECTIONS = {
     decors: ['scrolls', 'gold-line', 'meander', 'silver-line'],
     glasses: ['diamond', 'rose', 'lotus', 'peacock', 'iris', 'satin', 'bronze', 'clear'],
   },
-  toledo: {
-    name: 'Toledo',
-    series: ['Castilla', 1],
-    style: 'classic',
-    isPremium: true,
-    prices: { min: 62_000, max: 144_000 },
-    making: [
-      'Toledo doors are made in Spain from solid fine wood, joined with mortise and tenon and finished in wax.',
-      'It is made in Spain for the Toledo collection, where fine wood is carved deep and left with its grain open.',
-    ],
-    leaves: [
-      'stars',
-      'tallLight',
-      'coffered',
-      'boarded',
-      'halfLight',
-      'diamond',
-      'sixPanel',
-      'palaceLight',
-      'medallion',
-      'marginLight',
-    ],
-    colors: ['chestnut', 'honey-oak', 'walnut', 'smoked-oak', 'olive', 'cherry', 'teak', 'mahogany', 'beech'],
-    casings: ['stepped', 'bevel', 'cornice', 'flat'],
-    decors: ['marquetry', 'scrolls'],
-    glasses: ['bronze', 'alhambra', 'vine', 'sunrise', 'harlequin', 'rain', 'peacock', 'satin'],
-  },
   moderne: {
-    name: 'Moderne',
-    series: ['Vitrail', 1],
+    name: { en: 'Moderne', ru: 'Модерн' },
+    series: [{ en: 'Vitrail', ru: 'Витраж' }, 1],
     style: 'classic',
     prices: { min: 19_500, max: 39_500 },
     making: [
-      'The Moderne collection recalls the Art Nouveau houses of the Petrograd Side, in warm finishes over solid alder.',
-      'It comes from Moderne, a collection with a solid alder frame stiff enough to carry leaded glass.',
+      {
+        en: 'The Moderne collection recalls the Art Nouveau houses of the Petrograd Side, in warm finishes over solid alder.',
+        ru: 'Коллекция «Модерн» напоминает о домах Петроградской стороны: тёплые тона отделки по массиву ольхи.',
+      },
+      {
+        en: 'It comes from Moderne, a collection with a solid alder frame stiff enough to carry leaded glass.',
+        ru: 'У дверей коллекции «Модерн» жёсткий каркас из массива ольхи, рассчитанный на вес паечного витража.',
+      },
     ],
     leaves: [
       'tallLight',
@@ -172,13 +142,19 @@ export const CLASSIC_COLLECTIONS = {
     ],
   },
   manor: {
-    name: 'Manor',
-    series: ['Oxford', 1],
+    name: { en: 'Manor', ru: 'Усадьба' },
+    series: [{ en: 'Oxford', ru: 'Оксфорд' }, 1],
     style: 'classic',
     prices: { min: 17_000, max: 34_000 },
     making: [
-      'Manor doors follow English patterns, with floating panels that move with the seasons and never split.',
-      'It is part of the Manor collection, heavy and quiet, with a solid timber frame and a soft sheen.',
+      {
+        en: 'Manor doors follow English patterns, with floating panels that move with the seasons and never split.',
+        ru: 'Двери «Усадьба» сделаны по английским образцам: плавающие филёнки не трескаются при перепадах влажности.',
+      },
+      {
+        en: 'It is part of the Manor collection, heavy and quiet, with a solid timber frame and a soft sheen.',
+        ru: 'Модель из коллекции «Усадьба»: тяжёлая и тихая, с каркасом из массива и шелковистым блеском.',
+      },
     ],
     leaves: [
       'fourPanel',

@@ -1,46 +1,51 @@
 import { cutAll } from '../../drawing/carving';
+import { across, STILE_JOINTS } from '../../drawing/leaf';
 import { PROFILES } from '../../drawing/profiles';
-import { joint } from '../../drawing/relief';
 import { arched, bar, cells, circle, inside, lozenge, notched, oblong, outside, star } from '../../drawing/shapes';
 import { times } from '../../drawing/svg';
+import { STOCK_LEAVES } from '../../stock/leaves';
 import { FRAMED, type LeafDesign } from './leaf-design';
 
 const { raised, smallRaised, bolection, applied, coffer, groove, stud } = PROFILES;
-
-/** A panel that spans the leaf between its stiles. */
-export const across = (top: number, bottom: number) => oblong(130, top, 540, bottom - top);
-export const STILE_JOINTS = joint('M128 0V2000M672 0V2000');
 
 const boarded = arched(across(130, 1820), 130);
 
 export const CLASSIC_LEAVES = {
   twoPanel: {
-    about: 'A tall raised panel stands over a short one, each framed by a soft ogee moulding.',
+    ...STOCK_LEAVES.twoPanel,
+    about: {
+      en: 'A tall raised panel stands over a short one, each framed by a soft ogee moulding.',
+      ru: 'Высокая объёмная филёнка над короткой, обе в обрамлении мягкого фигурного профиля.',
+    },
     handle: ['scroll', 'brass'],
     labour: 0.1,
     decorAreas: FRAMED,
-    cuts: cutAll(raised, across(130, 1190), across(1320, 1820)),
-    marks: STILE_JOINTS,
   },
   threePanel: {
-    about: 'Three raised panels, with a narrow one at the waist, give it the proportions of an old apartment door.',
+    ...STOCK_LEAVES.threePanel,
+    about: {
+      en: 'Three raised panels, with a narrow one at the waist, give it the proportions of an old apartment door.',
+      ru: 'Три объёмные филёнки с узкой посередине повторяют пропорции дверей старого фонда.',
+    },
     handle: ['scroll', 'bronze'],
     labour: 0.25,
     decorAreas: FRAMED,
-    cuts: [...cutAll(raised, across(130, 1010), across(1390, 1820)), ...cutAll(smallRaised, across(1105, 1295))],
-    marks: STILE_JOINTS,
   },
   archPanel: {
-    about: 'The upper panel rises into a gentle arch, which makes a low ceiling seem higher.',
+    ...STOCK_LEAVES.archPanel,
+    about: {
+      en: 'The upper panel rises into a gentle arch, which makes a low ceiling seem higher.',
+      ru: 'Верхняя филёнка завершается пологой аркой, и невысокий потолок кажется выше.',
+    },
     handle: ['scroll', 'brass'],
     labour: 0.35,
     decorAreas: FRAMED,
-    cuts: cutAll(raised, arched(across(125, 1190), 110), across(1320, 1820)),
-    marks: STILE_JOINTS,
   },
   fourPanel: {
-    about:
-      'Two long panels over two short ones, with a broad lock rail and a turned knob, follow the Victorian pattern.',
+    about: {
+      en: 'Two long panels over two short ones, with a broad lock rail and a turned knob, follow the Victorian pattern.',
+      ru: 'Две длинные филёнки над двумя короткими, широкий средник и круглая ручка — по викторианскому образцу.',
+    },
     handle: ['knob', 'brass'],
     labour: 0.3,
     decorAreas: FRAMED,
@@ -48,7 +53,10 @@ export const CLASSIC_LEAVES = {
     marks: STILE_JOINTS,
   },
   sixPanel: {
-    about: 'Six fielded panels in three pairs follow the Georgian pattern, at home in a hall or a study.',
+    about: {
+      en: 'Six fielded panels in three pairs follow the Georgian pattern, at home in a hall or a study.',
+      ru: 'Шесть филёнок в три ряда, в георгианском стиле: дверь для холла или кабинета.',
+    },
     handle: ['rod', 'nickel'],
     labour: 0.4,
     decorAreas: FRAMED,
@@ -58,7 +66,10 @@ export const CLASSIC_LEAVES = {
     marks: STILE_JOINTS,
   },
   medallion: {
-    about: 'A round medallion sits between two panels whose edges curve to follow it, in the Empire manner.',
+    about: {
+      en: 'A round medallion sits between two panels whose edges curve to follow it, in the Empire manner.',
+      ru: 'Круглый медальон между двумя фигурными филёнками, в духе ампира.',
+    },
     handle: ['backplate', 'brass'],
     labour: 0.8,
     decorAreas: FRAMED,
@@ -69,7 +80,10 @@ export const CLASSIC_LEAVES = {
     ],
   },
   palace: {
-    about: 'Deep mouldings stand proud of the frame and turn inwards at every corner, as on palace doors.',
+    about: {
+      en: 'Deep mouldings stand proud of the frame and turn inwards at every corner, as on palace doors.',
+      ru: 'Высокий багет выступает над полотном и изгибается в каждом углу, как на дворцовых дверях.',
+    },
     handle: ['backplate', 'brass'],
     labour: 0.9,
     decorAreas: FRAMED,
@@ -80,7 +94,10 @@ export const CLASSIC_LEAVES = {
     ],
   },
   parisian: {
-    about: 'Slim double mouldings are laid on a smooth leaf, to match the wall panelling of a Paris flat.',
+    about: {
+      en: 'Slim double mouldings are laid on a smooth leaf, to match the wall panelling of a Paris flat.',
+      ru: 'Тонкий двойной багет на гладком полотне перекликается со стеновыми панелями парижских квартир.',
+    },
     handle: ['knurled', 'brass'],
     labour: 0.3,
     decorAreas: FRAMED,
@@ -90,7 +107,10 @@ export const CLASSIC_LEAVES = {
     ],
   },
   coffered: {
-    about: 'Ten deep coffers with faceted centres cover the leaf, after the doors of Castilian town houses.',
+    about: {
+      en: 'Ten deep coffers with faceted centres cover the leaf, after the doors of Castilian town houses.',
+      ru: 'Десять глубоких кессонов с гранёной серединой, как на дверях кастильских особняков.',
+    },
     handle: ['backplate', 'black'],
     labour: 0.75,
     decorAreas: FRAMED,
@@ -98,7 +118,10 @@ export const CLASSIC_LEAVES = {
     marks: STILE_JOINTS,
   },
   diamond: {
-    about: 'A long carved diamond fills the upper panel, and a smaller one answers it below.',
+    about: {
+      en: 'A long carved diamond fills the upper panel, and a smaller one answers it below.',
+      ru: 'В верхней филёнке вырезан вытянутый ромб, в нижней ему вторит ромб поменьше.',
+    },
     handle: ['backplate', 'bronze'],
     labour: 0.6,
     decorAreas: FRAMED,
@@ -109,7 +132,10 @@ export const CLASSIC_LEAVES = {
     marks: STILE_JOINTS,
   },
   stars: {
-    about: 'Three square panels each hold a carved eight-pointed star, a motif of Mudéjar joinery.',
+    about: {
+      en: 'Three square panels each hold a carved eight-pointed star, a motif of Mudéjar joinery.',
+      ru: 'В каждой из трёх квадратных филёнок — резная восьмиконечная звезда, мотив стиля мудехар.',
+    },
     handle: ['backplate', 'black'],
     labour: 1,
     decorAreas: FRAMED,
@@ -121,7 +147,10 @@ export const CLASSIC_LEAVES = {
     marks: STILE_JOINTS,
   },
   boarded: {
-    about: 'Upright boards are set under an arched rail and held by rows of studs, as in a country house.',
+    about: {
+      en: 'Upright boards are set under an arched rail and held by rows of studs, as in a country house.',
+      ru: 'Вертикальные доски под аркой скреплены рядами клёпок, как в загородном доме.',
+    },
     handle: ['scroll', 'black'],
     labour: 0.45,
     decorAreas: FRAMED,

@@ -1,3 +1,4 @@
+import type { Translated } from '@doors/domain';
 import { fromSvg } from '../../pictures/pixels';
 import { LAYER_PX, LEAF_MM } from '../../drawing/layer';
 import { disc, mirrored, moved, path, rect, repeated, stroke } from '../../drawing/svg';
@@ -11,7 +12,7 @@ const sheen = (id: string, bright: string, dull: string) =>
 const GOLD = 'url(#gold)';
 const STEEL = 'url(#steel)';
 
-function decor(name: string, priceDelta: number, area: DecorArea, art: string): SampleOption & { area: DecorArea } {
+function decor(name: Translated, priceDelta: number, area: DecorArea, art: string): SampleOption & { area: DecorArea } {
   // A dark edge keeps pale metal visible on a pale finish.
   const edge = moved('translate(1 1.4)', art.replaceAll(GOLD, '#3a28087a').replaceAll(STEEL, '#14181c80'));
   const metals = sheen('gold', '#E3C06E', '#AE8433') + sheen('steel', '#DDE1E5', '#8E969E');
@@ -55,22 +56,32 @@ const quarterSun = (rays: number, length: number) =>
 const fan = quarterSun(9, 640) + moved('translate(800 2000) rotate(180)', quarterSun(9, 720));
 
 export const DECORS = {
-  'gold-line': decor('Gold line', 2400, 'border', stroke(frame(44), GOLD, 6) + stroke(frame(60), GOLD, 2.5)),
+  'gold-line': decor(
+    { en: 'Gold line', ru: 'Кант золото' },
+    2400,
+    'border',
+    stroke(frame(44), GOLD, 6) + stroke(frame(60), GOLD, 2.5),
+  ),
   'silver-line': decor(
-    'Silver line',
+    { en: 'Silver line', ru: 'Кант серебро' },
     2100,
     'border',
     fourCorners(stroke('M400 46H92A46 46 0 0 1 46 92V990', STEEL, 6) + disc(50, 50, 9, STEEL)),
   ),
-  marquetry: decor('Marquetry', 6800, 'border', marquetry),
-  meander: decor('Meander', 3900, 'border', meander),
-  scrolls: decor('Scrolls', 5600, 'border', scrolls),
-  'brass-strips': decor('Brass strips', 1900, 'stile', rect(706, 0, 12, 2000, GOLD) + rect(736, 0, 6, 2000, GOLD)),
+  marquetry: decor({ en: 'Marquetry', ru: 'Маркетри' }, 6800, 'border', marquetry),
+  meander: decor({ en: 'Meander', ru: 'Меандр' }, 3900, 'border', meander),
+  scrolls: decor({ en: 'Scrolls', ru: 'Вензели' }, 5600, 'border', scrolls),
+  'brass-strips': decor(
+    { en: 'Brass strips', ru: 'Молдинг латунь' },
+    1900,
+    'stile',
+    rect(706, 0, 12, 2000, GOLD) + rect(736, 0, 6, 2000, GOLD),
+  ),
   'steel-bars': decor(
-    'Steel bars',
+    { en: 'Steel bars', ru: 'Молдинг сталь' },
     1600,
     'face',
     repeated(4, (at) => rect(0, 340 + at * 420, 800, 10, STEEL) + rect(0, 376 + at * 420, 800, 10, STEEL)),
   ),
-  sunburst: decor('Sunburst', 4800, 'face', fan),
+  sunburst: decor({ en: 'Sunburst', ru: 'Лучи' }, 4800, 'face', fan),
 };

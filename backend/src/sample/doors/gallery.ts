@@ -1,5 +1,4 @@
 import {
-  drawDoor,
   lookOf,
   reconcileDoor,
   type CatalogIndex,
@@ -7,7 +6,7 @@ import {
   type DoorLook,
   type DoorModel,
 } from '@doors/domain';
-import { layerOverlays } from '../../pictures/door-picture';
+import { doorOverlays } from '../../pictures/door-picture';
 import { fromPixels, fromSvg, overlayAt, pixelCache, toPixels } from '../../pictures/pixels';
 import { stageDoor, type Staging } from '../../pictures/placement';
 import { casingShadowSvg, roomSvg } from '../../pictures/room';
@@ -74,7 +73,7 @@ async function paintShots(shots: Shot[], cacheSize: number, { readMedia, saveMed
         );
         return pasteAll(room, [overlayAt(await toPixels(fromSvg(casingShadowSvg(staging), staging.size)))]);
       }),
-      layerOverlays(drawDoor(look).layers, readMedia, staging, layers),
+      doorOverlays(look, readMedia, staging, layers),
     ]);
     urls[at] = await saveMedia(await encodePicture(fromPixels(pasteAll(backdrop, door))), 'webp');
   });

@@ -1,17 +1,13 @@
-import { cutAll, type Cut } from '../../drawing/carving';
-import { PROFILES, type Profile } from '../../drawing/profiles';
-import { joint, tint } from '../../drawing/relief';
-import { bar, cells, notched, oblong, type Outline } from '../../drawing/shapes';
+import { cutAll } from '../../drawing/carving';
+import { across, glazed, STILE_JOINTS } from '../../drawing/leaf';
+import { PROFILES } from '../../drawing/profiles';
+import { tint } from '../../drawing/relief';
+import { cells, notched, oblong, type Outline } from '../../drawing/shapes';
 import { times } from '../../drawing/svg';
-import { across, STILE_JOINTS } from './classic-leaves';
-import { FRAMED, type GlassRoom, type LeafDesign } from './leaf-design';
+import { STOCK_LEAVES } from '../../stock/leaves';
+import { FRAMED, type LeafDesign } from './leaf-design';
 
-const { raised, smallRaised, bolection, applied, glazingBead, glazingBar, glazingEdge, groove, shaker } = PROFILES;
-
-const glazed = (room: GlassRoom, bead: Profile, panes: Outline[], ...otherCuts: Cut[][]) => ({
-  glazing: { panes, room },
-  cuts: [cutAll(bead, ...panes), ...otherCuts].flat(),
-});
+const { raised, smallRaised, bolection, applied, glazingBead, glazingBar, glazingEdge, shaker } = PROFILES;
 
 /** Panes of the given widths and heights, with bars between them. */
 function unevenPanes(x: number, y: number, widths: number[], heights: number[], barMm: number): Outline[] {
@@ -23,28 +19,38 @@ function unevenPanes(x: number, y: number, widths: number[], heights: number[], 
 
 export const GLAZED_LEAVES = {
   halfLight: {
-    about: 'One large pane in a moulded frame stands over a raised panel, and shows stained glass at its best.',
+    ...STOCK_LEAVES.halfLight,
+    about: {
+      en: 'One large pane in a moulded frame stands over a raised panel, and shows stained glass at its best.',
+      ru: 'Большое стекло в фигурном штапике над объёмной филёнкой — лучшая рама для витража.',
+    },
     handle: ['scroll', 'brass'],
     labour: 0.2,
     decorAreas: FRAMED,
-    ...glazed('picture', glazingBead, [oblong(166, 166, 468, 990)], cutAll(raised, across(1320, 1820))),
-    marks: STILE_JOINTS,
+    glassRoom: 'picture',
   },
   tallLight: {
-    about: 'A tall pane reaches well below the handle, with one low panel under it to take the knocks.',
+    about: {
+      en: 'A tall pane reaches well below the handle, with one low panel under it to take the knocks.',
+      ru: 'Высокое стекло опускается заметно ниже ручки, а случайные удары принимает низкая филёнка.',
+    },
     handle: ['scroll', 'bronze'],
     labour: 0.45,
     decorAreas: FRAMED,
-    ...glazed('picture', glazingBead, [oblong(166, 166, 468, 1200)], cutAll(smallRaised, across(1510, 1830))),
+    glassRoom: 'picture',
+    ...glazed(glazingBead, [oblong(166, 166, 468, 1200)], cutAll(smallRaised, across(1510, 1830))),
     marks: STILE_JOINTS,
   },
   palaceLight: {
-    about: 'A framed pane, a slim frieze and a deeply moulded lower panel make a door for a drawing room.',
+    about: {
+      en: 'A framed pane, a slim frieze and a deeply moulded lower panel make a door for a drawing room.',
+      ru: 'Стекло в багете, узкий фриз и нижняя филёнка с глубоким профилем: дверь для парадной гостиной.',
+    },
     handle: ['backplate', 'brass'],
     labour: 0.95,
     decorAreas: FRAMED,
+    glassRoom: 'picture',
     ...glazed(
-      'picture',
       glazingBead,
       [oblong(166, 161, 468, 900)],
       cutAll(applied, across(1165, 1310)),
@@ -52,28 +58,38 @@ export const GLAZED_LEAVES = {
     ),
   },
   sixLight: {
-    about: 'Six panes between slim bars carry daylight into a hall, while the panel below keeps it private.',
+    ...STOCK_LEAVES.sixLight,
+    about: {
+      en: 'Six panes between slim bars carry daylight into a hall, while the panel below keeps it private.',
+      ru: 'Шесть стёкол в тонком переплёте пропускают свет в коридор, а низ закрыт глухой филёнкой.',
+    },
     handle: ['knob', 'brass'],
     labour: 0.5,
     decorAreas: FRAMED,
-    ...glazed('sheet', glazingBar, cells(oblong(141, 141, 518, 1040), 2, 3, 28), cutAll(raised, across(1320, 1820))),
-    marks: STILE_JOINTS,
+    glassRoom: 'sheet',
   },
   french: {
-    about: 'Fifteen panes run from the top rail to the bottom one, in the manner of a French window.',
+    about: {
+      en: 'Fifteen panes run from the top rail to the bottom one, in the manner of a French window.',
+      ru: 'Пятнадцать стёкол во всю высоту полотна, как во французском окне.',
+    },
     handle: ['scroll', 'nickel'],
     labour: 0.7,
     decorAreas: FRAMED,
-    ...glazed('sheet', glazingBar, cells(oblong(141, 141, 518, 1640), 3, 5, 26)),
+    glassRoom: 'sheet',
+    ...glazed(glazingBar, cells(oblong(141, 141, 518, 1640), 3, 5, 26)),
     marks: STILE_JOINTS,
   },
   marginLight: {
-    about: 'A wide centre pane is bordered by eight narrow ones, over a pair of raised panels.',
+    about: {
+      en: 'A wide centre pane is bordered by eight narrow ones, over a pair of raised panels.',
+      ru: 'Широкое стекло окаймляют восемь узких, а под ними — пара объёмных филёнок.',
+    },
     handle: ['knob', 'bronze'],
     labour: 0.65,
     decorAreas: FRAMED,
+    glassRoom: 'sheet',
     ...glazed(
-      'sheet',
       glazingBar,
       unevenPanes(141, 141, [72, 326, 72], [72, 820, 72], 24),
       cutAll(smallRaised, ...cells(across(1310, 1820), 2, 1, 90)),
@@ -81,70 +97,90 @@ export const GLAZED_LEAVES = {
     marks: STILE_JOINTS,
   },
   shakerLight: {
-    about: 'A square-edged frame holds one clear-cut pane above a flat panel, with no moulding at all.',
+    about: {
+      en: 'A square-edged frame holds one clear-cut pane above a flat panel, with no moulding at all.',
+      ru: 'Прямая обвязка без багета, одно стекло и плоская филёнка под ним.',
+    },
     handle: ['rod', 'black'],
     labour: 0.45,
     decorAreas: FRAMED,
-    ...glazed('picture', glazingEdge, [oblong(135, 135, 530, 1100)], cutAll(shaker, across(1360, 1830))),
+    glassRoom: 'picture',
+    ...glazed(glazingEdge, [oblong(135, 135, 530, 1100)], cutAll(shaker, across(1360, 1830))),
     marks: STILE_JOINTS,
   },
   sideStrip: {
-    about: 'A ribbon of glass runs nearly the full height of the leaf, met by four fine horizontal grooves.',
+    ...STOCK_LEAVES.sideStrip,
+    about: {
+      en: 'A ribbon of glass runs nearly the full height of the leaf, met by four fine horizontal grooves.',
+      ru: 'Узкая полоса стекла идёт почти во всю высоту, к ней подходят четыре тонкие линии фрезеровки.',
+    },
     handle: ['square', 'black'],
     labour: 0.3,
     decorAreas: ['stile'],
-    ...glazed(
-      'strip',
-      glazingEdge,
-      [oblong(540, 110, 110, 1780)],
-      cutAll(groove, ...times(4, (at) => bar(-10, 466 + at * 356, 534, 466 + at * 356, 7))),
-    ),
+    glassRoom: 'strip',
   },
   fourLight: {
-    about: 'Four wide panes are stacked between plain rails, so that a windowless room borrows light.',
+    about: {
+      en: 'Four wide panes are stacked between plain rails, so that a windowless room borrows light.',
+      ru: 'Четыре широких стекла между гладкими царгами дают свет помещению без окон.',
+    },
     handle: ['knurled', 'brass'],
     labour: 0.55,
     decorAreas: FRAMED,
-    ...glazed('sheet', glazingEdge, cells(oblong(140, 140, 520, 1690), 1, 4, 56)),
+    glassRoom: 'sheet',
+    ...glazed(glazingEdge, cells(oblong(140, 140, 520, 1690), 1, 4, 56)),
     marks: STILE_JOINTS,
   },
   slits: {
-    about: 'Five slits of glass part the broad cross-boards: enough to see that a light is on, and no more.',
+    about: {
+      en: 'Five slits of glass part the broad cross-boards: enough to see that a light is on, and no more.',
+      ru: 'Пять узких стеклянных вставок между широкими царгами: видно лишь, что в комнате горит свет.',
+    },
     handle: ['rod', 'nickel'],
     labour: 0.25,
     decorAreas: FRAMED,
+    glassRoom: 'strip',
     ...glazed(
-      'strip',
       glazingEdge,
       times(5, (at) => oblong(130, 300 + at * 335, 540, 44)),
     ),
     marks: STILE_JOINTS + tint(oblong(0, 0, 128, 2000), -0.04) + tint(oblong(672, 0, 128, 2000), -0.04),
   },
   fullLight: {
-    about: 'A single sheet of glass fills a narrow frame from top to bottom, so two rooms read as one.',
+    ...STOCK_LEAVES.fullLight,
+    about: {
+      en: 'A single sheet of glass fills a narrow frame from top to bottom, so two rooms read as one.',
+      ru: 'Цельное стекло в узкой обвязке занимает всё полотно и зрительно объединяет две комнаты.',
+    },
     handle: ['square', 'nickel'],
     labour: 0.7,
     decorAreas: FRAMED,
-    ...glazed('sheet', glazingEdge, [oblong(125, 125, 550, 1720)]),
-    marks: joint('M0 0L122 122M800 0L678 122M122 1848V2000M678 1848V2000'),
+    glassRoom: 'sheet',
   },
   workshop: {
-    about: 'Thin bars divide the glass off centre, like the steel partitions of an old workshop.',
+    about: {
+      en: 'Thin bars divide the glass off centre, like the steel partitions of an old workshop.',
+      ru: 'Тонкая асимметричная раскладка напоминает стальные перегородки старых мастерских.',
+    },
     handle: ['square', 'black'],
     labour: 0.85,
     decorAreas: [],
+    glassRoom: 'sheet',
     ...glazed(
-      'sheet',
       glazingEdge,
       unevenPanes(110, 90, [400, 168], [330, 640, 400], 22),
       cutAll(shaker, oblong(108, 1570, 594, 320)),
     ),
   },
   squares: {
-    about: 'Four small square windows climb the middle of an otherwise smooth leaf.',
+    about: {
+      en: 'Four small square windows climb the middle of an otherwise smooth leaf.',
+      ru: 'Четыре квадратных окошка идут по центру гладкого полотна.',
+    },
     handle: ['square', 'nickel'],
     labour: 0.35,
     decorAreas: FRAMED,
-    ...glazed('strip', glazingBar, cells(oblong(295, 250, 210, 1470), 1, 4, 210)),
+    glassRoom: 'strip',
+    ...glazed(glazingBar, cells(oblong(295, 250, 210, 1470), 1, 4, 210)),
   },
 } satisfies Record<string, LeafDesign>;

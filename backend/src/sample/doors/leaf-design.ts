@@ -1,6 +1,6 @@
-import type { Box } from '@doors/domain';
+import type { Translated } from '@doors/domain';
 import type { Handle } from '../../drawing/handles';
-import type { Joinery } from '../../drawing/relief';
+import type { LeafShape } from '../../drawing/leaf';
 
 /** The parts of a leaf that a decor may need to find uncut: its outer 100 mm, its hinge-side stile, or all of it. */
 export type DecorArea = 'border' | 'stile' | 'face';
@@ -9,15 +9,15 @@ export type DecorArea = 'border' | 'stile' | 'face';
 export const GLASS_ROOMS = ['strip', 'sheet', 'picture'] as const;
 export type GlassRoom = (typeof GLASS_ROOMS)[number];
 
-/** A leaf's joinery, in millimetres on an 800 × 2000 leaf. */
-export interface LeafDesign extends Joinery {
+export interface LeafDesign extends LeafShape {
   /** The first sentence of its models' descriptions. */
-  about: string;
+  about: Translated;
   handle: Handle;
   /** How much dearer it is to make than the plainest leaf, from 0 to 1. */
   labour: number;
   decorAreas: DecorArea[];
-  glazing?: { panes: Box[]; room: GlassRoom };
+  /** What its panes can show, if it has any. */
+  glassRoom?: GlassRoom;
 }
 
 export const FRAMED: DecorArea[] = ['border', 'stile'];

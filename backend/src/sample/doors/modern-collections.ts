@@ -2,13 +2,19 @@ import type { SampleCollection } from './sample-collection';
 
 export const MODERN_COLLECTIONS = {
   nord: {
-    name: 'Nord',
-    series: ['Line', 5],
+    name: { en: 'Nord', ru: 'Норд' },
+    series: [{ en: 'Line', ru: 'Лайн' }, 5],
     style: 'modern',
     prices: { min: 10_400, max: 23_400 },
     making: [
-      'Nord doors pair pale, natural finishes with a light honeycomb core, so they swing at a touch.',
-      'It belongs to Nord, our Scandinavian collection, with a matt lacquer that hides fingerprints.',
+      {
+        en: 'Nord doors pair pale, natural finishes with a light honeycomb core, so they swing at a touch.',
+        ru: 'У дверей «Норд» светлая натуральная отделка и лёгкое сотовое заполнение: они открываются одним касанием.',
+      },
+      {
+        en: 'It belongs to Nord, our Scandinavian collection, with a matt lacquer that hides fingerprints.',
+        ru: 'Модель из скандинавской коллекции «Норд», с матовым лаком, на котором не видно отпечатков пальцев.',
+      },
     ],
     leaves: [
       'sideStrip',
@@ -28,13 +34,19 @@ export const MODERN_COLLECTIONS = {
     glasses: ['bronze', 'satin', 'milk', 'onyx', 'smoke', 'reeded', 'linen'],
   },
   studio: {
-    name: 'Studio',
-    series: ['Loft', 4],
+    name: { en: 'Studio', ru: 'Студио' },
+    series: [{ en: 'Loft', ru: 'Лофт' }, 4],
     style: 'modern',
     prices: { min: 13_100, max: 25_100 },
     making: [
-      'Studio doors have a rigid laminated frame and a deep matt finish, made for brick, concrete and open plans.',
-      'It comes from the Studio collection, whose edges are banded to stand up to bicycles and furniture.',
+      {
+        en: 'Studio doors have a rigid laminated frame and a deep matt finish, made for brick, concrete and open plans.',
+        ru: 'Жёсткий клеёный каркас и глубокоматовая отделка дверей «Студио» созданы для кирпича, бетона и свободных планировок.',
+      },
+      {
+        en: 'It comes from the Studio collection, whose edges are banded to stand up to bicycles and furniture.',
+        ru: 'В коллекции «Студио» торцы защищены кромкой, которой не страшны ни велосипед, ни перестановка мебели.',
+      },
     ],
     leaves: [
       'fourLight',
@@ -54,13 +66,19 @@ export const MODERN_COLLECTIONS = {
     glasses: ['reeded', 'clear', 'smoke', 'satin', 'rain', 'bronze', 'onyx'],
   },
   atelier: {
-    name: 'Atelier',
-    series: ['Forma', 1],
+    name: { en: 'Atelier', ru: 'Ателье' },
+    series: [{ en: 'Forma', ru: 'Форма' }, 1],
     style: 'modern',
     prices: { min: 18_500, max: 38_500 },
     making: [
-      'Atelier leaves are milled from one dense board and sprayed with five coats of silk-matt enamel.',
-      'The Atelier collection treats the door as a piece of furniture, with a seamless face and saturated color.',
+      {
+        en: 'Atelier leaves are milled from one dense board and sprayed with five coats of silk-matt enamel.',
+        ru: 'Полотна «Ателье» фрезеруют из цельной плотной плиты и покрывают пятью слоями шелковисто-матовой эмали.',
+      },
+      {
+        en: 'The Atelier collection treats the door as a piece of furniture, with a seamless face and saturated color.',
+        ru: 'В коллекции «Ателье» дверь — предмет мебели: полотно без стыков и насыщенный цвет.',
+      },
     ],
     leaves: [
       'flutedArch',
@@ -79,41 +97,20 @@ export const MODERN_COLLECTIONS = {
     decors: ['brass-strips', 'sunburst', 'gold-line'],
     glasses: ['reeded', 'milk', 'bronze', 'sunrise', 'prairie', 'satin', 'linen'],
   },
-  valencia: {
-    name: 'Valencia',
-    series: ['Marina', 1],
-    style: 'modern',
-    isPremium: true,
-    prices: { min: 56_000, max: 118_000 },
-    making: [
-      'Valencia doors are made in Spain, each faced with fine-wood veneer from a single log and finished in oil.',
-      'It is made in Spain for the Valencia collection, with a solid core and fine-wood edges that continue the grain.',
-    ],
-    leaves: [
-      'reeded',
-      'flush',
-      'fullLight',
-      'chevron',
-      'sideStrip',
-      'flutedArch',
-      'onePanel',
-      'shakerLight',
-      'banded',
-      'fourLight',
-    ],
-    colors: ['teak', 'ebony', 'walnut', 'olive', 'smoked-oak', 'maple', 'wenge', 'oak', 'beech'],
-    casings: ['slim', 'bevel', 'stepped', 'flat'],
-    decors: ['brass-strips', 'sunburst', 'steel-bars'],
-    glasses: ['bronze', 'reeded', 'onyx', 'smoke', 'prairie', 'sunrise', 'linen', 'satin'],
-  },
   everyday: {
-    name: 'Everyday',
-    series: ['Prima', 1],
+    name: { en: 'Everyday', ru: 'Стандарт' },
+    series: [{ en: 'Prima', ru: 'Прима' }, 1],
     style: 'modern',
     prices: { min: 6_200, max: 12_200 },
     making: [
-      'Everyday doors keep to what matters: a straight frame, a hard-wearing finish and a low price.',
-      'It is one of our Everyday doors, light enough for one person to hang and easy to keep clean.',
+      {
+        en: 'Everyday doors keep to what matters: a straight frame, a hard-wearing finish and a low price.',
+        ru: 'В дверях «Стандарт» только главное: ровный каркас, износостойкое покрытие и невысокая цена.',
+      },
+      {
+        en: 'It is one of our Everyday doors, light enough for one person to hang and easy to keep clean.',
+        ru: 'Дверь из коллекции «Стандарт» лёгкая, её можно навесить в одиночку, и за ней просто ухаживать.',
+      },
     ],
     leaves: [
       'slits',

@@ -1,12 +1,13 @@
 import { cutAll } from '../../drawing/carving';
+import { across, STILE_JOINTS } from '../../drawing/leaf';
 import { PROFILES } from '../../drawing/profiles';
 import { tint } from '../../drawing/relief';
 import { arched, bar, cells, inside, oblong, outside } from '../../drawing/shapes';
 import { path, repeated, times } from '../../drawing/svg';
-import { across, STILE_JOINTS } from './classic-leaves';
+import { STOCK_LEAVES } from '../../stock/leaves';
 import { FRAMED, type LeafDesign } from './leaf-design';
 
-const { shaker, stepped, routed, groove, reed, flute, board } = PROFILES;
+const { shaker, routed, groove, reed, flute, board } = PROFILES;
 
 const line = (x1: number, y1: number, x2: number, y2: number) => bar(x1, y1, x2, y2, 9);
 const field = across(130, 1840);
@@ -15,29 +16,40 @@ const portal = arched(oblong(150, 170, 500, 1900), 250);
 
 export const MODERN_LEAVES = {
   flush: {
-    about: 'The leaf is perfectly smooth, so the finish, or an inlay of your choice, is all that you see.',
+    ...STOCK_LEAVES.flush,
+    about: {
+      en: 'The leaf is perfectly smooth, so the finish, or an inlay of your choice, is all that you see.',
+      ru: 'Полотно совершенно гладкое: на виду только отделка или выбранный вами декор.',
+    },
     handle: ['square', 'black'],
     labour: 0,
     decorAreas: [...FRAMED, 'face'],
-    cuts: [],
   },
   onePanel: {
-    about: 'One tall panel steps down from its frame in three crisp ledges.',
+    ...STOCK_LEAVES.onePanel,
+    about: {
+      en: 'One tall panel steps down from its frame in three crisp ledges.',
+      ru: 'Одна высокая филёнка утоплена в полотно тремя чёткими ступенями.',
+    },
     handle: ['knurled', 'brass'],
     labour: 0.35,
     decorAreas: FRAMED,
-    cuts: cutAll(stepped, field),
   },
   shaker: {
-    about: 'Two flat panels sit in a square-edged frame, a Shaker pattern that suits almost any room.',
+    ...STOCK_LEAVES.shaker,
+    about: {
+      en: 'Two flat panels sit in a square-edged frame, a Shaker pattern that suits almost any room.',
+      ru: 'Две плоские филёнки в прямой обвязке: стиль шейкер, уместный почти в любой комнате.',
+    },
     handle: ['rod', 'black'],
     labour: 0.2,
     decorAreas: FRAMED,
-    cuts: cutAll(shaker, across(130, 1190), across(1320, 1830)),
-    marks: STILE_JOINTS,
   },
   ladder: {
-    about: 'Five equal flat panels climb the leaf like the rungs of a ladder.',
+    about: {
+      en: 'Five equal flat panels climb the leaf like the rungs of a ladder.',
+      ru: 'Пять одинаковых плоских филёнок идут одна над другой, как ступени лестницы.',
+    },
     handle: ['rod', 'nickel'],
     labour: 0.4,
     decorAreas: FRAMED,
@@ -45,7 +57,10 @@ export const MODERN_LEAVES = {
     marks: STILE_JOINTS,
   },
   banded: {
-    about: 'Fine grooves divide the face into six broad bands, which make a narrow hall look wider.',
+    about: {
+      en: 'Fine grooves divide the face into six broad bands, which make a narrow hall look wider.',
+      ru: 'Тонкая фрезеровка делит полотно на шесть широких полос, и узкий коридор кажется шире.',
+    },
     handle: ['square', 'nickel'],
     labour: 0.1,
     decorAreas: ['stile'],
@@ -53,7 +68,10 @@ export const MODERN_LEAVES = {
     marks: repeated(3, (at) => tint(oblong(0, 300 + at * 640, 800, at < 2 ? 320 : 420), -0.035)),
   },
   chevron: {
-    about: 'Slanting boards meet along the centre line in a chevron, like a French parquet.',
+    about: {
+      en: 'Slanting boards meet along the centre line in a chevron, like a French parquet.',
+      ru: 'Наклонные планки сходятся по центру французской ёлочкой, как в паркете.',
+    },
     handle: ['knurled', 'black'],
     labour: 0.75,
     decorAreas: FRAMED,
@@ -67,14 +85,20 @@ export const MODERN_LEAVES = {
     marks: STILE_JOINTS + tint(oblong(400, 130, 270, 1710), -0.06),
   },
   reeded: {
-    about: 'Rounded reeds run the whole height of the leaf, leaving a smooth band for the handle.',
+    about: {
+      en: 'Rounded reeds run the whole height of the leaf, leaving a smooth band for the handle.',
+      ru: 'Полукруглые рейки идут во всю высоту полотна, а под ручку оставлена гладкая полоса.',
+    },
     handle: ['knurled', 'brass'],
     labour: 0.9,
     decorAreas: [],
     cuts: cutAll(reed, ...cells(oblong(240, -40, 560, 2080), 14, 1, 0)),
   },
   flutedArch: {
-    about: 'A tall round arch is milled into the face and filled with shallow flutes.',
+    about: {
+      en: 'A tall round arch is milled into the face and filled with shallow flutes.',
+      ru: 'На полотне выфрезерована высокая арка с неглубокими каннелюрами.',
+    },
     handle: ['rod', 'brass'],
     labour: 1,
     decorAreas: ['stile'],
@@ -84,7 +108,10 @@ export const MODERN_LEAVES = {
     ],
   },
   arches: {
-    about: 'Three arches, one inside another, are drawn on the smooth face with a single routed line each.',
+    about: {
+      en: 'Three arches, one inside another, are drawn on the smooth face with a single routed line each.',
+      ru: 'Три арки, одна в другой, прочерчены на гладком полотне тонкой фрезой.',
+    },
     handle: ['rod', 'black'],
     labour: 0.5,
     decorAreas: ['stile'],
@@ -94,7 +121,10 @@ export const MODERN_LEAVES = {
     ),
   },
   facets: {
-    about: 'Straight grooves cross at sharp angles and break the face into facets.',
+    about: {
+      en: 'Straight grooves cross at sharp angles and break the face into facets.',
+      ru: 'Прямые линии фрезеровки пересекаются под острыми углами и делят полотно на грани.',
+    },
     handle: ['square', 'black'],
     labour: 0.3,
     decorAreas: [],
@@ -110,7 +140,10 @@ export const MODERN_LEAVES = {
       path('M0 1300L335 1488 140 2000H0z', '#000', 'opacity=".05"'),
   },
   barn: {
-    about: 'Two diagonal braces cross upright boards, as on a barn door, though every edge is sanded smooth.',
+    about: {
+      en: 'Two diagonal braces cross upright boards, as on a barn door, though every edge is sanded smooth.',
+      ru: 'Два раскоса поверх вертикальных досок, как на амбарной двери, но каждая кромка гладко отшлифована.',
+    },
     handle: ['rod', 'black'],
     labour: 0.6,
     decorAreas: FRAMED,

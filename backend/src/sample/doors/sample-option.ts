@@ -1,10 +1,9 @@
-import type { DoorOption, OptionKind } from '@doors/domain';
-import type { Sharp } from 'sharp';
+import type { OptionKind } from '@doors/domain';
+import type { OptionArt } from '../../drawing/saving';
 
-/** An option before its pictures exist. */
-export interface SampleOption
-  extends Pick<DoorOption, 'name' | 'priceDelta'>, Partial<Pick<DoorOption, 'isStainedGlass' | 'widthMm'>> {
-  draw: () => Sharp | Promise<Sharp>;
+export interface SampleOption extends OptionArt {
+  priceDelta: number;
+  isStainedGlass?: true;
 }
 
 export const optionId = (kind: OptionKind, key: string) => `${kind}-${key}`;

@@ -1,3 +1,4 @@
+import type { Translated } from '@doors/domain';
 import { drawLeaded, inTurn, piece, pane, jewel, lead, both, placed, border } from '../art/leadwork';
 import { moved, repeated } from '../../drawing/svg';
 import { iris, lotus, peacock, rose, sunrise, tulips, vine } from './glass-motifs';
@@ -46,7 +47,7 @@ const prairie =
   piece('M240 120l44 56-44 56-44-56z', 'red') +
   border('cream', 'green');
 
-const stained = (name: string, priceDelta: number, room: GlassRoom, pieces: string): SampleGlass => ({
+const stained = (name: Translated, priceDelta: number, room: GlassRoom, pieces: string): SampleGlass => ({
   name,
   priceDelta,
   room,
@@ -55,14 +56,14 @@ const stained = (name: string, priceDelta: number, room: GlassRoom, pieces: stri
 });
 
 export const STAINED_GLASSES = {
-  iris: stained('Iris', 9500, 'picture', iris),
-  tulips: stained('Tulips', 8900, 'picture', tulips),
-  prairie: stained('Prairie', 7200, 'picture', prairie),
-  rose: stained('Rose', 9800, 'picture', rose),
-  alhambra: stained('Alhambra', 13_500, 'picture', alhambra),
-  lotus: stained('Lotus', 11_200, 'picture', lotus),
-  harlequin: stained('Harlequin', 6400, 'sheet', harlequin),
-  vine: stained('Vine', 12_400, 'picture', vine),
-  sunrise: stained('Sunrise', 8200, 'picture', sunrise),
-  peacock: stained('Peacock', 14_800, 'picture', peacock),
+  iris: stained({ en: 'Iris', ru: 'Ирис' }, 9500, 'picture', iris),
+  tulips: stained({ en: 'Tulips', ru: 'Тюльпаны' }, 8900, 'picture', tulips),
+  prairie: stained({ en: 'Prairie', ru: 'Прерия' }, 7200, 'picture', prairie),
+  rose: stained({ en: 'Rose', ru: 'Роза' }, 9800, 'picture', rose),
+  alhambra: stained({ en: 'Alhambra', ru: 'Альгамбра' }, 13_500, 'picture', alhambra),
+  lotus: stained({ en: 'Lotus', ru: 'Лотос' }, 11_200, 'picture', lotus),
+  harlequin: stained({ en: 'Harlequin', ru: 'Арлекин' }, 6400, 'sheet', harlequin),
+  vine: stained({ en: 'Vine', ru: 'Лоза' }, 12_400, 'picture', vine),
+  sunrise: stained({ en: 'Sunrise', ru: 'Рассвет' }, 8200, 'picture', sunrise),
+  peacock: stained({ en: 'Peacock', ru: 'Павлин' }, 14_800, 'picture', peacock),
 };

@@ -1,0 +1,103 @@
+import type { SampleCollection } from './sample-collection';
+
+export const PREMIUM_COLLECTIONS = {
+  sevilla: {
+    name: { en: 'Sevilla', ru: 'Севилья' },
+    series: [{ en: 'Verona', ru: 'Верона' }, 2],
+    style: 'classic',
+    isPremium: true,
+    prices: { min: 41_000, max: 80_500 },
+    making: [
+      {
+        en: 'Sevilla doors are made in Spain from solid fine wood, with veneers matched leaf by leaf and seven coats of lacquer.',
+        ru: 'Двери «Севилья» делают в Испании из массива ценных пород: шпон подбирают к каждому полотну и покрывают семью слоями лака.',
+      },
+      {
+        en: 'It is made in Spain for the Sevilla collection, from fine wood that is seasoned for two years before it is cut.',
+        ru: 'Дверь коллекции «Севилья» сделана в Испании из древесины ценных пород, выдержанной два года.',
+      },
+    ],
+    leaves: [
+      'halfLight',
+      'medallion',
+      'palaceLight',
+      'palace',
+      'tallLight',
+      'archPanel',
+      'marginLight',
+      'diamond',
+      'threePanel',
+      'sixLight',
+    ],
+    colors: ['walnut', 'mahogany', 'cherry', 'oak', 'ivory', 'chestnut', 'olive', 'ash', 'beech', 'ebony', 'white'],
+    casings: ['fluted', 'ogee', 'cornice', 'round', 'flat'],
+    decors: ['gold-line', 'marquetry', 'scrolls', 'meander'],
+    glasses: ['iris', 'satin', 'peacock', 'bronze', 'vine', 'rose', 'tulips', 'lotus', 'alhambra', 'diamond', 'clear'],
+  },
+  toledo: {
+    name: { en: 'Toledo', ru: 'Толедо' },
+    series: [{ en: 'Castilla', ru: 'Кастилья' }, 1],
+    style: 'classic',
+    isPremium: true,
+    prices: { min: 62_000, max: 144_000 },
+    making: [
+      {
+        en: 'Toledo doors are made in Spain from solid fine wood, joined with mortise and tenon and finished in wax.',
+        ru: 'Двери «Толедо» делают в Испании из массива ценных пород, собирают на шип и покрывают воском.',
+      },
+      {
+        en: 'It is made in Spain for the Toledo collection, where fine wood is carved deep and left with its grain open.',
+        ru: 'Дверь коллекции «Толедо» сделана в Испании: ценные породы дерева, глубокая резьба и открытая пора.',
+      },
+    ],
+    leaves: [
+      'stars',
+      'tallLight',
+      'coffered',
+      'boarded',
+      'halfLight',
+      'diamond',
+      'sixPanel',
+      'palaceLight',
+      'medallion',
+      'marginLight',
+    ],
+    colors: ['chestnut', 'honey-oak', 'walnut', 'smoked-oak', 'olive', 'cherry', 'teak', 'mahogany', 'beech'],
+    casings: ['stepped', 'bevel', 'cornice', 'flat'],
+    decors: ['marquetry', 'scrolls'],
+    glasses: ['bronze', 'alhambra', 'vine', 'sunrise', 'harlequin', 'rain', 'peacock', 'satin'],
+  },
+  valencia: {
+    name: { en: 'Valencia', ru: 'Валенсия' },
+    series: [{ en: 'Marina', ru: 'Марина' }, 1],
+    style: 'modern',
+    isPremium: true,
+    prices: { min: 56_000, max: 118_000 },
+    making: [
+      {
+        en: 'Valencia doors are made in Spain, each faced with fine-wood veneer from a single log and finished in oil.',
+        ru: 'Двери «Валенсия» делают в Испании: каждую облицовывают шпоном ценной породы из одного ствола и покрывают маслом.',
+      },
+      {
+        en: 'It is made in Spain for the Valencia collection, with a solid core and fine-wood edges that continue the grain.',
+        ru: 'Дверь коллекции «Валенсия» сделана в Испании: сплошное заполнение и кромки из ценных пород, продолжающие рисунок дерева.',
+      },
+    ],
+    leaves: [
+      'reeded',
+      'flush',
+      'fullLight',
+      'chevron',
+      'sideStrip',
+      'flutedArch',
+      'onePanel',
+      'shakerLight',
+      'banded',
+      'fourLight',
+    ],
+    colors: ['teak', 'ebony', 'walnut', 'olive', 'smoked-oak', 'maple', 'wenge', 'oak', 'beech'],
+    casings: ['slim', 'bevel', 'stepped', 'flat'],
+    decors: ['brass-strips', 'sunburst', 'steel-bars'],
+    glasses: ['bronze', 'reeded', 'onyx', 'smoke', 'prairie', 'sunrise', 'linen', 'satin'],
+  },
+} satisfies Record<string, SampleCollection>;
