@@ -46,7 +46,7 @@ export async function buildSampleCatalog({ modelCount, language = 'en', saveMedi
     };
   }
   const media = remembering(saveMedia);
-  const kit = { ...media, language, ...(await sampleDoors(modelCount, media)) };
+  const kit = { ...media, language, ...(await sampleDoors(modelCount, media, language)) };
   const [doorSystems, goods, news] = await Promise.all([sampleSystems(kit), sampleProducts(kit), sampleNews(kit)]);
   return {
     models: unstamped(kit.models),

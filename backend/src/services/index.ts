@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { ServerConfig } from '../config';
 import { connect, DATABASE_FILE, type Connection } from '../db/connection';
 import { metaTable, type Meta } from '../db/meta';
+import { stopJobs } from '../jobs';
 import { CatalogService } from './catalog';
 import { feedbackService, type FeedbackService } from './feedback';
 import { MailWorker } from './mail/worker';
@@ -52,6 +53,7 @@ export function openServices(config: ServerConfig, { databaseFile, log = console
     mail,
     async close() {
       await mail.stop();
+      await stopJobs();
       db.sqlite.close();
     },
   };
