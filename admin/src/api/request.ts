@@ -24,13 +24,23 @@ export const asRequestError = (error: unknown) =>
 
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
+const REPLY_WITHIN_MS = 20_000;
+/** A file can take minutes to send over a slow line. */
+export const SLOW_REPLY_WITHIN_MS = 300_000;
+
 /** Calls the admin API. When the session has ended, it waits for the password and then sends the same request again. */
-export async function send<T>(method: Method, path: string, body?: unknown): Promise<T> {
+export async function send<T>(
+  method: Method,
+  path: string,
+  body?: unknown,
+  timeoutMs = body instanceof FormData ? SLOW_REPLY_WITHIN_MS : REPLY_WITHIN_MS,
+): Promise<T> {
   const content =
     body instanceof FormData || body === undefined
       ? { body }
       : { body: JSON.stringify(body), headers: { 'Content-Type': 'application/json' } };
-  const response = await fetch(`/admin/api/${path}`, { method, ...content }).catch(() => null);
+  const signal = AbortSignal.timeout(timeoutMs);
+  const response = await fetch(`/admin/api/${path}`, { method, signal, ...content }).catch(() => null);
   const reply = await response?.json().catch(() => null);
   if (response?.ok && reply) return reply;
   if (reply?.error !== 'unauthorized') {
@@ -38,13 +48,17 @@ export async function send<T>(method: Method, path: string, body?: unknown): Pro
     throw new RequestError(reply?.error ?? (response?.status === 413 ? 'too_large' : 'unreachable'), reply ?? {});
   }
   await waitForSignIn();
-  return send(method, path, body);
+  return send(method, path, body, timeoutMs);
 }
 
 export function withQuery(path: string, query: Record<string, unknown>): string {
   const given = Object.entries(query).filter(([, value]) => value !== undefined && value !== null && value !== '');
   return `${path}?${new URLSearchParams(given.map(([name, value]) => [name, String(value)]))}`;
 }
+
+/** `randomUUID` would be missing on a page served over plain http. */
+export const newRecordId = () =>
+  Array.from(crypto.getRandomValues(new Uint8Array(8)), (byte) => byte.toString(16).padStart(2, '0')).join('');
 
 export const recordPath = (list: string, id: string | number) => `${list}/${encodeURIComponent(id)}`;
 

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-/** `lapsed`: the page was in use, so it stays mounted behind the password dialog and nothing typed is lost. */
+/** `lapsed`: the page was in use, so it stays mounted, out of sight, and nothing typed is lost. */
 export type SessionState = 'unknown' | 'signed_out' | 'signed_in' | 'lapsed';
 
 let state: SessionState = 'unknown';
@@ -18,11 +18,21 @@ function enter(next: SessionState) {
 
 export const useSessionState = () => useSyncExternalStore(subscribe, () => state);
 
-export const markSignedIn = () => enter('signed_in');
+const endSession = () => enter(state === 'unknown' || state === 'signed_out' ? 'signed_out' : 'lapsed');
+
+// Tabs share the cookie, so what one learns of the session holds for all.
+const otherTabs = new BroadcastChannel('staff-session');
+otherTabs.onmessage = ({ data }) => (data === 'started' ? enter('signed_in') : endSession());
+
+export function markSignedIn(): void {
+  enter('signed_in');
+  otherTabs.postMessage('started');
+}
 
 /** Asks for the password, and resolves once it has been accepted. */
 export function waitForSignIn(): Promise<void> {
-  enter(state === 'unknown' || state === 'signed_out' ? 'signed_out' : 'lapsed');
+  endSession();
+  otherTabs.postMessage('ended');
   return new Promise((resolve) => {
     const stop = subscribe(() => {
       if (state !== 'signed_in') return;

@@ -10,6 +10,7 @@ import { Columns, Hint, Page, Panel } from '../parts/page';
 import { Question } from '../parts/question';
 import { useClaimWords } from '../systems/words';
 import { useFormats } from '../words/wording';
+import { InventedContent } from './invented-content';
 import { useOverviewWords } from './words';
 
 const Tally = ({ to, caption, count }: { to: string; caption: string; count: number }) => (
@@ -83,6 +84,7 @@ export function OverviewPage() {
         </Alert>
       ))}
       <Samples count={overview.sampleRecords} />
+      <InventedContent records={overview.invented} />
     </Page>
   );
 }

@@ -88,7 +88,9 @@ export function Toggle({ name, label, hint, forced }: FieldProps & { forced?: bo
     <div>
       <FormControlLabel
         label={label}
-        control={<Switch checked={forced || value} disabled={forced} onChange={(_, checked) => set(checked)} />}
+        control={
+          <Switch checked={Boolean(forced || value)} disabled={forced} onChange={(_, checked) => set(checked)} />
+        }
       />
       {hint && <FormHelperText sx={{ mt: 0 }}>{hint}</FormHelperText>}
     </div>

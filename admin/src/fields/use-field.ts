@@ -25,8 +25,8 @@ export function useField<Value>(name: string) {
     value: field.value as Value,
     set: field.onChange as (value: Value) => void,
     /** Lets the form move the focus to the first fault. */
-    control: { onBlur: field.onBlur, inputRef: field.ref },
-    code,
+    control: { onBlur: field.onBlur, inputRef: field.ref, 'data-field': name },
+    code: code?.split(':')[0],
     fault: code && faultText(code),
   };
 }

@@ -1,4 +1,4 @@
-import { checkWith, type z } from '@doors/domain';
+import type { z } from '@doors/domain';
 import { set, type FieldErrors, type FieldValues, type Resolver } from 'react-hook-form';
 
 /** Leaves out emptied fields and blank lines, so that the schema's defaults and "required" apply to them. */
@@ -14,17 +14,25 @@ const UNSAVED = { id: 'new', updatedAt: new Date(0).toISOString() };
 
 export type MoreFaults = (values: FieldValues) => Record<string, string>;
 
-/** Checks a form with a domain schema. Each error's message is its field code. */
+/** A field code, followed by the limit that was passed, if one was: `too_long:200`. */
+function messageOf(issue: z.core.$ZodIssue): string {
+  if (issue.code === 'too_small' && issue.message === 'too_small') return `too_small:${issue.minimum}`;
+  if (issue.code !== 'too_big' || !issue.message.startsWith('too_')) return issue.message;
+  return `${issue.origin === 'array' ? 'too_many' : issue.message}:${issue.maximum}`;
+}
+
+/** Checks a form with a domain schema. What it gives has every field, so that an emptied one is saved as empty. */
 export const resolverFor =
   (schema: z.ZodType, moreFaults?: MoreFaults): Resolver =>
   (values) => {
     const filled = withoutBlanks(values) as FieldValues;
-    const checked = checkWith(schema, { ...UNSAVED, ...filled });
-    const faults = Object.entries({ ...moreFaults?.(values), ...(checked.ok ? {} : checked.fields) });
-    if (faults.length === 0) return { values: filled, errors: {} };
+    const { data, error } = schema.safeParse({ ...UNSAVED, ...filled });
+    const issues = (error?.issues ?? []).map((issue) => [issue.path.join('.'), messageOf(issue)] as const);
+    const faults = [...Object.entries(moreFaults?.(values) ?? {}), ...issues.reverse()];
     const errors: FieldErrors = {};
     for (const [path, message] of faults) set(errors, path, { type: 'schema', message });
-    return { values: {}, errors };
+    const record = { ...(data as FieldValues), id: filled.id, updatedAt: filled.updatedAt };
+    return faults.length === 0 ? { values: record, errors: {} } : { values: {}, errors };
   };
 
 /** Their version of a record, with each field that I changed since `opened` laid over it. */

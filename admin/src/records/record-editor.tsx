@@ -5,9 +5,10 @@ import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Link, Navigate, useLocation, useParams, useSearchParams } from 'react-router-dom';
 import { useSnapshot } from '../api/queries';
-import { recordPath, withQuery } from '../api/request';
+import { newRecordId, recordPath, withQuery } from '../api/request';
+import { Toggle } from '../fields/text-fields';
 import { Waiting } from '../parts/failure';
-import { Page } from '../parts/page';
+import { Page, Panel } from '../parts/page';
 import { useCommonWords } from '../words/common';
 import { DeleteRecord } from './delete-record';
 import { RecordForm, type RecordFormProps } from './record-form';
@@ -23,12 +24,14 @@ interface RecordEditorProps extends Omit<RecordFormProps, 'schema'> {
 
 export const captionOf = (record: FieldValues): string => record.name ?? record.title ?? record.network;
 
-function Editor({ list, newTitle, blank, canDuplicate, deleteNote, ...form }: RecordEditorProps) {
+function Editor({ list, newTitle, blank, canDuplicate, deleteNote, children, ...form }: RecordEditorProps) {
   const words = useCommonWords();
   const { id } = useParams();
   const sourceId = useSearchParams()[0].get('copy') ?? id;
   const source = useSnapshot<FieldValues>(sourceId ? recordPath(list, sourceId) : null);
   const [finished, setFinished] = useState(false);
+  // With its id chosen here, a record that is sent twice is still made once.
+  const [newId] = useState(newRecordId);
   const finish = () => setFinished(true);
 
   // Leaving with the form unmounted keeps it from asking about changes to a record that is gone.
@@ -45,7 +48,9 @@ function Editor({ list, newTitle, blank, canDuplicate, deleteNote, ...form }: Re
   // The source's pictures would show shoppers the wrong thing, so a copy starts without any.
   const copy = source.data && {
     ...source.data,
-    id: null,
+    id: newId,
+    article: null,
+    hidden: true,
     updatedAt: null,
     images: [],
     name: words.copyOf(captionOf(source.data)),
@@ -63,14 +68,20 @@ function Editor({ list, newTitle, blank, canDuplicate, deleteNote, ...form }: Re
   return (
     <Page section={list} title={stored ? captionOf(stored) : newTitle} actions={actions}>
       {stored?.isSample && <Alert severity="warning">{words.sampleNote}</Alert>}
+      {(stored ?? copy)?.hidden && <Alert severity="info">{words.hiddenNote}</Alert>}
       <RecordForm
         {...form}
         schema={LIST_SCHEMAS[list]}
-        initial={stored ?? copy ?? blank}
+        initial={stored ?? copy ?? { ...blank, id: newId }}
         method={stored ? 'PUT' : 'POST'}
         path={stored ? recordPath(list, stored.id) : list}
         onSaved={finish}
-      />
+      >
+        {children}
+        <Panel title={words.visibility}>
+          <Toggle name="hidden" label={words.hidden} hint={words.hiddenHint} />
+        </Panel>
+      </RecordForm>
     </Page>
   );
 }

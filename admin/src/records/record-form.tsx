@@ -1,16 +1,16 @@
 import type { z } from '@doors/domain';
 import { Alert, Box, Button, Card, Stack } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { Form, useEvent, useNotify } from 'react-admin';
 import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
-import { useWrite } from '../api/queries';
 import { asRequestError, RequestError, send } from '../api/request';
 import { useIsUploading } from '../fields/upload-button';
 import { Failure } from '../parts/failure';
 import { ASIDE_WIDTH, WithAside } from '../parts/page';
 import { useCommonWords } from '../words/common';
 import { mergeEdits, resolverFor, type MoreFaults } from './checking';
+import { useSave, type SaveTarget } from './use-save';
 
 export interface RecordFormProps {
   schema: z.ZodType;
@@ -19,10 +19,7 @@ export interface RecordFormProps {
   children: ReactNode;
 }
 
-interface Saving {
-  method: 'POST' | 'PUT';
-  path: string;
-  initial: FieldValues;
+interface Saving extends SaveTarget {
   onSaved: () => void;
 }
 
@@ -34,7 +31,7 @@ interface SaveBarProps extends Omit<Saving, 'method'> {
 function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
   const words = useCommonWords();
   const form = useFormContext();
-  const { errors, isSubmitting, isSubmitSuccessful } = useFormState();
+  const { errors, isSubmitting, isSubmitted, isSubmitSuccessful } = useFormState();
   const uploading = useIsUploading();
   const opened = useRef(initial);
 
@@ -43,6 +40,9 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
   useEffect(() => {
     if (isSubmitSuccessful) finish();
   }, [isSubmitSuccessful, finish]);
+
+  // Correcting one field can mend another's fault, such as the other end of a range.
+  useEffect(() => (isSubmitted ? form.watch(() => void form.trigger()).unsubscribe : undefined), [isSubmitted, form]);
 
   const catchUp = useMutation({
     mutationFn: (_keepMine: boolean) => send<FieldValues>('GET', path),
@@ -82,11 +82,17 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
   );
 }
 
+/** Enter saves from one of the record's own fields, and from nothing else in the form, such as a search box. */
+function keepStrayEnter(event: KeyboardEvent) {
+  const { key, target } = event;
+  if (key === 'Enter' && target instanceof HTMLInputElement && !target.closest('[data-field]')) event.preventDefault();
+}
+
 /** A form that keeps what was typed through every refusal. */
 export function RecordForm({ schema, moreFaults, aside, children, method, ...saving }: RecordFormProps & Saving) {
   const words = useCommonWords();
   const notify = useNotify();
-  const save = useWrite((values: FieldValues) => send(method, saving.path, values));
+  const save = useSave({ method, ...saving });
   const submit = (values: FieldValues) =>
     save.mutateAsync(values).then(
       () => notify(words.saved, { messageArgs: { _: words.saved } }),
@@ -102,7 +108,7 @@ export function RecordForm({ schema, moreFaults, aside, children, method, ...sav
       resolver={resolverFor(schema, moreFaults)}
       onSubmit={submit}
     >
-      <Stack gap={2} maxWidth={aside ? undefined : 800}>
+      <Stack gap={2} maxWidth={aside ? undefined : 800} onKeyDown={keepStrayEnter}>
         <WithAside aside={aside}>{children}</WithAside>
         <Box position="sticky" bottom={8} zIndex={2} mr={aside ? { lg: `${ASIDE_WIDTH + 16}px` } : 0}>
           <SaveBar {...saving} error={save.error} forgetError={save.reset} />

@@ -1,5 +1,5 @@
 import Menu from '@mui/icons-material/Menu';
-import { Box, Card, CssBaseline, Dialog, Drawer, IconButton, Stack, useMediaQuery } from '@mui/material';
+import { Box, Card, CssBaseline, Dialog, Drawer, GlobalStyles, IconButton, Stack, useMediaQuery } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 import { send } from '../api/request';
@@ -35,7 +35,7 @@ function Navigation() {
   );
 }
 
-function Entrance() {
+function SignInPage() {
   const session = useSessionState();
   const check = useQuery({ queryKey: ['session'], queryFn: () => send('GET', 'session') });
   useEffect(() => {
@@ -66,7 +66,7 @@ export function Frame({ children }: { children: ReactNode }) {
     <>
       <CssBaseline enableColorScheme />
       {session === 'unknown' || session === 'signed_out' ? (
-        <Entrance />
+        <SignInPage />
       ) : (
         <Stack direction={{ md: 'row' }}>
           <Navigation />
@@ -75,7 +75,13 @@ export function Frame({ children }: { children: ReactNode }) {
           </Box>
         </Stack>
       )}
-      <Dialog open={session === 'lapsed'} maxWidth="xs" slotProps={{ paper: { 'aria-label': words.signIn } }}>
+      {session === 'lapsed' && <GlobalStyles styles={{ 'body > :not(#sign-in)': { display: 'none' } }} />}
+      <Dialog
+        id="sign-in"
+        open={session === 'lapsed'}
+        maxWidth="xs"
+        slotProps={{ paper: { 'aria-label': words.signIn } }}
+      >
         <SignIn lapsed />
       </Dialog>
     </>

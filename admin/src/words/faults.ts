@@ -1,4 +1,4 @@
-import type { StaffFieldCode } from '@doors/domain';
+import { formatCount, type StaffFieldCode } from '@doors/domain';
 import { asRequestError, type FailureCode } from '../api/request';
 import { artFaults } from '../doors/fault-words';
 import { inboxFaults } from '../inbox/fault-words';
@@ -34,6 +34,21 @@ const useFieldFaults = wording(fieldFaults, {
   range_reversed: 'Конец раньше начала',
 });
 
+const useLimitFaults = wording<Record<string, (limit: string) => string>>(
+  {
+    too_long: (limit) => `Too long: at most ${limit} characters`,
+    too_many: (limit) => `Too many: at most ${limit}`,
+    too_small: (limit) => `Too small: at least ${limit}`,
+    too_big: (limit) => `Too large: at most ${limit}`,
+  },
+  {
+    too_long: (limit) => `Слишком длинно: не больше ${limit} символов`,
+    too_many: (limit) => `Слишком много: не больше ${limit}`,
+    too_small: (limit) => `Слишком мало: не меньше ${limit}`,
+    too_big: (limit) => `Слишком много: не больше ${limit}`,
+  },
+);
+
 const failures = {
   unreachable: 'The server did not answer. Check the connection and try again.',
   server_error: 'The server could not do this. Try again, and tell whoever runs it if this goes on.',
@@ -68,7 +83,13 @@ function useOwnFaults() {
 
 export function useFaultText() {
   const words = { ...useFieldFaults(), ...useOwnFaults() };
-  return (code: string) => (words as Record<string, string>)[code] ?? words.invalid;
+  const limitFaults = useLimitFaults();
+  const language = useLanguage();
+  return (message: string) => {
+    const [code = '', limit] = message.split(':');
+    const withLimit = limit && limitFaults[code]?.(formatCount(Number(limit), language));
+    return withLimit || ((words as Record<string, string>)[code] ?? words.invalid);
+  };
 }
 
 export function useFailureText() {

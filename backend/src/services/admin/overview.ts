@@ -1,15 +1,26 @@
-import { moscowDate, collectionsOf, expiresSoon, type StaffOverview } from '@doors/domain';
+import { collectionsOf, expiresSoon, inventedParts, LIST_NAMES, moscowDate, type StaffOverview } from '@doors/domain';
 import { inboxTables } from '../../db/admin/inbox';
 import type { Services } from '../index';
 import { planSampleRemoval } from './samples';
 
 export async function overviewOf({ config, catalog, mail, db }: Services): Promise<StaffOverview> {
   const today = moscowDate();
+  const { counts, remove } = planSampleRemoval(catalog);
+  // Reversed, so that phones and claims come before the many options.
+  const invented = LIST_NAMES.toReversed().flatMap((list) => {
+    const removable = new Set(remove[list]);
+    return catalog.list(list).flatMap((record) => {
+      const parts = record.hidden || removable.has(record.id) ? [] : inventedParts(record);
+      const name = 'name' in record ? record.name : 'title' in record ? record.title : record.network;
+      return parts.length > 0 ? [{ list, id: record.id, name, parts }] : [];
+    });
+  });
   return {
     smtpConfigured: config.smtp !== null,
     unsentMail: mail.unsent(),
     newOrders: await inboxTables(db).countOrders('submitted'),
-    sampleRecords: planSampleRemoval(catalog).counts.removed,
+    sampleRecords: counts.removed,
+    invented,
     collections: collectionsOf(catalog.list('models')),
     expiringPatents: catalog
       .list('doorSystems')
