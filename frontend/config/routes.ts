@@ -8,8 +8,15 @@ export type StackRoutes = {
   Premium: undefined;
   /** `color` is the one that the catalog was filtered by. */
   DoorDetail: { modelId: string; color?: string };
-  /** `designId` or `lineId` names the saved design or the basket line that is being edited. */
-  Configurator: DoorParams & { designId?: string; lineId?: string };
+  Configurator: DoorParams & {
+    /** The saved design or the basket line that is being edited. */
+    designId?: string;
+    lineId?: string;
+    /** A further door, started from the basket and returning there. */
+    another?: '1';
+    /** The row that it opens at. */
+    focus?: 'opening' | 'direction';
+  };
   TryOn: DoorParams;
   Checkout: undefined;
   OrderPlaced: { orderId: string };
@@ -21,7 +28,7 @@ export type StackRoutes = {
   Feedback: { topic?: FeedbackTopic; systemId?: string; orderNumber?: string } | undefined;
   Categories: undefined;
   ProductList: { categoryId: string };
-  ProductDetail: { productId: string };
+  ProductDetail: { productId: string; lineId?: string };
   Stores: undefined;
   NewsList: undefined;
   NewsDetail: { newsId: string };
