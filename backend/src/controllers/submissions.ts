@@ -1,4 +1,4 @@
-import { feedbackRequestSchema, orderRequestSchema, uuid, z } from '@doors/domain';
+import { uuid, z } from '@doors/domain';
 import type { RequestHandler, Response } from 'express';
 import { parseOrThrow } from '../http-error';
 import type { FeedbackService } from '../services/feedback';
@@ -14,12 +14,12 @@ function acknowledge(res: Response, { receipt, isNew }: Accepted<object>): void 
 export const takeOrder =
   (orders: OrderService): RequestHandler =>
   async (req, res) =>
-    acknowledge(res, await orders.place(parseOrThrow(orderRequestSchema, req.body)));
+    acknowledge(res, await orders.place(req.body));
 
 export const takeFeedback =
   (feedback: FeedbackService): RequestHandler =>
   async (req, res) =>
-    acknowledge(res, await feedback.receive(parseOrThrow(feedbackRequestSchema, req.body)));
+    acknowledge(res, await feedback.receive(req.body));
 
 export const listDeviceOrders =
   (orders: OrderService): RequestHandler =>

@@ -1,7 +1,7 @@
 import type { FeedbackTopic, ListName, MailEntry, ServerStatus } from '@doors/domain';
 import type { Generated } from 'kysely';
 
-export interface OrderRow {
+export interface NewOrderRow {
   id: string;
   number: string;
   device_id: string;
@@ -13,14 +13,23 @@ export interface OrderRow {
   /** When the server took it. A phone's clock may be wrong, and must not bury a new order in the staff's list. */
   created_at: string;
   updated_at: string;
-  /** The number, the name through `foldText`, and the phone as +7…, one to a line. */
+  /** The number, and the name, phone and e-mail address through `foldText`, one to a line. */
   search_text: string;
   /** JSON: `StatusStep[]`. */
   history: string;
-  /** JSON: `OrderForm`. */
+  /** JSON: `OrderContacts`, as sent. */
   form: string;
-  /** JSON: `PricedLine[]`. */
+  /** JSON: `PricedLine[]`, as sent. */
   lines: string;
+}
+
+/** Stored JSON is read without a schema, so that no newer rule can refuse it. A new field needs a migration. */
+export interface OrderRow extends NewOrderRow {
+  /** JSON: `OrderContacts`, once staff have corrected them. */
+  corrected_form: string | null;
+  note: string;
+  /** JSON: `StaffRevision[]`, oldest first. */
+  revisions: string;
 }
 
 export interface FeedbackRow {
@@ -33,6 +42,8 @@ export interface FeedbackRow {
   search_text: string;
   /** JSON: `StaffFeedback`. */
   body: string;
+  /** Null while it counts as new. */
+  handled_at: string | null;
 }
 
 export interface MailRow {

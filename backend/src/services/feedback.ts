@@ -1,11 +1,27 @@
-import { foldText, quoteItem, type FeedbackRequest, type PricedItem, type StaffFeedback } from '@doors/domain';
+import {
+  feedbackRequestSchema,
+  foldText,
+  quoteItem,
+  z,
+  type FeedbackRequest,
+  type InboxFeedback,
+  type PricedItem,
+  type StaffFeedback,
+} from '@doors/domain';
 import type { Connection } from '../db/connection';
 import { feedbackTable, staffFeedbackOf } from '../db/feedback';
 import { mailTable } from '../db/mail';
+import { parseOrThrow } from '../http-error';
+import { found } from './admin/checks';
 import type { CatalogService } from './catalog';
-import { fingerprintOf, requireRepeat, type Accepted } from './repeats';
+import { feedbackFingerprint } from './fingerprints';
+import { findRepeated, type Accepted } from './repeats';
 
 export type FeedbackService = ReturnType<typeof feedbackService>;
+
+type Receipt = Pick<StaffFeedback, 'id' | 'status'>;
+
+const updateSchema = z.object({ handled: z.boolean() });
 
 export function feedbackService(db: Connection, catalog: CatalogService, onMail: () => void) {
   const feedback = feedbackTable(db);
@@ -18,38 +34,49 @@ export function feedbackService(db: Connection, catalog: CatalogService, onMail:
     return quote.ok ? quote.item : null;
   }
 
-  function storeIfNew(request: FeedbackRequest): boolean {
-    const fingerprint = fingerprintOf(request);
-    const earlier = feedback.find(request.id);
-    if (earlier) {
-      requireRepeat(earlier, fingerprint);
-      return false;
-    }
+  function store(body: unknown): Accepted<Receipt> {
+    const earlier = findRepeated(body, feedback.find, feedbackFingerprint);
+    if (earlier) return { receipt: { id: earlier.id, status: 'sent' }, isNew: false };
+    const request = parseOrThrow(feedbackRequestSchema, body);
+    const { id, topic, name, contact } = request;
     const at = new Date().toISOString();
-    const body: StaffFeedback = { ...request, createdAt: at, status: 'sent', doorItem: attachedDoor(request) };
+    const stored: StaffFeedback = { ...request, createdAt: at, status: 'sent', doorItem: attachedDoor(request) };
     feedback.insert({
-      id: request.id,
-      fingerprint,
-      topic: request.topic,
+      id,
+      fingerprint: feedbackFingerprint(body),
+      topic,
       created_at: at,
-      search_text: `${foldText(request.name)}\n${foldText(request.contact)}`,
-      body: JSON.stringify(body),
+      search_text: `${foldText(name)}\n${foldText(contact)}`,
+      body: JSON.stringify(stored),
     });
-    mail.add('feedback', request.id, request.name, at);
-    return true;
+    mail.add('feedback', id, name, at);
+    return { receipt: { id, status: 'sent' }, isNew: true };
+  }
+
+  function find(id: string): InboxFeedback | undefined {
+    const row = feedback.find(id);
+    return row && staffFeedbackOf(row);
   }
 
   return {
     /** Resolves once the message and its e-mail are on the disk. */
-    async receive(request: FeedbackRequest): Promise<Accepted<Pick<StaffFeedback, 'id' | 'status'>>> {
-      const isNew = await db.commit(() => storeIfNew(request));
-      if (isNew) onMail();
-      return { receipt: { id: request.id, status: 'sent' }, isNew };
+    async receive(body: unknown): Promise<Accepted<Receipt>> {
+      const accepted = await db.commit(() => store(body));
+      if (accepted.isNew) onMail();
+      return accepted;
     },
 
-    find(id: string): StaffFeedback | undefined {
-      const row = feedback.find(id);
-      return row && staffFeedbackOf(row);
-    },
+    /** Marks a message as handled, or as new again. */
+    update: (id: string, body: unknown) =>
+      db.commit((): InboxFeedback => {
+        const message = found(find(id));
+        const { handled } = parseOrThrow(updateSchema, body);
+        const handledAt = handled ? (message.handledAt ?? new Date().toISOString()) : null;
+        feedback.setHandledAt(id, handledAt);
+        return { ...message, handledAt };
+      }),
+
+    countUnhandled: feedback.countUnhandled,
+    find,
   };
 }

@@ -1,79 +1,97 @@
 import {
-  foldText,
   linesTotal,
+  orderRequestSchema,
   priceLines,
-  type OrderForm,
+  type OrderContacts,
   type OrderReceipt,
-  type OrderRequest,
   type StaffOrder,
 } from '@doors/domain';
 import type { Connection } from '../db/connection';
 import { mailTable } from '../db/mail';
-import { ordersTable, staffOrderOf } from '../db/orders';
-import type { OrderRow } from '../db/tables';
-import { HttpError } from '../http-error';
+import { ordersTable, type OrderChange, type ReceiptRow } from '../db/orders';
+import type { NewOrderRow } from '../db/tables';
+import { HttpError, parseOrThrow } from '../http-error';
+import { found } from './admin/checks';
 import type { CatalogService } from './catalog';
+import { orderFingerprint } from './fingerprints';
+import { searchTextOf, storeNameOf } from './order-contacts';
+import { planRevision, planUpdate } from './order-edits';
 import { newOrderNumber } from './order-number';
-import { fingerprintOf, requireRepeat, type Accepted } from './repeats';
+import { findRepeated, type Accepted } from './repeats';
 
 export type OrderService = ReturnType<typeof orderService>;
 
-const receiptOf = ({ id, number, status, total }: OrderRow): OrderReceipt => ({ id, number, status, total });
+const receiptOf = ({ id, number, status, total }: ReceiptRow): OrderReceipt => ({ id, number, status, total });
 
 export function orderService(db: Connection, catalog: CatalogService, onMail: () => void) {
   const orders = ordersTable(db);
   const mail = mailTable(db);
 
-  function store(request: OrderRequest): Accepted<OrderReceipt> {
-    // A repeat is looked for before pricing, so that it succeeds whatever has become of the catalog.
-    const fingerprint = fingerprintOf(request);
-    const earlier = orders.find(request.id);
-    if (earlier) {
-      requireRepeat(earlier, fingerprint);
-      return { receipt: receiptOf(earlier), isNew: false };
-    }
-    const priced = priceLines(request.lines, catalog.index);
+  function store(body: unknown): Accepted<OrderReceipt> {
+    const earlier = findRepeated(body, orders.findReceipt, orderFingerprint);
+    if (earlier) return { receipt: receiptOf(earlier), isNew: false };
+    const { id, deviceId, lines, total, createdAt: _, ...form } = parseOrThrow(orderRequestSchema, body);
+    const priced = priceLines(lines, catalog.index);
     if (!priced.ok) throw new HttpError(422, 'invalid', priced.fields);
 
     const now = new Date();
     const at = now.toISOString();
     const number = newOrderNumber(now, orders.hasNumber);
-    const { customerName, phone, email, city, fulfilment, address, comment, storeId, cityName } = request;
-    const form: OrderForm = { customerName, phone, email, city, fulfilment, address, comment, storeId, cityName };
-    const row: OrderRow = {
-      id: request.id,
+    const contacts: OrderContacts = { ...form, storeName: storeNameOf(form.storeId, catalog), language: form.language ?? null };
+    const row: NewOrderRow = {
+      id,
       number,
-      device_id: request.deviceId,
-      fingerprint,
+      device_id: deviceId,
+      fingerprint: orderFingerprint(body),
       status: 'submitted',
       total: linesTotal(priced.value),
-      shown_total: request.total,
+      shown_total: total,
       created_at: at,
       updated_at: at,
-      search_text: `${number}\n${foldText(customerName)}\n${phone}`,
+      search_text: searchTextOf(number, contacts),
       history: JSON.stringify([{ status: 'submitted', at }]),
-      form: JSON.stringify(form),
+      form: JSON.stringify(contacts),
       lines: JSON.stringify(priced.value),
     };
     orders.insert(row);
-    mail.add('order', row.id, number, at);
+    mail.add('order', id, number, at);
     return { receipt: receiptOf(row), isNew: true };
   }
 
+  /** Reads, changes and writes in one transaction, at a time later than the order's last. */
+  const edit = (id: string, plan: (order: StaffOrder, at: string) => OrderChange) =>
+    db.commit(() => {
+      const order = found(orders.find(id));
+      const at = new Date(Math.max(Date.now(), Date.parse(order.updatedAt) + 1)).toISOString();
+      const change = plan(order, at);
+      if (Object.keys(change).length === 0) return order;
+      orders.update(id, at, change);
+      return found(orders.find(id));
+    });
+
   return {
     /** Resolves once the order and its e-mail are on the disk. */
-    async place(request: OrderRequest): Promise<Accepted<OrderReceipt>> {
-      const accepted = await db.commit(() => store(request));
+    async place(body: unknown): Promise<Accepted<OrderReceipt>> {
+      const accepted = await db.commit(() => store(body));
       if (accepted.isNew) onMail();
       return accepted;
     },
 
+    async revise(id: string, body: unknown): Promise<StaffOrder> {
+      const revised = await edit(id, (order, at) => {
+        const revision = planRevision(order, body, at, catalog.index);
+        if (revision.emailShopper) mail.add('revision', id, order.number, at);
+        return { total: revision.total, revisions: JSON.stringify([...order.revisions, revision]) };
+      });
+      onMail();
+      return revised;
+    },
+
+    update: (id: string, body: unknown) => edit(id, (order, at) => planUpdate(order, body, at, catalog)),
+
     /** Newest first. */
     ofDevice: orders.ofDevice,
 
-    find(id: string): StaffOrder | undefined {
-      const row = orders.find(id);
-      return row && staffOrderOf(row);
-    },
+    find: orders.find,
   };
 }

@@ -13,3 +13,6 @@ export const NEXT_STATUSES: Record<ServerStatus, readonly ServerStatus[]> = {
   delivered: [],
   cancelled: [],
 };
+
+/** Where an order returns to when staff take its last step back. */
+export const previousStatus = (history: readonly { status: ServerStatus }[]) => history.at(-2)?.status;
