@@ -1,12 +1,78 @@
-import type { InboxErrorCode, InboxFieldCode, Language } from '@doors/domain';
+import {
+  CUSTOM_HEIGHT,
+  CUSTOM_WIDTH,
+  formatCount,
+  MAX_EXPORTED_ORDERS,
+  MAX_LINES,
+  QUANTITY,
+  ROOM_MAX,
+  type FieldCode,
+  type InboxErrorCode,
+  type InboxFieldCode,
+  type Language,
+  type Span,
+} from '@doors/domain';
 
-export const inboxFaults: Record<Language, Record<InboxFieldCode | InboxErrorCode, string>> = {
-  en: {
-    status_step: 'The order has moved on, and this step is no longer possible.',
-    email_unknown: 'The shopper gave no e-mail address',
-  },
-  ru: {
-    status_step: 'Статус заказа уже изменился, и этот шаг невозможен.',
-    email_unknown: 'Покупатель не указал адрес почты',
-  },
+const span = ({ min, max }: Span) => `${min}–${max}`;
+
+const en = {
+  status_step: 'The order has moved on, and this step is no longer possible.',
+  too_many_orders: `A workbook holds up to ${formatCount(MAX_EXPORTED_ORDERS, 'en')} orders. Choose a shorter period.`,
+  email_unknown: 'The shopper gave no e-mail address',
+  store_unknown: 'This store has been deleted. Choose another.',
+  line_twice: 'This line is in the order twice',
+  name_length: 'Enter 2–60 characters',
+  email_invalid: 'Enter an address such as anna@example.com',
+  address_length: 'Up to 300 characters',
+  address_required: 'Delivery needs an address',
+  delivery_city: 'We deliver only in St. Petersburg and Moscow',
+  town_length: 'Up to 100 characters',
+  room_length: `Up to ${ROOM_MAX} characters`,
+  quantity_range: `Enter ${span(QUANTITY)}`,
+  too_many_lines: `An order holds up to ${MAX_LINES} lines`,
+  width_range: `A custom width is ${span(CUSTOM_WIDTH)} mm`,
+  height_range: `A custom height is ${span(CUSTOM_HEIGHT)} mm`,
+  model_removed: 'This model is no longer on offer',
+  product_removed: 'This product is no longer on offer',
+  color_unavailable: 'This model no longer has this color',
+  casing_unavailable: 'This model no longer has this casing',
+  decor_unavailable: 'This model no longer has this decor',
+  glass_unavailable: 'This model no longer has this glass',
+  size_unavailable: 'This is not one of the model’s standard sizes',
+  custom_size_not_allowed: 'This model is not made in a custom size',
+  double_not_allowed: 'This model is not made as a double door',
+  fitting_unavailable: 'One of the fittings is no longer on offer',
+  fitting_twice: 'A door takes one fitting from each category',
+} satisfies Record<InboxFieldCode | InboxErrorCode, string> & Partial<Record<FieldCode, string>>;
+
+const ru: typeof en = {
+  status_step: 'Статус заказа уже изменился, и этот шаг невозможен.',
+  too_many_orders: `В один файл входит до ${formatCount(MAX_EXPORTED_ORDERS, 'ru')} заказов. Выберите период короче.`,
+  email_unknown: 'Покупатель не указал адрес почты',
+  store_unknown: 'Этот салон удалён. Выберите другой.',
+  line_twice: 'Эта позиция указана дважды',
+  name_length: 'Введите от 2 до 60 символов',
+  email_invalid: 'Введите адрес, например anna@example.com',
+  address_length: 'Не больше 300 символов',
+  address_required: 'Для доставки нужен адрес',
+  delivery_city: 'Доставка есть только в Санкт-Петербурге и Москве',
+  town_length: 'Не больше 100 символов',
+  room_length: `Не больше ${ROOM_MAX} символов`,
+  quantity_range: `Введите ${span(QUANTITY)}`,
+  too_many_lines: `В заказе может быть до ${MAX_LINES} позиций`,
+  width_range: `Нестандартная ширина: ${span(CUSTOM_WIDTH)} мм`,
+  height_range: `Нестандартная высота: ${span(CUSTOM_HEIGHT)} мм`,
+  model_removed: 'Эта модель снята с продажи',
+  product_removed: 'Этот товар снят с продажи',
+  color_unavailable: 'У модели больше нет такого цвета',
+  casing_unavailable: 'У модели больше нет такого наличника',
+  decor_unavailable: 'У модели больше нет такого декора',
+  glass_unavailable: 'У модели больше нет такого стекла',
+  size_unavailable: 'У модели нет такого стандартного размера',
+  custom_size_not_allowed: 'Эту модель не делают в нестандартном размере',
+  double_not_allowed: 'Эту модель не делают двустворчатой',
+  fitting_unavailable: 'Одно из комплектующих снято с продажи',
+  fitting_twice: 'К двери можно выбрать одно комплектующее из каждой категории',
 };
+
+export const inboxFaults: Record<Language, typeof en> = { en, ru };

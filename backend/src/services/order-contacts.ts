@@ -1,12 +1,5 @@
-import {
-  CONTACT_FIELDS,
-  foldText,
-  orderFormSchema,
-  phoneField,
-  z,
-  type OrderContacts,
-  type OrderForm,
-} from '@doors/domain';
+import { CONTACT_FIELDS, foldText, z, type OrderContacts, type OrderForm } from '@doors/domain';
+import { orderFormSchema, shopperPhone } from '@doors/domain/src/forms';
 import { HttpError, parseOrThrow } from '../http-error';
 import type { CatalogService } from './catalog';
 
@@ -32,7 +25,7 @@ export function correctContacts(
   const changed = CONTACT_FIELDS.filter((field) => wanted[field] !== undefined && wanted[field] !== current[field]);
   if (changed.length === 0) return null;
   // A number that an older release accepted must not stand in the way of correcting something else.
-  const schema = orderFormSchema.safeExtend({ phone: changed.includes('phone') ? phoneField : z.string() });
+  const schema = orderFormSchema.safeExtend({ phone: changed.includes('phone') ? shopperPhone : z.string() });
   const corrections = Object.fromEntries(changed.map((field) => [field, wanted[field]]));
   const form = parseOrThrow(schema, { ...current, ...corrections });
   if (form.storeId === current.storeId) return { ...form, storeName: current.storeName, language: current.language };

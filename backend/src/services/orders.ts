@@ -1,11 +1,5 @@
-import {
-  linesTotal,
-  orderRequestSchema,
-  priceLines,
-  type OrderContacts,
-  type OrderReceipt,
-  type StaffOrder,
-} from '@doors/domain';
+import { linesTotal, priceLines, type OrderContacts, type OrderReceipt, type StaffOrder } from '@doors/domain';
+import { orderRequestSchema } from '@doors/domain/src/forms';
 import type { Connection } from '../db/connection';
 import { mailTable } from '../db/mail';
 import { ordersTable, type OrderChange, type ReceiptRow } from '../db/orders';
@@ -37,7 +31,11 @@ export function orderService(db: Connection, catalog: CatalogService, onMail: ()
     const now = new Date();
     const at = now.toISOString();
     const number = newOrderNumber(now, orders.hasNumber);
-    const contacts: OrderContacts = { ...form, storeName: storeNameOf(form.storeId, catalog), language: form.language ?? null };
+    const contacts: OrderContacts = {
+      ...form,
+      storeName: storeNameOf(form.storeId, catalog),
+      language: form.language ?? null,
+    };
     const row: NewOrderRow = {
       id,
       number,
@@ -80,8 +78,9 @@ export function orderService(db: Connection, catalog: CatalogService, onMail: ()
     async revise(id: string, body: unknown): Promise<StaffOrder> {
       const revised = await edit(id, (order, at) => {
         const revision = planRevision(order, body, at, catalog.index);
-        if (revision.emailShopper) mail.add('revision', id, order.number, at);
-        return { total: revision.total, revisions: JSON.stringify([...order.revisions, revision]) };
+        const revisions = [...order.revisions, revision];
+        if (revision.emailShopper) mail.add('revision', id, order.number, at, revisions.length);
+        return { total: revision.total, revisions: JSON.stringify(revisions) };
       });
       onMail();
       return revised;

@@ -8,7 +8,7 @@ export type InboxFieldCode = 'email_unknown' | 'store_unknown' | 'line_twice';
 
 export type InboxErrorCode = 'status_step' | 'too_many_orders';
 
-export const MAX_EXPORTED_ORDERS = 10_000;
+export const MAX_EXPORTED_ORDERS = 5000;
 
 /** Who an order is for, and how it reaches them. */
 export interface OrderContacts extends OrderForm {

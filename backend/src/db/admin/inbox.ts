@@ -1,4 +1,4 @@
-import type { FeedbackTopic, ListReply, MailEntry, ServerStatus, StatusStep } from '@doors/domain';
+import type { FeedbackTopic, ListReply, MailEntry, ServerStatus } from '@doors/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Connection } from '../connection';
 import { staffFeedbackOf } from '../feedback';
@@ -6,12 +6,17 @@ import { mailEntryOf } from '../mail';
 import { staffOrderOf } from '../orders';
 import type { Tables } from '../tables';
 
-export interface InboxPage {
+export interface InboxQuery {
   offset: number;
   limit: number;
   order: 'asc' | 'desc';
   /** A row matches if, for every term, its search text holds one of the term's spellings. */
   terms: string[][];
+  earliest?: string;
+  latest?: string;
+  status?: ServerStatus;
+  topic?: FeedbackTopic;
+  handled?: boolean;
 }
 
 async function countOf<Table extends keyof Tables>(rows: SelectQueryBuilder<Tables, Table, object>): Promise<number> {
@@ -25,7 +30,12 @@ const holdsOneOf = (spellings: string[]) =>
     sql` OR `,
   )})`;
 
-const matching = (terms: string[][]) => sql<boolean>`${sql.join([sql`1`, ...terms.map(holdsOneOf)], sql` AND `)}`;
+function matching({ terms, earliest, latest }: InboxQuery) {
+  const conditions = [sql`1`, ...terms.map(holdsOneOf)];
+  if (earliest) conditions.push(sql`created_at >= ${earliest}`);
+  if (latest) conditions.push(sql`created_at <= ${latest}`);
+  return sql<boolean>`${sql.join(conditions, sql` AND `)}`;
+}
 
 export function inboxTables({ query, sqlite }: Connection) {
   const ordersWith = (status?: ServerStatus) =>
@@ -35,8 +45,9 @@ export function inboxTables({ query, sqlite }: Connection) {
     countOrders: (status: ServerStatus) => countOf(ordersWith(status)),
 
     // The page is chosen from the index alone, and only its own wide rows are read.
-    async orders({ offset, limit, order, terms }: InboxPage, status?: ServerStatus) {
-      const rows = ordersWith(status).where(matching(terms));
+    async orders(wanted: InboxQuery) {
+      const { offset, limit, order, status } = wanted;
+      const rows = ordersWith(status).where(matching(wanted));
       const page = rows.select('seq').orderBy('created_at', order).limit(limit).offset(offset);
       const whole = query.selectFrom('orders').selectAll().where('seq', 'in', page).orderBy('seq', order);
       const data = (await whole.execute()).map(staffOrderOf);
@@ -44,33 +55,39 @@ export function inboxTables({ query, sqlite }: Connection) {
       return { data, total: offset === 0 && data.length < limit ? data.length : await countOf(rows) };
     },
 
-    async feedback({ offset, limit, order, terms }: InboxPage, topic?: FeedbackTopic) {
+    /** The keys of the oldest matching orders, for `orderRows`. */
+    async orderKeys(wanted: InboxQuery, limit: number) {
+      const rows = ordersWith(wanted.status).where(matching(wanted));
+      return (await rows.select('seq').orderBy('created_at').limit(limit).execute()).map(({ seq }) => seq);
+    },
+
+    orderRows: (keys: number[]) =>
+      query.selectFrom('orders').selectAll().where('seq', 'in', keys).orderBy('seq').execute(),
+
+    async feedback(wanted: InboxQuery) {
+      const { offset, limit, order, topic, handled } = wanted;
       const rows = query
         .selectFrom('feedback')
         .where((where) => where.and(topic ? { topic } : {}))
-        .where(matching(terms));
-      const page = await rows.select('body').orderBy('created_at', order).limit(limit).offset(offset).execute();
-      return { data: page.map(staffFeedbackOf), total: await countOf(rows) };
+        .$if(handled !== undefined, (all) => all.where('handled_at', handled ? 'is not' : 'is', null))
+        .where(matching(wanted));
+      const page = rows.select(['body', 'handled_at']).orderBy('created_at', order).limit(limit).offset(offset);
+      return { data: (await page.execute()).map(staffFeedbackOf), total: await countOf(rows) };
     },
 
     /** With no state, all that is not sent yet. */
-    async mail({ offset, limit, order }: InboxPage, state?: MailEntry['state']): Promise<ListReply<MailEntry>> {
+    async mail({ offset, limit, order }: InboxQuery, state?: MailEntry['state']): Promise<ListReply<MailEntry>> {
       const all = query.selectFrom('mail');
       const rows = state ? all.where('state', '=', state) : all.where('next_attempt_at', 'is not', null);
       const page = await rows.selectAll().orderBy('id', order).limit(limit).offset(offset).execute();
       return { data: page.map(mailEntryOf), total: await countOf(rows) };
     },
 
-    moveOrder(id: string, step: StatusStep, history: StatusStep[]): void {
-      sqlite
-        .prepare('UPDATE orders SET status = ?, updated_at = ?, history = ? WHERE id = ?')
-        .run(step.status, step.at, JSON.stringify([...history, step]), id);
-    },
-
-    /** Its e-mail goes with it, since that holds a name too. */
-    erase(kind: MailEntry['kind'], id: string): void {
-      sqlite.prepare(`DELETE FROM ${kind === 'order' ? 'orders' : 'feedback'} WHERE id = ?`).run(id);
-      sqlite.prepare('DELETE FROM mail WHERE kind = ? AND record_id = ?').run(kind, id);
+    /** Its e-mails go with it, since they hold names and addresses too. */
+    erase(table: 'orders' | 'feedback', id: string): void {
+      const kinds = table === 'orders' ? "'order', 'revision'" : "'feedback'";
+      sqlite.prepare(`DELETE FROM ${table} WHERE id = ?`).run(id);
+      sqlite.prepare(`DELETE FROM mail WHERE kind IN (${kinds}) AND record_id = ?`).run(id);
     },
   };
 }

@@ -15,7 +15,10 @@ interface OldFeedback {
   doorItem: OldItem | null;
 }
 
-const withChoice = <Door extends { choice: object }>(door: Door) => ({ ...door, choice: { ...door.choice, ...CHOICE } });
+const withChoice = <Door extends { choice: object }>(door: Door) => ({
+  ...door,
+  choice: { ...door.choice, ...CHOICE },
+});
 
 const upgradeItem = ({ door, ...item }: OldItem) => ({
   ...item,
