@@ -83,7 +83,7 @@ export function LinesBox({ name, label }: FieldProps) {
 }
 
 export function Toggle({ name, label, hint, forced }: FieldProps & { forced?: boolean }) {
-  const { value, set } = useField<boolean>(name);
+  const { value, set, fault } = useField<boolean>(name);
   return (
     <div>
       <FormControlLabel
@@ -92,7 +92,11 @@ export function Toggle({ name, label, hint, forced }: FieldProps & { forced?: bo
           <Switch checked={Boolean(forced || value)} disabled={forced} onChange={(_, checked) => set(checked)} />
         }
       />
-      {hint && <FormHelperText sx={{ mt: 0 }}>{hint}</FormHelperText>}
+      {(fault ?? hint) && (
+        <FormHelperText error={Boolean(fault)} sx={{ mt: 0 }}>
+          {fault ?? hint}
+        </FormHelperText>
+      )}
     </div>
   );
 }

@@ -55,7 +55,8 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
   });
 
   const hasFaults = Object.keys(errors).some((name) => name !== 'root');
-  const failure = hasFaults ? new RequestError('invalid') : asRequestError(error).code !== 'invalid' && error;
+  const { code, detail } = asRequestError(error);
+  const failure = hasFaults ? new RequestError('invalid', detail) : code !== 'invalid' && error;
   return (
     <Card sx={{ p: 1.5, border: 1, borderColor: 'divider', boxShadow: '0 0 16px rgba(0, 0, 0, 0.12)' }}>
       <Stack direction={{ sm: 'row' }} gap={1.5} alignItems={{ sm: 'center' }}>
