@@ -78,3 +78,54 @@ test('a save that fails keeps the form, and leaving it asks first', async ({ pag
     expect((await shop.catalog()).minAppVersion).toBe(version);
   }
 });
+
+test('a Save whose reply is lost says so, and pressing it again leaves one record', async ({ page, ownShop }) => {
+  const shop = await ownShop();
+  async function saveTwice(first: string, second: string) {
+    await field(page, 'Name').fill(first);
+    await page.route('**/admin/api/categories{,/*}', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await press(page, 'Save');
+    await expect(page.getByText('The server did not answer')).toBeVisible();
+    await field(page, 'Name').fill(second);
+    await press(page, 'Save');
+    await expect(page.getByRole('link', { name: second })).toBeVisible();
+    expect((await shop.admin('GET', 'categories?q=stops')).data).toMatchObject([{ name: second }]);
+  }
+  await signIn(page, shop, 'categories/create');
+  await field(page, 'Name').fill('stops '.repeat(40));
+  await press(page, 'Save');
+  await expect(page.getByText('at most 200 characters')).toBeVisible();
+  await saveTwice('Stops', 'Door stops');
+  await page.getByRole('link', { name: 'Door stops' }).click();
+  await saveTwice('Floor stops', 'Wall stops');
+});
+
+test('signing out in one tab hides the order in another', async ({ page, context, request, shop }) => {
+  const order = { ...orderMaker(await shop.catalog())(0), customerName: 'Irina Sample' };
+  await request.post('/orders', { data: order });
+  await signIn(page, shop, `orders/${order.id}`);
+  const name = page.getByText('Irina Sample').first();
+  await expect(name).toBeVisible();
+
+  const other = await context.newPage();
+  await other.goto('/admin');
+  await press(other, 'Sign out');
+  await expect(name).toBeHidden();
+  await enterPassword(other);
+  await expect(name).toBeVisible();
+});
+
+test('the overview lists what is still invented once the samples are removed', async ({ page, ownShop }) => {
+  const shop = await ownShop();
+  const { stores, doorSystems } = await shop.catalog();
+  const system = doorSystems.find(({ patents, tests }) => patents.length > 0 && tests.length > 0);
+  await shop.admin('PUT', `stores/${stores[0].id}`, { ...stores[0], name: 'Our showroom' });
+  await shop.admin('PUT', `stores/${stores[1].id}`, { ...stores[1], phone: '812 123-45-67' });
+  await shop.admin('PUT', `doorSystems/${system.id}`, { ...system, name: 'Our system' });
+  await shop.admin('DELETE', 'samples');
+  await signIn(page, shop);
+  await expect(page.getByRole('region', { name: /^Invented content/ }).getByRole('listitem')).toHaveText([
+    'Stores, Our showroom: an invented phone number',
+    'Door systems, Our system: invented patents, invented test reports',
+  ]);
+});
