@@ -54,3 +54,7 @@ export const termsAsSent = (lines: PricedLine[]): OrderTerms => ({
   readyOn: null,
   message: '',
 });
+
+/** The lines and the total that stood before the revision at this place in `revisions`. */
+export const versionBefore = (order: StaffOrder, at: number): Pick<OriginalOrder, 'lines' | 'total'> =>
+  order.revisions[at - 1] ?? order.original ?? order;

@@ -1,72 +1,90 @@
-import type { PricedItem } from '@doors/domain';
+import type { Diagram, PricedItem } from '@doors/domain';
 import { hash } from 'node:crypto';
 import type { QueuedMail } from '../../db/mail';
 import { messageOf } from '../../http-error';
 import type { Services } from '../index';
-import { feedbackLetter, orderLetter, type Letter } from './letter';
-import { letterHtml } from './letter-html';
+import type { Letter } from './letter';
+import { feedbackLetter } from './letter-feedback';
+import { DRAWING_WIDTH, letterHtml, type PicturedLetter } from './letter-html';
+import { THUMBNAIL } from './letter-items';
+import { orderLetter, revisionLetter } from './letter-order';
 import { letterText } from './letter-text';
-import { drawThumbnail } from './thumbnail';
+import { drawDiagram, drawThumbnail } from './thumbnail';
 
-export interface MailMessage {
-  to: 'staff' | string[];
-  replyTo: 'staff' | string[];
-  subject: string;
-  text: string;
-  html: string;
-  /** Pictures that the HTML names by `cid:`. */
-  attachments: { cid: string; filename: string; content: Buffer }[];
+interface Attachment {
+  /** For a picture that the HTML names by `cid:`. */
+  cid?: string;
+  filename: string;
+  content: Buffer;
 }
 
-const KEPT_THUMBNAILS = 256;
+export interface MailMessage extends Pick<Letter, 'to' | 'replyTo' | 'subject'> {
+  text: string;
+  html: string;
+  attachments: Attachment[];
+}
 
-/** Each item's picture as an inline attachment. One that cannot be drawn is left out, and the e-mail still goes. */
-function thumbnails({ media, log }: Services) {
+const KEPT_PICTURES = 256;
+
+/** Draws a letter's pictures. One that cannot be drawn is left out, and the e-mail still goes. */
+function illustrator({ media, log }: Services) {
   const kept = new Map<string, Buffer | null>();
-  return async (item: PricedItem) => {
-    const cid = `${hash('sha1', JSON.stringify(item.door?.look ?? item.product)).slice(0, 16)}@door-catalog`;
-    if (!kept.has(cid)) {
-      if (kept.size >= KEPT_THUMBNAILS) kept.clear();
+  return async (letter: Letter) => {
+    const pictures = new Map<string, Attachment>();
+    async function attach(subject: unknown, extension: string, draw: () => Promise<Buffer | null>) {
+      const name = hash('sha1', JSON.stringify(subject)).slice(0, 10);
+      if (kept.size >= KEPT_PICTURES) kept.clear();
       try {
-        kept.set(cid, await drawThumbnail(item, media.readMedia));
+        if (!kept.has(name)) kept.set(name, await draw());
       } catch (error) {
         log(`An e-mail goes without one of its pictures: ${messageOf(error)}`);
       }
+      const content = kept.get(name);
+      if (content) pictures.set(name, { cid: `${name}@doors`, filename: `${name}.${extension}`, content });
+      return pictures.get(name)?.cid;
     }
-    const content = kept.get(cid);
-    return content ? { cid, content, filename: `${cid.slice(0, 16)}.jpg` } : undefined;
+    const itemId = (item: PricedItem) =>
+      attach(item.door?.look ?? item.product, 'jpg', () => drawThumbnail(item, media.readMedia));
+    const diagramId = (diagram: Diagram, width: number) => attach(diagram, 'png', () => drawDiagram(diagram, width));
+
+    const pictured: PicturedLetter = { ...letter, items: [], drawings: [] };
+    for (const { label, diagram } of letter.drawings) {
+      pictured.drawings.push({ label, id: await diagramId(diagram, DRAWING_WIDTH) });
+    }
+    for (const item of letter.items) {
+      const pictureId = await itemId(item.source);
+      const planId = item.plan ? await diagramId(item.plan, THUMBNAIL.width) : undefined;
+      pictured.items.push({ ...item, pictureId, planId });
+    }
+    return { pictured, pictures: [...pictures.values()] };
   };
 }
 
 /** Turns a row of the queue into its message, or into nothing if what it is about has been deleted. */
 export function mailComposer(services: Services) {
   const { mailLanguage, publicUrl } = services.config;
-  const thumbnailOf = thumbnails(services);
+  const illustrate = illustrator(services);
 
-  function letterFor({ kind, record_id }: QueuedMail): Letter | undefined {
-    if (kind === 'order') {
-      const order = services.orders.find(record_id);
-      return order && orderLetter(order, mailLanguage, publicUrl);
+  function letterFor({ kind, record_id, revision }: QueuedMail): Letter | undefined {
+    if (kind === 'feedback') {
+      const feedback = services.feedback.find(record_id);
+      return feedback && feedbackLetter(feedback, mailLanguage, publicUrl);
     }
-    const feedback = services.feedback.find(record_id);
-    return feedback && feedbackLetter(feedback, mailLanguage, publicUrl);
+    const order = services.orders.find(record_id);
+    if (!order) return undefined;
+    return revision === null
+      ? orderLetter(order, services.catalog.settings, mailLanguage, publicUrl)
+      : revisionLetter(order, revision, mailLanguage);
   }
 
   return async (mail: QueuedMail): Promise<MailMessage | undefined> => {
     const letter = letterFor(mail);
     if (!letter) return undefined;
-    const pictures = [];
-    for (const item of letter.items) pictures.push(await thumbnailOf(item.source));
-    return {
-      to: 'staff',
-      replyTo: letter.replyTo ? [letter.replyTo] : [],
-      subject: letter.subject,
-      text: letterText(letter),
-      html: letterHtml(
-        letter,
-        pictures.map((picture) => picture?.cid),
-      ),
-      attachments: [...new Map(pictures.flatMap((each) => (each ? [[each.cid, each] as const] : []))).values()],
-    };
+    const { pictured, pictures } = await illustrate(letter);
+    const { html, isWhole } = letterHtml(pictured);
+    const text = letterText(letter);
+    const attachments = pictures.filter(({ cid }) => html.includes(`"cid:${cid}"`));
+    if (!isWhole) attachments.push({ filename: 'order.txt', content: Buffer.from(`\ufeff${text}`) });
+    return { to: letter.to, replyTo: letter.replyTo, subject: letter.subject, text, html, attachments };
   };
 }

@@ -3,26 +3,34 @@ import type { Fact, Letter, LetterItem } from './letter';
 export const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 
 /** Further lines are indented, so that a shopper's text cannot pass for one of the letter's own lines. */
-const factLine = ({ label, value }: Fact) => `${label}: ${value.replace(LINE_BREAK, '\n    ')}`;
+const indented = (text: string) => text.replace(LINE_BREAK, '\n      ');
 
-const itemBlock = ({ source, detail, parts, sum }: LetterItem, at: number) =>
+const factLine = ({ label, value }: Fact) => `${label}: ${value}`;
+const amountLine = ({ label, value }: Fact) => `${label} — ${value}`;
+
+const block = (lines: string[], between = '\n') => lines.map(indented).join(between);
+
+const itemBlock = ({ title, facts, amounts, sum, notes }: LetterItem, at: number) =>
+  block(
+    [
+      `${at + 1}. ${title}`,
+      ...facts.map(factLine),
+      ...amounts.map(amountLine),
+      `${sum.label} = ${sum.value}`,
+      ...notes,
+    ],
+    '\n   ',
+  );
+
+export const letterText = ({ heading, date, facts, items, adjustments, total, notes, link }: Letter) =>
   [
-    `${at + 1}. ${source.name}`,
-    detail,
-    ...parts.map(({ label, value }) => `${label} — ${value}`),
-    `${sum.label} = ${sum.value}`,
+    block([heading, date]),
+    block(facts.map(factLine)),
+    ...items.map(itemBlock),
+    block(adjustments.map(amountLine)),
+    total && factLine(total),
+    block(notes),
+    link && `${link.label}: ${link.href}`,
   ]
     .filter(Boolean)
-    .join('\n   ');
-
-export const letterText = (letter: Letter) =>
-  [
-    `${letter.heading}\n${letter.received}`,
-    letter.facts.map(factLine).join('\n'),
-    ...letter.items.map(itemBlock),
-    letter.total && factLine(letter.total),
-    letter.notice,
-    `${letter.link.label}: ${letter.link.href}\n`,
-  ]
-    .filter(Boolean)
-    .join('\n\n');
+    .join('\n\n') + '\n';
