@@ -3,7 +3,7 @@ import { sampleDoors } from './doors';
 import type { SampleMedia, SaveMedia } from './kit';
 import { sampleNews } from './news';
 import { sampleProducts } from './products';
-import { SAMPLE_LINKS, SAMPLE_STORES } from './stores';
+import { SAMPLE_LINKS, sampleStores } from './stores';
 import { sampleSystems } from './systems';
 
 interface SampleOrder {
@@ -53,7 +53,7 @@ export async function buildSampleCatalog({ modelCount, language = 'en', saveMedi
     options: unstamped(kit.options),
     ...goods,
     doorSystems,
-    stores: SAMPLE_STORES,
+    stores: sampleStores(language),
     news,
     socialLinks: SAMPLE_LINKS,
   };

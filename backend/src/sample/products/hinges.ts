@@ -1,98 +1,66 @@
-import { metalFills, plate, screw, type Metal, type MetalFills } from '../../drawing/metal';
-import { disc, lifted, mirrored, moved, path, rect, repeated } from '../../drawing/svg';
-import type { SampleProduct, Still } from './studio';
-
-/** A piece of ironmongery in one metal, lying on the ground. */
-export function inMetal(metal: Metal, span: number, draw: (fills: MetalFills) => string): Still {
-  const fills = metalFills(metal);
-  return { art: fills.defs + lifted(3, draw(fills)), span };
-}
-
-const knuckle = (fills: MetalFills, joints: number, length = 100) =>
-  repeated(joints, (at) =>
-    rect(-6.5, (at / joints - 0.5) * length, 13, length / joints - 0.6, fills.post, `rx="1.2" ${fills.edge}`),
-  );
-
-const screwedLeaves = (fills: MetalFills) =>
-  plate(fills, -38, -50, 76, 100) +
-  [-1, 1].map((side) => repeated(4, (at) => screw(fills, side * (at % 3 ? 20 : 28), at * 25 - 37.5, 4))).join('');
-
-const finials = (fills: MetalFills) =>
-  [-1, 1]
-    .map((end) => rect(-4.5, end * 52 - 2, 9, 4, fills.post, 'rx="1.5"') + disc(0, end * 59.5, 6.4, fills.dome))
-    .join('');
-
-const butterfly = (fills: MetalFills) =>
-  mirrored(
-    0,
-    path(
-      'M0-30C16-30 24-50 44-48 56-46 54-26 46-18 60-10 60 10 46 18 54 26 56 46 44 48 24 50 16 30 0 30z',
-      fills.face,
-      fills.edge,
-    ),
-  ) +
-  [-1, 1].map((side) => repeated(3, (at) => screw(fills, side * (at === 1 ? 42 : 38), at * 33 - 33, 4))).join('') +
-  knuckle(fills, 5, 64);
-
-const concealed = (fills: MetalFills) =>
-  [-25, 25]
-    .map((x) =>
-      moved(
-        `translate(${x})`,
-        plate(fills, -14, -62, 28, 124, 14) +
-          rect(-10, -27, 20, 54, '#1b1c1e', 'rx="2"') +
-          screw(fills, 0, -46, 5) +
-          screw(fills, 0, 46, 5),
-      ),
-    )
-    .join('') +
-  repeated(5, (at) => rect(at % 2 ? -6 : -30, at * 10 - 24.5, 36, 9, fills.post, `rx="2" ${fills.edge}`)) +
-  knuckle(fills, 5, 50);
-
-const strap = (fills: MetalFills) =>
-  moved(
-    'rotate(-28) translate(-78)',
-    plate(fills, -34, -48, 34, 96, 4) +
-      path('M0-24L146-8C150-26 172-20 196 0 172 20 150 26 146 8L0 24z', fills.face, fills.edge) +
-      repeated(3, (at) => disc(-20, at * 32 - 32, 5, fills.dome, fills.edge)) +
-      repeated(4, (at) => disc(30 + at * 45, 0, 5, fills.dome, fills.edge)) +
-      knuckle(fills, 3, 60),
-  );
+import { butterfly, concealed, liftOff, strap, withFinials } from './hinge-art';
+import { metalName, type SampleProduct } from './sample-product';
+import { inMetal } from './still';
 
 export const HINGE_PRODUCTS: SampleProduct[] = [
   {
-    name: 'Finial hinge, brass',
+    id: 'finial-hinge-brass',
+    name: metalName('brass', { en: 'Finial hinge', ru: 'Петля Классика' }),
     price: 1450,
-    description:
-      'A 100 mm solid brass hinge with ball finials, for classic doors. Two carry a leaf of up to 40 kg. The price is for one.',
-    still: inMetal('brass', 175, (fills) => screwedLeaves(fills) + knuckle(fills, 5) + finials(fills)),
+    description: {
+      en: 'A 100 mm solid brass hinge with ball finials, for classic doors. Two carry a leaf of up to 40 kg. The price is for one.',
+      ru: 'Латунная петля высотой 100 мм с декоративными колпачками, для классических дверей. Пара держит полотно весом до 40 кг. Цена за штуку.',
+    },
+    still: inMetal('brass', 175, withFinials),
   },
   {
-    name: 'Concealed hinge, nickel',
+    id: 'concealed-hinge-nickel',
+    name: metalName('nickel', { en: 'Hidden hinge', ru: 'Петля скрытая' }),
     price: 2900,
-    description:
-      'It disappears when the door is shut, opens to 180° and adjusts in three directions with a hex key. The price is for one.',
+    description: {
+      en: 'It disappears when the door is shut, opens to 180° and adjusts in three directions with a hex key. The price is for one.',
+      ru: 'Не видна при закрытой двери, открывается на 180° и регулируется шестигранником в трёх плоскостях. Цена за штуку.',
+    },
     still: inMetal('nickel', 175, concealed),
   },
   {
-    name: 'Lift-off hinge, black',
+    id: 'lift-off-hinge-black',
+    name: metalName('black', { en: 'Lift-off hinge', ru: 'Петля съёмная' }),
     price: 780,
-    description:
-      'The leaf lifts off its pins without tools, which helps when moving furniture. Tell the manager which way your door opens. The price is for one.',
-    still: inMetal('black', 160, (fills) => screwedLeaves(fills) + knuckle(fills, 2)),
+    description: {
+      en: 'The leaf lifts off its pins without tools, which helps when moving furniture. Tell the manager which way your door opens. The price is for one.',
+      ru: 'Полотно снимается с петель без инструмента — удобно, когда заносят мебель. Укажите, в какую сторону открывается дверь. Цена за штуку.',
+    },
+    still: inMetal('black', 160, liftOff),
   },
   {
-    name: 'Butterfly hinge, bronze',
+    id: 'butterfly-hinge-bronze',
+    name: metalName('bronze', { en: 'Butterfly hinge', ru: 'Петля-бабочка' }),
     price: 920,
-    description:
-      'A shaped hinge that screws to the surface and needs no recess, for light leaves of up to 25 kg. The price is for one.',
+    description: {
+      en: 'A shaped hinge that screws to the surface and needs no recess, for light leaves of up to 25 kg. The price is for one.',
+      ru: 'Фигурная накладная петля ставится без врезки. Для лёгких полотен весом до 25 кг. Цена за штуку.',
+    },
     still: inMetal('bronze', 165, butterfly),
   },
   {
-    name: 'Strap hinge, black',
+    id: 'strap-hinge-black',
+    name: metalName('black', { en: 'Strap hinge', ru: 'Петля-стрела' }),
     price: 1680,
-    description:
-      'A 230 mm strap with a spear tip and domed bolts, made for boarded and barn doors. The price is for one.',
+    description: {
+      en: 'A 230 mm strap with a spear tip and domed bolts, made for boarded and barn doors. The price is for one.',
+      ru: 'Накладная петля длиной 230 мм с наконечником-пикой и полукруглыми болтами, для дощатых и амбарных дверей. Цена за штуку.',
+    },
     still: inMetal('black', 270, strap),
+  },
+  {
+    id: 'concealed-hinge-copper',
+    name: metalName('copper', { en: 'Hidden hinge', ru: 'Петля скрытая' }),
+    price: 3200,
+    description: {
+      en: 'An adjustable concealed hinge, plated to match the Grip lever. Two carry a leaf of up to 50 kg. The price is for one.',
+      ru: 'Регулируемая скрытая петля в тон ручке Грип. Пара держит полотно весом до 50 кг. Цена за штуку.',
+    },
+    still: inMetal('copper', 175, concealed),
   },
 ];

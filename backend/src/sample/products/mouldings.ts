@@ -1,63 +1,30 @@
-import { seededBytes } from '../../drawing/noise';
-import { bead, facets, ogee, rollOff, rollOn, type Profile } from '../../drawing/profiles';
-import { lifted, moved, path, ramp, stroke, times } from '../../drawing/svg';
-import type { SampleProduct, Still } from './studio';
-
-const PAINTED = { face: '#EFEDE7', end: '#C4A57C', grainDepth: 0 };
-const OAK = { face: '#C79C66', end: '#A67A48', grainDepth: 0.16 };
-const WALNUT = { face: '#85593A', end: '#58381F', grainDepth: 0.3 };
-
-const brightened = (hex: string, factor: number) =>
-  `rgb(${[...Buffer.from(hex.slice(1), 'hex')].map((value) => Math.min(255, Math.round(value * factor))).join()})`;
-
-/** A sawn length seen from its end, running away to the upper right. */
-function sawnLength(profile: Profile, { face, end, grainDepth }: typeof PAINTED): Still {
-  const width = profile.at(-1)?.[0] ?? 0;
-  const section: Profile = [[0, 0], ...profile, [width, 0]];
-  const seen = ([across, up]: Profile[number]) => `${across * 0.94} ${across * 0.26 - up}`;
-  const [dx, dy] = [width * 2.4, -width * 2.1];
-  const grain = (from: Profile[number], to: Profile[number], side: number) =>
-    [...seededBytes(`${side}`, Math.round((to[0] - from[0]) * 1.2))]
-      .map((chance) => {
-        const along = chance / 255;
-        const start = seen([from[0] + (to[0] - from[0]) * along, from[1] + (to[1] - from[1]) * along]);
-        const dashes = `stroke-dasharray="${8 + (chance % 41)} ${2 + (chance % 13)}" stroke-opacity="${grainDepth}"`;
-        return stroke(`M${start}l${dx} ${dy}`, '#3a2008', 0.15 + (chance % 4) / 10, dashes);
-      })
-      .join('');
-  const sides = section.slice(1).map((to, at) => {
-    const from = section[at] ?? to;
-    const tilt = Math.atan2(to[1] - from[1], to[0] - from[0]);
-    const light = Math.cos(tilt - 0.7) - 0.84;
-    const outline = `M${seen(from)}l${dx} ${dy}l${(to[0] - from[0]) * 0.94} ${(to[0] - from[0]) * 0.26 - to[1] + from[1]}L${seen(to)}z`;
-    const color = brightened(face, 1.03 + light * 0.36);
-    return path(outline, color, `stroke="${color}" stroke-width=".25" stroke-linejoin="round"`) + grain(from, to, at);
-  });
-  const cut =
-    ramp('sawn', [face, end, end], 'x1="-2" y1="-3" x2=".6" y2="1"') +
-    path(`M${section.map(seen).join('L')}z`, 'url(#sawn)');
-  return {
-    art: moved(`translate(${-width * 0.64} ${width * 0.3})`, lifted(3, sides.join('') + cut)),
-    span: width * 1.7,
-  };
-}
+import { bead, facets, ogee, rollOff, rollOn } from '../../drawing/profiles';
+import { times } from '../../drawing/svg';
+import type { SampleProduct } from './sample-product';
+import { OAK, PAINTED, sawnLength, WALNUT } from './timber-art';
 
 export const MOULDING_PRODUCTS: SampleProduct[] = [
   {
-    name: 'Ogee skirting, white',
+    id: 'ogee-skirting-white',
+    name: { en: 'Ogee skirting, white', ru: 'Плинтус фигурный, белый' },
     price: 1350,
-    description:
-      'A 120 mm skirting board with a classic curved top, in the same enamel as our white doors. The price is for one 2.4 m length.',
+    description: {
+      en: 'A 120 mm skirting board with a classic curved top, in the same enamel as our white doors. The price is for one 2.4 m length.',
+      ru: 'Плинтус высотой 120 мм с классическим профилем, в той же эмали, что и наши белые двери. Цена за планку длиной 2,4 м.',
+    },
     still: sawnLength(
       [...facets(0, 6), ...bead(1, 13, 6, 5), ...ogee(16, 44, 7, 18), ...facets(47, 18, 47, 21, 120, 21)],
       PAINTED,
     ),
   },
   {
-    name: 'Fluted casing, oak',
+    id: 'fluted-casing-oak',
+    name: { en: 'Fluted casing, oak', ru: 'Наличник с каннелюрами, дуб' },
     price: 1900,
-    description:
-      'An 80 mm veneered casing with four flutes, for framing an open doorway to match your doors. The price is for one 2.2 m length.',
+    description: {
+      en: 'An 80 mm veneered casing with four flutes, for framing an open doorway to match your doors. The price is for one 2.2 m length.',
+      ru: 'Шпонированный наличник шириной 80 мм с четырьмя каннелюрами: им оформляют открытый проём в тон дверям. Цена за планку длиной 2,2 м.',
+    },
     still: sawnLength(
       [
         ...rollOn(0, 3, 12, 15),
@@ -68,24 +35,33 @@ export const MOULDING_PRODUCTS: SampleProduct[] = [
     ),
   },
   {
-    name: 'Wall panel moulding, white',
+    id: 'wall-panel-moulding-white',
+    name: { en: 'Wall panel moulding, white', ru: 'Молдинг стеновой, белый' },
     price: 640,
-    description:
-      'A 40 mm moulding that is glued to the wall in frames, to continue the lines of a panelled door. The price is for one 2 m length.',
+    description: {
+      en: 'A 40 mm moulding that is glued to the wall in frames, to continue the lines of a panelled door. The price is for one 2 m length.',
+      ru: 'Молдинг шириной 40 мм клеят на стену рамками, продолжая рисунок филёнчатой двери. Цена за планку длиной 2 м.',
+    },
     still: sawnLength([...rollOn(0, 7, 8, 16), ...ogee(9, 28, 16, 6), ...bead(30, 40, 4, 4)], PAINTED),
   },
   {
-    name: 'Reeded wall panel, walnut',
+    id: 'reeded-wall-panel-walnut',
+    name: { en: 'Reeded wall panel, walnut', ru: 'Панель реечная, орех' },
     price: 3200,
-    description:
-      'A 120 mm veneered panel of six reeds. Panels join without a seam, to clad the wall around a door. The price is for one 2.7 m length.',
+    description: {
+      en: 'A 120 mm veneered panel of six reeds. Panels join without a seam, to clad the wall around a door. The price is for one 2.7 m length.',
+      ru: 'Шпонированная панель шириной 120 мм из шести реек для отделки стены вокруг двери. Стыкуется без шва. Цена за панель длиной 2,7 м.',
+    },
     still: sawnLength(times(6, (at) => bead(at * 20, at * 20 + 20, 9, 8)).flat(), WALNUT),
   },
   {
-    name: 'Door threshold, oak',
+    id: 'door-threshold-oak',
+    name: { en: 'Door threshold, oak', ru: 'Порожек, дуб' },
     price: 980,
-    description:
-      'A low, rounded strip of solid oak that covers the joint between two floors under a door. It is 70 mm wide and 900 mm long.',
+    description: {
+      en: 'A low, rounded strip of solid oak that covers the joint between two floors under a door. It is 70 mm wide and 900 mm long.',
+      ru: 'Невысокий скруглённый порожек из массива дуба закрывает стык напольных покрытий под дверью. Ширина 70 мм, длина 900 мм.',
+    },
     still: sawnLength([...rollOn(0, 24, 3, 12), ...rollOff(46, 70, 12, 3)], OAK),
   },
 ];

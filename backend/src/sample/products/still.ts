@@ -1,6 +1,7 @@
 import { fromSvg } from '../../pictures/pixels';
 import { encodePicture } from '../../drawing/layer';
-import { glow, moved, rect } from '../../drawing/svg';
+import { metalFills, type Metal, type MetalFills } from '../../drawing/metal';
+import { glow, lifted, moved, rect } from '../../drawing/svg';
 
 const SQUARE = { width: 640, height: 640 };
 
@@ -10,11 +11,10 @@ export interface Still {
   span: number;
 }
 
-export interface SampleProduct {
-  name: string;
-  price: number;
-  description: string;
-  still: Still;
+/** A piece of ironmongery in one metal, lying on the ground. */
+export function inMetal(metal: Metal, span: number, draw: (fills: MetalFills) => string): Still {
+  const fills = metalFills(metal);
+  return { art: fills.defs + lifted(3, draw(fills)), span };
 }
 
 /** On a plain, softly lit ground. */
