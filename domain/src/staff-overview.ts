@@ -5,6 +5,8 @@ export interface StaffOverview {
   smtpConfigured: boolean;
   unsentMail: number;
   newOrders: number;
+  /** Messages that nobody has marked as handled. */
+  newFeedback: { total: number; complaints: number };
   /** How many records removing the samples would take. */
   sampleRecords: number;
   /** Invented content that shoppers can see, and that removing the samples would leave. */

@@ -33,7 +33,7 @@ beforeEach(() => {
   mockApiUrl = undefined;
   resetState(catalog);
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(null);
-  require('expo-camera').Camera.getCameraPermissionsAsync.mockResolvedValue(BLOCKED);
+  for (const ask of Object.values(require('expo-camera').Camera)) ask.mockResolvedValue(BLOCKED);
   require('expo-location').getForegroundPermissionsAsync.mockResolvedValue(BLOCKED);
 });
 afterEach(() => act(() => i18next.changeLanguage('en')));

@@ -11,7 +11,7 @@ import { Question } from '../parts/question';
 import { useClaimWords } from '../systems/words';
 import { useFormats } from '../words/wording';
 import { InventedContent } from './invented-content';
-import { useOverviewWords } from './words';
+import { useOverviewWords } from './overview-words';
 
 const Tally = ({ to, caption, count }: { to: string; caption: string; count: number }) => (
   <Card>
@@ -53,7 +53,10 @@ function Samples({ count }: { count: number }) {
   );
 }
 
-const NEW_ORDERS = withQuery('/orders', { filter: JSON.stringify({ status: 'submitted' }) });
+const filtered = (path: string, filter: object) => withQuery(path, { filter: JSON.stringify(filter) });
+
+const NEW_ORDERS = filtered('/orders', { status: 'submitted' });
+const NEW_FEEDBACK = filtered('/feedback', { handled: 'false' });
 
 export function OverviewPage() {
   const words = useOverviewWords();
@@ -65,8 +68,21 @@ export function OverviewPage() {
   return (
     <Page section="">
       <SmtpNotice />
+      {overview.newFeedback.complaints > 0 && (
+        <Alert severity="error">
+          <Link
+            component={RouterLink}
+            to={filtered('/feedback', { handled: 'false', topic: 'complaint' })}
+            color="inherit"
+            underline="always"
+          >
+            {words.complaints(overview.newFeedback.complaints)}
+          </Link>
+        </Alert>
+      )}
       <Columns>
         <Tally to={NEW_ORDERS} caption={words.newOrders} count={overview.newOrders} />
+        <Tally to={NEW_FEEDBACK} caption={words.newFeedback} count={overview.newFeedback.total} />
         <Tally to="/mail" caption={words.unsentMail} count={overview.unsentMail} />
         <Tally to="/doorSystems" caption={words.expiring} count={overview.expiringPatents.length} />
       </Columns>

@@ -3,7 +3,7 @@ import { inboxTables } from '../../db/admin/inbox';
 import type { Services } from '../index';
 import { planSampleRemoval } from './samples';
 
-export async function overviewOf({ config, catalog, mail, db }: Services): Promise<StaffOverview> {
+export async function overviewOf({ config, catalog, feedback, mail, db }: Services): Promise<StaffOverview> {
   const today = moscowDate();
   const { counts, remove } = planSampleRemoval(catalog);
   // Reversed, so that phones and claims come before the many options.
@@ -19,6 +19,7 @@ export async function overviewOf({ config, catalog, mail, db }: Services): Promi
     smtpConfigured: config.smtp !== null,
     unsentMail: mail.unsent(),
     newOrders: await inboxTables(db).countOrders('submitted'),
+    newFeedback: feedback.countUnhandled(),
     sampleRecords: counts.removed,
     invented,
     collections: collectionsOf(catalog.list('models')),
