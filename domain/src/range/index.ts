@@ -1,1 +1,2 @@
 export * from './range-api';
+export * from './sale-rules';

@@ -1,4 +1,12 @@
-export type RangeFieldCode = 'category_unknown' | 'centimetres';
+export type RangeFieldCode =
+  | 'category_unknown'
+  | 'centimetres'
+  | 'wider_than_high'
+  | 'glass_needed'
+  | 'article_taken'
+  | 'options_hidden'
+  | 'last_choice'
+  | 'price_too_low';
 
 export type RangeErrorCode = 'in_use';
 

@@ -5,6 +5,7 @@ import { jsonBody } from '../../middleware/json-body';
 import type { Services } from '../../services';
 import { catalogEdits } from '../../services/admin/catalog-edits';
 import { findRecords } from '../../services/admin/catalog-lists';
+import { removeRecord } from '../../services/admin/catalog-removal';
 import { found } from '../../services/admin/checks';
 import { flag } from '../../services/admin/list-query';
 import { removeSamples } from '../../services/admin/samples';
@@ -20,7 +21,7 @@ export function catalogRoutes(services: Services): RouteTable {
       get: answerWith(() => catalog.settings),
       put: [jsonBody, answerWith(({ body }) => edits.updateSettings(body))],
     },
-    '/samples': { delete: answerWith(() => removeSamples(catalog)) },
+    '/samples': { delete: answerWith(() => removeSamples(services)) },
   };
   for (const list of LIST_NAMES) {
     table[`/${list}`] = {
@@ -30,7 +31,9 @@ export function catalogRoutes(services: Services): RouteTable {
     table[`/${list}/:id`] = {
       get: answerWith(({ id }) => found(catalog.get(list, id))),
       put: [jsonBody, answerWith(({ id, body }) => edits.update(list, id, body))],
-      delete: answerWith(({ id, query }) => edits.remove(list, id, parseOrThrow(deleteQuerySchema, query).detach)),
+      delete: answerWith(({ id, query }) =>
+        removeRecord(services, list, id, parseOrThrow(deleteQuerySchema, query).detach),
+      ),
     };
   }
   return table;

@@ -1,6 +1,6 @@
 import {
+  createSearch,
   DOOR_STYLES,
-  foldText,
   LIST_SCHEMAS,
   OPTION_KINDS,
   recordId,
@@ -8,10 +8,11 @@ import {
   type DoorModel,
   type LeafDesign,
   type ListName,
+  type RecordOf,
 } from '@doors/domain';
 import { parseOrThrow } from '../../http-error';
 import type { CatalogService } from '../catalog';
-import { flag, listQuerySchema, pageOf, wordsOf } from './list-query';
+import { flag, listQuerySchema, pageOf } from './list-query';
 import { throwIfFaults } from './checks';
 
 type Fields = Record<string, unknown>;
@@ -23,16 +24,16 @@ const FILTERS: Partial<Record<ListName, z.ZodObject>> = {
   products: z.object({ categoryId: recordId }).partial(),
 };
 
-const catalogQuerySchema = listQuerySchema.extend({ sort: z.string().optional(), optionId: recordId.optional() });
+const catalogQuerySchema = listQuerySchema.extend({
+  sort: z.string().optional(),
+  optionId: recordId.optional(),
+  hidden: flag.optional(),
+  hasImages: flag.optional(),
+});
 
-const SEARCHED = ['name', 'title', 'network', 'collection', 'city', 'address'];
-const searchTexts = new WeakMap<Fields, string>();
+const SEARCHED = ['name', 'title', 'network', 'collection', 'article', 'city', 'address'];
 
-function searchTextOf(record: Fields): string {
-  let text = searchTexts.get(record);
-  if (text === undefined) searchTexts.set(record, (text = foldText(SEARCHED.map((name) => record[name]).join(' '))));
-  return text;
-}
+const search = createSearch<Fields>((record) => SEARCHED.flatMap((name) => (record[name] as string | null) ?? []));
 
 const collator = new Intl.Collator('ru', { numeric: true });
 
@@ -43,23 +44,27 @@ function compare(a: unknown, b: unknown): number {
 
 const offersOption = (model: DoorModel, id: string) => OPTION_KINDS.some((kind) => model[`${kind}Ids`].includes(id));
 
-export function findRecords(catalog: CatalogService, list: ListName, rawQuery: unknown) {
-  const query = parseOrThrow(catalogQuerySchema, rawQuery);
-  const { sort, order, optionId } = query;
-  if (sort !== undefined && !Object.hasOwn(LIST_SCHEMAS[list].shape, sort)) throwIfFaults({ sort: 'invalid' });
-  const filters = Object.entries(parseOrThrow(FILTERS[list] ?? z.object({}), rawQuery));
-  const words = wordsOf(query.q);
+/** All the records that a list's query asks for, in its order. */
+export function filterRecords(catalog: CatalogService, list: ListName, rawQuery: unknown) {
+  const { q, sort, order, optionId, hidden, hasImages } = parseOrThrow(catalogQuerySchema, rawQuery);
+  const byCreation = sort === 'createdAt';
+  if (sort !== undefined && !byCreation && !Object.hasOwn(LIST_SCHEMAS[list].shape, sort))
+    throwIfFaults({ sort: 'invalid' });
+  const filters = Object.entries({ ...parseOrThrow(FILTERS[list] ?? z.object({}), rawQuery), hidden });
 
   const source = list === 'models' && optionId ? modelsOffering(catalog, optionId) : catalog.list(list);
-  const records = (source as Fields[]).filter(
-    (record) =>
-      filters.every(([name, value]) => record[name] === value) &&
-      words.every((word) => searchTextOf(record).includes(word)),
-  );
-  const direction = order === 'asc' ? 1 : -1;
-  if (sort) records.sort((a, b) => direction * compare(a[sort], b[sort]));
-  return pageOf(records, query);
+  const passes = (record: RecordOf<ListName>) =>
+    filters.every(([name, value]) => value === undefined || (record as Fields)[name] === value) &&
+    (hasImages === undefined || ('images' in record && record.images.length > 0) === hasImages);
+  const records = search(source.filter(passes), q);
+  if (!sort) return records;
+  const keyOf = (record: RecordOf<ListName>) =>
+    byCreation ? catalog.createdAt(list, record.id) : (record as Fields)[sort];
+  return records.sort((a, b) => (order === 'asc' ? 1 : -1) * compare(keyOf(a), keyOf(b)));
 }
+
+export const findRecords = (catalog: CatalogService, list: ListName, rawQuery: unknown) =>
+  pageOf(filterRecords(catalog, list, rawQuery), parseOrThrow(listQuerySchema, rawQuery));
 
 export const modelsOffering = (catalog: CatalogService, optionId: string) =>
   catalog.list('models').filter((model) => offersOption(model, optionId));

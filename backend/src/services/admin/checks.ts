@@ -18,7 +18,7 @@ export function requireCurrent(stored: { updatedAt: string }, updatedAt: unknown
 
 type Named = readonly { name: string }[];
 
-const namesOf = (records: Named): NamedRecords => ({
+export const namesOf = (records: Named): NamedRecords => ({
   total: records.length,
   names: records.slice(0, 50).map((record) => record.name),
 });

@@ -1,20 +1,25 @@
 import {
+  articleKey,
+  isSamplePhone,
   modelSaveFaults,
   OPTION_KINDS,
+  optionEditFaults,
+  saleFaults,
   sameSize,
   systemSaveFaults,
   takesCustomSize,
+  type DoorOption,
   type DoorSystem,
   type ListName,
   type Patent,
   type RecordOf,
-  type StaffFaults,
   type TestReport,
 } from '@doors/domain';
+import { isCallable } from '@doors/domain/src/forms';
+import { HttpError } from '../../http-error';
 import type { CatalogService } from '../catalog';
-import type { MediaStore } from '../media';
 import { modelsOffering } from './catalog-lists';
-import { inUse, throwIfFaults } from './checks';
+import { inUse, namesOf, throwIfFaults } from './checks';
 
 /** Gives the record as it is to be stored, or refuses it. */
 type Rule<L extends ListName> = (record: RecordOf<L>, catalog: CatalogService) => RecordOf<L>;
@@ -40,9 +45,19 @@ function keepSampleMarks(system: DoorSystem, catalog: CatalogService): DoorSyste
   return { ...system, patents: system.patents.map(mark), tests: system.tests.map(mark) };
 }
 
+/** Refuses an edit that would leave a visible model with no door to order, or with one under 1 ₽. */
+function keepModelsOnSale(was: DoorOption, now: DoorOption, catalog: CatalogService): void {
+  if (was.hidden === now.hidden && was.priceDelta <= now.priceDelta) return;
+  const index = { options: new Map(catalog.staffIndex.options).set(now.id, now) };
+  const harmed = modelsOffering(catalog, now.id)
+    .map((model) => ({ name: model.name, faults: optionEditFaults(was, now, saleFaults(model, index)) }))
+    .filter(({ faults }) => Object.keys(faults).length > 0);
+  if (harmed[0]) throw new HttpError(422, 'invalid', harmed[0].faults, { usedBy: namesOf(harmed) });
+}
+
 const RULES: { [L in ListName]?: Rule<L> } = {
   models(model, catalog) {
-    throwIfFaults(modelSaveFaults(model, catalog.index));
+    throwIfFaults(modelSaveFaults(model, catalog.staffIndex));
     const sizes = model.standardSizes;
     return {
       ...model,
@@ -56,6 +71,7 @@ const RULES: { [L in ListName]?: Rule<L> } = {
     const stored = catalog.get('options', option.id);
     const models = stored && stored.kind !== option.kind ? modelsOffering(catalog, option.id) : [];
     if (models.length > 0) throw inUse(models, []);
+    if (stored) keepModelsOnSale(stored, option, catalog);
     return {
       ...option,
       isStainedGlass: option.kind === 'glass' && option.isStainedGlass,
@@ -66,6 +82,12 @@ const RULES: { [L in ListName]?: Rule<L> } = {
   products(product, catalog) {
     if (!catalog.get('categories', product.categoryId)) throwIfFaults({ categoryId: 'category_unknown' });
     return product;
+  },
+
+  stores(store, catalog) {
+    const isNewPhone = store.phone !== catalog.get('stores', store.id)?.phone && !isSamplePhone(store.phone);
+    if (isNewPhone && !isCallable(store.phone)) throwIfFaults({ phone: 'phone_invalid' });
+    return store;
   },
 
   doorSystems(system, catalog) {
@@ -80,24 +102,14 @@ const RULES: { [L in ListName]?: Rule<L> } = {
   },
 };
 
-export const applyRules = <L extends ListName>(list: L, record: RecordOf<L>, catalog: CatalogService) =>
-  RULES[list]?.(record, catalog) ?? record;
+const articleOf = (record: RecordOf<ListName>) => 'article' in record && record.article && articleKey(record.article);
 
-const FILE_FIELD = /(Url|images\.\d+)$/;
-
-function filesOf(value: unknown, path = ''): [path: string, url: string][] {
-  if (typeof value === 'string') return FILE_FIELD.test(path) ? [[path.slice(1), value]] : [];
-  if (typeof value !== 'object' || value === null) return [];
-  return Object.entries(value).flatMap(([name, field]) => filesOf(field, `${path}.${name}`));
-}
-
-/** Each file that a record gains must be on the server, and only a document may be a PDF. */
-export function fileFaults(record: object, stored: object | undefined, media: MediaStore): StaffFaults {
-  const held = new Set(filesOf(stored).map(([, url]) => url));
-  const faults: StaffFaults = {};
-  for (const [path, url] of filesOf(record)) {
-    if (url.endsWith('.pdf') && !path.endsWith('documentUrl')) faults[path] = 'picture_needed';
-    else if (!held.has(url) && !media.hasMedia(url)) faults[path] = 'file_unknown';
+export function applyRules<L extends ListName>(list: L, record: RecordOf<L>, catalog: CatalogService) {
+  const article = articleOf(record);
+  if (article && catalog.list(list).some((other) => other.id !== record.id && articleOf(other) === article)) {
+    throwIfFaults({ article: 'article_taken' });
   }
-  return faults;
+  return RULES[list]?.(record, catalog) ?? record;
 }
+
+export { fileFaults } from './record-files';
