@@ -3,20 +3,12 @@ import fc from 'fast-check';
 import { smallCatalog, STAMP } from '../../domain/testing/shop';
 import { connect } from '../src/db/connection';
 import { CatalogService } from '../src/services/catalog';
+import { setClock } from './support/clock';
 import { get } from './support/requests';
-import { afterTest, standIn } from './support/teardown';
+import { standIn } from './support/teardown';
 
 const since = (time: string) => `/catalog?since=${encodeURIComponent(time)}`;
 const category = (id: string, name = id) => ({ id, name, sort: 0, isSample: false });
-
-function setClock(time: string) {
-  const timers = ['nextTick', 'queueMicrotask', 'hrtime', 'performance', 'setImmediate', 'clearImmediate'] as const;
-  jest.useFakeTimers({
-    now: new Date(time),
-    doNotFake: [...timers, 'setTimeout', 'clearTimeout', 'setInterval', 'clearInterval'],
-  });
-  afterTest(jest.useRealTimers);
-}
 
 test('the whole catalog matches its schema, and an unchanged refresh is empty and under 1 KB', async () => {
   const shop = await standIn();

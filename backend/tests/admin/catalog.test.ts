@@ -33,6 +33,56 @@ describe('records', () => {
     const changes = (await staff.shopper().get('/catalog').query({ since: updatedAt })).body;
     expect(changes.models).toMatchObject([{ id: made.id, basePrice: 14_000 }]);
     expect(changes.deleted.models).toEqual(['ladoga']);
+    expect(staff.logged).toContain('Staff deleted models/ladoga');
+  });
+
+  test('an article is text, and unique within its list', async () => {
+    expect((await staff.edit('models/neva', { article: ' 001949-a ' })).body.article).toBe('001949-a');
+    expect((await staff.edit('models/line', { article: '001949-A' })).body.fields).toEqual({
+      article: 'article_taken',
+    });
+    expect((await staff.edit('options/oak', { article: '001949-a' })).status).toBe(200);
+    expect(await idsAt('models?q=001949')).toEqual(['neva']);
+  });
+
+  test('a PUT as release 1.0.0 sends it leaves the newer fields alone, and null clears one', async () => {
+    const pane = { x: 0.2, y: 0.1, width: 0.6, height: 0.5 };
+    const patent = {
+      title: 'T',
+      number: '1',
+      office: 'O',
+      kind: 'design',
+      holder: 'H',
+      status: 'pending',
+      filedOn: '2026-01-01',
+    };
+    const documents = [{ title: 'Sheet', url: await staff.services.media.saveMedia(Buffer.from('%PDF-'), 'pdf') }];
+    const explained = { ...patent, protects: 'The hinge', registerUrl: 'https://example.com/1.pdf' };
+    await staff.call('post', 'doorSystems').send({ id: 'roto', name: 'Roto' }).expect(201);
+    for (const [path, old, newer] of [
+      [
+        'models/neva',
+        newModel({ panes: [pane] }),
+        { article: 'A', hidden: true, allowsDouble: true, panes: [{ ...pane, shape: 'oval' }] },
+      ],
+      [
+        'products/lever',
+        { name: 'Lever', categoryId: 'handles', price: 1 },
+        { perDoor: 3, wallMm: { min: 1, max: 2 } },
+      ],
+      ['categories/handles', { name: 'Levers' }, { offeredWithDoor: true }],
+      ['doorSystems/roto', { name: 'Roto', patents: [patent] }, { priceFrom: 9000, documents, patents: [explained] }],
+      ['settings', { minAppVersion: '1.0.1' }, { priceCovers: 'Leaf only' }],
+    ] as const) {
+      const { updatedAt } = (await staff.edit(path, newer)).body;
+      expect((await staff.call('put', path).send({ ...old, updatedAt })).body).toMatchObject({ ...old, ...newer });
+    }
+    expect((await staff.edit('models/neva', { article: null })).body.article).toBeNull();
+  });
+
+  test('a model with a place for its handle gets the stock one', async () => {
+    const { handleUrl } = (await staff.edit('models/neva', { handleAt: { x: 0.1, y: 0.5 } })).body;
+    await staff.shopper().get(handleUrl).expect(200);
   });
 
   test('a taken id is never overwritten by a POST, nor another record by a PUT', async () => {
@@ -71,6 +121,8 @@ describe('records', () => {
     [{ colorIds: ['flat'] }, { colorIds: 'option_unknown' }],
     [{ casingIds: ['none'] }, { casingIds: 'option_unknown' }],
     [{ glazed: true, decorIds: ['none'] }, { glassIds: 'required' }],
+    [{ glazed: true, decorIds: ['none'], glassIds: ['none'] }, { glassIds: 'glass_needed' }],
+    [{ standardSizes: [{ widthMm: 2100, heightMm: 850 }] }, { 'standardSizes.0.widthMm': 'wider_than_high' }],
     [{ standardSizes: [] }, { standardSizes: 'required' }],
     [{ standardSizes: [{ widthMm: 80, heightMm: 2000 }] }, { 'standardSizes.0.widthMm': 'centimetres' }],
     [{ basePrice: 13.5 }, { basePrice: 'whole_number' }],
@@ -105,12 +157,19 @@ describe('lists', () => {
   test('are searched, filtered, sorted and paged', async () => {
     expect(await idsAt('models')).toEqual(['neva', 'line', 'verona']);
     expect(await idsAt(`models?q=${encodeURIComponent(' ЕЛКА верона')}`)).toEqual(['verona']);
+    for (const typed of ['verona', 'dthjyf']) expect(await idsAt(`models?q=${typed}`)).toEqual(['verona']);
     expect(await idsAt('models?q=nord')).toEqual(['line']);
     expect(await idsAt('models?style=classic&glazed=false')).toEqual(['neva']);
     expect(await idsAt('models?optionId=gold')).toEqual(['neva', 'verona']);
     expect(await idsAt('options?kind=glass&sort=name')).toEqual(['iris', 'satin']);
     const page = await staff.read('models?sort=basePrice&order=desc&perPage=2&page=2');
     expect(page).toMatchObject({ total: 3, data: [{ id: 'neva' }] });
+  });
+
+  test('put the newest first, and an edit moves no row', async () => {
+    await staff.call('post', 'models').send(newModel({ id: 'ladoga' }));
+    await staff.edit('models/line', { name: 'A' });
+    expect(await idsAt('models?sort=createdAt&order=desc')).toEqual(['ladoga', 'neva', 'line', 'verona']);
   });
 
   test('a leaf design that several models share is offered once', async () => {
