@@ -32,7 +32,11 @@ const ROW = { gap: 1.5, minHeight: 44, fontSize: 14, flexGrow: 0 };
 export function SideMenu({ onChoose }: { onChoose?: () => void }) {
   const words = useShellWords();
   const overview = useOverview().data;
-  const counts: Record<string, number | undefined> = { orders: overview?.newOrders, mail: overview?.unsentMail };
+  const counts: Record<string, number | undefined> = {
+    orders: overview?.newOrders,
+    feedback: overview?.newFeedback.total,
+    mail: overview?.unsentMail,
+  };
   const signOut = useMutation({ mutationFn: () => send('DELETE', 'session'), onSuccess: () => location.reload() });
   return (
     <Stack component="nav" aria-label={words.sections} gap={1.5} p={2} width={248} minHeight="100%">

@@ -173,7 +173,7 @@ describe('lists', () => {
   });
 
   test('a leaf design that several models share is offered once', async () => {
-    const { url } = (await staff.upload(await plainPicture().png().toBuffer(), 'layer')).body;
+    const { url } = (await staff.upload(await plainPicture(40, 100, '#0002').png().toBuffer(), 'layer')).body;
     for (const name of ['One', 'Two']) await staff.call('post', 'models').send(newModel({ name, reliefUrl: url }));
     const designs = (await staff.read('leafDesigns')).data;
     expect(designs.filter((design) => design.reliefUrl === url)).toMatchObject([{ modelName: 'One' }]);

@@ -1,4 +1,4 @@
-import { foldText, z, type ListReply } from '@doors/domain';
+import { z, type ListReply } from '@doors/domain';
 
 const wholeNumber = (max: number) => z.string().regex(/^\d+$/).transform(Number).pipe(z.int().min(1).max(max));
 
@@ -11,8 +11,6 @@ export const listQuerySchema = z.object({
   order: z.enum(['asc', 'desc']).default('asc'),
 });
 export type ListQuery = z.infer<typeof listQuerySchema>;
-
-export const wordsOf = (q: string) => foldText(q).split(' ').filter(Boolean);
 
 /** One page, or everything where no page size is asked for. */
 export function pageOf<T>(records: T[], { page, perPage = records.length }: ListQuery): ListReply<T> {
