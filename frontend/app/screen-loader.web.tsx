@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Page } from '@/components/ui/page';
 import { LoadingRows } from '@/components/ui/skeleton';
+import { logger } from '@/services/logger';
 import type { LATER_SCREENS, LaterRoute } from './later-screens';
 
 // One chunk holds them all: with several, Metro moves what they share into a script that Home must wait for.
@@ -12,7 +13,10 @@ const useChunk = create<{ screens?: typeof LATER_SCREENS; failed?: boolean }>(()
 function fetchChunk(): void {
   import('./later-screens').then(
     (chunk) => useChunk.setState({ screens: chunk.LATER_SCREENS }),
-    () => useChunk.setState({ failed: true }),
+    (error: unknown) => {
+      logger.error('The screens did not load', error);
+      useChunk.setState({ failed: true });
+    },
   );
 }
 

@@ -4,6 +4,7 @@ import { Linking, Platform } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Sheet } from '@/components/ui/sheet';
 import { Txt } from '@/components/ui/txt';
+import { logger } from '@/services/logger';
 
 /**
  * Leads to where a refused permission can be given. A page cannot open the browser's settings, so there, and on a
@@ -14,7 +15,13 @@ export function useOpenSettings(onCheckAgain: () => void) {
   const [told, setTold] = useState(false);
   const inBrowser = Platform.OS === 'web';
 
-  const openSettings = () => (inBrowser ? setTold(true) : void Linking.openSettings().catch(() => setTold(true)));
+  const openSettings = () => {
+    if (inBrowser) return setTold(true);
+    Linking.openSettings().catch((error: unknown) => {
+      logger.warn('The settings did not open', error);
+      setTold(true);
+    });
+  };
   const checkAgain = () => {
     setTold(false);
     onCheckAgain();
