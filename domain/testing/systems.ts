@@ -11,6 +11,8 @@ export const aPatent = (more: Partial<Patent> = {}): Patent => ({
   status: 'granted',
   filedOn: '2020-03-12',
   expiresOn: '2999-03-12',
+  protects: null,
+  registerUrl: null,
   documentUrl: '/media/patent.pdf',
   isSample: true,
   ...more,

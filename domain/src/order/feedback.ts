@@ -1,5 +1,5 @@
-import { doorChoiceSchema } from '../door/choice';
-import { millimetres, recordId, shortText, timestamp, uuid } from '../fields';
+import { timestamp, uuid } from '../fields';
+import { projectAttachmentSchema } from '../systems/project';
 import { z } from '../validation';
 import { personName, phoneOrEmail, textOfLength } from './contact';
 import type { PricedItem } from './lines';
@@ -7,31 +7,16 @@ import type { PricedItem } from './lines';
 export const FEEDBACK_TOPICS = ['question', 'custom_project', 'door_system', 'complaint'] as const;
 export type FeedbackTopic = (typeof FEEDBACK_TOPICS)[number];
 
-const measured = millimetres.nullable().default(null);
-
-/** What the shopper has measured of the wall opening. */
-export const measurementsSchema = z.object({
-  widthMm: measured,
-  heightMm: measured,
-  wallThicknessMm: measured,
-  freeWallMm: measured,
-});
-export type Measurements = z.infer<typeof measurementsSchema>;
-
-/** Names travel with the ids, so that a request still reads after the catalog has changed. */
-export const projectAttachmentSchema = z.object({
-  systemId: recordId,
-  systemName: shortText,
-  measurements: measurementsSchema.prefault({}),
-  door: z.object({ name: shortText, choice: doorChoiceSchema }).nullable().default(null),
-});
-export type ProjectAttachment = z.infer<typeof projectAttachmentSchema>;
+/** Loose enough for any number that the server gives, and safe in an e-mail's subject. */
+export const askedOrderNumber = z.string().regex(/^[\w-]{1,40}$/);
 
 export const feedbackFormSchema = z.object({
   topic: z.enum(FEEDBACK_TOPICS),
   name: personName,
   contact: phoneOrEmail,
   message: textOfLength(10, 2000, 'message_length'),
+  /** The order that the message asks about. */
+  orderNumber: askedOrderNumber.nullish(),
 });
 export type FeedbackForm = z.infer<typeof feedbackFormSchema>;
 

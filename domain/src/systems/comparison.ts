@@ -1,62 +1,29 @@
 import type { CatalogSettings } from '../catalog/content-records';
-import type { Measurements } from '../order/feedback';
-import {
-  checkFit,
-  clearPassageMm,
-  freeWallNeededMm,
-  hardwareOf,
-  hingedHardware,
-  leafWidthFor,
-  linkageOf,
-  type Fit,
-  type Hardware,
-} from './fit';
-import { floorUsed, type FloorUse } from './floor';
-import type { Linkage } from './geometry';
+import { appraise, appraisalSchema, USUAL_OPENING, type Appraisal } from './appraisal';
+import { trustedMeasurements, type Measurements } from './measurements';
 import type { DoorSystem } from './system-record';
+import { hingedDoorFor } from './yardstick';
 
-/** How one kind of door does in an opening. Where it does not fit, the figures are those of its nearest leaf. */
-export interface Appraisal {
-  fit: Fit;
-  linkage: Linkage;
-  floor: FloorUse;
-  passageMm: number;
-  wallThicknessMm: number;
-  freeWallMm: number;
-}
-
-function appraise(hardware: Hardware, opening: Measurements): Appraisal {
-  const linkage = linkageOf(hardware, leafWidthFor(hardware, opening));
-  return {
-    fit: checkFit(hardware, opening),
-    linkage,
-    floor: floorUsed(linkage),
-    passageMm: clearPassageMm(hardware, linkage.widthMm),
-    wallThicknessMm: hardware.figures.minWallThicknessMm,
-    freeWallMm: freeWallNeededMm(linkage),
-  };
-}
-
-export interface Contender {
+export interface AppraisedSystem {
   system: DoorSystem;
   /** Null for a mechanism without a geometry. */
   appraisal: Appraisal | null;
 }
 
-const VERDICT_ORDER: Fit['verdict'][] = ['fits', 'unknown', 'misfit'];
-
-/** Those that fit come first, and among equals those that take the least of the room. */
-export function rankSystems(systems: readonly DoorSystem[], opening: Measurements): Contender[] {
-  const rank = ({ appraisal }: Contender) =>
-    appraisal ? VERDICT_ORDER.indexOf(appraisal.fit.verdict) : VERDICT_ORDER.length;
-  const floor = ({ appraisal }: Contender) => appraisal?.floor.room ?? 0;
-  return systems
-    .map((system) => {
-      const hardware = hardwareOf(system);
-      return { system, appraisal: hardware && appraise(hardware, opening) };
-    })
-    .sort((a, b) => rank(a) - rank(b) || floor(a) - floor(b));
+export interface SystemsOnOffer {
+  doorSystems: readonly DoorSystem[];
+  settings: Pick<CatalogSettings, 'widthAllowance'>;
 }
 
-export const appraiseHinged = (opening: Measurements, settings: CatalogSettings) =>
-  appraise(hingedHardware(opening, settings), opening);
+const VERDICTS = appraisalSchema.shape.verdict.options;
+
+/** Every system beside the hinged door. Those that fit come first, and among equals those that take the least floor. */
+export function compareSystems({ doorSystems, settings }: SystemsOnOffer, opening: Measurements) {
+  const rank = ({ appraisal }: AppraisedSystem) => (appraisal ? VERDICTS.indexOf(appraisal.verdict) : VERDICTS.length);
+  const floor = ({ appraisal }: AppraisedSystem) => appraisal?.floor.room ?? 0;
+  const ranked: AppraisedSystem[] = doorSystems
+    .map((system) => ({ system, appraisal: appraise(system, opening, settings) }))
+    .sort((a, b) => rank(a) - rank(b) || floor(a) - floor(b));
+  const hinged = hingedDoorFor(trustedMeasurements(opening).widthMm ?? USUAL_OPENING.widthMm, settings);
+  return { ranked, hinged, noneFits: ranked[0]?.appraisal?.verdict === 'misfit' };
+}

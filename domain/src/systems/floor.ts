@@ -1,4 +1,5 @@
-import { leafAt, slides, yardstickFor, type LeafSegment, type Linkage, type Spot } from './geometry';
+import { clamp } from '../clamp';
+import { leafAt, slides, type LeafSegment, type Linkage, type Spot } from './geometry';
 
 /** The floor that must stay clear, in square metres. */
 export interface FloorUse {
@@ -22,29 +23,6 @@ export function floorUsed({ movement, widthMm, pivotOffsetMm }: Linkage): FloorU
     case 'pocket':
       return { room: 0, behind: 0 };
   }
-}
-
-export interface FloorSaving {
-  used: FloorUse;
-  hinged: number;
-  /** Square metres given back in the room. */
-  freed: number;
-  /** Whole percent of the hinged door's floor, in the room alone and on both sides of the wall. */
-  roomPercent: number;
-  bothSidesPercent: number;
-}
-
-export function floorSaving(linkage: Linkage): FloorSaving {
-  const used = floorUsed(linkage);
-  const hinged = floorUsed(yardstickFor(linkage)).room;
-  const percent = (area: number) => Math.round(100 * (1 - area / hinged));
-  return {
-    used,
-    hinged,
-    freed: hinged - used.room,
-    roomPercent: percent(used.room),
-    bothSidesPercent: percent(used.room + used.behind),
-  };
 }
 
 const POSES = 60;
@@ -71,7 +49,7 @@ export function sweptOutline(linkage: Linkage): Spot[] {
     const first = Math.ceil(Math.min(from.x, to.x) / step - 1e-6);
     const last = Math.floor(Math.max(from.x, to.x) / step + 1e-6);
     for (const column of columns.slice(Math.max(0, first), last + 1)) {
-      const along = Math.min(1, Math.max(0, (column.x - from.x) / (to.x - from.x)));
+      const along = clamp((column.x - from.x) / (to.x - from.x), 0, 1);
       const y = from.y + along * (to.y - from.y);
       column.room = Math.max(column.room, y);
       column.behind = Math.min(column.behind, y);
@@ -81,4 +59,16 @@ export function sweptOutline(linkage: Linkage): Spot[] {
     ...columns.map(({ x, room }) => ({ x, y: room })),
     ...columns.map(({ x, behind }) => ({ x, y: behind })).reverse(),
   ];
+}
+
+const ARC_STEPS = 24;
+
+/** The swing of each leaf of a hinged door, from closed to its hinges, centred on a system's leaf of `aroundMm`. */
+export function hingedOutlines({ leaves, leafWidthMm }: { leaves: number; leafWidthMm: number }, aroundMm: number) {
+  const hinge = { x: (aroundMm - leaves * leafWidthMm) / 2, y: 0 };
+  const arc = Array.from({ length: ARC_STEPS + 1 }, (_, step) =>
+    leafAt({ movement: 'hinged', widthMm: leafWidthMm, pivotOffsetMm: 0 }, step / ARC_STEPS),
+  );
+  const first: Spot[] = [...arc.flat().map(({ to }) => ({ x: hinge.x + to.x, y: to.y })), hinge];
+  return leaves === 1 ? [first] : [first, first.map(({ x, y }) => ({ x: aroundMm - x, y }))];
 }

@@ -1,4 +1,5 @@
 import type { DoorLook } from '../door/layers';
+import type { Size } from '../fields';
 import { drawnOverlapMm, leafAt, slides, type LeafSegment, type Linkage, type Movement } from './geometry';
 
 // The leaf as someone in the room sees it, in millimetres on the wall, rightwards from the middle of the doorway.
@@ -11,6 +12,9 @@ const LEAF_THICKNESS_MM = 40;
 
 /** The rail of a wall-sliding door: its height, and how far it runs past the leaf's travel. */
 export const RAIL = { heightMm: 70, overrunMm: 40, color: '#3A3C40' };
+
+/** The pull that is let into a sliding leaf, placed from the leaf's bottom left corner. */
+export const FLUSH_PULL = { leftMm: 40, bottomMm: 900, widthMm: 36, heightMm: 160, color: '#3A3C40' };
 
 /** What shows through the open doorway. */
 export const NEXT_ROOM = { wallLit: '#B9B8AC', wallShade: '#8C8D83', floor: '#937652', floorShare: 0.14 };
@@ -70,6 +74,15 @@ export function spotOnFace(face: Face, alongMm: number) {
 /** The reverse of `spotOnFace`. */
 export const alongFace = (face: Face, x: number) =>
   (x - face.centreX) / (face.scale * face.across + face.depth * (x - face.centreX));
+
+/** A door as the single leaf of a system. One that slides has no lever, which would strike the wall. */
+export const leafLook = (look: DoorLook, movement: Movement, leaf: Size): DoorLook => ({
+  ...look,
+  ...leaf,
+  leaves: 1,
+  mirrored: false,
+  handleUrl: slides(movement) ? null : look.handleUrl,
+});
 
 /** The door whose casing frames this leaf's doorway: a smaller one, where the leaf laps over the wall. */
 export function doorwayLook(look: DoorLook, movement: Movement): DoorLook {

@@ -1,10 +1,9 @@
-import type { Mechanism } from './system-record';
-
 // Seen from above, in millimetres: the wall is the x axis, the jamb is the origin, the doorway runs from there to the
 // leaf's width, and the room is y > 0. The 'worklet' marks let the phone run these functions on its UI thread.
 
 /** The mechanisms that have a geometry, and the hinged door that they are measured against. */
-export type Movement = Exclude<Mechanism, 'other'> | 'hinged';
+export const MOVEMENTS = ['wall_sliding', 'pocket', 'roto', 'bifold', 'pivot', 'hinged'] as const;
+export type Movement = (typeof MOVEMENTS)[number];
 
 export interface Linkage {
   movement: Movement;
@@ -57,6 +56,3 @@ export const slides = (movement: Movement) => movement === 'wall_sliding' || mov
 
 /** How far the leaf laps over each side of the doorway in a drawing. */
 export const drawnOverlapMm = (movement: Movement) => (movement === 'wall_sliding' ? 50 : 0);
-
-/** The hinged door of the same width. */
-export const yardstickFor = (linkage: Linkage): Linkage => ({ ...linkage, movement: 'hinged' });

@@ -5,8 +5,10 @@ import {
   millimetres,
   optionalText,
   recordBase,
+  roubles,
   shortText,
   spanSchema,
+  webUrl,
 } from '../fields';
 import { z } from '../validation';
 
@@ -29,6 +31,10 @@ export const patentSchema = evidence
     filedOn: calendarDate,
     /** The last day in force. Only an application may lack one. */
     expiresOn: calendarDate.nullable().default(null),
+    /** What is new, in plain words. */
+    protects: z.string().trim().max(1000).nullable().default(null),
+    /** Its entry in the patent office's register. */
+    registerUrl: webUrl.nullable().default(null),
   })
   .refine((patent) => patent.status !== 'granted' || patent.expiresOn, { path: ['expiresOn'], error: 'required' })
   .refine((patent) => !patent.expiresOn || patent.expiresOn >= patent.filedOn, {
@@ -66,6 +72,10 @@ export const systemFiguresSchema = z.object({
 });
 export type SystemFigures = z.infer<typeof systemFiguresSchema>;
 
+/** Such as an installation sheet. */
+const systemDocumentSchema = z.object({ title: shortText, url: mediaUrl, isSample: z.boolean().optional() });
+export type SystemDocument = z.infer<typeof systemDocumentSchema>;
+
 export const doorSystemSchema = recordBase.extend({
   name: shortText,
   summary: optionalText(300),
@@ -75,6 +85,10 @@ export const doorSystemSchema = recordBase.extend({
   suitedTo: z.array(shortText).max(20).default([]),
   mechanism: z.enum(MECHANISMS).default('other'),
   figures: systemFiguresSchema.prefault({}),
+  /** The system alone, without the door. */
+  priceFrom: roubles.min(1).nullable().default(null),
+  warrantyMonths: z.int().min(1).max(600).nullable().default(null),
+  documents: z.array(systemDocumentSchema).max(30).default([]),
   patents: z.array(patentSchema).max(30).default([]),
   tests: z.array(testReportSchema).max(30).default([]),
   /** Set by the server from `claimsOf`. A screen asks `claimsOf` again, since a cached value can expire. */
