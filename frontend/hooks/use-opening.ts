@@ -1,21 +1,28 @@
-import { millimetres, readMillimetres, type Measure, type Measurements } from '@doors/domain';
+import {
+  doubtfulMeasures,
+  MEASURES,
+  millimetres,
+  readAsCentimetres,
+  readMillimetres,
+  SMALLEST_MEASURE_MM,
+  trustedMeasurements,
+  type Measure,
+  type Measurements,
+} from '@doors/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { setPreference, usePreference } from '@/stores/preferences';
 import { useLocale } from './use-locale';
 import { useRefusalToast } from './use-refusal-toast';
 
-/** A smaller figure is probably unfinished, or in centimetres. */
-const PLAUSIBLE_MM: Record<Measure, number> = { widthMm: 400, heightMm: 1500, wallThicknessMm: 50, freeWallMm: 200 };
-
 const TYPING_PAUSE_MS = 1200;
-
-export const MEASURES = Object.keys(PLAUSIBLE_MM) as Measure[];
 
 const measured = (text: string) => millimetres.safeParse(readMillimetres(text)).data ?? null;
 
 /** The remembered wall opening, and the props of a `LengthField` for each of its measures. */
 export function useOpening() {
+  const { t } = useTranslation();
   const { terms, fault } = useLocale();
   const stored = usePreference('opening');
   const wentThrough = useRefusalToast();
@@ -30,21 +37,38 @@ export function useOpening() {
 
   const textOf = (measure: Measure) => typed[measure] ?? String(stored[measure] ?? '');
   const entered = Object.fromEntries(MEASURES.map((measure) => [measure, measured(textOf(measure))])) as Measurements;
-  // The 8 and the 89 on the way to 890 get no verdict.
-  const unfinished = editing !== null && (entered[editing] ?? 0) < PLAUSIBLE_MM[editing];
+  // The 8 and the 89 on the way to 890 get no verdict and no error.
+  const unfinished = editing !== null && (entered[editing] ?? 0) < SMALLEST_MEASURE_MM[editing];
+  const settled = unfinished ? { ...entered, [editing]: null } : entered;
+  const doubtful = doubtfulMeasures(settled);
+  const store = (opening: Measurements) => void setPreference('opening', opening).then(wentThrough);
 
-  const fieldOf = (measure: Measure) => ({
-    label: terms.measurement[measure],
-    value: textOf(measure),
-    smallestMm: PLAUSIBLE_MM[measure],
-    error: entered[measure] === null && readMillimetres(textOf(measure)) !== null ? fault('too_big') : undefined,
-    onChangeText: (text: string) => {
-      setEditing(measure);
-      setTyped({ ...typed, [measure]: text });
-      void setPreference('opening', { ...entered, [measure]: measured(text) }).then(wentThrough);
+  const errorOf = (measure: Measure) => {
+    if (doubtful.includes(measure)) return t('systems.fit.tooSmall');
+    return entered[measure] === null && readMillimetres(textOf(measure)) !== null ? fault('too_big') : undefined;
+  };
+  return {
+    opening: trustedMeasurements(settled),
+    isTyping: editing !== null,
+    isDoubtful: doubtful.length > 0,
+    /** The opening that was meant, if it was typed in centimetres. */
+    meant: readAsCentimetres(settled),
+    replace: (opening: Measurements) => {
+      setTyped({});
+      store(opening);
     },
-  });
-  return { opening: unfinished ? { ...entered, [editing]: null } : entered, fieldOf };
+    fieldOf: (measure: Measure) => ({
+      label: terms.measurement[measure],
+      value: textOf(measure),
+      smallestMm: SMALLEST_MEASURE_MM[measure],
+      error: errorOf(measure),
+      onChangeText: (text: string) => {
+        setEditing(measure);
+        setTyped({ ...typed, [measure]: text });
+        store({ ...entered, [measure]: measured(text) });
+      },
+    }),
+  };
 }
 
 export type OpeningForm = ReturnType<typeof useOpening>;

@@ -1,3 +1,4 @@
+import { clamp } from '@doors/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import {
@@ -29,7 +30,7 @@ export function usePlayback() {
 
   const restAt = useCallback(
     (pose: number) => {
-      const within = Math.min(1, Math.max(0, pose));
+      const within = clamp(pose, 0, 1);
       cancelAnimation(open);
       open.set(within);
       setPercent(Math.round(within * 100));

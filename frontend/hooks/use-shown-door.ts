@@ -6,7 +6,6 @@ import {
   type DoorLook,
   type PricedItem,
 } from '@doors/domain';
-import { create } from 'zustand';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { usePreference } from '@/stores/preferences';
 
@@ -26,14 +25,9 @@ export function nameDoor(choice: DoorChoice | null | undefined, index: CatalogIn
   return { name: name?.trim() || item.name, choice: quote.item.door.choice, look: quote.item.door.look, item };
 }
 
-const usePicked = create<{ door?: NamedDoor }>(() => ({}));
-
-/** Holds for one visit to the section. With no door, the last configured one shows again. */
-export const pickDoor = (door?: NamedDoor) => usePicked.setState({ door });
-
 /** The door that the shopper picked for the door systems, or else configured last. */
 export function useOwnDoor(index: CatalogIndex | undefined): NamedDoor | null {
-  const picked = usePicked((state) => state.door);
+  const picked = usePreference('pickedDoor');
   const last = usePreference('lastDoor');
   if (!index) return null;
   return nameDoor(picked?.choice, index, picked?.name) ?? nameDoor(last, index);

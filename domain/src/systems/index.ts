@@ -13,3 +13,4 @@ export * from './system-faults';
 export * from './system-record';
 export * from './system-terms';
 export * from './usual-figures';
+export * from '../order/feedback-request';

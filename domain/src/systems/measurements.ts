@@ -1,3 +1,4 @@
+import { SMALLEST_OPENING } from '../door/opening';
 import { millimetres } from '../fields';
 import { looksLikeCentimetres } from '../typed-text';
 import { z } from '../validation';
@@ -19,9 +20,9 @@ export const NOTHING_MEASURED = measurementsSchema.parse({});
 
 /** A smaller figure is probably unfinished, or in centimetres. */
 export const SMALLEST_MEASURE_MM: Record<Measure, number> = {
-  widthMm: 400,
-  heightMm: 1500,
-  wallThicknessMm: 50,
+  widthMm: SMALLEST_OPENING.widthMm,
+  heightMm: SMALLEST_OPENING.heightMm,
+  wallThicknessMm: SMALLEST_OPENING.wallMm,
   freeWallMm: 200,
 };
 

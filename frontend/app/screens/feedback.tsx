@@ -1,10 +1,17 @@
-import { FEEDBACK_TOPICS } from '@doors/domain';
+import { askedOrderNumber, FEEDBACK_TOPICS } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
 import { FeedbackPage } from '@/components/feedback/feedback-page';
+import { Page } from '@/components/ui/page';
 import { useParams } from '@/hooks/use-routing';
+import { useShopperLoaded } from '@/stores/shopper';
 
 export function FeedbackRoute() {
+  const { t } = useTranslation();
   const params = useParams<'Feedback'>();
-  // A link can carry any text as its topic.
-  const topic = FEEDBACK_TOPICS.find((known) => known === params?.topic) ?? 'question';
-  return <FeedbackPage topic={topic} systemId={params?.systemId} />;
+  // The form starts from what is stored.
+  if (!useShopperLoaded()) return <Page title={t('feedback.title')} />;
+  // A link can carry any text in these.
+  const topic = FEEDBACK_TOPICS.find((known) => known === params?.topic);
+  const orderNumber = askedOrderNumber.safeParse(params?.orderNumber).data;
+  return <FeedbackPage topic={topic} systemId={params?.systemId} orderNumber={orderNumber} />;
 }

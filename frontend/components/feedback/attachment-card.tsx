@@ -1,56 +1,38 @@
-import { formatMm, type DoorSystem, type Measurements } from '@doors/domain';
+import { projectFacts, type ProjectAttachment } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { DoorLine } from '@/components/systems/door-line';
 import { RoundButton } from '@/components/ui/buttons';
-import { Card, Divider } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { Fact } from '@/components/ui/fact';
 import { IconTile } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
-import { MEASURES } from '@/hooks/use-opening';
-import type { NamedDoor } from '@/hooks/use-shown-door';
 
 const useStyles = makeStyles((colors) => ({
-  head: { gap: SPACE.m },
-  words: { flex: 1 },
+  card: { gap: SPACE.s },
+  head: { gap: SPACE.m, marginBottom: SPACE.xs },
+  title: { flex: 1 },
   remove: { backgroundColor: colors.inset },
 }));
 
-/** What "Request a project" brings along. */
-export interface Project {
-  system: DoorSystem;
-  measurements: Measurements;
-  door: NamedDoor | null;
-}
-
-export function AttachmentCard({ project, onRemove }: { project: Project; onRemove: () => void }) {
+/** All that goes to staff with the message, in the words that they will read. */
+export function AttachmentCard({ attachment, onRemove }: { attachment: ProjectAttachment; onRemove: () => void }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { terms, language } = useLocale();
-  const { system, measurements, door } = project;
+  const { language } = useLocale();
   return (
-    <Card role="group" aria-label={t('feedback.attached')}>
+    <Card role="group" aria-label={t('feedback.attached')} style={styles.card}>
       <Row style={styles.head}>
         <IconTile name="attach" tint="blue" size={44} />
-        <View style={styles.words}>
-          <Txt kind="caption" color="inkFaint">
-            {t('feedback.attached')}
-          </Txt>
-          <Txt kind="strong">{system.name}</Txt>
-        </View>
+        <Txt kind="strong" style={styles.title}>
+          {t('feedback.attached')}
+        </Txt>
         <RoundButton icon="close" label={t('feedback.detach')} style={styles.remove} onPress={onRemove} />
       </Row>
-      {MEASURES.map((measure) => {
-        const value = measurements[measure];
-        return (
-          value !== null && <Fact key={measure} label={terms.measurement[measure]} value={formatMm(value, language)} />
-        );
-      })}
-      {door && <Divider />}
-      {door && <DoorLine door={door} />}
+      {projectFacts(attachment, language).map(([label, value], at) => (
+        <Fact key={at} label={label} value={value} />
+      ))}
     </Card>
   );
 }

@@ -1,99 +1,68 @@
-import { FEEDBACK_TOPICS, type FeedbackTopic, type ProjectAttachment } from '@doors/domain';
+import { MEASURES } from '@doors/domain';
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PrivacyLine } from '@/components/shell/privacy-line';
+import { LeaveGuard } from '@/components/shell/leave-guard';
+import { FoldingOpening } from '@/components/systems/fit/folding-opening';
 import { ActionButton } from '@/components/ui/buttons';
-import { Card } from '@/components/ui/card';
-import { FormField } from '@/components/ui/form-field';
+import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
-import { Select } from '@/components/ui/select';
-import { useCatalog } from '@/hooks/use-catalog';
-import { useLocale } from '@/hooks/use-locale';
-import { useOwnDoor } from '@/hooks/use-shown-door';
-import { usePreference } from '@/stores/preferences';
-import { AttachmentCard, type Project } from './attachment-card';
-import { LeaveGuard } from './leave-guard';
-import { useFeedbackForm } from './use-feedback-form';
+import { useOpening } from '@/hooks/use-opening';
+import type { MessageDraft } from '@/stores/message-draft';
+import { currentShopper } from '@/stores/shopper';
+import { AttachmentCard } from './attachment-card';
+import { MessageFields } from './message-fields';
+import { isProjectTopic, useAttachment } from './use-attachment';
+import { useFeedbackForm, useReadySentence, useSending } from './use-feedback-form';
 
-function useProject(systemId: string | undefined): Project | null {
-  const loaded = useCatalog();
-  const measurements = usePreference('opening');
-  const door = useOwnDoor(loaded?.index);
-  const system = loaded?.catalog.doorSystems.find(({ id }) => id === systemId);
-  return system ? { system, measurements, door } : null;
+type Subject = Partial<Omit<MessageDraft, 'message'>>;
+
+const DOOR_MEASURES = MEASURES.filter((measure) => measure !== 'freeWallMm');
+
+/** An unsent message comes back. So does what it was about, unless the form was opened for something else. */
+function startFrom(subject: Subject): MessageDraft {
+  const { messageDraft } = currentShopper();
+  if (messageDraft && !subject.topic && !subject.orderNumber) return messageDraft;
+  return { ...subject, topic: subject.topic ?? 'question', message: messageDraft?.message ?? '' };
 }
 
-const attachmentOf = ({ system, measurements, door }: Project): ProjectAttachment => ({
-  systemId: system.id,
-  systemName: system.name,
-  measurements,
-  door: door && { name: door.name, choice: door.choice },
-});
-
-export function FeedbackPage({ topic, systemId }: { topic: FeedbackTopic; systemId?: string }) {
+export function FeedbackPage(subject: Subject) {
   const { t } = useTranslation();
-  const { terms } = useLocale();
-  const project = useProject(systemId);
+  const [start] = useState(() => startFrom(subject));
+  const form = useFeedbackForm(start);
+  const topic = useWatch({ control: form.control, name: 'topic' });
+  const projectTopic = [start.topic, topic].find(isProjectTopic);
+  const openingForm = useOpening();
+  const project = useAttachment(projectTopic, start.systemId, openingForm.opening);
   const [attached, setAttached] = useState(true);
-  const attachment = project && attached ? attachmentOf(project) : null;
-  const { control, setFocus, sending, unsent, send } = useFeedbackForm(topic, attachment);
-  const { field: chosen } = useController({ control, name: 'topic' });
-  const typing = { control, editable: !sending };
+  const attachment = attached ? project : null;
+
+  const ready = attachment && projectTopic && (attachment.systemName ? 'system' : projectTopic);
+  const sentence = ready ? t(`feedback.ready.${ready}`, { name: attachment.systemName ?? '' }) : '';
+  useReadySentence(form, sentence);
+  const { sending, unsent, discard, send } = useSending(form, { attachment, sentence });
   return (
-    <Page
-      title={t('feedback.title')}
-      footer={<ActionButton label={t('feedback.send')} busy={sending} onPress={send} />}
-    >
-      {project && attached && <AttachmentCard project={project} onRemove={() => setAttached(false)} />}
-      {project && !attached && (
-        <ActionButton
-          compact
-          look="soft"
-          icon="attach"
-          label={t('feedback.attach', { name: project.system.name })}
-          onPress={() => setAttached(true)}
-        />
+    <Page title={t('feedback.title')} footer={<ActionButton label={t('feedback.send')} busy={sending} onPress={send} />}>
+      {start.orderNumber ? (
+        <Note tone="accent" icon="receipt-outline" text={t('feedback.aboutOrder', { number: start.orderNumber })} />
+      ) : null}
+      {start.message !== '' && <Note tone="neutral" icon="create-outline" text={t('feedback.restored')} />}
+      {projectTopic && attached && (
+        <FoldingOpening optional form={openingForm} measures={projectTopic === 'door_system' ? MEASURES : DOOR_MEASURES} />
       )}
-      <Card>
-        <Select
-          label={t('feedback.topic')}
-          value={chosen.value}
-          choices={FEEDBACK_TOPICS.map((value) => ({ value, label: terms.topic[value] }))}
-          disabled={sending}
-          onChange={chosen.onChange}
-        />
-        <FormField
-          {...typing}
-          name="name"
-          label={t('feedback.name')}
-          autoComplete="name"
-          autoCapitalize="words"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('contact')}
-        />
-        <FormField
-          {...typing}
-          name="contact"
-          label={t('feedback.contact')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('message')}
-        />
-        <FormField
-          {...typing}
-          multiline
-          name="message"
-          label={t('feedback.message')}
-          placeholder={t(`feedback.prompts.${chosen.value}`)}
-        />
-        <PrivacyLine />
-      </Card>
-      <LeaveGuard active={unsent} />
+      <MessageFields form={form} sending={sending} />
+      {attachment && <AttachmentCard attachment={attachment} onRemove={() => setAttached(false)} />}
+      {project && !attached && (
+        <ActionButton compact look="soft" icon="attach" label={t('feedback.attach')} onPress={() => setAttached(true)} />
+      )}
+      <LeaveGuard
+        active={unsent}
+        title={t('feedback.leave')}
+        hint={t('feedback.leaveHint')}
+        stayLabel={t('feedback.keep')}
+        leaveLabel={t('feedback.discard')}
+        onLeave={discard}
+      />
     </Page>
   );
 }

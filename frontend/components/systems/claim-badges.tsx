@@ -8,11 +8,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { RADIUS, SPACE, TARGET, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useClaims } from '@/hooks/use-claims';
-import { CLAIM_LOOKS, Evidence } from './evidence';
+import { Evidence } from './evidence/evidence';
+import { CLAIM_LOOKS } from './evidence/record-card';
 
 const useStyles = makeStyles((colors) => ({
   // The targets are taller than the pills, and reach into the space around the row.
-  badges: { flexWrap: 'wrap', rowGap: 0, marginVertical: -SPACE.s },
+  badges: { flexWrap: 'wrap', columnGap: SPACE.xs, rowGap: 0, marginVertical: -SPACE.s },
   target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: 2 },
   // With large text, "Sample" drops under the claim rather than cutting into it.
   pill: { gap: 0, flexWrap: 'wrap', overflow: 'hidden', alignItems: 'stretch', borderRadius: RADIUS.m },
@@ -25,6 +26,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.wash,
   },
   sample: { flexGrow: 1, paddingLeft: 6, paddingRight: SPACE.s, backgroundColor: colors.notice },
+  allSamples: { paddingHorizontal: SPACE.s, paddingVertical: 6, borderRadius: RADIUS.m, backgroundColor: colors.notice },
   shrink: { flexShrink: 1 },
   outlined: { borderWidth: 1, borderColor: colors.line },
 }));
@@ -38,6 +40,8 @@ export function ClaimBadges({ system }: { system: DoorSystem }) {
   const badges = badgesOf(claims);
   if (badges.length === 0) return null;
 
+  // One mark does for the row, unless a real claim stands beside a sample.
+  const allSamples = badges.length > 1 && badges.every(({ isSample }) => isSample);
   const shown =
     opened === 'tested' ? { tests: claims.tests } : { patents: [...claims.patents, ...claims.applications] };
   return (
@@ -57,7 +61,7 @@ export function ClaimBadges({ system }: { system: DoorSystem }) {
                 {t(`systems.claims.${kind}`)}
               </Txt>
             </Row>
-            {isSample && (
+            {isSample && !allSamples && (
               <Row style={styles.sample}>
                 <Txt kind="caption" color="onNotice">
                   {t('common.sample')}
@@ -67,6 +71,13 @@ export function ClaimBadges({ system }: { system: DoorSystem }) {
           </Row>
         </Press>
       ))}
+      {allSamples && (
+        <Row style={styles.allSamples}>
+          <Txt kind="caption" color="onNotice">
+            {t('systems.claims.samples')}
+          </Txt>
+        </Row>
+      )}
       {badges.some(({ kind }) => kind === opened) && (
         <Sheet title={system.name} onClose={() => setOpened(null)}>
           <Evidence {...shown} style={styles.outlined} />

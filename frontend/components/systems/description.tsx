@@ -1,16 +1,33 @@
-import { slides, type DoorSystem, type Hardware } from '@doors/domain';
+import type { DoorSystem } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Fact } from '@/components/ui/fact';
+import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Tag } from '@/components/ui/tag';
 import { Txt } from '@/components/ui/txt';
-import { useLocale } from '@/hooks/use-locale';
-import { Ticked } from './ticked';
-import { useFigures } from './use-figures';
+import { ClaimBadges } from './claim-badges';
+import { CompatibleNote, IconLine } from './icon-line';
+import { PriceFrom } from './price-from';
 
 const styles = StyleSheet.create({ tags: { flexWrap: 'wrap' } });
+
+function Warranty({ months, isSample }: { months: number; isSample: boolean }) {
+  const { t } = useTranslation();
+  const text =
+    months % 12 === 0 ? t('systems.warrantyYears', { count: months / 12 }) : t('systems.warrantyMonths', { count: months });
+  return <IconLine icon="umbrella" text={isSample ? t('systems.asSample', { text }) : text} />;
+}
+
+export const Overview = ({ system }: { system: DoorSystem }) => (
+  <Card>
+    <PriceFrom large system={system} />
+    {system.summary !== '' && <Txt>{system.summary}</Txt>}
+    <ClaimBadges system={system} />
+    <CompatibleNote />
+    {system.warrantyMonths !== null && <Warranty months={system.warrantyMonths} isSample={system.isSample} />}
+  </Card>
+);
 
 export function Benefits({ system: { benefits, suitedTo } }: { system: DoorSystem }) {
   const { t } = useTranslation();
@@ -18,7 +35,7 @@ export function Benefits({ system: { benefits, suitedTo } }: { system: DoorSyste
   return (
     <Section title={t(benefits.length > 0 ? 'systems.benefits' : 'systems.suitedTo')}>
       {benefits.map((benefit, at) => (
-        <Ticked key={at} icon="checkmark" text={benefit} />
+        <IconLine key={at} icon="checkmark" text={benefit} />
       ))}
       {benefits.length > 0 && suitedTo.length > 0 && (
         <Txt kind="label" color="inkSecond">
@@ -46,27 +63,6 @@ export function Description({ text }: { text: string }) {
           {paragraph}
         </Txt>
       ))}
-    </Section>
-  );
-}
-
-export function FigureList({ hardware: { movement, figures } }: { hardware: Hardware }) {
-  const { t } = useTranslation();
-  const { terms } = useLocale();
-  const { mm, span } = useFigures();
-  const { maxLeafWeightKg: kg, minWallThicknessMm: wallMm, passageLostMm } = figures;
-  return (
-    <Section title={t('systems.figures.title')}>
-      <Fact label={t('systems.figures.mechanism')} value={terms.mechanism[movement]} />
-      <Fact label={t('systems.figures.leafWidth')} value={span(figures.leafWidthMm)} />
-      <Fact label={t('systems.figures.leafHeight')} value={span(figures.leafHeightMm)} />
-      {kg !== null && <Fact label={t('systems.figures.weight')} value={t('systems.figures.upToKg', { kg })} />}
-      {wallMm > 0 && (
-        <Fact label={terms.measurement.wallThicknessMm} value={t('systems.figures.atLeast', { length: mm(wallMm) })} />
-      )}
-      {slides(movement) && <Fact label={terms.measurement.freeWallMm} value={t('systems.figures.leafLong')} />}
-      {passageLostMm > 0 && <Fact label={t('systems.figures.passageLost')} value={mm(passageLostMm)} />}
-      {movement === 'pivot' && <Fact label={t('systems.figures.pivot')} value={mm(figures.pivotOffsetMm)} />}
     </Section>
   );
 }

@@ -1,5 +1,5 @@
-import { foldText, formatCount, reconcileDoor, modelFinder, NO_FILTER, sameChoice } from '@doors/domain';
-import { useMemo, useState } from 'react';
+import { formatCount, reconcileDoor, sameChoice, searchByName } from '@doors/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
@@ -10,11 +10,12 @@ import { Sheet } from '@/components/ui/sheet';
 import { SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
-import { nameDoor, pickDoor, type NamedDoor } from '@/hooks/use-shown-door';
+import { useRefusalToast } from '@/hooks/use-refusal-toast';
+import { nameDoor, type NamedDoor } from '@/hooks/use-shown-door';
 import { haptics } from '@/services/device/haptics';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { useDesigns } from '@/stores/designs';
-import { usePreference } from '@/stores/preferences';
+import { setPreference, usePreference } from '@/stores/preferences';
 import { DoorLine } from './door-line';
 
 const AT_A_TIME = 10;
@@ -23,7 +24,7 @@ const useStyles = makeStyles(() => ({ list: { gap: SPACE.m } }));
 
 interface DoorGroupProps<Entry> {
   title: string;
-  entries: Entry[];
+  entries: readonly Entry[];
   /** Asked only for the entries that show, since there may be thousands. */
   doorOf: (entry: Entry) => NamedDoor | null;
   current: NamedDoor;
@@ -78,14 +79,14 @@ export function DoorPicker({ loaded: { catalog, index }, current, onClose }: Doo
   const { height } = useWindowDimensions();
   const [search, setSearch] = useState('');
   const named = (doors: (NamedDoor | null)[]) =>
-    doors.flatMap((door) => (door && foldText(door.name).includes(foldText(search)) ? door : []));
+    searchByName(doors.filter((door) => door !== null), search);
   const last = named([nameDoor(usePreference('lastDoor'), index)]);
   const saved = named(useDesigns().map((design) => nameDoor(design, index, design.name)));
-  const find = useMemo(() => modelFinder(catalog.models), [catalog.models]);
-  const models = find({ ...NO_FILTER, search });
+  const models = searchByName(catalog.models, search);
+  const wentThrough = useRefusalToast();
   const onPick = (door: NamedDoor) => {
     haptics.choice();
-    pickDoor(door);
+    void setPreference('pickedDoor', { name: door.name, choice: door.choice }).then(wentThrough);
     onClose();
   };
   const shared = { current, onPick };

@@ -1,38 +1,61 @@
-import { useEffect } from 'react';
+import { appraise, trustedMeasurements } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { IconTile } from '@/components/ui/icon';
+import { useContentWidth } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
-import { Txt } from '@/components/ui/txt';
+import { SPACE } from '@/components/ui/tokens';
 import { useStack } from '@/hooks/use-routing';
-import { pickDoor } from '@/hooks/use-shown-door';
 import type { LoadedCatalog } from '@/stores/catalog';
+import { usePreference } from '@/stores/preferences';
+import { CompatibleNote } from './icon-line';
 import { NoSystems, RequestButton } from './request';
 import { SystemCard } from './system-card';
+import { useFigures } from './use-figures';
 import { useSectionPictures } from './use-section-pictures';
+
+const NARROWEST_CARD = 360;
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.m / 2 },
+  cell: { padding: SPACE.m / 2 },
+  request: { width: '100%', maxWidth: 420, alignSelf: 'center' },
+});
 
 export function SystemList({ loaded }: { loaded: LoadedCatalog }) {
   const { t } = useTranslation();
+  const { size } = useFigures();
   const stack = useStack();
-  const { doorSystems } = loaded.catalog;
+  const opening = trustedMeasurements(usePreference('opening'));
+  const columns = Math.max(1, Math.floor(useContentWidth('wide') / NARROWEST_CARD));
+  const { doorSystems, settings } = loaded.catalog;
   useSectionPictures(loaded);
-  // The configurator leads here, and its door must win over one picked on an earlier visit.
-  useEffect(() => pickDoor(), []);
 
   if (doorSystems.length === 0) return <NoSystems title={t('systems.title')} />;
   return (
-    <Page title={t('systems.title')}>
-      <Txt color="inkSecond">{t('systems.lead')}</Txt>
+    <Page wide title={t('systems.title')}>
+      <CompatibleNote />
       <ListRow
-        lead={<IconTile name="git-compare" tint="green" />}
+        lead={<IconTile name="git-compare" tint="green" size={44} />}
         title={t('systems.compare.invite')}
-        detail={t('systems.compare.inviteHint')}
+        detail={
+          opening.widthMm === null
+            ? t('systems.compare.inviteHint')
+            : t('systems.compare.inviteFor', { size: size(opening) })
+        }
         onPress={() => stack.navigate('SystemCompare')}
       />
-      {doorSystems.map((system) => (
-        <SystemCard key={system.id} system={system} />
-      ))}
-      <RequestButton />
+      <View style={styles.grid}>
+        {doorSystems.map((system) => (
+          <View key={system.id} style={[styles.cell, { width: `${Math.floor(1e4 / columns) / 100}%` }]}>
+            <SystemCard system={system} appraisal={appraise(system, opening, settings)} />
+          </View>
+        ))}
+      </View>
+      <View style={styles.request}>
+        <RequestButton />
+      </View>
     </Page>
   );
 }

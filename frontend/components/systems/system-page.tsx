@@ -1,39 +1,67 @@
-import { hardwareOf, type DoorSystem } from '@doors/domain';
+import { appraise, hardwareOf, measuresNeeded, type DoorSystem } from '@doors/domain';
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '@/components/ui/empty-state';
+import { ScrollView, StyleSheet } from 'react-native';
+import { GonePage } from '@/components/shell/gone-page';
 import { Gallery } from '@/components/ui/gallery';
+import { useContentWidth, useIsWide } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
-import { Txt } from '@/components/ui/txt';
+import { SPACE } from '@/components/ui/tokens';
 import { useClaims } from '@/hooks/use-claims';
+import { useOpening } from '@/hooks/use-opening';
 import { useStack } from '@/hooks/use-routing';
 import type { LoadedCatalog } from '@/stores/catalog';
-import { ClaimBadges } from './claim-badges';
-import { Benefits, Description, FigureList } from './description';
-import { Evidence } from './evidence';
+import { Benefits, Description, Overview } from './description';
+import { Documents } from './evidence/documents';
+import { Evidence } from './evidence/evidence';
+import { FigureList } from './figure-list';
 import { FitCard } from './fit/fit-card';
 import { MotionCard } from './motion/motion-card';
 import { RequestButton } from './request';
-import { CompatibleNote } from './ticked';
 import { useSectionPictures } from './use-section-pictures';
+
+const styles = StyleSheet.create({ pane: { gap: SPACE.m } });
 
 function OfferedSystem({ system, loaded }: { system: DoorSystem; loaded: LoadedCatalog }) {
   const { t } = useTranslation();
   const { patents, applications, tests } = useClaims(system);
+  const form = useOpening();
   const hardware = hardwareOf(system);
-  const { id, name, images, summary } = system;
+  const appraisal = appraise(system, form.opening, loaded.catalog.settings);
+  const { id, name, images } = system;
+  const inPanes = useIsWide() && (images.length > 0 || appraisal !== null);
+  const width = useContentWidth('pane');
+  // The top of the page paints first, and the rest follows.
+  const isWhole = useDeferredValue(true, false);
   useSectionPictures(loaded);
+
+  const gallery = images.length > 0 && (
+    <Gallery urls={images} width={width} aspect={4 / 3} label={t('systems.pictures', { name })} />
+  );
+  const motion = isWhole && appraisal && <MotionCard name={name} appraisal={appraisal} loaded={loaded} width={width} />;
+  const leftPane = inPanes && (
+    <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} contentContainerStyle={styles.pane}>
+      {gallery}
+      {motion}
+    </ScrollView>
+  );
   return (
-    <Page title={name} footer={<RequestButton systemId={id} />}>
-      {images.length > 0 && <Gallery urls={images} aspect={4 / 3} label={t('systems.pictures', { name })} />}
-      <ClaimBadges system={system} />
-      {summary !== '' && <Txt>{summary}</Txt>}
-      <CompatibleNote />
-      {hardware && <MotionCard name={name} hardware={hardware} loaded={loaded} />}
-      {hardware && <FitCard hardware={hardware} systems={loaded.catalog.doorSystems} />}
-      <Benefits system={system} />
-      <Description text={system.description} />
-      {hardware && <FigureList hardware={hardware} />}
-      <Evidence patents={[...patents, ...applications]} tests={tests} />
+    <Page title={name} leftPane={leftPane} footer={<RequestButton systemId={id} />}>
+      {!inPanes && gallery}
+      <Overview system={system} />
+      {!inPanes && motion}
+      {isWhole && (
+        <>
+          {hardware && appraisal && (
+            <FitCard form={form} measures={measuresNeeded(hardware)} appraisal={appraisal} offer={loaded.catalog} />
+          )}
+          <Benefits system={system} />
+          <Description text={system.description} />
+          {hardware && <FigureList hardware={hardware} isSample={system.isSample} />}
+          <Documents documents={system.documents} />
+          <Evidence patents={[...patents, ...applications]} tests={tests} />
+        </>
+      )}
     </Page>
   );
 }
@@ -44,12 +72,10 @@ export function SystemPage({ systemId, loaded }: { systemId: string; loaded: Loa
   const system = loaded.catalog.doorSystems.find(({ id }) => id === systemId);
   if (system) return <OfferedSystem key={system.id} system={system} loaded={loaded} />;
   return (
-    <Page title={t('systems.title')}>
-      <EmptyState
-        icon="swap-horizontal-outline"
-        title={t('systems.gone')}
-        action={{ label: t('systems.seeAll'), onPress: () => stack.popTo('Systems') }}
-      />
-    </Page>
+    <GonePage
+      title={t('systems.title')}
+      hint={t('systems.gone')}
+      action={{ label: t('systems.seeAll'), onPress: () => stack.popTo('Systems') }}
+    />
   );
 }

@@ -1,54 +1,66 @@
-import { appraiseHinged, rankSystems } from '@doors/domain';
+import { compareSystems, USUAL_OPENING, type AppraisedSystem } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/ui/card';
+import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
-import { Section } from '@/components/ui/section';
+import { Row } from '@/components/ui/row';
+import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useLocale } from '@/hooks/use-locale';
-import { MEASURES, useOpening } from '@/hooks/use-opening';
-import { useStack } from '@/hooks/use-routing';
+import { useOpening } from '@/hooks/use-opening';
 import type { LoadedCatalog } from '@/stores/catalog';
-import { ClaimBadges } from '../claim-badges';
-import { OpeningFields } from '../fit/opening-fields';
+import { usePreference } from '@/stores/preferences';
+import { FoldingOpening } from '../fit/folding-opening';
 import { NoSystems, RequestButton } from '../request';
-import { ContenderCard } from './contender-card';
+import { useFigures } from '../use-figures';
+import { useSectionPictures } from '../use-section-pictures';
+import { HingedRow, SystemRow, THUMBNAIL_WIDTH } from './comparison-rows';
+
+const styles = StyleSheet.create({
+  table: { gap: 0, padding: SPACE.m, paddingBottom: SPACE.xs },
+  head: { paddingLeft: THUMBNAIL_WIDTH + SPACE.m, paddingBottom: SPACE.s, alignItems: 'flex-end' },
+  grow: { flex: 1 },
+});
 
 /** Every system and the hinged door, for the shopper's opening. */
-export function Comparison({ loaded: { catalog } }: { loaded: LoadedCatalog }) {
+export function Comparison({ loaded }: { loaded: LoadedCatalog }) {
   const { t } = useTranslation();
-  const { terms } = useLocale();
-  const stack = useStack();
+  const { mm, words } = useFigures();
   const form = useOpening();
+  const room = usePreference('openingRoom');
+  useSectionPictures(loaded);
   const title = t('systems.compare.title');
-  if (catalog.doorSystems.length === 0) return <NoSystems title={title} />;
+  if (loaded.catalog.doorSystems.length === 0) return <NoSystems title={title} />;
 
-  const ranked = rankSystems(catalog.doorSystems, form.opening);
-  const fitting = ranked.filter(({ appraisal }) => appraisal?.fit.verdict === 'fits').length;
+  const { ranked, hinged, noneFits } = compareSystems(loaded.catalog, form.opening);
+  const largestM2 = Math.max(hinged.floorM2, ...ranked.map(({ appraisal }) => appraisal?.floor.room ?? 0));
+  const rowOf = (one: AppraisedSystem) => <SystemRow key={one.system.id} {...one} largestM2={largestM2} />;
+  const isRuledOut = ({ appraisal }: AppraisedSystem) => appraisal?.verdict === 'misfit';
   return (
-    <Page title={title}>
-      <Section title={t('systems.compare.opening')}>
-        <OpeningFields form={form} measures={MEASURES} />
-      </Section>
-      <Txt kind="label" color="inkSecond" aria-live="polite">
-        {fitting > 0 ? t('systems.compare.fitting', { fitting, total: ranked.length }) : t('systems.compare.order')}
+    <Page title={title} footer={<RequestButton />}>
+      <FoldingOpening form={form} />
+      <Txt kind="strong" role="heading" aria-level={2}>
+        {form.opening.widthMm === null
+          ? t('systems.compare.usual', { length: mm(USUAL_OPENING.widthMm) })
+          : [t('systems.compare.whatFits'), room].filter(Boolean).join(' · ')}
       </Txt>
-      {ranked.map(({ system, appraisal }) => (
-        <ContenderCard
-          key={system.id}
-          name={system.name}
-          appraisal={appraisal}
-          onOpen={() => stack.navigate('SystemDetail', { systemId: system.id })}
-        >
-          <ClaimBadges system={system} />
-        </ContenderCard>
-      ))}
-      <Txt kind="label" color="inkSecond">
-        {t('systems.compare.yardstick')}
-      </Txt>
-      <ContenderCard name={terms.mechanism.hinged} appraisal={appraiseHinged(form.opening, catalog.settings)} />
+      {noneFits && <Note text={t('systems.fit.noneFits')} />}
+      <Card style={styles.table}>
+        <Row aria-hidden style={styles.head}>
+          <Txt kind="caption" color="inkSecond" style={styles.grow}>
+            {words.caption.floor}
+          </Txt>
+          <Txt kind="caption" color="inkSecond">
+            {words.drawing.passage}
+          </Txt>
+        </Row>
+        {ranked.filter((one) => !isRuledOut(one)).map(rowOf)}
+        <HingedRow hinged={hinged} largestM2={largestM2} />
+        {ranked.filter(isRuledOut).map(rowOf)}
+      </Card>
       <Txt kind="caption" color="inkFaint">
         {t('systems.fit.estimate')}
       </Txt>
-      <RequestButton />
     </Page>
   );
 }

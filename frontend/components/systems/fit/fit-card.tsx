@@ -1,53 +1,39 @@
 import {
-  checkFit,
-  formatSize,
-  measuresNeeded,
-  rankSystems,
-  type DoorSystem,
-  type Fit,
-  type Hardware,
+  compareSystems,
+  isExample,
+  sizeFacts,
+  verdictText,
+  type Appraisal,
+  type Measure,
   type Measurements,
+  type SystemsOnOffer,
 } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Chip } from '@/components/ui/chip';
+import { Fact } from '@/components/ui/fact';
 import { Note } from '@/components/ui/note';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
-import { useOpening } from '@/hooks/use-opening';
+import type { OpeningForm } from '@/hooks/use-opening';
 import { useStack } from '@/hooks/use-routing';
-import { useFigures } from '../use-figures';
+import { VERDICT_LOOKS } from '../verdict-line';
+import { OpeningDrawing } from './opening-drawing';
 import { OpeningFields } from './opening-fields';
 
 const styles = StyleSheet.create({ chips: { flexWrap: 'wrap' }, line: { width: '100%' } });
 
-function Verdict({ fit }: { fit: Fit }) {
-  const { t } = useTranslation();
-  const { language } = useLocale();
-  const { mm, misfit, missing } = useFigures();
-  switch (fit.verdict) {
-    case 'unknown':
-      return <Note tone="neutral" icon="resize" text={missing(fit.missing)} />;
-    case 'misfit':
-      return <Note tone="bad" icon="close-circle" text={fit.misfits.map(misfit).join('\n')} />;
-    case 'fits': {
-      const text = t('systems.fit.fits', { size: formatSize(fit.leaf, language), passage: mm(fit.passageMm) });
-      return <Note tone="good" icon="checkmark-circle" text={text} />;
-    }
-  }
-}
-
-function Alternatives({ systems, opening }: { systems: DoorSystem[]; opening: Measurements }) {
+function Alternatives({ offer, opening }: { offer: SystemsOnOffer; opening: Measurements }) {
   const { t } = useTranslation();
   const stack = useStack();
-  const ranked = rankSystems(systems, opening);
+  const { ranked } = compareSystems(offer, opening);
   const groups = (['fits', 'unknown'] as const)
-    .map((verdict) => ({ verdict, members: ranked.filter(({ appraisal }) => appraisal?.fit.verdict === verdict) }))
+    .map((verdict) => ({ verdict, members: ranked.filter(({ appraisal }) => appraisal?.verdict === verdict) }))
     .filter(({ members }) => members.length > 0);
-  if (groups.length === 0) return <Txt kind="small">{t('systems.fit.noOthers')}</Txt>;
+  if (groups.length === 0) return <Txt kind="small">{t('systems.fit.noneFits')}</Txt>;
   return groups.map(({ verdict, members }) => (
     <Row key={verdict} role="group" aria-label={t(`systems.fit.others.${verdict}`)} style={styles.chips}>
       <Txt kind="label" style={styles.line}>
@@ -67,16 +53,26 @@ function Alternatives({ systems, opening }: { systems: DoorSystem[]; opening: Me
   ));
 }
 
-export function FitCard({ hardware, systems }: { hardware: Hardware; systems: DoorSystem[] }) {
+interface FitCardProps {
+  form: OpeningForm;
+  measures: Measure[];
+  appraisal: Appraisal;
+  offer: SystemsOnOffer;
+}
+
+export function FitCard({ form, measures, appraisal, offer }: FitCardProps) {
   const { t } = useTranslation();
+  const { language } = useLocale();
   const stack = useStack();
-  const form = useOpening();
-  const fit = checkFit(hardware, form.opening);
+  const { tone, icon } = VERDICT_LOOKS[appraisal.verdict];
   return (
     <Section title={t('systems.fit.title')}>
-      <OpeningFields form={form} measures={measuresNeeded(hardware)} />
-      <Verdict fit={fit} />
-      {fit.verdict === 'misfit' && <Alternatives systems={systems} opening={form.opening} />}
+      <OpeningFields form={form} measures={measures} />
+      <Note tone={tone} icon={icon} text={verdictText(appraisal, language)} />
+      {appraisal.verdict === 'misfit' && <Alternatives offer={offer} opening={form.opening} />}
+      {!isExample(appraisal) &&
+        sizeFacts(appraisal, language).map(([label, value]) => <Fact key={label} label={label} value={value} />)}
+      <OpeningDrawing appraisal={appraisal} />
       <Txt kind="caption" color="inkFaint">
         {t('systems.fit.estimate')}
       </Txt>

@@ -1,6 +1,7 @@
 import type { Measure } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActionButton } from '@/components/ui/buttons';
 import { LengthField } from '@/components/ui/length-field';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
@@ -14,6 +15,7 @@ const styles = StyleSheet.create({
 
 export function OpeningFields({ form, measures }: { form: OpeningForm; measures: Measure[] }) {
   const { t } = useTranslation();
+  const { meant, replace } = form;
   const largeText = useWindowDimensions().fontScale > 1.2;
   return (
     <>
@@ -27,6 +29,9 @@ export function OpeningFields({ form, measures }: { form: OpeningForm; measures:
           </View>
         ))}
       </View>
+      {meant && (
+        <ActionButton compact look="soft" label={t('systems.fit.convert')} onPress={() => replace(meant)} />
+      )}
     </>
   );
 }

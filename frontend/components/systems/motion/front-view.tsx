@@ -17,9 +17,8 @@ const styles = StyleSheet.create({
 });
 
 /** A real door on this mechanism, as seen from the room. */
-export function FrontView({ linkage, open, width, height, door }: MovingViewProps & { door: DoorLook }) {
+export function FrontView({ linkage, open, width, height, look }: MovingViewProps & { look: DoorLook }) {
   const { movement, widthMm } = linkage;
-  const look = { ...door, widthMm };
   const doorway = doorwayLook(look, movement);
   const spanMm = widthMm * (slides(movement) ? 2 : 1.3) + 2 * look.casingMm + 140;
   const scale = Math.min(width / spanMm, (height * (0.88 - FLOOR_SHARE)) / (look.heightMm + look.casingMm));

@@ -1,17 +1,15 @@
-import { floorSaving, leafWidthFor, linkageOf, slides, within, type Hardware } from '@doors/domain';
+import { leafLook, linkageOf, slides, type Appraisal } from '@doors/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Divider } from '@/components/ui/card';
 import { Press } from '@/components/ui/press';
 import { Row } from '@/components/ui/row';
-import { useContentWidth } from '@/components/ui/layout';
 import { SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { usePlayback } from '@/hooks/use-playback';
 import { useShownDoor } from '@/hooks/use-shown-door';
 import type { LoadedCatalog } from '@/stores/catalog';
-import { usePreference } from '@/stores/preferences';
 import { DoorLine } from '../door-line';
 import { DoorPicker } from '../door-picker';
 import { useFigures } from '../use-figures';
@@ -19,7 +17,6 @@ import { FrontView } from './front-view';
 import { Saving } from './saving';
 import { Scrubber } from './scrubber';
 import { TopView } from './top-view';
-import { WidthStepper } from './width-stepper';
 
 const useStyles = makeStyles(() => ({
   title: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 2 },
@@ -28,29 +25,25 @@ const useStyles = makeStyles(() => ({
   view: { gap: SPACE.xs },
 }));
 
-/** The leaf width to show: the last one stepped to, until the opening or the door suggests another. */
-function useLeafWidth(hardware: Hardware, doorWidthMm: number | undefined) {
-  const forOpening = leafWidthFor(hardware, usePreference('opening'));
-  const suggested =
-    forOpening !== undefined && within(forOpening, hardware.figures.leafWidthMm) ? forOpening : doorWidthMm;
-  const [stepped, setStepped] = useState<{ from?: number; to: number }>();
-  const widthMm = stepped && stepped.from === suggested ? stepped.to : suggested;
-  return [widthMm, (to: number) => setStepped({ from: suggested, to })] as const;
+interface MotionCardProps {
+  name: string;
+  appraisal: Appraisal;
+  loaded: LoadedCatalog;
+  width: number;
 }
 
-export function MotionCard({ name, hardware, loaded }: { name: string; hardware: Hardware; loaded: LoadedCatalog }) {
+export function MotionCard({ name, appraisal, loaded, width }: MotionCardProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { saved } = useFigures();
   const playback = usePlayback();
   const door = useShownDoor(loaded);
   const [picking, setPicking] = useState(false);
-  const [widthMm, setWidth] = useLeafWidth(hardware, door?.look.widthMm);
-  const linkage = linkageOf(hardware, widthMm);
-  const { roomPercent } = floorSaving(linkage);
+  const linkage = linkageOf(appraisal);
+  const { roomPercent } = appraisal.saving;
 
-  const stageWidth = useContentWidth() - 2 * SPACE.s;
-  const frontWidth = door ? Math.round(stageWidth * (slides(hardware.movement) ? 0.46 : 0.42)) : 0;
+  const stageWidth = width - 2 * SPACE.s;
+  const frontWidth = door ? Math.round(stageWidth * (slides(linkage.movement) ? 0.46 : 0.42)) : 0;
   const topWidth = door ? stageWidth - frontWidth - SPACE.s : stageWidth;
   const moving = { linkage, open: playback.open, height: Math.round(stageWidth * 0.62) };
   const caption = (view: 'front' | 'top') => (
@@ -70,22 +63,21 @@ export function MotionCard({ name, hardware, loaded }: { name: string; hardware:
           </Txt>
         )}
       </Row>
-      <Row accessible role="img" aria-label={t(`systems.motion.words.${hardware.movement}`)} style={styles.stage}>
+      <Row accessible role="img" aria-label={t(`systems.motion.words.${linkage.movement}`)} style={styles.stage}>
         <View style={[styles.view, { width: topWidth }]}>
-          <TopView {...moving} width={topWidth} />
+          <TopView {...moving} width={topWidth} hinged={appraisal.hinged} />
           {caption('top')}
         </View>
         {door && (
           <View style={[styles.view, { width: frontWidth }]}>
-            <FrontView {...moving} width={frontWidth} door={door.look} />
+            <FrontView {...moving} width={frontWidth} look={leafLook(door.look, linkage.movement, appraisal.leaf)} />
             {caption('front')}
           </View>
         )}
       </Row>
       <Scrubber playback={playback} />
-      <Saving name={name} linkage={linkage} />
-      <Divider />
-      <WidthStepper value={linkage.widthMm} span={hardware.figures.leafWidthMm} onChange={setWidth} />
+      <Saving name={name} appraisal={appraisal} />
+      {door && <Divider />}
       {door && (
         <Press aria-label={t('systems.door.changeLabel', { name: door.name })} onPress={() => setPicking(true)}>
           <DoorLine door={door} above={t('systems.door.shownWith')}>

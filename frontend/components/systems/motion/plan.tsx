@@ -1,5 +1,5 @@
-import { drawnOverlapMm, leafAt, slides, sweptOutline, type Linkage, type Spot } from '@doors/domain';
-import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
+import { drawnOverlapMm, hingedOutlines, leafAt, linePath, slides, sweptOutline, type Appraisal, type Linkage, type Spot } from '@doors/domain';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { TINTS, usePalette } from '@/components/ui/tokens';
 
 const WALL_MM = 120;
@@ -33,19 +33,19 @@ export function onPlan({ jamb, scale }: PlanFrame, { x, y }: Spot): Spot {
 interface PlanProps {
   linkage: Linkage;
   frame: PlanFrame;
-  /** Draws the leaf too, this far open. */
-  pose?: number;
+  hinged: Appraisal['hinged'];
 }
 
 /** The wall from above, with the floor that the leaf sweeps over a hinged door's. */
-export function Plan({ linkage, frame, pose }: PlanProps) {
+export function Plan({ linkage, frame, hinged }: PlanProps) {
   const colors = usePalette();
   const { width, height, scale, jamb } = frame;
   const { movement } = linkage;
   const leaf = linkage.widthMm * scale;
   const wall = WALL_MM * scale;
   const overlap = drawnOverlapMm(movement) * scale;
-  const swept = sweptOutline(linkage).map((spot) => onPlan(frame, spot));
+  const swept = sweptOutline(linkage);
+  const outline = (spots: Spot[]) => `${linePath(spots.map((spot) => onPlan(frame, spot)))}z`;
   const band = (x: number, length: number, thickness = wall) => ({
     x,
     y: jamb.y - thickness / 2,
@@ -55,17 +55,17 @@ export function Plan({ linkage, frame, pose }: PlanProps) {
   return (
     <Svg aria-hidden width={width} height={height}>
       <Path
-        d={`M${jamb.x} ${jamb.y}h${-leaf}a${leaf} ${leaf} 0 0 0 ${leaf} ${leaf}z`}
+        d={hingedOutlines(hinged, linkage.widthMm).map(outline).join('')}
         fill={colors.card}
         stroke={colors.inkFaint}
-        strokeDasharray={pose === undefined ? '4 3' : '2 2'}
+        strokeDasharray="4 3"
         strokeWidth={1}
       />
       {swept.length > 0 && (
         <Path
-          d={`M${swept.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}z`}
+          d={outline(swept)}
           fill={colors.link}
-          fillOpacity={movement === 'hinged' ? 0.2 : 0.36}
+          fillOpacity={0.36}
         />
       )}
       <Rect {...band(0, jamb.x - leaf + overlap)} fill={colors.inkFaint} />
@@ -74,14 +74,6 @@ export function Plan({ linkage, frame, pose }: PlanProps) {
       {movement === 'pivot' && (
         <Circle cx={jamb.x - linkage.pivotOffsetMm * scale} cy={jamb.y} r={frame.leafThickness} fill={LEAF_COLOR} />
       )}
-      {pose !== undefined &&
-        leafAt(linkage, pose).map(({ from, to }, at) => {
-          const [a, b] = [onPlan(frame, from), onPlan(frame, to)];
-          const ends = { x1: a.x, y1: a.y, x2: b.x, y2: b.y };
-          return (
-            <Line key={at} {...ends} stroke={LEAF_COLOR} strokeWidth={frame.leafThickness} strokeLinecap="round" />
-          );
-        })}
     </Svg>
   );
 }

@@ -1,10 +1,9 @@
-import { floorSaving, freeWallNeededMm, type Linkage } from '@doors/domain';
+import { isExample, slides, type Appraisal } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Fact } from '@/components/ui/fact';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useLocale } from '@/hooks/use-locale';
 import { useFigures } from '../use-figures';
 
 // The bars are filled as the top view's areas are, so they are its legend too.
@@ -16,28 +15,29 @@ const useStyles = makeStyles((colors) => ({
 }));
 
 /** The floor that the system takes against a hinged door's, as bars and in words. */
-export function Saving({ name, linkage }: { name: string; linkage: Linkage }) {
+export function Saving({ name, appraisal }: { name: string; appraisal: Appraisal }) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { terms } = useLocale();
-  const { area, mm } = useFigures();
-  const { used, hinged, freed, roomPercent, bothSidesPercent } = floorSaving(linkage);
-  const { movement } = linkage;
+  const { area, mm, words } = useFigures();
+  const { movement, opening, floor, hinged, saving, needs } = appraisal;
+  const barOf = (m2: number) => ({ width: `${(100 * m2) / Math.max(floor.room, hinged.floorM2)}%` as const });
   const sentences = [
-    t('systems.motion.frees', { area: area(freed), percent: roomPercent }),
-    used.behind > 0 && t('systems.motion.behind', { area: area(used.behind), percent: bothSidesPercent }),
-    (movement === 'wall_sliding' || movement === 'pocket') &&
-      t(`systems.motion.needs.${movement}`, { length: mm(freeWallNeededMm(linkage)) }),
+    t(isExample(appraisal) ? 'systems.motion.forUsual' : 'systems.motion.forYours', { length: mm(opening.widthMm) }),
+    saving.roomPercent > 0
+      ? t('systems.motion.frees', { area: area(saving.roomM2), percent: saving.roomPercent })
+      : t('systems.motion.freesNone'),
+    floor.behind > 0 && t('systems.motion.behind', { area: area(floor.behind), percent: saving.bothSidesPercent }),
+    slides(movement) && `${t(`systems.fit.needs.${movement}`, { length: mm(needs.freeWallMm) })}.`,
   ];
   return (
     <>
       <View style={styles.entry}>
-        <Fact label={name} value={area(used.room)} />
-        <View style={[styles.bar, styles.own, { width: `${100 - roomPercent}%` }]} />
+        <Fact label={name} value={area(floor.room)} />
+        <View style={[styles.bar, styles.own, barOf(floor.room)]} />
       </View>
       <View style={styles.entry}>
-        <Fact label={terms.mechanism.hinged} value={area(hinged)} />
-        <View style={[styles.bar, styles.hinged]} />
+        <Fact label={words.caption.hinged[hinged.leaves]} value={area(hinged.floorM2)} />
+        <View style={[styles.bar, styles.hinged, barOf(hinged.floorM2)]} />
       </View>
       <Txt kind="small" aria-live="polite">
         {sentences.filter(Boolean).join(' ')}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { RoundButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/row';
@@ -52,7 +52,7 @@ export function Scrubber({ playback: { open, percent, action, toggle, restAt } }
 
   const poseAt = (x: number) => {
     'worklet';
-    return Math.min(1, Math.max(0, (x - THUMB / 2) / travel));
+    return clamp((x - THUMB / 2) / travel, 0, 1);
   };
   const settle = ({ x }: { x: number }) => {
     'worklet';
@@ -81,6 +81,7 @@ export function Scrubber({ playback: { open, percent, action, toggle, restAt } }
     <Row style={styles.row}>
       <RoundButton
         icon={ICONS[action]}
+        repeats
         color="onFill"
         label={t(`systems.motion.${action}`)}
         style={styles.play}

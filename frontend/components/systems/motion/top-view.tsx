@@ -1,4 +1,4 @@
-import { leafAt, yardstickFor, type Linkage } from '@doors/domain';
+import { leafAt, type Appraisal, type Linkage } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
@@ -62,26 +62,28 @@ export interface MovingViewProps {
 }
 
 /** The leaf from above, moving beside a hinged one. Only transforms change from frame to frame. */
-export function TopView({ linkage, open, width, height }: MovingViewProps) {
+export function TopView({ linkage, open, width, height, hinged }: MovingViewProps & Pick<Appraisal, 'hinged'>) {
   const colors = usePalette();
   const styles = useStyles();
   const { t } = useTranslation();
   const { mm } = useFigures();
   const frame = framePlan(linkage, width, height);
   const doorwayEnd = onPlan(frame, { x: linkage.widthMm, y: 0 });
-  const across = linkage.widthMm * frame.scale;
+  const across = Math.max(hinged.leafWidthMm, leafAt(linkage, 1)[0]?.to.y ?? 0) * frame.scale;
+  const hingedLeaf: Linkage = { movement: 'hinged', widthMm: hinged.leafWidthMm, pivotOffsetMm: 0 };
+  const hinges = onPlan(frame, { x: (linkage.widthMm - hinged.leaves * hinged.leafWidthMm) / 2, y: 0 });
   // Lettering on a drawing cannot grow with the system's text size. The words below the views say the same.
   const lettering = { kind: 'caption', color: 'inkSecond', maxFontSizeMultiplier: 1 } as const;
   return (
     <View testID="top-view" style={[styles.floor, { width, height }]}>
-      <Plan linkage={linkage} frame={frame} />
+      <Plan linkage={linkage} frame={frame} hinged={hinged} />
       <Txt {...lettering} style={[styles.lettering, { left: doorwayEnd.x + SPACE.xs, top: doorwayEnd.y - SPACE.xl }]}>
         {mm(linkage.widthMm)}
       </Txt>
       <Txt {...lettering} style={[styles.lettering, { left: SPACE.s, top: doorwayEnd.y + across - 2 }]}>
         {t('systems.motion.hinged')}
       </Txt>
-      <MovingLeaf linkage={yardstickFor(linkage)} open={open} frame={frame} thickness={1.5} color={colors.inkFaint} />
+      <MovingLeaf linkage={hingedLeaf} open={open} frame={{ ...frame, jamb: hinges }} thickness={1.5} color={colors.inkFaint} />
       <MovingLeaf linkage={linkage} open={open} frame={frame} thickness={frame.leafThickness} color={LEAF_COLOR} />
     </View>
   );

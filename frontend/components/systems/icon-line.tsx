@@ -6,21 +6,23 @@ import { Txt } from '@/components/ui/txt';
 
 const styles = StyleSheet.create({ line: { alignItems: 'flex-start' }, words: { flex: 1 } });
 
-interface TickedProps {
+interface IconLineProps {
   text: string;
-  icon?: IconName;
+  icon: IconName;
   /** Makes the words as loud as the icon. */
-  color?: 'good' | 'link';
+  strong?: boolean;
 }
 
-/** One line of praise, after its icon. */
-export const Ticked = ({ text, icon = 'checkmark-circle', color }: TickedProps) => (
+export const IconLine = ({ text, icon, strong }: IconLineProps) => (
   <Row style={styles.line}>
-    <Icon name={icon} size={18} color={color ?? 'good'} />
-    <Txt kind={color ? 'label' : 'small'} color={color} style={styles.words}>
+    <Icon name={icon} size={18} color="good" />
+    <Txt kind={strong ? 'label' : 'small'} color={strong ? 'good' : 'ink'} style={styles.words}>
       {text}
     </Txt>
   </Row>
 );
 
-export const CompatibleNote = () => <Ticked color="good" text={useTranslation().t('systems.compatible')} />;
+export function CompatibleNote() {
+  const { t } = useTranslation();
+  return <IconLine strong icon="checkmark-circle" text={t('systems.compatible')} />;
+}
