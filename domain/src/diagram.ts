@@ -46,7 +46,11 @@ export const labelProps = ({ x, y, color, centred, upright }: DiagramLabel, colo
 });
 
 /** A whole SVG file. A file cannot count on any font, so labels come as `lettering`: SVG content of their outlines. */
-export function diagramSvg({ width, height, shapes }: Diagram, colors: Palette = PALETTES.light, lettering = ''): string {
+export function diagramSvg(
+  { width, height, shapes }: Diagram,
+  colors: Palette = PALETTES.light,
+  lettering = '',
+): string {
   const paths = shapes.map((shape) => {
     const { d, fill, stroke, strokeWidth, strokeDasharray = 'none' } = pathProps(shape, colors);
     return `<path d="${d}" fill="${fill}" stroke="${stroke}" stroke-width="${strokeWidth}" stroke-dasharray="${strokeDasharray}"/>`;

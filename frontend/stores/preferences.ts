@@ -2,7 +2,10 @@ import { updateShopper, useShopper } from './shopper';
 import { NEW_SHOPPER, readShopper } from './shopper-reading';
 import type { Shopper } from './shopper-schema';
 
-type Preferences = Pick<Shopper, 'theme' | 'opening' | 'openingRoom' | 'lastDoor' | 'pickedDoor' | 'draft' | 'messageDraft'>;
+type Preferences = Pick<
+  Shopper,
+  'theme' | 'opening' | 'openingRoom' | 'lastDoor' | 'pickedDoor' | 'draft' | 'messageDraft'
+>;
 
 export const usePreference = <Key extends keyof Preferences>(key: Key): Preferences[Key] =>
   useShopper((shopper) => shopper[key]);

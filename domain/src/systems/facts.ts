@@ -11,13 +11,14 @@ import { SYSTEM_TERMS } from './system-terms';
 
 export type ProjectFact = [label: string, value: string];
 
-const fact = (label: string, value: string | false | null | undefined): ProjectFact[] => (value ? [[label, value]] : []);
+const fact = (label: string, value: string | false | null | undefined): ProjectFact[] =>
+  value ? [[label, value]] : [];
 
 export const formatArea = (m2: number, language: Language) =>
   `${m2 === 0 ? '0' : formatDecimal(m2, 2, language)}\u00a0${SYSTEM_TERMS[language].squareMetres}`;
 
 /** "Wall is 5 mm too thin". */
-export const misfitText = ({ reason, byMm }: Misfit, language: Language) =>
+export const shortfallText = ({ reason, byMm }: Misfit, language: Language) =>
   SYSTEM_TERMS[language].misfit[reason](formatMm(byMm, language));
 
 /** "Fits", each reason against with its limit, or what is still to be measured. */
@@ -29,7 +30,7 @@ export function verdictText({ verdict, misfits, missing }: Appraisal, language: 
   }
   const limit = ({ reason, limitMm }: Misfit) =>
     `${reason === 'wide' || reason === 'tall' ? words.atMost : words.needs} ${formatMm(limitMm, language)}`;
-  return misfits.map((misfit) => `${misfitText(misfit, language)}: ${limit(misfit)}.`).join(' ');
+  return misfits.map((misfit) => `${shortfallText(misfit, language)}: ${limit(misfit)}.`).join(' ');
 }
 
 /** A height that follows from the opening's. An example is whole, but the shopper's own opening is never guessed at. */

@@ -46,7 +46,9 @@ function asLeafOf(appraisal: Appraisal, choice: DoorChoice, index: CatalogIndex)
   const bare: DoorChoice = { ...choice, hinges: null, swing: null, leaves: 1, fittingIds: [] };
   const model = index.models.get(choice.modelId);
   if (isExample(appraisal) || !model) return bare;
-  const size = appraisal.missing.includes('heightMm') ? { ...appraisal.leaf, heightMm: choice.heightMm } : appraisal.leaf;
+  const size = appraisal.missing.includes('heightMm')
+    ? { ...appraisal.leaf, heightMm: choice.heightMm }
+    : appraisal.leaf;
   return { ...bare, ...size, isCustomSize: !isStandardSize(model, size) };
 }
 

@@ -21,6 +21,8 @@ export const usualFigures = (mechanism: Mechanism): SystemFigures => systemFigur
 /** The figures after a change of mechanism: those that staff have not touched become the new one's. */
 export function figuresAfterChange(figures: SystemFigures, from: Mechanism, to: Mechanism): SystemFigures {
   const before: Record<string, unknown> = usualFigures(from);
-  const typed = Object.entries(figures).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]));
+  const typed = Object.entries(figures).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name]),
+  );
   return { ...usualFigures(to), ...Object.fromEntries(typed) };
 }

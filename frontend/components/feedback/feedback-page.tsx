@@ -42,18 +42,31 @@ export function FeedbackPage(subject: Subject) {
   useReadySentence(form, sentence);
   const { sending, unsent, discard, send } = useSending(form, { attachment, sentence });
   return (
-    <Page title={t('feedback.title')} footer={<ActionButton label={t('feedback.send')} busy={sending} onPress={send} />}>
+    <Page
+      title={t('feedback.title')}
+      footer={<ActionButton label={t('feedback.send')} busy={sending} onPress={send} />}
+    >
       {start.orderNumber ? (
         <Note tone="accent" icon="receipt-outline" text={t('feedback.aboutOrder', { number: start.orderNumber })} />
       ) : null}
       {start.message !== '' && <Note tone="neutral" icon="create-outline" text={t('feedback.restored')} />}
       {projectTopic && attached && (
-        <FoldingOpening optional form={openingForm} measures={projectTopic === 'door_system' ? MEASURES : DOOR_MEASURES} />
+        <FoldingOpening
+          optional
+          form={openingForm}
+          measures={projectTopic === 'door_system' ? MEASURES : DOOR_MEASURES}
+        />
       )}
       <MessageFields form={form} sending={sending} />
       {attachment && <AttachmentCard attachment={attachment} onRemove={() => setAttached(false)} />}
       {project && !attached && (
-        <ActionButton compact look="soft" icon="attach" label={t('feedback.attach')} onPress={() => setAttached(true)} />
+        <ActionButton
+          compact
+          look="soft"
+          icon="attach"
+          label={t('feedback.attach')}
+          onPress={() => setAttached(true)}
+        />
       )}
       <LeaveGuard
         active={unsent}

@@ -26,7 +26,12 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.wash,
   },
   sample: { flexGrow: 1, paddingLeft: 6, paddingRight: SPACE.s, backgroundColor: colors.notice },
-  allSamples: { paddingHorizontal: SPACE.s, paddingVertical: 6, borderRadius: RADIUS.m, backgroundColor: colors.notice },
+  allSamples: {
+    paddingHorizontal: SPACE.s,
+    paddingVertical: 6,
+    borderRadius: RADIUS.m,
+    backgroundColor: colors.notice,
+  },
   shrink: { flexShrink: 1 },
   outlined: { borderWidth: 1, borderColor: colors.line },
 }));

@@ -15,7 +15,9 @@ const styles = StyleSheet.create({ tags: { flexWrap: 'wrap' } });
 function Warranty({ months, isSample }: { months: number; isSample: boolean }) {
   const { t } = useTranslation();
   const text =
-    months % 12 === 0 ? t('systems.warrantyYears', { count: months / 12 }) : t('systems.warrantyMonths', { count: months });
+    months % 12 === 0
+      ? t('systems.warrantyYears', { count: months / 12 })
+      : t('systems.warrantyMonths', { count: months });
   return <IconLine icon="umbrella" text={isSample ? t('systems.asSample', { text }) : text} />;
 }
 

@@ -79,7 +79,10 @@ export function DoorPicker({ loaded: { catalog, index }, current, onClose }: Doo
   const { height } = useWindowDimensions();
   const [search, setSearch] = useState('');
   const named = (doors: (NamedDoor | null)[]) =>
-    searchByName(doors.filter((door) => door !== null), search);
+    searchByName(
+      doors.filter((door) => door !== null),
+      search,
+    );
   const last = named([nameDoor(usePreference('lastDoor'), index)]);
   const saved = named(useDesigns().map((design) => nameDoor(design, index, design.name)));
   const models = searchByName(catalog.models, search);

@@ -1,4 +1,4 @@
-import { misfitText, slides, type Appraisal } from '@doors/domain';
+import { shortfallText, slides, type Appraisal } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/icon';
@@ -23,7 +23,7 @@ export function VerdictLine({ appraisal }: { appraisal: Appraisal }) {
   const { mm, words } = useFigures();
   const { verdict, misfits, missing, movement, needs } = appraisal;
   const textOf = () => {
-    if (misfits[0]) return misfitText(misfits[0], language);
+    if (misfits[0]) return shortfallText(misfits[0], language);
     if (verdict === 'fits') return words.verdict.fits;
     if (missing.includes('widthMm') || missing.includes('heightMm')) return t('systems.fit.measure');
     if (slides(movement) && missing.includes('freeWallMm')) {

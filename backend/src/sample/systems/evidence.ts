@@ -18,6 +18,8 @@ export function samplePatent(
     number: `SAMPLE-${String(serial).padStart(4, '0')}`,
     office: 'Sample patent office',
     holder: 'Sample Door Works',
+    protects: null,
+    registerUrl: null,
     documentUrl: null,
     isSample: true,
   };

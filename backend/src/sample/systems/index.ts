@@ -1,4 +1,4 @@
-import { moscowDate, claimsOf, indexById, linkageOf, systemFiguresSchema, type DraftLists } from '@doors/domain';
+import { moscowDate, claimsOf, indexById, systemFiguresSchema, type DraftLists } from '@doors/domain';
 import { inBatches } from '../batches';
 import { lookWith } from '../doors/gallery';
 import type { SampleKit } from '../kit';
@@ -26,7 +26,7 @@ export function sampleSystems({
       const model = models.find(({ id }) => id === shownWith.modelId) ?? models.at(-1);
       if (!model) throw new Error('Sample systems need a door to show.');
       const figures = systemFiguresSchema.parse(system.figures);
-      const linkage = linkageOf({ movement: system.mechanism, figures }, shownWith.widthMm);
+      const linkage = { movement: system.mechanism, widthMm: shownWith.widthMm, pivotOffsetMm: figures.pivotOffsetMm };
       const pictures = await paintSystem(linkage, { ...lookWith(model, index), widthMm: linkage.widthMm }, readMedia);
       const { patented, tested } = claimsOf(system, moscowDate());
       return {

@@ -17,7 +17,7 @@ import { renderCasing, renderLeaf, type ReadMedia } from '../../pictures/door-pi
 import { fromPixels, fromSvg, overlayAt, stackOn, toPixels, type Pixels } from '../../pictures/pixels';
 import { overlapOf, stageDoor, type Staging } from '../../pictures/placement';
 import { casingShadowSvg, roomSvg } from '../../pictures/room';
-import { encodePicture } from '../art/layer';
+import { encodePicture } from '../../drawing/layer';
 
 const SIZE = { width: 1024, height: 768 };
 const FLOOR_Y = 668;

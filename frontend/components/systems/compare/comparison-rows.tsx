@@ -37,7 +37,9 @@ function FloorBar({ m2, largestM2, isHinged }: { m2: number; largestM2: number; 
   const { area } = useFigures();
   return (
     <>
-      <View style={[styles.bar, isHinged && styles.hingedBar, { width: `${(LONGEST_BAR_PERCENT * m2) / largestM2}%` }]} />
+      <View
+        style={[styles.bar, isHinged && styles.hingedBar, { width: `${(LONGEST_BAR_PERCENT * m2) / largestM2}%` }]}
+      />
       <Txt kind="caption" color="inkSecond">
         {area(m2)}
       </Txt>

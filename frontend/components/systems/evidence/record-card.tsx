@@ -84,4 +84,3 @@ export function RecordCard({ kind, subject, record, facts, style, children }: Re
     </Card>
   );
 }
-

@@ -29,9 +29,7 @@ export function OpeningFields({ form, measures }: { form: OpeningForm; measures:
           </View>
         ))}
       </View>
-      {meant && (
-        <ActionButton compact look="soft" label={t('systems.fit.convert')} onPress={() => replace(meant)} />
-      )}
+      {meant && <ActionButton compact look="soft" label={t('systems.fit.convert')} onPress={() => replace(meant)} />}
     </>
   );
 }

@@ -1,4 +1,14 @@
-import { drawnOverlapMm, hingedOutlines, leafAt, linePath, slides, sweptOutline, type Appraisal, type Linkage, type Spot } from '@doors/domain';
+import {
+  drawnOverlapMm,
+  hingedOutlines,
+  leafAt,
+  linePath,
+  slides,
+  sweptOutline,
+  type Appraisal,
+  type Linkage,
+  type Spot,
+} from '@doors/domain';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { TINTS, usePalette } from '@/components/ui/tokens';
 
@@ -61,13 +71,7 @@ export function Plan({ linkage, frame, hinged }: PlanProps) {
         strokeDasharray="4 3"
         strokeWidth={1}
       />
-      {swept.length > 0 && (
-        <Path
-          d={outline(swept)}
-          fill={colors.link}
-          fillOpacity={0.36}
-        />
-      )}
+      {swept.length > 0 && <Path d={outline(swept)} fill={colors.link} fillOpacity={0.36} />}
       <Rect {...band(0, jamb.x - leaf + overlap)} fill={colors.inkFaint} />
       <Rect {...band(jamb.x - overlap, width)} fill={colors.inkFaint} />
       {movement === 'pocket' && <Rect {...band(jamb.x, leaf + 1, POCKET_MM * scale)} fill={colors.card} />}

@@ -83,7 +83,13 @@ export function TopView({ linkage, open, width, height, hinged }: MovingViewProp
       <Txt {...lettering} style={[styles.lettering, { left: SPACE.s, top: doorwayEnd.y + across - 2 }]}>
         {t('systems.motion.hinged')}
       </Txt>
-      <MovingLeaf linkage={hingedLeaf} open={open} frame={{ ...frame, jamb: hinges }} thickness={1.5} color={colors.inkFaint} />
+      <MovingLeaf
+        linkage={hingedLeaf}
+        open={open}
+        frame={{ ...frame, jamb: hinges }}
+        thickness={1.5}
+        color={colors.inkFaint}
+      />
       <MovingLeaf linkage={linkage} open={open} frame={frame} thickness={frame.leafThickness} color={LEAF_COLOR} />
     </View>
   );

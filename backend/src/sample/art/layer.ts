@@ -1,1 +1,0 @@
-export { encodePicture } from '../../drawing/layer';
