@@ -13,13 +13,15 @@ export const useDesigns = (): SavedDesign[] => useShopper((shopper) => shopper.d
 const changeDesigns = (change: (designs: SavedDesign[]) => SavedDesign[]) =>
   updateShopper((shopper) => ({ ...shopper, designs: change(shopper.designs) }));
 
-const tidyName = (name: string) => name.replace(/\s+/g, ' ').trim().slice(0, DESIGN_NAME_MAX);
+/** A name as it is stored: tidied, or `fallback` if nothing was typed. */
+export const designName = (typed: string, fallback: string) =>
+  typed.replace(/\s+/g, ' ').trim().slice(0, DESIGN_NAME_MAX) || fallback;
 
 /** Saves a door, over the design with `id` if there is one. Gives its id, or null if it could not be stored. */
 export async function saveDesign(item: PricedItem, name: string, id: string = newId()): Promise<string | null> {
   if (!item.door) throw new Error('Only a door can be saved as a design.');
   const now = new Date().toISOString();
-  const saved = { ...item.door.choice, id, name: tidyName(name) || item.name, unitPrice: item.unitPrice, item };
+  const saved = { ...item.door.choice, id, name: designName(name, item.name), unitPrice: item.unitPrice, item };
   const stored = await changeDesigns((designs) =>
     designs.some((design) => design.id === id)
       ? designs.map((design) => (design.id === id ? { ...design, ...saved, updatedAt: now } : design))
@@ -32,7 +34,7 @@ export const renameDesign = (id: string, name: string): Promise<boolean> =>
   changeDesigns((designs) =>
     designs.map((design) =>
       design.id === id
-        ? { ...design, name: tidyName(name) || design.name, updatedAt: new Date().toISOString() }
+        ? { ...design, name: designName(name, design.name), updatedAt: new Date().toISOString() }
         : design,
     ),
   );

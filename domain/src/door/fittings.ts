@@ -3,7 +3,7 @@ import type { Product, ProductCategory } from '../catalog/content-records';
 import { categoriesInOrder, compareCategories, productsOf } from '../catalog/products';
 import { recordId, spanSchema, within } from '../fields';
 import { z, type FieldCode } from '../validation';
-import type { DoorChoice } from './choice';
+import type { DoorChoice, WallOpening } from './choice';
 
 export type FittingIndex = Pick<CatalogIndex, 'products' | 'categories'>;
 
@@ -76,5 +76,5 @@ export const fittingAmount = (fitting: Pick<Product, 'price' | 'perDoor' | 'perL
   fitting.price * fittingCount(fitting, leaves);
 
 /** Null while the wall is unknown, and for a fitting that suits any. */
-export const suitsWall = ({ wallMm }: Pick<Product, 'wallMm'>, opening: DoorChoice['opening']) =>
+export const suitsWall = ({ wallMm }: Pick<Product, 'wallMm'>, opening: Pick<WallOpening, 'wallMm'> | null) =>
   wallMm && opening?.wallMm ? within(opening.wallMm, wallMm) : null;

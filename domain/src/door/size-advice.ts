@@ -1,9 +1,10 @@
 import type { DoorModel } from '../catalog/door-records';
 import { clamp } from '../clamp';
 import { within, type Size, type Span } from '../fields';
-import type { DoorSize } from './choice';
+import type { DoorSize, WallOpening } from './choice';
+import { ART_LEAF } from './layers';
 import { CUSTOM_HEIGHT, CUSTOM_WIDTH, inCustomRange, takesCustomSize } from './offer';
-import type { Allowances } from './opening';
+import { openingFor, type Allowances } from './opening';
 
 export type SizeAdvice =
   | { kind: 'standard' | 'custom'; size: DoorSize }
@@ -58,4 +59,17 @@ export function adviseSize(model: DoorModel, opening: Size, allowances: Allowanc
   if (!needed) return { kind: 'out_of_range', needed: single, nearest };
   if (needed.leaves === 2 && !model.allowsDouble) return { kind: 'no_double', needed, nearest };
   return takesCustomSize(model) ? { kind: 'custom', size: needed } : { kind: 'no_custom_size', needed, nearest };
+}
+
+/** Advice for what has been measured so far. A side that has not is taken to suit the model's default size. */
+export function adviseForOpening(model: DoorModel, opening: WallOpening | null, allowances: Allowances): SizeAdvice {
+  const { width, height } = openingFor(model.standardSizes[0] ?? ART_LEAF, allowances);
+  const size = { widthMm: opening?.widthMm ?? width.min, heightMm: opening?.heightMm ?? height.min };
+  return adviseSize(model, size, allowances);
+}
+
+/** The size that a door takes unless one is chosen by hand: the advised one, or the nearest where none fits. */
+export function sizeForOpening(model: DoorModel, opening: WallOpening | null, allowances: Allowances) {
+  const advice = adviseForOpening(model, opening, allowances);
+  return advice.size ? advice.size : advice.nearest;
 }

@@ -14,6 +14,10 @@ export function sizeText(door: DoorSize, language: Language) {
   return joined([door.leaves === 2 ? `${double}, 2\u00a0×\u00a0${size}` : size, door.isCustomSize && customSize], ', ');
 }
 
+/** The bare figures, for use within a sentence: "800 × 2000", or "2 × 600 × 2000". */
+export const leafSizeText = ({ leaves, widthMm, heightMm }: DoorSize) =>
+  [...(leaves === 2 ? [leaves] : []), widthMm, heightMm].join('\u00a0×\u00a0');
+
 /** "890 × 2070 mm, wall 120 mm", with a question mark for a side that is not measured. */
 export function openingText(opening: DoorChoice['opening'], language: Language): string {
   if (!opening) return '';
@@ -33,7 +37,10 @@ export function directionText(
 }
 
 /** "Finial hinge × 2", counted for one door. */
-export function fittingText(fitting: PricedFitting, leaves: DoorChoice['leaves']): string {
+export function fittingText(
+  fitting: Pick<PricedFitting, 'name' | 'perDoor' | 'perLeaf'>,
+  leaves: DoorChoice['leaves'],
+): string {
   const count = fittingCount(fitting, leaves);
   return count === 1 ? fitting.name : `${fitting.name} ×\u00a0${count}`;
 }

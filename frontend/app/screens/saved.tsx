@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DesignCard, type DesignQuestion } from '@/components/saved/design-card';
@@ -6,13 +7,17 @@ import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Page } from '@/components/ui/page';
 import { useOpenTab } from '@/hooks/use-routing';
+import { refreshCatalog } from '@/stores/catalog';
 import { useDesigns } from '@/stores/designs';
+
+const refreshPrices = () => void refreshCatalog();
 
 export function SavedRoute() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const designs = useDesigns();
   const [question, setQuestion] = useState<DesignQuestion | null>(null);
+  useFocusEffect(refreshPrices);
   const close = () => setQuestion(null);
   return (
     <Page title={t('saved.title')} scroll={false}>

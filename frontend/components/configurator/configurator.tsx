@@ -1,145 +1,91 @@
-import {
-  DOOR_TERMS,
-  doorParams,
-  OPTION_KINDS,
-  type CatalogIndex,
-  type DoorItem,
-  type DoorModel,
-  type Size,
-} from '@doors/domain';
+import { doorParams, type DoorItem, type DoorModel } from '@doors/domain';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { IconTile } from '@/components/ui/icon';
-import { ListRow } from '@/components/ui/list-row';
-import { Note } from '@/components/ui/note';
+import { useIsWide } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
-import { GUTTER, SPACE } from '@/components/ui/tokens';
 import type { StackRoutes } from '@/config/routes';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
-import { useDoorDraft, useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
-import { useLocale } from '@/hooks/use-locale';
+import { useDoorDraft } from '@/hooks/use-door-draft';
 import { useRememberDoor } from '@/hooks/use-remember-door';
 import { useStack } from '@/hooks/use-routing';
 import { haptics } from '@/services/device/haptics';
 import { useBasketLine } from '@/stores/basket';
-import { CustomSize } from './custom-size';
-import { OpeningButton } from './opening-sheet';
-import { OptionRow } from './option-row';
-import { Preview } from './preview';
+import type { DraftOffer } from '@/stores/door-draft-state';
+import { ChoiceList, type ChoiceListHandle } from './layout/choice-list';
+import { PreviewPane } from './layout/preview-pane';
 import { PriceBar } from './price-bar';
+import { ReplacedNote } from './replaced-note';
 import { SaveSheet } from './save-sheet';
-import { ShareButton } from './share-button';
-import { SizePicker } from './size-picker';
-
-const PREVIEW_SHARE = 0.47;
-/** With less room than this, as under a keyboard, the fields need all of it. */
-const ROOM_FOR_PREVIEW = 280;
-/** The title and price bars, until the layout reports what is left. */
-const USUAL_BARS = 200;
-
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-  choices: { gap: SPACE.s, padding: GUTTER, paddingTop: 0 },
-  rows: { gap: SPACE.m, paddingTop: SPACE.xs },
-});
-
-function ReplacedNote({ draft }: { draft: DoorDraft }) {
-  const { t } = useTranslation();
-  const { terms, language } = useLocale();
-  const { caption, double } = DOOR_TERMS[language];
-  const parts = useDrafted(draft, ({ replaced }) =>
-    replaced.map((part) => ({ ...terms.optionKind, ...caption, leaves: double })[part]).join(', '),
-  );
-  return parts ? <Note text={t('configurator.replaced', { parts: parts.toLowerCase() })} /> : null;
-}
+import { TitleBar } from './title-bar';
+import { UnsavedGuard } from './unsaved-guard';
+import { ZoomView } from './zoom-view';
 
 interface ConfiguratorProps {
-  model: DoorModel;
-  index: CatalogIndex;
+  offer: DraftOffer;
   params: StackRoutes['Configurator'];
+  onModel: (modelId: string) => void;
 }
 
-export function Configurator({ model, index, params }: ConfiguratorProps) {
-  const { t } = useTranslation();
+export function Configurator({ offer, params, onModel }: ConfiguratorProps) {
   const stack = useStack();
+  const isWide = useIsWide();
   const addToOrder = useAddToOrder();
   const line = useBasketLine(params.lineId);
-  const draft = useDoorDraft(model, index, params);
+  const draft = useDoorDraft(offer, params, line?.quantity);
   useRememberDoor(draft);
 
-  const [chosenQuantity, setQuantity] = useState<number>();
-  const quantity = chosenQuantity ?? line?.quantity ?? 1;
+  const list = useRef<ChoiceListHandle>(null);
   const [designId, setDesignId] = useState(params.designId);
   const [saving, setSaving] = useState<DoorItem | null>(null);
-  const window = useWindowDimensions();
-  const [room, setRoom] = useState(window.height - USUAL_BARS);
-  const choices = useRef<ScrollView>(null);
-  const sizeFieldsTop = useRef(0);
+  const [enlarged, setEnlarged] = useState<DoorItem | null>(null);
 
-  // A small phone has room for the fields and their errors only once the chips above them have scrolled away.
-  const showSizeFields = (animated = true) =>
-    requestAnimationFrame(() => choices.current?.scrollTo({ y: sizeFieldsTop.current, animated }));
-  // The next key would stop an animated scroll halfway.
-  const followTyping = () => showSizeFields(false);
-  const pickSize = (size: Size, isCustomSize: boolean) => {
-    draft.chooseSize(size, isCustomSize);
-    if (isCustomSize) showSizeFields();
-  };
-  /** The door to act on. Null, after showing the size's error, if there is none yet. */
+  /** The door to act on. Null, after showing the field that is wrong, if there is none yet. */
   const checkedDoor = () => {
-    const { item, sizeIsValid } = draft.now();
-    if (sizeIsValid) return item;
+    const { item, sizeIsValid, openingIsValid } = draft.now();
+    if (sizeIsValid && openingIsValid) return item;
     haptics.error();
-    showSizeFields();
+    list.current?.show(sizeIsValid ? 'opening' : 'customSize');
     return null;
   };
   const add = async () => {
     const item = checkedDoor();
-    if (item && (await addToOrder(item, quantity, line?.id)) && line) stack.goBack();
+    const added = item && (await addToOrder(item, draft.now().quantity, line?.id));
+    if (added && (line || params.another)) stack.goBack();
   };
-  const tryOn = () => {
-    const item = checkedDoor();
-    if (item) stack.navigate('TryOn', doorParams(item.door.choice));
+  const changeModel = (model: DoorModel) => {
+    draft.choose(draft.wantedOf(model));
+    onModel(model.id);
+  };
+  const actions = {
+    onEnlarge: () => setEnlarged(draft.now().item),
+    onSave: () => setSaving(checkedDoor()),
+    onTryOn: () => {
+      const item = checkedDoor();
+      if (item) stack.navigate('TryOn', doorParams(item.door.choice));
+    },
   };
 
   return (
     <Page
-      title={model.name}
+      title={draft.model.name}
       scroll={false}
-      actions={<ShareButton checkedDoor={checkedDoor} />}
+      header={<TitleBar draft={draft} checkedDoor={checkedDoor} onModel={changeModel} />}
+      leftPane={isWide && <PreviewPane draft={draft} actions={actions} />}
       footer={
-        <PriceBar draft={draft} quantity={quantity} editing={Boolean(line)} onQuantity={setQuantity} onAdd={add} />
+        <>
+          <ReplacedNote draft={draft} />
+          <PriceBar draft={draft} editing={Boolean(line)} onAdd={add} />
+        </>
       }
     >
-      <View style={styles.body} onLayout={(event) => setRoom(event.nativeEvent.layout.height)}>
-        {room >= ROOM_FOR_PREVIEW && (
-          <Preview
-            draft={draft}
-            height={Math.round(room * PREVIEW_SHARE)}
-            onTryOn={tryOn}
-            onSave={() => setSaving(checkedDoor())}
-          />
-        )}
-        <ScrollView ref={choices} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.choices}>
-          <View style={styles.rows} onLayout={(event) => (sizeFieldsTop.current = event.nativeEvent.layout.height)}>
-            <ReplacedNote draft={draft} />
-            {OPTION_KINDS.map((kind) => (
-              <OptionRow key={kind} kind={kind} draft={draft} />
-            ))}
-            <SizePicker draft={draft} onChoose={pickSize} />
-          </View>
-          <CustomSize draft={draft} onType={followTyping} />
-          <OpeningButton model={model} onChoose={pickSize} />
-          <ListRow
-            lead={<IconTile name="swap-horizontal" tint="green" />}
-            title={t('configurator.shortOfSpace')}
-            detail={t('configurator.shortOfSpaceHint')}
-            onPress={() => stack.navigate('Systems')}
-          />
-        </ScrollView>
-      </View>
+      <ChoiceList
+        ref={list}
+        draft={draft}
+        actions={isWide ? null : actions}
+        startAt={params.another ? 'opening' : params.focus}
+      />
       {saving && <SaveSheet item={saving} designId={designId} onSaved={setDesignId} onClose={() => setSaving(null)} />}
+      {enlarged && <ZoomView item={enlarged} onClose={() => setEnlarged(null)} />}
+      {designId && <UnsavedGuard draft={draft} designId={designId} />}
     </Page>
   );
 }

@@ -1,92 +1,98 @@
-import { itemSummary } from '@doors/domain';
-import { useState } from 'react';
+import { itemSummary, ROOM_COLORS, type DoorItem, type Extent, type Language } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DoorInRoom } from '@/components/door/door-in-room';
+import { FLOOR_SHARE } from '@/components/door/room';
+import { RoundButton } from '@/components/ui/buttons';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
-import { useContentWidth } from '@/components/ui/layout';
-import { GUTTER, RADIUS, SchemeContext, SPACE, TARGET, makeStyles } from '@/components/ui/tokens';
+import { Row } from '@/components/ui/row';
+import { RADIUS, SPACE, TARGET, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
 import { useLocale } from '@/hooks/use-locale';
-import { ZoomView } from './zoom-view';
 
-/** The controls stand on the wall at each side, and the door never reaches them. */
-const SIDE_WIDTH = 88;
+/** The floor is at least this deep under buttons, so that they never cover the door. */
+const BUTTON_FLOOR = TARGET + SPACE.m;
+/** A picture any lower has no room for buttons. */
+export const SMALLEST_PREVIEW = 190;
+/** A thumbnail shows the picture's middle, this wide for its height. */
+export const THUMBNAIL_RATIO = 0.8;
 
 const useStyles = makeStyles((colors) => ({
-  frame: { marginHorizontal: GUTTER, marginBottom: SPACE.s, overflow: 'hidden', borderRadius: RADIUS.l },
-  side: { position: 'absolute', top: SPACE.s, width: SIDE_WIDTH, gap: SPACE.xs, alignItems: 'center' },
-  left: { left: 0 },
-  right: { right: 0 },
-  control: { alignItems: 'center', gap: 1 },
-  disc: {
-    width: TARGET,
-    height: TARGET,
-    borderRadius: RADIUS.pill,
-    alignItems: 'center',
+  floor: { backgroundColor: ROOM_COLORS.floorNear },
+  enlarge: { position: 'absolute', top: SPACE.s, right: SPACE.s },
+  buttons: {
+    position: 'absolute',
+    left: SPACE.s,
+    right: SPACE.s,
+    bottom: 0,
+    height: BUTTON_FLOOR,
     justifyContent: 'center',
+  },
+  button: {
+    flexShrink: 1,
+    minHeight: TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.m,
+    borderRadius: RADIUS.pill,
     backgroundColor: colors.card,
   },
-  size: { marginTop: SPACE.m },
-  caption: { fontSize: 12, lineHeight: 15 },
+  label: { flexShrink: 1 },
 }));
 
-function WallControl({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
+export interface DoorActions {
+  onEnlarge: () => void;
+  onTryOn: () => void;
+  onSave: () => void;
+}
+
+export const doorLabel = (item: DoorItem, language: Language) => `${item.name}: ${itemSummary(item, language)}`;
+
+/** The door as it is configured now, in its room. */
+export function Preview({ draft, width, height }: Extent & { draft: DoorDraft }) {
+  const item = useDrafted(draft, (state) => state.item);
+  const styles = useStyles();
+  const { language } = useLocale();
+  const wallAndFloor =
+    height < SMALLEST_PREVIEW ? height : Math.min(height, (height - BUTTON_FLOOR) / (1 - FLOOR_SHARE));
+  return (
+    <View style={[styles.floor, { width, height }]}>
+      <DoorInRoom
+        look={item.door.look}
+        height={Math.round(wallAndFloor)}
+        maxDoorWidth={Math.min(width - 2 * BUTTON_FLOOR, height * THUMBNAIL_RATIO - SPACE.xs)}
+        label={doorLabel(item, language)}
+      />
+    </View>
+  );
+}
+
+function FloorButton({ icon, label, onPress }: { icon: IconName; label: string; onPress: () => void }) {
   const styles = useStyles();
   return (
-    <Press style={styles.control} onPress={onPress}>
-      <View style={styles.disc}>
-        <Icon name={icon} color="link" />
-      </View>
-      <Txt kind="tag" color="inkSecond" center maxFontSizeMultiplier={1.15} style={styles.caption}>
+    <Press style={styles.button} onPress={onPress}>
+      <Icon name={icon} size={18} />
+      <Txt kind="label" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </Txt>
     </Press>
   );
 }
 
-interface PreviewProps {
-  draft: DoorDraft;
-  height: number;
-  onTryOn: () => void;
-  onSave: () => void;
-}
-
-export function Preview({ draft, height, onTryOn, onSave }: PreviewProps) {
-  const item = useDrafted(draft, (state) => state.item);
+/** Laid over a large `Preview`. */
+export function PreviewButtons({ onEnlarge, onTryOn, onSave }: DoorActions) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { language } = useLocale();
-  const [zoomed, setZoomed] = useState(false);
-  const doorRoom = useContentWidth() - 2 * SIDE_WIDTH;
-  const { look } = item.door;
-  const label = `${item.name}: ${itemSummary(item, language)}`;
   return (
-    <View testID="door-preview" style={styles.frame}>
-      {/* The room is a lit picture in both themes. */}
-      <SchemeContext value="light">
-        <DoorInRoom look={look} height={height} maxDoorWidth={doorRoom} label={label} />
-        <View style={[styles.side, styles.left]}>
-          <WallControl icon="expand-outline" label={t('configurator.enlarge')} onPress={() => setZoomed(true)} />
-          <Txt
-            aria-hidden
-            kind="caption"
-            color="inkSecond"
-            center
-            maxFontSizeMultiplier={1.15}
-            style={[styles.caption, styles.size]}
-          >
-            {`${look.widthMm} × ${look.heightMm}\n${t('common.mm')}`}
-          </Txt>
-        </View>
-        <View style={[styles.side, styles.right]}>
-          <WallControl icon="scan-outline" label={t('configurator.tryOn')} onPress={onTryOn} />
-          <WallControl icon="bookmark-outline" label={t('configurator.save.title')} onPress={onSave} />
-        </View>
-        {zoomed && <ZoomView look={look} label={label} onClose={() => setZoomed(false)} />}
-      </SchemeContext>
-    </View>
+    <>
+      <RoundButton icon="expand-outline" label={t('configurator.enlarge')} style={styles.enlarge} onPress={onEnlarge} />
+      <Row style={styles.buttons}>
+        <FloorButton icon="scan-outline" label={t('configurator.tryOn')} onPress={onTryOn} />
+        <FloorButton icon="bookmark-outline" label={t('configurator.save.title')} onPress={onSave} />
+      </Row>
+    </>
   );
 }

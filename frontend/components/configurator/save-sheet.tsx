@@ -7,7 +7,7 @@ import { Note } from '@/components/ui/note';
 import { Sheet } from '@/components/ui/sheet';
 import { useOpenTab } from '@/hooks/use-routing';
 import { newId } from '@/services/new-id';
-import { DESIGN_NAME_MAX, saveDesign, useDesigns } from '@/stores/designs';
+import { DESIGN_NAME_MAX, designName, saveDesign, useDesigns } from '@/stores/designs';
 import { toast } from '@/stores/toast';
 
 interface SaveSheetProps {
@@ -22,13 +22,13 @@ export function SaveSheet({ item, designId, onSaved, onClose }: SaveSheetProps) 
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const existing = useDesigns().find((design) => design.id === designId);
-  const [name, setName] = useState(existing?.name ?? item.name);
+  const [name, setName] = useState(existing?.name ?? (item.door.choice.room || item.name));
   const [failed, setFailed] = useState(false);
   // Fixed while the sheet is open, so that a double tap saves one design.
   const [freshId] = useState(newId);
 
   const saveAs = async (id: string) => {
-    if (!(await saveDesign(item, name, id))) return setFailed(true);
+    if (!(await saveDesign(item, designName(name, existing?.name ?? ''), id))) return setFailed(true);
     onClose();
     onSaved(id);
     toast({
@@ -37,7 +37,17 @@ export function SaveSheet({ item, designId, onSaved, onClose }: SaveSheetProps) 
       action: { label: t('configurator.save.view'), onPress: () => openTab('Saved') },
     });
   };
-  const save = () => saveAs(existing?.id ?? freshId);
+  // Under another name it is another design, unless the shopper asks to replace the first.
+  const isRenamed = existing !== undefined && designName(name, existing.name) !== existing.name;
+  const asNew = {
+    label: t(existing ? 'configurator.save.asNew' : 'configurator.save.confirm'),
+    onPress: () => saveAs(freshId),
+  };
+  const inPlace = existing && {
+    label: isRenamed ? t('configurator.save.replace', { name: existing.name }) : t('configurator.save.update'),
+    onPress: () => saveAs(existing.id),
+  };
+  const [main, other] = inPlace && !isRenamed ? [inPlace, asNew] : [asNew, inPlace];
 
   return (
     <Sheet title={t('configurator.save.title')} onClose={onClose}>
@@ -49,11 +59,11 @@ export function SaveSheet({ item, designId, onSaved, onClose }: SaveSheetProps) 
         selectTextOnFocus
         enterKeyHint="done"
         onChangeText={setName}
-        onSubmitEditing={save}
+        onSubmitEditing={main.onPress}
       />
       {failed && <Note tone="bad" icon="alert-circle" text={t('common.notStored')} />}
-      <ActionButton label={t(existing ? 'configurator.save.update' : 'configurator.save.confirm')} onPress={save} />
-      {existing && <ActionButton look="soft" label={t('configurator.save.asNew')} onPress={() => saveAs(freshId)} />}
+      <ActionButton {...main} />
+      {other && <ActionButton look="soft" {...other} />}
     </Sheet>
   );
 }

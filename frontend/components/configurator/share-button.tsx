@@ -1,11 +1,13 @@
-import { doorPath, itemSummary, type DoorItem } from '@doors/domain';
+import { doorPath, type DoorItem } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { RoundButton } from '@/components/ui/buttons';
 import { API_URL } from '@/config/api';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useLocale } from '@/hooks/use-locale';
 import { shareLink } from '@/services/device/share';
+import { logger } from '@/services/logger';
 import { toast } from '@/stores/toast';
+import { doorLabel } from './preview';
 
 export function ShareButton({ checkedDoor }: { checkedDoor: () => DoorItem | null }) {
   const { t } = useTranslation();
@@ -14,9 +16,12 @@ export function ShareButton({ checkedDoor }: { checkedDoor: () => DoorItem | nul
   const share = () => {
     const item = checkedDoor();
     if (!item) return;
-    shareLink(`${item.name}: ${itemSummary(item, language)}`, site + doorPath(item.door.choice)).then(
+    shareLink(doorLabel(item, language), site + doorPath(item.door.choice)).then(
       (how) => how === 'copied' && toast({ text: t('configurator.linkCopied'), tone: 'good' }),
-      () => toast({ text: t('configurator.shareFailed'), tone: 'bad' }),
+      (error: unknown) => {
+        logger.warn('Could not share a door', error);
+        toast({ text: t('configurator.shareFailed'), tone: 'bad' });
+      },
     );
   };
   return <RoundButton icon="share-outline" label={t('configurator.share')} onPress={share} />;

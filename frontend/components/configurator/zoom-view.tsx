@@ -1,4 +1,4 @@
-import type { DoorLook } from '@doors/domain';
+import type { DoorItem } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,7 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoorInRoom } from '@/components/door/door-in-room';
 import { RoundButton } from '@/components/ui/buttons';
 import { Row } from '@/components/ui/row';
+import { TapShield } from '@/components/ui/tap-shield';
 import { GUTTER, SPACE, TARGET } from '@/components/ui/tokens';
+import { useLocale } from '@/hooks/use-locale';
+import { doorLabel } from './preview';
 
 const MAX_ZOOM = 3;
 
@@ -24,8 +27,9 @@ const styles = StyleSheet.create({
 });
 
 /** The door on the whole screen: pinch, drag, double-tap, or use the buttons. */
-export function ZoomView({ look, label, onClose }: { look: DoorLook; label: string; onClose: () => void }) {
+export function ZoomView({ item, onClose }: { item: DoorItem; onClose: () => void }) {
   const { t } = useTranslation();
+  const label = doorLabel(item, useLocale().language);
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
   const zoom = useSharedValue(1);
@@ -61,7 +65,7 @@ export function ZoomView({ look, label, onClose }: { look: DoorLook; label: stri
           <View collapsable={false} style={styles.fill}>
             <Animated.View testID="zoomed-door" style={placed}>
               <DoorInRoom
-                look={look}
+                look={item.door.look}
                 height={height}
                 maxDoorWidth={width * 0.8}
                 headroom={top + TARGET + SPACE.l}
@@ -72,10 +76,11 @@ export function ZoomView({ look, label, onClose }: { look: DoorLook; label: stri
         </GestureDetector>
         <Row style={[styles.controls, { top: top + SPACE.s }]}>
           <RoundButton icon="close" label={t('common.close')} style={styles.close} onPress={onClose} />
-          <RoundButton icon="remove" label={t('configurator.zoomOut')} onPress={() => step(-1)} />
-          <RoundButton icon="add" label={t('configurator.zoomIn')} onPress={() => step(1)} />
+          <RoundButton icon="remove" repeats label={t('configurator.zoomOut')} onPress={() => step(-1)} />
+          <RoundButton icon="add" repeats label={t('configurator.zoomIn')} onPress={() => step(1)} />
         </Row>
       </GestureHandlerRootView>
+      <TapShield />
     </Modal>
   );
 }

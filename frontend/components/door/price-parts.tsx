@@ -11,7 +11,11 @@ export function PriceParts({ parts }: { parts: PricePart[] }) {
     <Fact
       key={part.kind}
       label={pricePartLabel(part, language)}
-      value={part.amount === 0 ? t('common.included') : `${part.kind === 'base' ? '' : '+'}${money(part.amount)}`}
+      value={
+        part.amount === 0
+          ? t('common.included')
+          : `${part.kind === 'base' || part.amount < 0 ? '' : '+'}${money(part.amount)}`
+      }
     />
   ));
 }

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenSettings } from '@/components/shell/use-open-settings';
@@ -20,6 +20,8 @@ import { usePhoto } from './use-photo';
 
 const styles = StyleSheet.create({
   room: { flex: 1, overflow: 'hidden', backgroundColor: PALETTES.dark.page },
+  // As tall as the window and standing on its bottom edge, so that a strip above moves neither the picture nor the door.
+  stage: { position: 'absolute', left: 0, right: 0, bottom: 0, minHeight: '100%' },
   controls: { flex: 1, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
   toasts: { flex: 1, marginHorizontal: -GUTTER, pointerEvents: 'box-none' },
 });
@@ -29,6 +31,7 @@ export function FittingRoom({ door, onCameraFail }: { door: ReconciledDoor; onCa
   const { t } = useTranslation();
   const stack = useStack();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const focused = useIsFocused();
   const lens = useRef<Lens>(null);
   const scene = useRef<View>(null);
@@ -61,31 +64,33 @@ export function FittingRoom({ door, onCameraFail }: { door: ReconciledDoor; onCa
   return (
     <GestureHandlerRootView style={styles.room}>
       {focused && <StatusBar style="light" />}
-      {focused && <Viewfinder ref={lens} onReady={() => setCameraReady(true)} onFail={onCameraFail} />}
-      <View ref={scene} testID="scene" collapsable={false} style={StyleSheet.absoluteFill}>
-        {still && <Bitmap fit="cover" {...still} />}
-        {marking.step === 'adjust' && (
-          <DoorOverlay
-            look={look}
-            fitted={marking}
-            pose={pose}
-            label={t('tryOn.door', { name: door.model.name })}
-            onReady={() => setDoorReady(true)}
-          />
-        )}
-      </View>
-      <GestureDetector gesture={touches}>
-        <View
-          testID="doorway"
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-          // A browser follows a tap with a click, which would press whichever control has just appeared there.
-          onTouchEnd={(touch) => touch.preventDefault()}
-          onLayout={({ nativeEvent: { layout } }) => setView({ width: layout.width, height: layout.height })}
-        >
-          {marking.step === 'second' && <CornerMark at={marking.corner} />}
+      <View style={[styles.stage, { height }]}>
+        {focused && <Viewfinder ref={lens} onReady={() => setCameraReady(true)} onFail={onCameraFail} />}
+        <View ref={scene} testID="scene" collapsable={false} style={StyleSheet.absoluteFill}>
+          {still && <Bitmap fit="cover" {...still} />}
+          {marking.step === 'adjust' && (
+            <DoorOverlay
+              look={look}
+              fitted={marking}
+              pose={pose}
+              label={t('tryOn.door', { name: door.model.name })}
+              onReady={() => setDoorReady(true)}
+            />
+          )}
         </View>
-      </GestureDetector>
+        <GestureDetector gesture={touches}>
+          <View
+            testID="doorway"
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+            // A browser follows a tap with a click, which would press whichever control has just appeared there.
+            onTouchEnd={(touch) => touch.preventDefault()}
+            onLayout={({ nativeEvent: { layout } }) => setView({ width: layout.width, height: layout.height })}
+          >
+            {marking.step === 'second' && <CornerMark at={marking.corner} />}
+          </View>
+        </GestureDetector>
+      </View>
       <View style={[styles.controls, { paddingTop: insets.top + SPACE.s, paddingBottom: insets.bottom + SPACE.xl }]}>
         <HintBar hint={t(`tryOn.hints.${step}`)} wrong={step === 'tooClose'} />
         <View style={styles.toasts}>{focused && <ToastSlot />}</View>

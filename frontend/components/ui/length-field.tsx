@@ -1,7 +1,23 @@
 import { looksLikeCentimetres, readMillimetres } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Field, type FieldProps } from './field';
 import { Txt } from './txt';
+
+// It takes some of the box's padding, so that three fields in a row hold four digits each on the narrowest phone.
+const styles = StyleSheet.create({ unit: { flexShrink: 0, marginHorizontal: -6 } });
+
+function Unit() {
+  const { t } = useTranslation();
+  return (
+    <Txt kind="caption" color="inkFaint" style={styles.unit}>
+      {t('common.mm')}
+    </Txt>
+  );
+}
+
+/** The props of any input for millimetres. */
+export const LENGTH_INPUT = { inputMode: 'numeric', maxLength: 12, after: <Unit /> } as const;
 
 interface LengthFieldProps extends FieldProps {
   value: string;
@@ -18,15 +34,9 @@ export function LengthField({ smallestMm, error, hint, ...field }: LengthFieldPr
     mm !== null && looksLikeCentimetres(mm, smallestMm) ? t('common.centimetres', { mm: mm * 10 }) : undefined;
   return (
     <Field
-      inputMode="numeric"
-      maxLength={12}
+      {...LENGTH_INPUT}
       error={unreadable ?? (error && centimetres ? `${error}. ${centimetres}` : error)}
       hint={centimetres ?? hint}
-      after={
-        <Txt kind="small" color="inkFaint">
-          {t('common.mm')}
-        </Txt>
-      }
       {...field}
     />
   );

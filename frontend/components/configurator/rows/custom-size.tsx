@@ -1,4 +1,4 @@
-import { CUSTOM_HEIGHT, CUSTOM_WIDTH, customSizeSurcharge, isStandardSize } from '@doors/domain';
+import { CUSTOM_HEIGHT, CUSTOM_WIDTH, customSizeFaults, customSizeSurcharge, isStandardSize } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
@@ -7,11 +7,12 @@ import { Note } from '@/components/ui/note';
 import { Row } from '@/components/ui/row';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { typedSizeFaults, useDraftedSize, type DoorDraft } from '@/hooks/use-door-draft';
+import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
 import { useLocale } from '@/hooks/use-locale';
+import { readTypedSize } from '@/stores/door-draft-state';
 
 const styles = StyleSheet.create({
-  custom: { gap: SPACE.s },
+  custom: { gap: SPACE.s, paddingTop: SPACE.s },
   fields: { alignItems: 'flex-start' },
   half: { flex: 1 },
 });
@@ -23,12 +24,14 @@ const SIDES = [
 
 /** The width and height of a made-to-measure door, and what that adds. Nothing for a standard one. */
 export function CustomSize({ draft, onType }: { draft: DoorDraft; onType: () => void }) {
-  const { size, typed } = useDraftedSize(draft);
+  const typed = useDrafted(draft, (state) => state.typedSize);
+  const leaves = useDrafted(draft, ({ choice }) => choice.leaves);
   const { t } = useTranslation();
   const { money, fault } = useLocale();
   if (!typed) return null;
-  const faults = typedSizeFaults(typed);
-  const price = money(customSizeSurcharge(draft.model));
+  const size = readTypedSize(typed);
+  const faults = customSizeFaults(size);
+  const price = money(customSizeSurcharge(draft.model) * leaves);
   const couldBeStandard = !faults.widthMm && !faults.heightMm && isStandardSize(draft.model, size);
 
   return (
@@ -57,7 +60,7 @@ export function CustomSize({ draft, onType }: { draft: DoorDraft; onType: () => 
             look="plain"
             icon="return-down-back"
             label={t('configurator.switchToStandard')}
-            onPress={() => draft.chooseSize(size, false)}
+            onPress={() => draft.chooseSize({ isCustomSize: false })}
           />
         </Note>
       ) : (
