@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { indexById, NONE_ID, OPTION_KINDS, type DoorModel, type DoorOption } from '../src';
-import { smallCatalog } from './shop';
+import { indexById, knownOpening, NONE_ID, OPTION_KINDS, ROOM_MAX, type DoorModel, type DoorOption } from '../src';
+import { plainDoor, smallCatalog } from './shop';
 
 export const SEEDED = { seed: 20270106, numRuns: 300 };
 
@@ -44,3 +44,24 @@ export const anyCustomSize = fc.record({
   widthMm: fc.integer({ min: 500, max: 1200 }),
   heightMm: fc.integer({ min: 1800, max: 2400 }),
 });
+
+const anyMeasure = fc.option(fc.integer({ min: 40, max: 2500 }));
+const atMostOne = (...ids: string[]) => fc.subarray(ids, { maxLength: 1 });
+
+/** A Neva 1 that `fittedCatalog` accepts, with any room, opening, direction and fittings. */
+export const anyFittedDoor = fc
+  .record({
+    colorId: fc.constantFrom('white', 'oak', 'walnut'),
+    casingId: fc.constantFrom('flat', 'fluted'),
+    decorId: fc.constantFrom(null, 'gold'),
+    widthMm: fc.constantFrom(600, 700, 800, 900),
+    leaves: fc.constantFrom(1, 2),
+    room: fc.string({ unit: fc.constantFrom(...'Яa 1&=+%#?./'), maxLength: ROOM_MAX }).map((room) => room.trim()),
+    opening: fc.record({ widthMm: anyMeasure, heightMm: anyMeasure, wallMm: anyMeasure }).map(knownOpening),
+    hinges: fc.constantFrom(null, 'left', 'right'),
+    swing: fc.constantFrom(null, 'in', 'out'),
+    fittingIds: fc
+      .tuple(atMostOne('lever', 'knob'), atMostOne('hinge'), atMostOne('privacy'), atMostOne('narrow', 'wide'))
+      .map((ids) => ids.flat()),
+  })
+  .map(plainDoor);

@@ -47,7 +47,7 @@ export function wantedByParams(params: DoorParams): Partial<DoorChoice> {
     hinges: hinges.safeParse(params.hinges).data,
     swing: swing.safeParse(params.swing).data,
     leaves: params.leaves === '2' ? 2 : 1,
-    fittingIds: params.fittings?.split('.').filter(Boolean),
+    fittingIds: params.fittings?.split('.').filter(Boolean) ?? [],
   };
   for (const kind of ['decor', 'glass'] as const) wanted[`${kind}Id`] = params[kind] === NONE_ID ? null : params[kind];
   if (params.size === undefined) return wanted;

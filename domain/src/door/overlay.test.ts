@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { SEEDED } from '../../testing/arbitraries';
 import { plainDoor, smallIndex } from '../../testing/shop';
-import { resolveDoor } from './choice';
+import { resolveDoor } from './resolve';
 import { lookOf } from './layers';
 import { AS_FITTED, draggedBy, fitToDoorway, SMALLEST_DOORWAY, zoomedBy } from './overlay';
 
@@ -57,4 +57,12 @@ test('a drag moves the door, but its middle never leaves the view', () => {
   expect(drag(20, -30)).toEqual({ x: 30, y: -20, zoom: 2 });
   expect(drag(-999, 999)).toEqual({ x: -200, y: 444, zoom: 2 });
   expect(drag(999, -999)).toEqual({ x: 190, y: -400, zoom: 2 });
+});
+
+test('a double door fills the doorway with both its leaves', () => {
+  const pair = { ...LOOK, widthMm: 600, leaves: 2 };
+  expect(fitToDoorway(pair, { x: 50, y: 200 }, { x: 290, y: 600 })).toEqual({
+    scale: 0.2,
+    box: { x: 36, y: 186, width: 268, height: 414 },
+  });
 });

@@ -48,3 +48,24 @@ test('the "from" price is the cheapest of all valid doors, and is missing only w
     SEEDED,
   );
 });
+
+test('18,000 in a 1,500 color with a 1,900 casing is 21,400 single and 40,900 double', () => {
+  const index = smallIndex();
+  index.models.get('neva').basePrice = 18_000;
+  index.options.get('fluted').priceDelta = 1900;
+  const door = plainDoor({ colorId: 'oak', casingId: 'fluted' });
+  expect([1, 2].map((leaves) => priceOf({ ...door, leaves }, index).unitPrice)).toEqual([21_400, 40_900]);
+});
+
+test('a second leaf costs the single door again, surcharge included, without its casing', () => {
+  fc.assert(
+    fc.property(anyShop, anyCustomSize, fc.boolean(), ({ model, index }, size, isCustomSize) => {
+      const [single, pair] = [1, 2].map((leaves) => reconcileDoor(model, index, { ...size, isCustomSize, leaves }));
+      fc.pre(single !== null);
+      const { unitPrice, parts } = priceDoor(pair);
+      expect(unitPrice).toBe(2 * priceDoor(single).unitPrice - single.options.casing.priceDelta);
+      expect(parts.reduce((sum, part) => sum + part.amount, 0)).toBe(unitPrice);
+    }),
+    SEEDED,
+  );
+});

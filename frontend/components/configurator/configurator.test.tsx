@@ -1,26 +1,16 @@
 import { smallCatalog } from '@doors/domain/testing/shop';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Haptics from 'expo-haptics';
-import { Share } from 'react-native';
-import { ConfiguratorRoute } from '@/app/screens/configurator';
+import { AccessibilityInfo, Share } from 'react-native';
 import { addToBasket } from '@/stores/basket';
 import { showCatalog } from '@/stores/catalog';
+import { saveDesign } from '@/stores/designs';
 import { currentShopper } from '@/stores/shopper';
+import { choose, drawn, expectPrice, open, orderedDoors, press, type } from '@/testing/configurator';
 import { phoneStorage } from '@/testing/phone-storage';
-import { renderScreen } from '@/testing/render';
 import { doorItem, resetState } from '@/testing/state';
 
 jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), selectionAsync: jest.fn(async () => {}) }));
-
-const open = (params) => renderScreen('Configurator', ConfiguratorRoute, params);
-const press = (name, role = 'button') => act(async () => fireEvent.press(screen.getByRole(role, { name })));
-const choose = (name) => press(new RegExp(`^${name}`), 'radio');
-const type = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
-const expectPrice = (text) => expect(screen.getByTestId('live-price')).toHaveTextContent(`${text} ₽`);
-const drawn = () =>
-  within(screen.getByTestId('door-preview'))
-    .UNSAFE_getAllByProps({ contentFit: 'fill' })
-    .flatMap((image) => image.props.source.uri?.split('/').pop() ?? []);
 
 beforeEach(() => resetState());
 
@@ -64,27 +54,64 @@ test('a custom size that is a standard one offers the saving', async () => {
   expect(screen.getByRole('radio', { name: '700 × 2000' })).toBeChecked();
 });
 
-test('the wall opening suggests a size and is remembered', async () => {
-  await open({ modelId: 'neva' });
-  await press('I know my wall opening');
-  type('Opening width', '1000');
-  type('Opening height', '2 070');
-  expect(screen.getByText(/None of this model’s sizes fits/)).toBeVisible();
-  type('Opening width', '20700');
-  expect(screen.getByText('This is too large')).toBeVisible();
-  type('Opening width', '685');
-  await press('Use this size');
-  expect(screen.getByRole('radio', { name: '600 × 2000' })).toBeChecked();
-  expect(currentShopper().opening).toMatchObject({ widthMm: 685, heightMm: 2070 });
+test.each([
+  ['asked for', { color: 'oak' }, 'white', '12,000'],
+  ['only the default', {}, 'oak', '13,500'],
+])('a withdrawn color that was %s is replaced and named', async (_, params, left, price) => {
+  await open({ modelId: 'neva', ...params });
+  const catalog = smallCatalog();
+  catalog.models[0].colorIds = [left];
+  act(() => showCatalog(catalog));
+  expectPrice(price);
+  expect(screen.getByText(/we chose another: color/)).toBeVisible();
+  await press('Hide this note');
+  expect(screen.queryByText(/we chose another/)).toBeNull();
 });
 
-test('an option withdrawn meanwhile is replaced and named', async () => {
-  await open({ modelId: 'neva', color: 'oak' });
-  const catalog = smallCatalog();
-  catalog.models[0].colorIds = ['white'];
-  act(() => showCatalog(catalog));
+test('a change of model keeps every choice that the new one offers, and names the rest', async () => {
+  await open({ modelId: 'neva', color: 'oak', decor: 'gold', room: 'Kitchen', opening: '780x2070x', size: '700x2000' });
+  await press(/Change model/);
+  await choose('Line 5');
+  expect(screen.getByText(/we chose another: decor/)).toBeVisible();
+
+  await press(/Change model/);
+  await press('Glazed', 'checkbox');
+  expect(screen.queryByRole('radio', { name: /^Neva 1/ })).toBeNull();
+  await choose('Верона');
+  expect(screen.queryByText(/we chose another/)).toBeNull();
+  await press('Add to order');
+  expect(orderedDoors()).toMatchObject([
+    { modelId: 'verona', colorId: 'oak', decorId: 'gold', glassId: 'satin', room: 'Kitchen', widthMm: 700 },
+  ]);
+});
+
+test('the live price is for one door, and a typed quantity reaches the basket', async () => {
+  await open({ modelId: 'neva' });
+  expect(screen.getByText('Leaf and casing')).toBeVisible();
+  fireEvent.changeText(screen.getByTestId('quantity'), '12');
   expectPrice('12,000');
-  expect(screen.getByText(/we chose another: color/)).toBeVisible();
+  expect(screen.getByText('× 12 = 144,000 ₽')).toBeVisible();
+  await press('Add to order');
+  expect(currentShopper().basket).toMatchObject([{ quantity: 12 }]);
+});
+
+test('a screen reader hears the price when it changes, and a cheaper option says so', async () => {
+  const catalog = smallCatalog();
+  catalog.options[1].priceDelta = -500;
+  resetState(catalog);
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+  await open({ modelId: 'neva' });
+  await choose('Oak, −500');
+  expect(announce.mock.calls).toEqual([['11,500\u00a0₽']]);
+});
+
+test('in the room that a keyboard leaves, the door and every action stay', async () => {
+  await open({ modelId: 'neva' });
+  fireEvent(screen.getByTestId('choices'), 'layout', { nativeEvent: { layout: { height: 180 } } });
+  expect(screen.getByTestId('door-summary')).toHaveTextContent(/Neva 1.*800/);
+  expect(drawn()).toContain('white.webp');
+  for (const name of ['Enlarge', 'Try in room', 'Save design'])
+    expect(screen.getByRole('button', { name })).toBeVisible();
 });
 
 test('editing a basket line replaces it, and stops at 50', async () => {
@@ -116,6 +143,37 @@ test('a design is updated in place or saved as new, and a failed save says so', 
     await press(action);
   }
   expect(currentShopper().designs.map((design) => design.colorId)).toEqual(['walnut', 'oak']);
+});
+
+test('Enter saves under a new name as a second design, and under the same name in place', async () => {
+  await open({ modelId: 'neva' });
+  for (const [color, name] of [
+    ['White', 'Kitchen'],
+    ['Oak', 'Bedroom'],
+    ['Walnut', ' Bedroom '],
+  ]) {
+    await choose(color);
+    await press('Save design');
+    type('Design name', name);
+    await act(async () => fireEvent(screen.getByLabelText('Design name'), 'submitEditing'));
+  }
+  expect(currentShopper().designs).toMatchObject([
+    { name: 'Bedroom', colorId: 'walnut' },
+    { name: 'Kitchen', colorId: 'white' },
+  ]);
+});
+
+test('Back asks only while a saved design has changes that are not saved', async () => {
+  const { currentRoute } = await open({ modelId: 'neva', designId: await saveDesign(doorItem(), 'Hall') });
+  await choose('Oak');
+  await press('Back');
+  expect(screen.getByText('Your changes to “Hall” are not saved.')).toBeVisible();
+  await press('Keep editing');
+  expectPrice('13,500');
+
+  await choose('White');
+  await press('Back');
+  expect(currentRoute().name).toBe('Tabs');
 });
 
 test('the share sheet gets a link to this exact door', async () => {
