@@ -1,49 +1,55 @@
-import { catalogSchema, z, type Catalog } from '@doors/domain';
+// The cache is a whole catalog, with each model on a line of its own, and a small file of the replies since then.
+import { mergeCatalog, type Catalog } from '@doors/domain';
 import { APP_VERSION } from '@/config/api';
-import { parseJson } from './api';
-import { readCatalogText, writeCatalogText } from './storage/catalog-text';
+import { checkCatalogReply } from './catalog-check';
+import type { CatalogUpdate } from './catalog-source';
+import { inTurns } from './in-turns';
+import { readLines, writeLines } from './storage/catalog-text';
 
-const MODELS_A_TURN = 200;
+/** Past either, the whole catalog is written afresh. */
+const MOST_CHANGES = { models: 100, characters: 100_000 };
 
-export const nextTurn = () => new Promise((resolve) => setTimeout(resolve));
-
-export interface CachedCatalog {
-  catalog: Catalog;
-  /** From another app version, which dropped the fields it did not know: it can be shown, but not added to. */
-  outdated: boolean;
-  /** False if a part that was shown unchecked turns out to be damaged. */
-  checkRest(): Promise<boolean>;
-}
-
-async function checkInTurns(models: unknown[]): Promise<boolean> {
-  for (let from = 0; from < models.length; from += MODELS_A_TURN) {
-    await nextTurn();
-    if (!catalogSchema.shape.models.safeParse(models.slice(from, from + MODELS_A_TURN)).success) return false;
-  }
-  return true;
-}
+/** What the files hold. A catalog that is not this one cannot be stored as a change to it. */
+let stored: { catalog: Catalog; changes: string[] } | null = null;
 
 /**
- * Null if there is none or it is damaged. Checking thousands of models takes several times as long as reading them,
- * so if this very code wrote the cache, only the first are checked before the app opens.
+ * Throws if the cache is damaged. One that lost a record, or that another version of the app wrote without the fields
+ * that it did not know, is not `complete`: it can be shown, but must be fetched again.
  */
-export async function readCachedCatalog(): Promise<CachedCatalog | null> {
-  const text = await readCatalogText().catch(() => null);
-  if (!text) return null;
-  const cacheSchema = z.object({ writtenBy: z.string(), catalog: z.looseObject({ models: z.array(z.unknown()) }) });
-  const cache = cacheSchema.safeParse(parseJson(text)).data;
-  if (!cache) return null;
-  const { models } = cache.catalog;
-  const first = models.slice(0, MODELS_A_TURN);
-  const start = catalogSchema.safeParse({ ...cache.catalog, models: first }).data;
-  if (!start) return null;
+export async function readCachedCatalog(): Promise<{ catalog: Catalog; complete: boolean } | null> {
+  const [[head, ...lines], changes] = await Promise.all([readLines('catalog'), readLines('catalog-changes')]);
+  if (!head) return null;
+  const { writtenBy, catalog: rest } = JSON.parse(head);
+  const models = (await inTurns(lines, (some) => some.map((line) => JSON.parse(line)))).flat();
+  // Release 1.0.0 wrote only the first line, with the models in it.
+  const { full, deleted, ...whole } = await checkCatalogReply({ models, ...rest, full: true, deleted: {} });
 
-  if (cache.writtenBy === APP_VERSION && JSON.stringify(start.models) === JSON.stringify(first)) {
-    const catalog = { ...start, models: models as Catalog['models'] };
-    return { catalog, outdated: false, checkRest: () => checkInTurns(models.slice(MODELS_A_TURN)) };
+  let catalog: Catalog = whole;
+  for (const line of changes) {
+    const { since, reply } = JSON.parse(line);
+    if (since === catalog.updatedAt) catalog = mergeCatalog(catalog, await checkCatalogReply(reply)) ?? catalog;
   }
-  const catalog = catalogSchema.safeParse(cache.catalog).data;
-  return catalog ? { catalog, outdated: true, checkRest: async () => true } : null;
+  const complete = writtenBy === APP_VERSION && Object.keys(deleted).length === 0;
+  stored = complete ? { catalog, changes } : null;
+  return { catalog, complete };
 }
 
-export const cacheCatalog = (catalog: Catalog) => writeCatalogText(JSON.stringify({ writtenBy: APP_VERSION, catalog }));
+async function writeWhole({ models, ...catalog }: Catalog): Promise<void> {
+  const lines = await inTurns(models, (some) => some.map((model) => JSON.stringify(model)));
+  await writeLines('catalog', [JSON.stringify({ writtenBy: APP_VERSION, catalog }), ...lines.flat()]);
+}
+
+/** The stored changes and this one, or none if the whole catalog must be written. */
+function changesWith({ before, reply }: CatalogUpdate): string[] {
+  if (!stored || stored.catalog !== before || reply.full || reply.models.length > MOST_CHANGES.models) return [];
+  const changes = [...stored.changes, JSON.stringify({ since: before.updatedAt, reply })];
+  return changes.join('').length > MOST_CHANGES.characters ? [] : changes;
+}
+
+export async function cacheCatalog(update: CatalogUpdate): Promise<void> {
+  if (update.after === stored?.catalog) return;
+  const changes = changesWith(update);
+  if (changes.length === 0) await writeWhole(update.after);
+  await writeLines('catalog-changes', changes);
+  stored = { catalog: update.after, changes };
+}

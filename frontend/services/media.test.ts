@@ -8,6 +8,8 @@ const scene = withShopAndPhone();
 const keptNames = () => new Directory(Paths.document, 'media').list().map((file) => file.name);
 const picture = async (path) => responseOf(200, `bytes of ${path}`, { 'content-type': 'image/webp' });
 
+beforeAll(() => jest.spyOn(console, 'warn').mockImplementation(() => undefined));
+
 function serveMedia(reply) {
   const { phone } = scene;
   const working = phone.network;
@@ -47,7 +49,45 @@ test('what could not be fetched is fetched with the next request', async () => {
   expect(keptNames().sort()).toEqual(['a.webp', 'b.webp', 'c.webp']);
 });
 
-test("options and the shopper's doors are kept unasked, even a removed model, and unused files go", async () => {
+test('a picture that arrives cut off is not kept, and is fetched again', async () => {
+  let body = 'half';
+  serveMedia(async () => responseOf(200, body, { 'content-type': 'image/webp', 'content-length': '9' }));
+  const app = scene.phone.launch();
+  app.keepMedia(['/media/a.webp']);
+  await settle();
+  expect(keptNames()).toEqual([]);
+  body = 'the whole';
+  app.keepMedia([]);
+  await settle();
+  expect(new File(app.mediaUri('/media/a.webp')).textSync()).toBe('the whole');
+});
+
+test('a kept file that fails to load is dropped, but not for a failure of the network', async () => {
+  serveMedia(picture);
+  const app = scene.phone.launch();
+  const remote = app.mediaUri('/media/a.webp');
+  app.keepMedia(['/media/a.webp']);
+  await settle();
+  app.dropBrokenMedia('/media/a.webp', remote);
+  expect(keptNames()).toEqual(['a.webp']);
+  app.dropBrokenMedia('/media/a.webp', app.mediaUri('/media/a.webp'));
+  expect([keptNames(), app.mediaUri('/media/a.webp')]).toEqual([[], remote]);
+});
+
+test('pictures are kept ahead up to about 30 MB, also over a restart, and one that is asked for always', async () => {
+  serveMedia(async () => responseOf(200, Buffer.alloc(1_000_000), { 'content-type': 'image/webp' }));
+  const reliefs = Array.from({ length: 50 }, (_, n) => `/media/${n}.webp`);
+  scene.phone.launch().keepMediaAhead(reliefs);
+  await settle();
+  const app = scene.phone.launch();
+  app.keepMediaAhead(reliefs);
+  app.keepMedia(['/media/49.webp']);
+  await settle();
+  expect(keptNames()).toEqual(expect.arrayContaining(['0.webp', '29.webp', '49.webp']));
+  expect(keptNames().length).toBeLessThan(35);
+});
+
+test("every option and relief is kept unasked, the shopper's removed model too, and unused files go", async () => {
   serveMedia(picture);
   const app = scene.phone.launch();
   app.keepMedia(['/media/old.webp']);
@@ -56,6 +96,8 @@ test("options and the shopper's doors are kept unasked, even a removed model, an
   const options = scene.server.catalog.list('options').flatMap(({ id }) => [`${id}.webp`, `${id}-swatch.webp`]);
   await eventually(() => {
     jest.advanceTimersByTime(100);
-    expect(keptNames().sort()).toEqual([...options, 'line-relief.webp'].sort());
+    expect(keptNames().sort()).toEqual(
+      [...options, 'line-relief.webp', 'neva-relief.webp', 'verona-relief.webp', 'verona.webp'].sort(),
+    );
   });
 });

@@ -1,12 +1,14 @@
 import { APP_VERSION } from '@/config/api';
-import { cacheCatalog, nextTurn, readCachedCatalog } from '@/services/catalog-cache';
+import { cacheCatalog, readCachedCatalog } from '@/services/catalog-cache';
 import { fetchCatalog } from '@/services/catalog-source';
+import { logger } from '@/services/logger';
 import { openMedia } from '@/services/media';
 import { queryClient } from '@/services/query-client';
 import { indexCatalog, type Catalog, type CatalogIndex } from '@doors/domain';
 import { QueryObserver } from '@tanstack/react-query';
 import olderThan from 'semver/functions/lt';
 import { create } from 'zustand';
+import { keepHighlights, showHighlightsOf } from './highlights';
 
 const REFRESH_EVERY_MS = 5 * 60_000;
 const RECHECK_OFFLINE_MS = 10_000;
@@ -30,36 +32,34 @@ const noteMinVersion = (version: string) => useCatalogStore.setState({ tooOld: o
 export function showCatalog(catalog: Catalog): void {
   if (catalog === useCatalogStore.getState().loaded?.catalog) return;
   useCatalogStore.setState({ loaded: { catalog, index: indexCatalog(catalog) } });
+  showHighlightsOf(catalog);
   noteMinVersion(catalog.minAppVersion);
 }
 
-/** What changes can be added to, and what the cache holds. They differ after a failed write. */
+/** What the server's changes can be added to. */
 let base: Catalog | null = null;
-let cached: Catalog | null = null;
 let opening: Promise<void> | undefined;
 
 async function openCache(): Promise<void> {
   // Kept pictures are found first, so that the first screen already uses them.
   const [cache] = await Promise.all([readCachedCatalog(), openMedia()]);
-  if (!cache) return;
-  showCatalog(cache.catalog);
-  if (await cache.checkRest()) base = cached = cache.outdated ? null : cache.catalog;
-  else useCatalogStore.setState({ loaded: null });
+  if (cache) showCatalog(cache.catalog);
+  if (cache?.complete) base = cache.catalog;
 }
 
 async function bringUpToDate(): Promise<string> {
-  await (opening ??= openCache());
-  const catalog = (base = await fetchCatalog(base, noteMinVersion));
-  showCatalog(catalog);
-  if (catalog !== cached) {
-    // Written after the screen has painted. If that fails, the next refresh tries again.
-    await nextTurn();
-    cached = await cacheCatalog(catalog).then(
-      () => catalog,
-      () => null,
-    );
-  }
-  return catalog.updatedAt;
+  await (opening ??= openCache().catch((cause) => logger.warn('Could not open the cached catalog', cause)));
+  const update = await fetchCatalog(base, noteMinVersion).catch((cause) => {
+    if (!useCatalogStore.getState().offline) logger.warn('Could not refresh the catalog', cause);
+    throw cause;
+  });
+  base = update.after;
+  showCatalog(base);
+  // If this fails, the next refresh tries again.
+  await cacheCatalog(update)
+    .then(keepHighlights)
+    .catch((cause) => logger.warn('Could not store the catalog', cause));
+  return update.after.updatedAt;
 }
 
 const catalogQuery = { queryKey: ['catalog'], queryFn: bringUpToDate };

@@ -1,36 +1,49 @@
-import { dropMediaNotIn, keepMedia } from '@/services/media';
-import { reviewItem, type Catalog, type PricedItem } from '@doors/domain';
-import { useCatalogStore } from './catalog';
+import { highlightsOf, reviewItem, type Catalog } from '@doors/domain';
+import { dropMediaExcept, keepMedia, keepMediaAhead } from '@/services/media';
+import { useCatalogStore, type LoadedCatalog } from './catalog';
 import { useShopperStore } from './shopper';
 
 /** Long enough for the screen's own pictures to go first. */
 const SETTLE_MS = 1_500;
 
-function artOf({ door, product }: PricedItem): (string | null)[] {
-  if (!door) return [product?.imageUrl ?? null];
-  const { colorUrl, glassUrl, decorUrl, reliefUrl, casingUrl } = door.look;
-  return [colorUrl, glassUrl, decorUrl, reliefUrl, casingUrl];
+/** The media URLs at any depth of `value`. */
+const mediaIn = (value: unknown) => JSON.stringify(value).match(/(?<=")\/media\/\w[\w.-]*(?=")/g) ?? [];
+
+/** What it takes to draw and configure any door, the most needed first. */
+function artAhead({ catalog, index }: LoadedCatalog) {
+  const fittings = catalog.products.filter(({ categoryId }) => index.categories.get(categoryId)?.offeredWithDoor);
+  return [
+    ...catalog.options.flatMap((option) => [option.layerUrl, option.swatchUrl]),
+    ...fittings.map((product) => product.layerUrl),
+    ...catalog.models.flatMap((model) => [model.handleUrl, model.reliefUrl]),
+    ...fittings.map((product) => product.images[0]),
+    ...mediaIn(highlightsOf(catalog)),
+  ];
 }
 
-/** Keeps the art of the shopper's own doors and of every option, and lets go of what nothing uses any more. */
+/** Models are too many to search as text. */
+const catalogMedia = ({ models, ...rest }: Catalog) => [
+  ...models.flatMap((model) => [model.handleUrl, model.reliefUrl, ...model.images]),
+  ...mediaIn(rest),
+];
+
+/** Keeps the art of the shopper's own doors and then the range's. Once a launch, it drops what nothing uses any more. */
 export function followOfflineArt(): () => void {
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let sweptFor: Catalog | undefined;
+  let keptAheadAt = 0;
+  let swept = false;
 
   const keep = () => {
-    const { loaded, offline } = useCatalogStore.getState();
+    const { loaded, offline, refreshedAt } = useCatalogStore.getState();
     const { shopper, health } = useShopperStore.getState();
     if (!loaded || offline) return;
-    const { catalog, index } = loaded;
     const open = [...shopper.basket, ...shopper.designs].map(({ item }) => item);
-    const ordered = shopper.orders.flatMap((order) => order.lines.map(({ item }) => item));
-    keepMedia([
-      ...[...open, ...open.map((item) => reviewItem(item, index).item), ...ordered].flatMap(artOf),
-      ...catalog.options.flatMap((option) => [option.layerUrl, option.swatchUrl]),
-    ]);
-    if (health !== 'sound' || sweptFor === catalog) return;
-    sweptFor = catalog;
-    void dropMediaNotIn([catalog, shopper]);
+    keepMedia(mediaIn([open, open.map((item) => reviewItem(item, loaded.index).item), shopper.orders]));
+    if (keptAheadAt !== refreshedAt) keepMediaAhead(artAhead(loaded));
+    keptAheadAt = refreshedAt;
+    if (health !== 'sound' || swept) return;
+    swept = true;
+    void dropMediaExcept([...catalogMedia(loaded.catalog), ...mediaIn(shopper)]);
   };
   const keepSoon = () => {
     clearTimeout(timer);

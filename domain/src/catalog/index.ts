@@ -3,6 +3,7 @@ export * from './catalog-merge';
 export * from './content-records';
 export * from './door-filter';
 export * from './door-records';
+export * from './highlights';
 export * from './name-order';
 export * from './news';
 export * from './products';

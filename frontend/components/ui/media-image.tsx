@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { dropBrokenMedia, mediaUri } from '@/services/media';
 import { useCatalogStore } from '@/stores/catalog';
 import { Bitmap, type BitmapProps } from './bitmap';
@@ -9,7 +9,14 @@ const LONGEST_WAIT_MS = 30_000;
 type MediaImageProps = Omit<BitmapProps, 'uri'> & { url: string };
 
 /** Mounted anew for each try, since a kept file may have come or gone meanwhile. */
-const Attempt = ({ url, ...bitmap }: MediaImageProps) => <Bitmap uri={mediaUri(url)} {...bitmap} />;
+function Attempt({ url, onError, ...bitmap }: MediaImageProps) {
+  const uri = useMemo(() => mediaUri(url), [url]);
+  const fail = () => {
+    dropBrokenMedia(url, uri);
+    onError?.();
+  };
+  return <Bitmap uri={uri} onError={fail} {...bitmap} />;
+}
 
 /** A catalog picture. After a failure it tries again, ever less often, and at once when the server answers. */
 export function MediaImage({ url, onError, ...bitmap }: MediaImageProps) {
@@ -19,7 +26,7 @@ export function MediaImage({ url, onError, ...bitmap }: MediaImageProps) {
   useEffect(() => {
     if (failedUrl === null) return;
     const retry = () => setFailedUrl(null);
-    const timer = setTimeout(retry, Math.min(failures * RETRY_STEP_MS, LONGEST_WAIT_MS));
+    const timer = setTimeout(retry, Math.min((failures - 1) * RETRY_STEP_MS, LONGEST_WAIT_MS));
     const unsubscribe = useCatalogStore.subscribe((now, before) => now.refreshedAt !== before.refreshedAt && retry());
     return () => {
       clearTimeout(timer);
@@ -28,7 +35,6 @@ export function MediaImage({ url, onError, ...bitmap }: MediaImageProps) {
   }, [failedUrl, failures]);
 
   const fail = () => {
-    dropBrokenMedia(url);
     setFailedUrl(url);
     setFailures(failures + 1);
     onError?.();

@@ -1,16 +1,22 @@
 import { File, Paths } from 'expo-file-system';
+import { inTurns } from '../in-turns';
 
-const current = () => new File(Paths.document, 'catalog.json');
-const incoming = () => new File(Paths.document, 'catalog.next.json');
+export type CatalogFile = 'catalog' | 'catalog-changes' | 'highlights';
 
-export async function readCatalogText(): Promise<string | null> {
+const current = (name: CatalogFile) => new File(Paths.document, `${name}.json`);
+const incoming = (name: CatalogFile) => new File(Paths.document, `${name}.next.json`);
+
+export async function readLines(name: CatalogFile): Promise<string[]> {
   // A move deletes its target first, so an app killed just then has only the incoming file, and that one is whole.
-  const file = [current(), incoming()].find((candidate) => candidate.exists);
-  return file ? file.text() : null;
+  const file = [current(name), incoming(name)].find((candidate) => candidate.exists);
+  return file ? (await file.text()).split('\n').filter(Boolean) : [];
 }
 
-export async function writeCatalogText(text: string): Promise<void> {
-  const file = incoming();
-  file.write(text);
-  file.moveSync(current(), { overwrite: true });
+/** All or nothing. expo-file-system writes on the JavaScript thread, so a long text goes in pieces. */
+export async function writeLines(name: CatalogFile, lines: string[]): Promise<void> {
+  const file = new File(Paths.document, `${name}.part`);
+  file.write('');
+  await inTurns(lines, (some) => file.write(`${some.join('\n')}\n`, { append: true }));
+  file.moveSync(incoming(name), { overwrite: true });
+  file.moveSync(current(name), { overwrite: true });
 }

@@ -1,7 +1,9 @@
 import { createStore, get, set } from 'idb-keyval';
+import type { CatalogFile } from './catalog-text';
 
 const table = createStore('doors-catalog', 'rows');
 
-export const readCatalogText = async () => (await get<string>('catalog', table)) ?? null;
+export const readLines = async (name: CatalogFile) =>
+  (await get<string>(name, table))?.split('\n').filter(Boolean) ?? [];
 
-export const writeCatalogText = (text: string) => set('catalog', text, table);
+export const writeLines = (name: CatalogFile, lines: string[]) => set(name, lines.join('\n'), table);

@@ -1,23 +1,27 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+export interface MediaFile {
+  name: string;
+  uri: string;
+  bytes: number;
+}
+
 // Not the cache folder, which the system empties when it likes.
 const folder = () => new Directory(Paths.document, 'media');
 
-/** The URI of each kept file, by its name. */
-export async function listMediaFiles(): Promise<[name: string, uri: string][]> {
+export async function listMediaFiles(): Promise<MediaFile[]> {
   folder().create({ idempotent: true });
   return folder()
     .list()
-    .map((file) => [file.name, file.uri]);
+    .map(({ name, uri, size }) => ({ name, uri, bytes: size ?? 0 }));
 }
 
-/** Gives the file's URI. It gets its name only once it is whole. */
-export async function writeMediaFile(name: string, response: Response): Promise<string> {
-  const bytes = new Uint8Array(await response.arrayBuffer());
+/** The file gets its name only once it is whole. */
+export async function writeMediaFile(name: string, content: ArrayBuffer): Promise<MediaFile> {
   const file = new File(folder(), `${name}.part`);
-  file.write(bytes);
+  file.write(new Uint8Array(content));
   file.moveSync(new File(folder(), name), { overwrite: true });
-  return file.uri;
+  return { name, uri: file.uri, bytes: content.byteLength };
 }
 
 export async function deleteMediaFile(name: string): Promise<void> {

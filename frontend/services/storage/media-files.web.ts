@@ -1,15 +1,18 @@
 import { createStore, del, entries, set } from 'idb-keyval';
+import type { MediaFile } from './media-files';
 
 const table = createStore('doors-media', 'files');
 
-export async function listMediaFiles(): Promise<[name: string, uri: string][]> {
-  return (await entries<string, Blob>(table)).map(([name, blob]) => [name, URL.createObjectURL(blob)]);
+const fileOf = (name: string, blob: Blob): MediaFile => ({ name, uri: URL.createObjectURL(blob), bytes: blob.size });
+
+export async function listMediaFiles(): Promise<MediaFile[]> {
+  return (await entries<string, Blob>(table)).map(([name, blob]) => fileOf(name, blob));
 }
 
-export async function writeMediaFile(name: string, response: Response): Promise<string> {
-  const blob = await response.blob();
+export async function writeMediaFile(name: string, content: ArrayBuffer): Promise<MediaFile> {
+  const blob = new Blob([content], { type: `image/${name.split('.').pop()}` });
   await set(name, blob, table);
-  return URL.createObjectURL(blob);
+  return fileOf(name, blob);
 }
 
 export const deleteMediaFile = (name: string) => del(name, table);
