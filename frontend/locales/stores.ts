@@ -18,6 +18,7 @@ export const stores = pair(
     route: 'Route',
     call: 'Call',
     sampleNote: 'This store and its phone number are samples.',
+    samplePhone: 'This phone number is a sample.',
   },
   {
     title: 'Салоны',
@@ -36,5 +37,6 @@ export const stores = pair(
     route: 'Маршрут',
     call: 'Позвонить',
     sampleNote: 'Этот салон и его телефон — образцы.',
+    samplePhone: 'Этот номер телефона — образец.',
   },
 );

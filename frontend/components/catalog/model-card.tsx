@@ -27,7 +27,7 @@ export function ModelCard({ model, index, pictureHeight, onOpen }: ModelCardProp
   const price = fromPrice(model, index);
   return (
     <Press testID="model-card" style={styles.card} onPress={() => onOpen(model.id)}>
-      <ModelPicture model={model} index={index} height={pictureHeight} />
+      <ModelPicture model={model} index={index} width={pictureHeight / 1.18} height={pictureHeight} />
       <View style={styles.words}>
         <Txt kind="strong">{model.name}</Txt>
         <Txt kind="caption" color="inkSecond">

@@ -60,7 +60,7 @@ export function ModelDetail({ model, index }: { model: DoorModel; index: Catalog
         <Gallery urls={model.images} aspect={0.92} label={model.name} />
       ) : (
         <View accessible role="img" aria-label={model.name} style={styles.drawn}>
-          <ModelPicture model={model} index={index} height={width} />
+          <ModelPicture model={model} index={index} width={width} height={width} />
         </View>
       )}
       <Row style={styles.wrap}>

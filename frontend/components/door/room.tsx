@@ -1,4 +1,4 @@
-import { ROOM_COLORS } from '@doors/domain';
+import { ROOM_COLORS } from '@doors/domain/src/plain';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 const gradient = (css: string) => ({
@@ -20,6 +20,11 @@ const styles = StyleSheet.create({
 
 /** The share of a room's height that is floor. */
 export const FLOOR_SHARE = 0.08;
+/** The share that is left clear above a door. */
+export const HEADROOM_SHARE = 0.05;
+/** The width over the height of a picture of one door. */
+export const ROOM_ASPECT = 4 / 5;
+export const DOOR_SHADOW = '3px 0 8px rgba(60, 45, 25, 0.28)';
 
 /** A lit wall with a skirting board and a floor. Its children stand on the floor, centred. */
 export function Room({ height, style, children, ...view }: ViewProps & { height: number }) {

@@ -1,15 +1,17 @@
-import { newestFirst, type NewsItem } from '@doors/domain';
+import type { Headline } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
-import { NewsRow } from '@/components/news/news-row';
+import { NewsRow, useNewsColumns } from '@/components/news/news-row';
 import { ActionButton } from '@/components/ui/buttons';
+import { inRowsOf } from '@/components/ui/grid-row';
 import { Row } from '@/components/ui/row';
 import { TARGET } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
 
-export function LatestNews({ news }: { news: NewsItem[] }) {
+export function LatestNews({ news }: { news: Headline[] }) {
   const { t } = useTranslation();
   const stack = useStack();
+  const columns = useNewsColumns();
   if (news.length === 0) return null;
   return (
     <>
@@ -24,11 +26,9 @@ export function LatestNews({ news }: { news: NewsItem[] }) {
           onPress={() => stack.navigate('NewsList')}
         />
       </Row>
-      {newestFirst(news)
-        .slice(0, 3)
-        .map((item) => (
-          <NewsRow key={item.id} item={item} />
-        ))}
+      {inRowsOf(columns, news).map((items, at) => (
+        <NewsRow key={at} items={items} />
+      ))}
     </>
   );
 }

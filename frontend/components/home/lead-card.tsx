@@ -1,14 +1,18 @@
+import type { Highlights } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ModelPicture } from '@/components/door/model-picture';
+import { DrawnModel } from '@/components/door/model-picture';
+import { ROOM_ASPECT } from '@/components/door/room';
 import { Icon } from '@/components/ui/icon';
+import { useIsWide } from '@/components/ui/layout';
+import { Photo } from '@/components/ui/photo';
 import { Press } from '@/components/ui/press';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
 
-const HEIGHT = 136;
+export const LEAD_HEIGHT = { phone: 135, wide: 250 };
 
 const useStyles = makeStyles((colors) => ({
   card: {
@@ -20,30 +24,42 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.l,
     backgroundColor: colors.card,
   },
-  picture: { width: 110, height: HEIGHT, backgroundColor: colors.inset },
+  wide: { gap: SPACE.xl, paddingRight: SPACE.xl },
   words: { flex: 1, gap: 2, paddingVertical: SPACE.m },
 }));
 
+/** Stands in for the photo, once the catalog is there to draw from. */
+function DrawnDoor({ modelId, ...size }: { modelId: string; width: number; height: number }) {
+  const index = useCatalog()?.index;
+  const model = index?.models.get(modelId);
+  return index && model && <DrawnModel model={model} index={index} {...size} />;
+}
+
 /** Shows the finest door in the catalog, and opens it in the configurator. */
-export function LeadCard() {
+export function LeadCard({ door }: { door: Highlights['door'] | undefined }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const stack = useStack();
   const openTab = useOpenTab();
-  const loaded = useCatalog();
-  const models = loaded?.catalog.models;
-  const model = models?.find((each) => each.isPremium && each.glazed) ?? models?.[0];
+  const isWide = useIsWide();
+  const height = isWide ? LEAD_HEIGHT.wide : LEAD_HEIGHT.phone;
+  const size = { width: height * ROOM_ASPECT, height };
   return (
     <Press
-      style={styles.card}
-      onPress={() => (model ? stack.navigate('Configurator', { modelId: model.id }) : openTab('Doors'))}
+      style={[styles.card, isWide && styles.wide]}
+      onPress={() => (door ? stack.navigate('Configurator', { modelId: door.id }) : openTab('Doors'))}
     >
-      <View style={styles.picture}>
-        {loaded && model && <ModelPicture model={model} index={loaded.index} height={HEIGHT} />}
+      <View aria-hidden>
+        <Photo
+          ofDoor
+          url={door?.imageUrl}
+          fallback={door ? <DrawnDoor modelId={door.id} {...size} /> : false}
+          {...size}
+        />
       </View>
       <View style={styles.words}>
-        <Txt kind="heading">{t('home.lead')}</Txt>
-        <Txt kind="small" color="inkSecond">
+        <Txt kind={isWide ? 'headline' : 'heading'}>{t('home.lead')}</Txt>
+        <Txt kind={isWide ? 'body' : 'small'} color="inkSecond">
           {t('home.leadHint')}
         </Txt>
       </View>

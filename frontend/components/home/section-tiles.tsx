@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconTile } from '@/components/ui/icon';
+import { useIsWide } from '@/components/ui/layout';
 import { Press } from '@/components/ui/press';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
+import { LEAD_HEIGHT } from './lead-card';
 
 const SECTIONS = [
   { route: 'Doors', icon: 'albums', tint: 'blue' },
@@ -27,6 +29,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.l,
     backgroundColor: colors.card,
   },
+  wide: { flexBasis: '30%', minHeight: (LEAD_HEIGHT.wide - SPACE.m) / 2, justifyContent: 'center' },
 }));
 
 export function SectionTiles() {
@@ -34,12 +37,13 @@ export function SectionTiles() {
   const { t } = useTranslation();
   const stack = useStack();
   const openTab = useOpenTab();
+  const isWide = useIsWide();
   return (
     <View style={styles.grid}>
       {SECTIONS.map(({ route, icon, tint }) => (
         <Press
           key={route}
-          style={styles.tile}
+          style={[styles.tile, isWide && styles.wide]}
           onPress={() => (route === 'Doors' ? openTab(route) : stack.navigate(route))}
         >
           <IconTile name={icon} tint={tint} />

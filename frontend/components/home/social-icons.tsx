@@ -1,9 +1,9 @@
-import { foldText, type SocialLink } from '@doors/domain';
+import type { Highlights } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
-import { RoundButton } from '@/components/ui/buttons';
+import { ActionButton, RoundButton } from '@/components/ui/buttons';
 import type { IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
-import { SPACE } from '@/components/ui/tokens';
+import { makeStyles, RADIUS, SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useOpenLink } from '@/hooks/use-open-link';
 
@@ -18,9 +18,15 @@ const LOGOS: [RegExp, IconName][] = [
   [/facebook|фейсбук/, 'logo-facebook'],
 ];
 
-const logoOf = (network: string) => LOGOS.find(([name]) => name.test(foldText(network)))?.[1] ?? 'globe-outline';
+const logoOf = (network: string) => LOGOS.find(([name]) => name.test(network.toLowerCase()))?.[1];
 
-export function SocialIcons({ links }: { links: SocialLink[] }) {
+const useStyles = makeStyles((colors) => ({
+  named: { maxWidth: '100%', paddingHorizontal: SPACE.l, borderRadius: RADIUS.pill, backgroundColor: colors.card },
+}));
+
+/** A network whose logo we lack shows its name. */
+export function SocialIcons({ links }: { links: Highlights['socialLinks'] }) {
+  const styles = useStyles();
   const { t } = useTranslation();
   const openLink = useOpenLink();
   if (links.length === 0) return null;
@@ -30,16 +36,15 @@ export function SocialIcons({ links }: { links: SocialLink[] }) {
         {t('home.follow')}
       </Txt>
       <Row style={{ flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.m }}>
-        {links.map(({ id, network, url }) => (
-          <RoundButton
-            key={id}
-            role="link"
-            icon={logoOf(network)}
-            color="link"
-            label={network}
-            onPress={() => openLink(url)}
-          />
-        ))}
+        {links.map(({ id, network, url }) => {
+          const logo = logoOf(network);
+          const link = { role: 'link', label: network, onPress: () => openLink(url) } as const;
+          return logo ? (
+            <RoundButton key={id} icon={logo} color="link" {...link} />
+          ) : (
+            <ActionButton key={id} look="plain" style={styles.named} {...link} />
+          );
+        })}
       </Row>
     </>
   );

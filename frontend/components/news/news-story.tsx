@@ -2,8 +2,9 @@ import type { NewsItem } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/card';
+import { useContentWidth } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
-import { Picture } from '@/components/ui/picture';
+import { Photo } from '@/components/ui/photo';
 import { Row } from '@/components/ui/row';
 import { Tag } from '@/components/ui/tag';
 import { RADIUS } from '@/components/ui/tokens';
@@ -11,19 +12,21 @@ import { Txt } from '@/components/ui/txt';
 import { useKeptPictures } from '@/hooks/use-kept-pictures';
 import { useLocale } from '@/hooks/use-locale';
 import { longDate } from '@/locales/dates';
+import { COVER_ASPECT } from './news-row';
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 8 / 5, borderRadius: RADIUS.l },
+  cover: { borderRadius: RADIUS.l },
   dateline: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });
 
 export function NewsStory({ item }: { item: NewsItem }) {
   const { t } = useTranslation();
   const { language } = useLocale();
+  const width = useContentWidth();
   useKeptPictures([item.coverUrl]);
   return (
     <Page title={t('news.title')}>
-      <Picture url={item.coverUrl} style={styles.cover} />
+      <Photo url={item.coverUrl} width={width} height={Math.round(width / COVER_ASPECT)} style={styles.cover} />
       <Card>
         <Row style={styles.dateline}>
           <Txt kind="small" color="inkFaint">

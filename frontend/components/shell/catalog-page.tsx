@@ -6,11 +6,11 @@ import { LoadingRows } from '@/components/ui/skeleton';
 import { useCatalog, useCatalogStatus } from '@/hooks/use-catalog';
 import type { LoadedCatalog } from '@/stores/catalog';
 
-/** What shows in place of the catalog until its first load has worked. */
+/** What shows while the catalog is awaited: that it is loading, or a request to connect. */
 export function CatalogPending({ rows }: { rows?: number }) {
   const { t } = useTranslation();
-  const { phase, refreshing, refresh } = useCatalogStatus();
-  if (phase !== 'unreachable') return <LoadingRows rows={rows} />;
+  const { offline, refreshing, refresh } = useCatalogStatus();
+  if (!offline) return <LoadingRows rows={rows} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"

@@ -9,6 +9,8 @@ import { useCatalogStatus } from '@/hooks/use-catalog';
 
 interface ListPageProps<Item> {
   title: string;
+  /** For rows that are a grid's. */
+  wide?: boolean;
   items: readonly Item[];
   keyOf: (item: Item) => string;
   rowOf: (item: Item, at: number) => ReactElement;
@@ -20,13 +22,13 @@ interface ListPageProps<Item> {
 }
 
 /** A screen that lists catalog records, however many. Pulling it down refreshes the catalog. */
-export function ListPage<Item>({ title, items, keyOf, rowOf, empty, lead, children }: ListPageProps<Item>) {
+export function ListPage<Item>({ title, wide, items, keyOf, rowOf, empty, lead, children }: ListPageProps<Item>) {
   const { t } = useTranslation();
   const { refresh } = useCatalogStatus();
   const [busy, run] = useBusy();
   const reload = () => run(refresh);
   return (
-    <Page title={title} scroll={false}>
+    <Page title={title} wide={wide} scroll={false}>
       {children}
       <RowList
         data={items}

@@ -1,4 +1,4 @@
-import { formatPhone, type Store } from '@doors/domain';
+import { formatPhone, isSamplePhone, type Store } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
@@ -27,7 +27,9 @@ export function StoreSheet({ store, onClose }: { store: Store; onClose: () => vo
       <Fact label={t('stores.hours')} value={store.hours} />
       <Divider />
       <Fact label={t('stores.phone')} value={formatPhone(store.phone)} />
-      {store.isSample && <Note text={t('stores.sampleNote')} />}
+      {(store.isSample || isSamplePhone(store.phone)) && (
+        <Note text={t(store.isSample ? 'stores.sampleNote' : 'stores.samplePhone')} />
+      )}
       <Row style={styles.actions}>
         <ActionButton
           icon="navigate"

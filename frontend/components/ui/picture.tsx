@@ -1,9 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useCatalogStatus } from '@/hooks/use-catalog';
-import { mediaUri } from '@/services/media';
-import { Bitmap, type BitmapProps } from './bitmap';
+import type { BitmapProps } from './bitmap';
 import { Icon } from './icon';
+import { MediaImage } from './media-image';
 import { RADIUS, makeStyles } from './tokens';
 
 const useStyles = makeStyles((colors) => ({
@@ -12,16 +11,7 @@ const useStyles = makeStyles((colors) => ({
 
 export const THUMBNAIL = { width: 64, height: 64, borderRadius: RADIUS.m } as const;
 
-/** Stands for a picture that did not load, and asks for another try when the connection returns. */
-export function MissingPicture({ onReconnect }: { onReconnect: () => void }) {
-  const { offline } = useCatalogStatus();
-  const wasOffline = useRef(offline);
-  useEffect(() => {
-    if (wasOffline.current && !offline) onReconnect();
-    wasOffline.current = offline;
-  }, [offline, onReconnect]);
-  return <Icon name="image-outline" size={26} color="inkFaint" />;
-}
+export const MissingPicture = () => <Icon name="image-outline" size={26} color="inkFaint" />;
 
 interface PictureProps {
   /** A catalog media URL. */
@@ -32,16 +22,22 @@ interface PictureProps {
   style: StyleProp<ViewStyle>;
 }
 
+/** A swatch or a cover, cropped to fill its frame. For what must show whole, use `Photo`. */
 export function Picture({ url, label, fit = 'cover', style }: PictureProps) {
   const styles = useStyles();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   return (
     <View accessible={Boolean(label)} role={label ? 'img' : undefined} aria-label={label} style={[styles.frame, style]}>
-      {url && url !== failedUrl ? (
-        <Bitmap uri={mediaUri(url)} fit={fit} blankWhileLoading onError={() => setFailedUrl(url)} />
-      ) : (
-        <MissingPicture onReconnect={() => setFailedUrl(null)} />
-      )}
+      {url ? (
+        <MediaImage
+          url={url}
+          fit={fit}
+          blankWhileLoading
+          onLoad={() => setFailedUrl(null)}
+          onError={() => setFailedUrl(url)}
+        />
+      ) : null}
+      {(!url || url === failedUrl) && <MissingPicture />}
     </View>
   );
 }
