@@ -12,6 +12,8 @@ export const artFaults: Record<Language, Record<ArtFieldCode | ArtErrorCode, str
       'This picture is opaque and would hide the door. Upload a PNG of the ornament alone, on a transparent background.',
     opaque_handle:
       'The handle cannot be told from its background. Upload a picture of it on a plain or transparent one.',
+    door_not_found:
+      'No door was found in this photo. Drag the four guides to the leaf’s edges, or use a straight-on photo of the whole door.',
     upload_missing: 'The file is empty.',
     upload_not_image: 'This kind of file cannot be used here. Choose a JPEG, PNG, WebP or TIFF picture.',
     upload_heic: 'HEIC photos cannot be read. Export the photo as JPEG.',
@@ -28,6 +30,8 @@ export const artFaults: Record<Language, Record<ArtFieldCode | ArtErrorCode, str
       'Изображение непрозрачно, и наличник не примет цвет двери. Выберите готовый профиль или загрузите прозрачный PNG со светом и тенью.',
     opaque_decor: 'Непрозрачное изображение закроет дверь. Загрузите PNG с одним только узором на прозрачном фоне.',
     opaque_handle: 'Ручку не удаётся отделить от фона. Загрузите её фото на однотонном или прозрачном фоне.',
+    door_not_found:
+      'На фото не удалось найти дверь. Поставьте четыре направляющие по краям полотна или возьмите фото всей двери строго спереди.',
     upload_missing: 'Файл пуст.',
     upload_not_image: 'Такой файл здесь не подходит. Выберите изображение JPEG, PNG, WebP или TIFF.',
     upload_heic: 'Фотографии HEIC не читаются. Сохраните фото как JPEG.',

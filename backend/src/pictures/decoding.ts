@@ -3,7 +3,7 @@ import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
 import { messageOf, HttpError } from '../http-error';
 
-const LONGEST_SIDE: Record<UploadPurpose, number> = { picture: 1600, layer: 1600, document: 2400 };
+const LONGEST_SIDE = { picture: 1600, document: 2400 };
 
 /** SVG is left out: it is a program for drawing, and can take any time to run. */
 const FORMATS = ['jpeg', 'png', 'webp', 'tiff', 'gif', 'heif'];
@@ -23,7 +23,7 @@ export async function recodePicture(bytes: Buffer, purpose: UploadPurpose): Prom
   if (compression === 'hevc') refuse('upload_heic');
   if (width * height > UPLOAD_LIMITS.pixels) refuse('upload_too_many_pixels');
 
-  const side = LONGEST_SIDE[purpose];
+  const side = LONGEST_SIDE[purpose === 'document' ? purpose : 'picture'];
   // Some phones write JPEGs that decode whole but with warnings, which sharp refuses by default.
   return sharp(bytes, { autoOrient: true, failOn: 'error' })
     .resize(side, side, { fit: 'inside', withoutEnlargement: true })

@@ -1,2 +1,3 @@
 export * from './art-api';
 export * from './stock';
+export * from './relief';

@@ -3,11 +3,20 @@ import { fileBody } from '../../middleware/admin/file-body';
 import { jsonBody } from '../../middleware/json-body';
 import type { Services } from '../../services';
 import { findLeafDesigns } from '../../services/admin/catalog-lists';
-import { storeSwatch, storeUpload } from '../../services/admin/uploads';
+import { layerMaker } from '../../services/admin/layers';
+import { storeUpload } from '../../services/admin/uploads';
 import type { RouteTable } from './route-table';
 
-export const artRoutes = ({ catalog, media }: Services): RouteTable => ({
-  '/leafDesigns': { get: answerWith(({ query }) => findLeafDesigns(catalog, query)) },
-  '/uploads': { post: [fileBody, answerWith(({ file, query }) => storeUpload(media, file, query), 201)] },
-  '/swatches': { post: [jsonBody, answerWith(({ body }) => storeSwatch(media, body), 201)] },
-});
+const makes = (make: (body: unknown) => unknown) => ({ post: [jsonBody, answerWith(({ body }) => make(body), 201)] });
+
+export function artRoutes({ catalog, media }: Services): RouteTable {
+  const layers = layerMaker(media);
+  return {
+    '/leafDesigns': { get: answerWith(({ query }) => findLeafDesigns(catalog, query)) },
+    '/uploads': { post: [fileBody, answerWith(({ file, query }) => storeUpload(media, file, query), 201)] },
+    '/swatches': makes(layers.swatch),
+    '/reliefs': makes(layers.relief),
+    '/finishes': makes(layers.finish),
+    '/flippedLayers': makes(layers.flipped),
+  };
+}

@@ -1,12 +1,18 @@
-import { mediaUrl, OPTION_KINDS, UPLOAD_PURPOSES, z, type UploadReply } from '@doors/domain';
+import { UPLOAD_PURPOSES, z, type UploadPurpose, type UploadReply } from '@doors/domain';
 import { parseOrThrow, HttpError } from '../../http-error';
 import { runJob } from '../../jobs';
 import type { MediaStore } from '../media';
-import { fileFaults } from './record-rules';
-import { throwIfFaults } from './checks';
 
 const uploadQuerySchema = z.object({ purpose: z.enum(UPLOAD_PURPOSES).default('picture') });
-const swatchRequestSchema = z.object({ layerUrl: mediaUrl, kind: z.enum(OPTION_KINDS) });
+
+async function pictureFor(purpose: UploadPurpose, bytes: Buffer): Promise<Buffer> {
+  const picture = await runJob('recodePicture', bytes, purpose);
+  if (purpose === 'picture' || purpose === 'layer' || purpose === 'document') return picture;
+  if (purpose === 'handle') return runJob('handleLayer', picture);
+  if (await runJob('isOpaque', picture, purpose))
+    throw new HttpError(422, `opaque_${purpose}`, { file: `opaque_${purpose}` });
+  return picture;
+}
 
 export async function storeUpload(
   media: MediaStore,
@@ -19,16 +25,5 @@ export async function storeUpload(
     await runJob('checkPdf', bytes);
     return { url: await media.saveMedia(bytes, 'pdf') };
   }
-  return { url: await media.saveMedia(await runJob('recodePicture', bytes, purpose), 'webp') };
-}
-
-export async function storeSwatch(media: MediaStore, body: unknown): Promise<UploadReply> {
-  const request = parseOrThrow(swatchRequestSchema, body);
-  throwIfFaults(fileFaults(request, undefined, media));
-  return {
-    url: await media.saveMedia(
-      await runJob('makeSwatch', await media.readMedia(request.layerUrl), request.kind),
-      'webp',
-    ),
-  };
+  return { url: await media.saveMedia(await pictureFor(purpose, bytes), 'webp') };
 }
