@@ -35,18 +35,22 @@ async function store(url: string, response: Response): Promise<void> {
   const content = await response.arrayBuffer();
   // On Android, expo/fetch hands over whatever arrived before the connection broke.
   const length = headers.get('Content-Encoding') ? 0 : Number(headers.get('Content-Length'));
-  if (content.byteLength < length) throw new Error(`${url} was cut off`);
+  if (content.byteLength < length) throw new Error('It was cut off.');
   kept.set(url, await writeMediaFile(url.slice(PREFIX.length), content));
 }
 
 async function download(url: string, budget: typeof ahead | null): Promise<void> {
   downloading.add(url);
-  const failure = await callServer(url, {}, (response) => store(url, response), DOWNLOAD_TIMEOUT_MS);
+  const read = (response: Response) =>
+    store(url, response).catch((cause) => {
+      logger.warn(`Could not keep ${url}`, cause);
+      return 'failed';
+    });
+  const failure = await callServer(url, {}, read, DOWNLOAD_TIMEOUT_MS);
   downloading.delete(url);
   if (budget) budget.bytes += kept.get(url)?.bytes ?? 0;
   if (!failure) return downloadNext();
   // The rest would fail too. They wait for the next call, which comes with each catalog refresh.
-  logger.warn(`Could not keep ${url}`, failure);
   if (!budget) wanted.push(url);
 }
 

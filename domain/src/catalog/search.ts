@@ -20,6 +20,9 @@ const soundOf = (word: string) =>
 /** Runs of letters and runs of digits, so that "Верона-2" and "верона2" hold the same two words. */
 const wordsOf = (folded: string): string[] => folded.match(/\d+|\p{L}+/gu) ?? [];
 
+/** The words of a text, the same whichever alphabet it is in. */
+export const soundedWords = (text: string) => wordsOf(foldText(text)).map(soundOf);
+
 /** Fields in one spelling, a line each: `spaced` has a space on both sides of each word, and `joined` has none. */
 interface Spelling {
   name: string;

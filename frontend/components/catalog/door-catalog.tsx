@@ -1,44 +1,19 @@
-import { modelFinder, NO_FILTER, type CatalogIndex, type DoorModel } from '@doors/domain';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { filterModels, NO_FILTER, searchModels } from '@doors/domain';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { createStore, useStore } from 'zustand';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
-import { SearchBox, type SearchHandle } from '@/components/ui/search-box';
+import { SearchBox } from '@/components/ui/search-box';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
 import type { LoadedCatalog } from '@/stores/catalog';
-import { FilterChips, type FilterStore } from './filter-chips';
-import { ModelGrid, type GridHandle } from './model-grid';
+import { FilterChips } from './filter-chips';
+import { ModelGrid } from './model-grid';
 
 const styles = StyleSheet.create({ controls: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingBottom: SPACE.s } });
-
-interface ResultsProps {
-  range: DoorModel[];
-  index: CatalogIndex;
-  filter: FilterStore;
-  note: ReactNode;
-  empty: ReactNode;
-}
-
-function Results({ range, index, filter, note, empty }: ResultsProps) {
-  const { t } = useTranslation();
-  const grid = useRef<GridHandle>(null);
-  useEffect(() => filter.subscribe(() => grid.current?.toTop()), [filter]);
-  const find = useMemo(() => modelFinder(range), [range]);
-  const found = find(useStore(filter));
-  return (
-    <ModelGrid ref={grid} models={found} index={index} empty={empty}>
-      {note}
-      <Txt kind="caption" color="inkSecond" testID="model-count" aria-live="polite">
-        {t('doors.count', { count: found.length })}
-      </Txt>
-    </ModelGrid>
-  );
-}
 
 interface DoorCatalogProps {
   title: string;
@@ -49,15 +24,29 @@ interface DoorCatalogProps {
 export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = false }: DoorCatalogProps) {
   const { t } = useTranslation();
   const stack = useStack();
-  const [filter] = useState(() => createStore(() => NO_FILTER));
-  const range = premiumOnly ? catalog.models.filter((model) => model.isPremium) : catalog.models;
-  const searchBox = useRef<SearchHandle>(null);
+  const [filter, setFilter] = useState(NO_FILTER);
+  const [search, setSearch] = useState('');
+  const [resets, setResets] = useState(0);
   const reset = () => {
-    searchBox.current?.clear();
-    filter.setState(NO_FILTER);
+    setFilter(NO_FILTER);
+    setSearch('');
+    setResets(resets + 1);
   };
 
-  const nothing =
+  const shownFilter = useDeferredValue(filter);
+  const shownSearch = useDeferredValue(search);
+  const range = useMemo(
+    () => catalog.models.filter((model) => model.isPremium || !premiumOnly),
+    [catalog.models, premiumOnly],
+  );
+  const listed = useMemo(() => filterModels(range, shownFilter, index), [range, shownFilter, index]);
+  const found = useMemo(
+    () => searchModels(listed, shownSearch, shownFilter.sort),
+    [listed, shownSearch, shownFilter.sort],
+  );
+
+  const askUs = () => stack.navigate('Feedback', { topic: 'custom_project' });
+  const empty =
     range.length > 0 ? (
       <EmptyState
         icon="search-outline"
@@ -70,21 +59,22 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
         icon="albums-outline"
         title={t('doors.none')}
         hint={t('doors.noneHint')}
-        action={{
-          label: t('home.tiles.Feedback'),
-          onPress: () => stack.navigate('Feedback', { topic: 'custom_project' }),
-        }}
+        action={{ label: t('home.tiles.Feedback'), onPress: askUs }}
       />
     );
-  const note = premiumOnly && <Note tone="accent" icon="diamond" text={t('doors.premiumNote')} />;
 
   return (
-    <Page title={title} scroll={false}>
+    <Page title={title} wide scroll={false}>
       <View style={styles.controls}>
-        <SearchBox ref={searchBox} onChange={(search) => filter.setState({ search })} />
-        <FilterChips models={range} filter={filter} offerPremium={!premiumOnly} />
+        <SearchBox key={resets} onChange={setSearch} />
+        <FilterChips models={range} index={index} filter={filter} onChange={setFilter} offerPremium={!premiumOnly} />
       </View>
-      <Results range={range} index={index} filter={filter} note={note} empty={nothing} />
+      <ModelGrid models={found} index={index} query={JSON.stringify([shownFilter, shownSearch])} empty={empty}>
+        {premiumOnly && <Note tone="accent" icon="diamond" text={t('doors.premiumNote')} />}
+        <Txt kind="caption" color="inkSecond" testID="model-count" aria-live="polite">
+          {t('doors.count', { count: found.length })}
+        </Txt>
+      </ModelGrid>
     </Page>
   );
 }

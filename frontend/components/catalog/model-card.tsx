@@ -1,11 +1,13 @@
-import { fromPrice, type CatalogIndex, type DoorModel } from '@doors/domain';
+import { listedPrice, type CatalogIndex, type ListedModel } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ModelPicture } from '@/components/door/model-picture';
+import { ROOM_ASPECT } from '@/components/door/room';
 import { Press } from '@/components/ui/press';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
+import { useStack } from '@/hooks/use-routing';
 
 const useStyles = makeStyles((colors) => ({
   card: { flex: 1, margin: SPACE.m / 2, overflow: 'hidden', borderRadius: RADIUS.l, backgroundColor: colors.card },
@@ -13,23 +15,28 @@ const useStyles = makeStyles((colors) => ({
   price: { marginTop: 'auto', paddingTop: 2 },
 }));
 
-interface ModelCardProps {
-  model: DoorModel;
-  index: CatalogIndex;
-  pictureHeight: number;
-  onOpen: (modelId: string) => void;
-}
-
-export function ModelCard({ model, index, pictureHeight, onOpen }: ModelCardProps) {
+export function ModelCard({ model, colorId, index, width }: ListedModel & { index: CatalogIndex; width: number }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { money } = useLocale();
-  const price = fromPrice(model, index);
+  const stack = useStack();
+  const price = listedPrice({ model, colorId }, index);
+  const open = () => stack.navigate('DoorDetail', { modelId: model.id, ...(colorId && { color: colorId }) });
   return (
-    <Press testID="model-card" style={styles.card} onPress={() => onOpen(model.id)}>
-      <ModelPicture model={model} index={index} width={pictureHeight / 1.18} height={pictureHeight} />
+    <Press testID="model-card" style={styles.card} onPress={open}>
+      <View aria-hidden>
+        <ModelPicture
+          model={model}
+          index={index}
+          colorId={colorId}
+          width={width}
+          height={Math.round(width / ROOM_ASPECT)}
+        />
+      </View>
       <View style={styles.words}>
-        <Txt kind="strong">{model.name}</Txt>
+        <Txt kind="strong" testID="model-name">
+          {model.name}
+        </Txt>
         <Txt kind="caption" color="inkSecond">
           {model.isPremium ? `${model.collection} · ${t('doors.premium')}` : model.collection}
         </Txt>

@@ -1,121 +1,98 @@
-import {
-  CUSTOM_HEIGHT,
-  CUSTOM_WIDTH,
-  customSizeSurcharge,
-  formatSize,
-  offeredOptions,
-  OPTION_KINDS,
-  sizesInOrder,
-  takesCustomSize,
-  type CatalogIndex,
-  type DoorModel,
-} from '@doors/domain';
+import { fromPrice, offeredOptions, priceDoor, reconcileDoor, type CatalogIndex, type DoorModel } from '@doors/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { ModelPicture } from '@/components/door/model-picture';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceGroup } from '@/components/configurator/rows/choice-group';
+import { SwatchRow } from '@/components/configurator/rows/swatch-row';
+import { PriceParts } from '@/components/door/price-parts';
 import { ActionButton } from '@/components/ui/buttons';
-import { Card } from '@/components/ui/card';
-import { Gallery } from '@/components/ui/gallery';
-import { Note } from '@/components/ui/note';
+import { Divider } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
+import { useIsWide } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
-import { Tag } from '@/components/ui/tag';
-import { useContentWidth } from '@/components/ui/layout';
-import { RADIUS, makeStyles } from '@/components/ui/tokens';
+import { Section } from '@/components/ui/section';
+import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
+import { useProjectLinks } from '@/hooks/use-project-links';
 import { useStack } from '@/hooks/use-routing';
+import { ModelOptions, ModelSizes, ModelTags } from './model-facts';
+import { ModelGallery } from './model-gallery';
 
-const useStyles = makeStyles(() => ({
-  drawn: { overflow: 'hidden', borderRadius: RADIUS.l },
-  wrap: { flexWrap: 'wrap' },
-  price: { flexWrap: 'wrap', justifyContent: 'space-between' },
-  link: { alignSelf: 'flex-start' },
-}));
+const styles = StyleSheet.create({
+  footer: { flexWrap: 'wrap', columnGap: SPACE.l },
+  prices: { flexGrow: 1, flexShrink: 1 },
+  configure: { flexGrow: 1, minWidth: 140 },
+});
 
-export function ModelDetail({ model, index }: { model: DoorModel; index: CatalogIndex }) {
-  const styles = useStyles();
+interface ModelDetailProps {
+  model: DoorModel;
+  index: CatalogIndex;
+  /** The color to open in. */
+  color?: string;
+}
+
+export function ModelDetail({ model, index, color }: ModelDetailProps) {
   const { t } = useTranslation();
-  const { terms, language, money } = useLocale();
+  const { terms, money } = useLocale();
   const stack = useStack();
-  const width = useContentWidth();
+  const { askForProject } = useProjectLinks();
+  const isWide = useIsWide();
+  const drawnAt = model.images.length;
+  const [wantedColor, setWantedColor] = useState(color);
+  const [slide, setSlide] = useState(color ? drawnAt : 0);
+  const door = reconcileDoor(model, index, { colorId: wantedColor });
+  if (!door) return null;
+
+  const { colorId } = door.choice;
+  const colorName = door.options.color?.name ?? '';
+  const colors = offeredOptions(model, 'color', index).flatMap((option) =>
+    option ? { id: option.id, name: option.name, imageUrl: option.swatchUrl, adds: option.priceDelta } : [],
+  );
+  const { unitPrice, parts } = priceDoor(door);
+  const shown = Math.min(slide, drawnAt);
+  // Nothing says which options a maker's photo shows. A sample's first picture is of its defaults.
+  const isPictured = shown === drawnAt || (model.isSample && shown === 0 && colorId === model.colorIds[0]);
+  const priceLabel = isPictured ? t('doors.asPictured') : t('doors.inColor', { color: colorName });
+  const chooseColor = (id: string | null) => {
+    setWantedColor(id ?? undefined);
+    setSlide(drawnAt);
+  };
+  const configure = () => stack.navigate('Configurator', { modelId: model.id, ...(wantedColor && { color: colorId }) });
+
+  const gallery = <ModelGallery model={model} index={index} colorId={colorId} shown={shown} onShow={setSlide} />;
   const footer = (
-    <>
-      <Row accessible style={styles.price}>
-        <Txt kind="small" color="inkSecond">
-          {t('doors.basePrice')}
-        </Txt>
-        <Txt kind="title">{money(model.basePrice)}</Txt>
-      </Row>
-      <ActionButton
-        label={t('doors.configure')}
-        onPress={() => stack.navigate('Configurator', { modelId: model.id })}
-      />
-    </>
+    <Row style={styles.footer}>
+      <View accessible aria-live="polite" testID="model-prices" style={styles.prices}>
+        <Txt kind="title">{`${t('doors.from')} ${money(fromPrice(model, index) ?? unitPrice)}`}</Txt>
+        <Txt kind="caption" color="inkSecond">{`${priceLabel}: ${money(unitPrice)}`}</Txt>
+      </View>
+      <ActionButton label={t('doors.configure')} style={styles.configure} onPress={configure} />
+    </Row>
   );
 
   return (
-    <Page title={model.name} footer={footer}>
-      {model.images.length > 0 ? (
-        <Gallery urls={model.images} aspect={0.92} label={model.name} />
-      ) : (
-        <View accessible role="img" aria-label={model.name} style={styles.drawn}>
-          <ModelPicture model={model} index={index} width={width} height={width} />
-        </View>
-      )}
-      <Row style={styles.wrap}>
-        {model.isPremium && <Tag icon="diamond" label={t('doors.premium')} />}
-        <Tag label={model.collection} />
-        <Tag label={terms.style[model.style]} />
-        {model.glazed && <Tag label={t('doors.glazed')} />}
-      </Row>
+    <Page title={model.name} footer={footer} leftPane={isWide && gallery}>
+      {!isWide && gallery}
+      <ChoiceGroup title={terms.optionKind.color} detail={colorName}>
+        <SwatchRow
+          label={terms.optionKind.color}
+          entries={colors}
+          swatchWidth={74}
+          chosenId={colorId}
+          onChoose={chooseColor}
+        />
+      </ChoiceGroup>
+      <ModelTags model={model} />
       {model.description !== '' && <Txt>{model.description}</Txt>}
-      <Card>
-        <Txt kind="heading" role="heading" aria-level={2}>
-          {t('doors.sizes')}
-        </Txt>
-        <Row style={styles.wrap}>
-          {sizesInOrder(model).map((size, at) => (
-            <Tag key={at} tone="neutral" label={formatSize(size, language)} />
-          ))}
-        </Row>
-        {takesCustomSize(model) ? (
-          <Note
-            tone="accent"
-            icon="resize"
-            text={t('doors.customSizes', {
-              width: CUSTOM_WIDTH,
-              height: CUSTOM_HEIGHT,
-              price: money(customSizeSurcharge(model)),
-            })}
-          />
-        ) : (
-          <ActionButton
-            look="plain"
-            label={t('doors.needCustom')}
-            style={styles.link}
-            onPress={() => stack.navigate('Feedback', { topic: 'custom_project' })}
-          />
-        )}
-      </Card>
-      <Card>
-        <Txt kind="heading" role="heading" aria-level={2}>
-          {t('doors.options')}
-        </Txt>
-        {OPTION_KINDS.map((kind) => {
-          const names = offeredOptions(model, kind, index).flatMap((option) => option?.name ?? []);
-          return (
-            names.length > 0 && (
-              <View key={kind} accessible>
-                <Txt kind="label">{terms.optionKind[kind]}</Txt>
-                <Txt kind="small" color="inkSecond">
-                  {names.join(', ')}
-                </Txt>
-              </View>
-            )
-          );
-        })}
-      </Card>
+      <Section title={t('doors.price')}>
+        <PriceParts parts={parts} />
+        <Divider />
+        <Fact strong label={priceLabel} value={money(unitPrice)} />
+      </Section>
+      <ModelSizes model={model} onAskForOther={() => askForProject(door.choice)} />
+      <ModelOptions model={model} index={index} />
     </Page>
   );
 }

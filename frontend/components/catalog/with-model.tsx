@@ -19,7 +19,7 @@ export function WithModel({ modelId, children }: WithModelProps) {
   const index = useCatalog()?.index;
   const model = index?.models.get(modelId);
   useEffect(() => {
-    if (model) keepMedia([model.reliefUrl, ...model.images]);
+    if (model) keepMedia([model.reliefUrl, model.handleUrl, ...model.images]);
   }, [model]);
 
   if (index && model && fromPrice(model, index) !== null) return children(model, index);
@@ -27,7 +27,7 @@ export function WithModel({ modelId, children }: WithModelProps) {
   const browse = { label: t('doors.browse'), onPress: () => openTab('Doors') };
   return (
     <WithCatalog title={title}>
-      {() => <GonePage title={title} hint={t('doors.goneHint')} action={browse} />}
+      {() => <GonePage key={modelId} title={title} hint={t('doors.goneHint')} action={browse} />}
     </WithCatalog>
   );
 }
