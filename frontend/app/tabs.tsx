@@ -6,6 +6,7 @@ import { ErrorBoundary } from '@/components/shell/error-boundary';
 import { Icon } from '@/components/ui/icon';
 import { FONTS, RADIUS, makeStyles, usePalette } from '@/components/ui/tokens';
 import type { TabRoutes } from '@/config/routes';
+import { useAlertCount, useOrderAlerts } from '@/hooks/use-order-alerts';
 import { useBasketCount } from '@/stores/basket';
 import { screenFor } from './screen-loader';
 import { HomeRoute } from './screens/home';
@@ -26,6 +27,7 @@ const useStyles = makeStyles((colors) => ({
     maxWidth: 200,
   },
   badge: { fontFamily: FONTS.semibold, fontSize: 11, color: colors.onFill, backgroundColor: colors.fill, end: -8 },
+  alert: { color: colors.card, backgroundColor: colors.bad },
 }));
 
 export function Tabs() {
@@ -33,12 +35,14 @@ export function Tabs() {
   const colors = usePalette();
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
-  const count = useBasketCount();
+  const counts: Partial<Record<keyof TabRoutes, number>> = { Basket: useBasketCount(), MyOrders: useAlertCount() };
+  useOrderAlerts();
   return (
     <Tab.Navigator
       screenLayout={({ children }) => <ErrorBoundary>{children}</ErrorBoundary>}
       screenOptions={({ route: { name } }) => {
-        const counted = name === 'Basket' && count > 0;
+        const count = counts[name] ?? 0;
+        const countedLabel = name === 'Basket' ? 'common.basketWithCount' : 'orders.tabWithAlerts';
         return {
           headerShown: false,
           tabBarHideOnKeyboard: true,
@@ -48,9 +52,9 @@ export function Tabs() {
           tabBarLabel: t(`common.tabs.${name}`),
           tabBarLabelPosition: 'below-icon',
           tabBarLabelStyle: styles.label,
-          tabBarAccessibilityLabel: counted ? t('common.basketWithCount', { count }) : t(`common.tabs.${name}`),
-          tabBarBadge: counted ? (count > 99 ? '99+' : count) : undefined,
-          tabBarBadgeStyle: styles.badge,
+          tabBarAccessibilityLabel: count > 0 ? t(countedLabel, { count }) : t(`common.tabs.${name}`),
+          tabBarBadge: count > 99 ? '99+' : count || undefined,
+          tabBarBadgeStyle: [styles.badge, name === 'MyOrders' && styles.alert],
           tabBarIcon: ({ focused }) => (
             <View style={[styles.tile, focused && styles.active]}>
               <Icon

@@ -1,4 +1,4 @@
-import { basketTotal, reviewItem, type BasketLine, type PricedItem, type ReviewedItem } from '@doors/domain';
+import { basketTotal, itemPrice, reviewItem, type BasketLine, type PricedItem, type ReviewedItem } from '@doors/domain';
 import { useBasketLines } from '@/stores/basket';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { useCatalog } from './use-catalog';
@@ -11,7 +11,7 @@ const review = (item: PricedItem, loaded: LoadedCatalog | null): ReviewedItem =>
 
 export const useReviewedItem = (item: PricedItem) => review(item, useCatalog());
 
-/** The basket at today's prices. The total and the count leave out what cannot be ordered. */
+/** The basket at today's prices. The totals leave out what cannot be ordered. */
 export function useReviewedBasket() {
   const loaded = useCatalog();
   const lines = useBasketLines().map((line): ReviewedLine => ({ ...line, ...review(line.item, loaded) }));
@@ -19,7 +19,7 @@ export function useReviewedBasket() {
   return {
     lines,
     total: basketTotal(orderable),
-    count: orderable.reduce((sum, line) => sum + line.quantity, 0),
+    wasTotal: orderable.reduce((sum, line) => sum + (line.wasPrice ?? itemPrice(line.item)) * line.quantity, 0),
     blocked: orderable.length < lines.length,
     repriced: lines.some((line) => line.wasPrice !== null),
   };

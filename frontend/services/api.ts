@@ -1,5 +1,6 @@
 import { API_URL } from '@/config/api';
 import { REPLY_TIMEOUT_MS, type HttpAnswer } from '@doors/domain';
+import { logger } from './logger';
 
 export function parseJson(text: string): unknown {
   try {
@@ -26,7 +27,10 @@ export async function callServer<T>(
   });
   try {
     return await Promise.race([expiry, fetch(API_URL + path, { ...init, signal: controller.signal }).then(read)]);
-  } catch {
+  } catch (cause) {
+    // The query, which a network error may quote, can hold the device id.
+    const [route, query] = path.split('?');
+    logger.warn(`Could not reach ${route}`, query ? undefined : cause);
     return 'unreachable';
   } finally {
     clearTimeout(timer);

@@ -1,10 +1,20 @@
 import { newId } from '@/services/new-id';
-import { clampQuantity, putLine, type BasketLine, type PricedItem } from '@doors/domain';
+import {
+  addLine,
+  mergeLines,
+  putLine,
+  recolorDoors,
+  withQuantity,
+  type BasketChange,
+  type BasketLine,
+  type CatalogIndex,
+  type PricedItem,
+} from '@doors/domain';
 import { changeShopper, useShopper } from './shopper';
 
 export type { BasketLine };
 
-export type BasketOutcome = 'added' | 'capped' | 'full' | 'locked' | 'not_stored';
+export type BasketOutcome = BasketChange['outcome'] | 'locked' | 'not_stored';
 
 export const useBasketLines = (): BasketLine[] => useShopper((shopper) => shopper.basket);
 
@@ -23,48 +33,36 @@ function changeBasket<Outcome>(change: (lines: BasketLine[]) => { lines: BasketL
   });
 }
 
+const updateBasket = (change: (lines: BasketLine[]) => BasketLine[]) =>
+  changeBasket((lines) => ({ lines: change(lines), outcome: 'changed' as const }));
+
 export function addToBasket(item: PricedItem, quantity: number, replacesLineId?: string): Promise<BasketOutcome> {
   const line = { id: replacesLineId ?? newId(), item, quantity };
-  return changeBasket((lines) => putLine(lines, line));
+  return changeBasket((lines) => (replacesLineId ? putLine(lines, line) : addLine(lines, line)));
 }
+
+export const setQuantity = (id: string, quantity: number) => updateBasket((lines) => withQuantity(lines, id, quantity));
 
 /** A step, not a value, so that quick taps all count while earlier ones are still being stored. */
 export const stepQuantity = (id: string, step: number) =>
-  changeBasket((lines) => ({
-    lines: lines.map((line) => (line.id === id ? { ...line, quantity: clampQuantity(line.quantity + step) } : line)),
-    outcome: 'changed' as const,
-  }));
+  updateBasket((lines) => withQuantity(lines, id, (lines.find((line) => line.id === id)?.quantity ?? 0) + step));
 
-export interface RemovedLine {
-  line: BasketLine;
-  at: number;
-}
+export const removeLine = (id: string) => updateBasket((lines) => lines.filter((line) => line.id !== id));
 
-/** Gives what `restoreLine` needs to undo it, or null if the line was already gone. */
-export const removeLine = (id: string) =>
-  changeBasket((lines): { lines: BasketLine[]; outcome: RemovedLine | null } => {
-    const at = lines.findIndex((line) => line.id === id);
-    const line = lines[at];
-    return line ? { lines: lines.filter((other) => other !== line), outcome: { line, at } } : { lines, outcome: null };
-  });
+export const restoreLine = (line: BasketLine, position: number): Promise<BasketOutcome> =>
+  changeBasket((lines) => putLine(lines, line, position));
 
-export const restoreLine = ({ line, at }: RemovedLine): Promise<BasketOutcome> =>
-  changeBasket((lines) => {
-    const put = putLine(lines, line);
-    if (put.lines.length === lines.length) return put;
-    return { ...put, lines: [...lines.slice(0, at), line, ...lines.slice(at)] };
-  });
+export const recolorBasket = (colorId: string, index: CatalogIndex) =>
+  updateBasket((lines) => mergeLines(recolorDoors(lines, colorId, index) ?? lines));
 
 /** Adds all of the lines in one write, or none if they do not fit. */
-export const addAllToBasket = (added: Omit<BasketLine, 'id'>[]): Promise<BasketOutcome> =>
-  changeBasket((before) => {
+export const addAllToBasket = (added: Omit<BasketLine, 'id'>[]) =>
+  changeBasket<'added' | 'full'>((before) => {
     let lines = before;
-    let outcome: BasketOutcome = 'added';
     for (const { item, quantity } of added) {
       const put = putLine(lines, { id: newId(), item, quantity });
       if (put.outcome === 'full') return { lines: before, outcome: 'full' };
-      if (put.outcome === 'capped') outcome = 'capped';
       lines = put.lines;
     }
-    return { lines, outcome };
+    return { lines, outcome: 'added' };
   });

@@ -62,7 +62,7 @@ test('killed mid-send: one order after the relaunch, with the same id', async ()
   mend();
 
   const app = phone.launch();
-  await eventually(() => expect(stages(app)).toEqual(['taken']));
+  await eventually(() => expect(stages(app)).toEqual(['accepted']));
   const [{ id, number }, ...others] = server.orders();
   expect(others).toEqual([]);
   expect(app.currentShopper()).toMatchObject({ basket: [], orders: [{ id, tracked: { number, total: 24_000 } }] });
@@ -81,7 +81,7 @@ test('after 15 s an order fails, and a refresh finds that the server took it', a
 
   mend();
   await app.refreshOrders();
-  expect(stages(app)).toEqual(['taken']);
+  expect(stages(app)).toEqual(['accepted']);
   expect(posts()).toBe(1);
 });
 
@@ -108,7 +108,7 @@ test('a refused order does not block those behind it, and its correction keeps i
   server.catalog.remove('models', 'line');
   server.setMode();
   app.reconnect();
-  await eventually(() => expect(stages(app)).toEqual(['taken', 'refused']));
+  await eventually(() => expect(stages(app)).toEqual(['accepted', 'refused']));
   expect(app.currentShopper().orders[1].faults).toEqual({ 'lines.0': 'model_removed' });
 
   await app.editOrder(id);
@@ -117,8 +117,92 @@ test('a refused order does not block those behind it, and its correction keeps i
   expect([basket.length, draft]).toEqual([1, FORM]);
   await app.removeLine(basket[0].id);
   expect(await order(app, measured(1))).toEqual({ outcome: 'placed', id });
-  expect(stages(app)).toEqual(['taken', 'taken']);
-  expect(server.orders().map((taken) => taken.lines[0].name)).toEqual(['Neva 1', 'Верона Ёлка']);
+  expect(stages(app)).toEqual(['accepted', 'accepted']);
+  expect(server.orders().map((one) => one.lines[0].name)).toEqual(['Neva 1', 'Верона Ёлка']);
+});
+
+/** Two orders for two addresses, both refused after their forms had closed. */
+async function twoRefused() {
+  const app = scene.phone.launch();
+  scene.server.setMode({ offline: true });
+  const home = await order(app);
+  await app.addToBasket(doorItem({ modelId: 'line' }), 1);
+  const office = await app.placeOrder({ ...FORM, address: '2 Office Row' }, app.currentShopper().basket);
+  scene.server.setMode({ refuse: true });
+  app.reconnect();
+  await eventually(() => expect(stages(app)).toEqual(['refused', 'refused']));
+  scene.server.setMode();
+  return { app, home: home.id, office: office.id };
+}
+
+test('two refused orders that are both edited keep their own lines, changes and addresses', async () => {
+  const { app, home, office } = await twoRefused();
+  await app.editOrder(home);
+  await app.setQuantity(app.currentShopper().basket[0].id, 5);
+  for (const id of [office, home]) {
+    await app.editOrder(id);
+    await app.placeOrder(app.currentShopper().draft, app.currentShopper().basket);
+  }
+  expect(scene.server.orders()).toMatchObject([
+    { id: office, address: '2 Office Row', lines: [{ name: 'Line 5', quantity: 1 }] },
+    { id: home, address: '1 Sample Street', lines: [{ name: 'Neva 1', quantity: 5 }] },
+  ]);
+});
+
+test('an edited order whose lines were all removed gets them back, and can be put aside for later', async () => {
+  const { app, home } = await twoRefused();
+  const names = () => app.currentShopper().basket.map((line) => line.item.name);
+  await app.editOrder(home);
+  await app.removeLine(app.currentShopper().basket[0].id);
+  await app.addToBasket(doorItem(measured(1)), 1);
+  await app.editOrder(home);
+  expect(names()).toEqual(['Neva 1', 'Верона Ёлка']);
+
+  await app.stopEditingOrder();
+  expect(names()).toEqual(['Верона Ёлка']);
+  await app.placeOrder(FORM, app.currentShopper().basket);
+  expect(stages(app)).toEqual(['accepted', 'refused', 'refused']);
+});
+
+test('an order waits behind a Wi-Fi login page, and is sent once past it', async () => {
+  const { phone, server } = scene;
+  const working = phone.network;
+  phone.network = async () => responseOf(200, '<html>Sign in</html>');
+  const app = phone.launch();
+  await order(app);
+  expect(stages(app)).toEqual(['sending']);
+  phone.network = working;
+  jest.advanceTimersByTime(2_000);
+  await eventually(() => expect(stages(app)).toEqual(['accepted']));
+  expect(server.orders()).toHaveLength(1);
+});
+
+test('when a price rises on the way, the lines come to the new total and the old one is kept', async () => {
+  const { catalog } = scene.server;
+  catalog.put('models', { ...catalog.get('models', 'neva'), basePrice: 13_000 });
+  const app = scene.phone.launch();
+  await order(app);
+  const repriced = { shownTotal: 24_000, tracked: { total: 26_000 }, lines: [{ item: { unitPrice: 13_000 } }] };
+  await eventually(() => expect(app.currentShopper().orders).toMatchObject([repriced]));
+});
+
+test('one status that cannot be read is logged, and the others are used', async () => {
+  const app = scene.phone.launch();
+  await order(app);
+  await order(app);
+  const [bad, good] = app.currentShopper().orders.map((one) => one.tracked);
+  const orders = [
+    { ...bad, status: 'on_hold' },
+    { ...good, status: 'confirmed' },
+  ];
+  scene.phone.network = async () => responseOf(200, JSON.stringify({ orders }));
+  const warn = jest.spyOn(app.logger, 'warn').mockImplementation();
+  expect(await app.refreshOrders()).toBe(true);
+  expect(app.currentShopper().orders).toMatchObject([
+    { unlisted: false, tracked: { status: 'submitted' } },
+    { tracked: { status: 'confirmed' } },
+  ]);
+  expect(warn).toHaveBeenCalledWith(expect.stringContaining('order status'), '{"status":"invalid"}');
 });
 
 test('a 409 takes the status from the server, and never offers an edit', async () => {
@@ -158,7 +242,7 @@ test.each([
   await app.refreshOrders();
   expect(server.orders()).toHaveLength(1);
   const tracked = { number: server.orders()[0].number };
-  expect(app.currentShopper().orders).toMatchObject([{ stage: 'taken', conflicted, tracked }]);
+  expect(app.currentShopper().orders).toMatchObject([{ stage: 'accepted', conflicted, tracked }]);
 });
 
 test('the server returns with no connectivity event, and the timer finds it', async () => {
@@ -168,7 +252,7 @@ test('the server returns with no connectivity event, and the timer finds it', as
   expect(app.currentShopper()).toMatchObject({ basket: [], orders: [{ stage: 'sending' }] });
   scene.server.setMode();
   jest.advanceTimersByTime(2_000);
-  await eventually(() => expect(stages(app)).toEqual(['taken']));
+  await eventually(() => expect(stages(app)).toEqual(['accepted']));
 });
 
 test('the timer honours Retry-After, and coming to the foreground tries at once', async () => {
@@ -192,11 +276,11 @@ test('an order that the server no longer lists stays, is marked, and is not sent
   await app.refreshOrders();
   app = phone.launch();
   await settle();
-  expect(app.currentShopper().orders).toMatchObject([{ stage: 'taken', unlisted: true, lines: [{ quantity: 2 }] }]);
+  expect(app.currentShopper().orders).toMatchObject([{ stage: 'accepted', unlisted: true, lines: [{ quantity: 2 }] }]);
   expect(posts()).toBe(1);
 });
 
-test('an order taken while a refresh is under way is not marked as missing', async () => {
+test('an order accepted while a refresh is under way is not marked as missing', async () => {
   const { phone } = scene;
   const app = phone.launch();
   await order(app);
@@ -207,7 +291,7 @@ test('an order taken while a refresh is under way is not marked as missing', asy
     return reply;
   };
   await app.refreshOrders();
-  expect(app.currentShopper().orders.map((taken) => taken.unlisted)).toEqual([false, false]);
+  expect(app.currentShopper().orders.map((one) => one.unlisted)).toEqual([false, false]);
 });
 
 test('feedback waits through a lost reply and a restart, and arrives once', async () => {

@@ -1,13 +1,20 @@
 import { newId } from '@/services/new-id';
-import type {
-  BasketLine,
-  FeedbackForm,
-  FeedbackRequest,
-  FieldErrors,
-  OrderForm,
-  ProjectAttachment,
+import {
+  dropRefusedOrder,
+  markRevisionSeen,
+  orderById,
+  putCorrectionAside,
+  queueOrder,
+  reopenOrder,
+  requeueOrder,
+  type BasketLine,
+  type FeedbackForm,
+  type FeedbackRequest,
+  type FieldErrors,
+  type Language,
+  type OrderForm,
+  type ProjectAttachment,
 } from '@doors/domain';
-import { dropRefusedOrder, orderById, queueOrder, reopenOrder, requeueOrder } from './order-book';
 import { send } from './send-queue';
 import { changeShopper, currentShopper, updateShopper, useShopper } from './shopper';
 
@@ -26,9 +33,19 @@ export type CheckoutResult = { outcome: 'placed'; id: string } | { outcome: 'bas
 /** Brings a refused order back into the basket and the form. */
 export const editOrder = (id: string) => changeShopper((shopper) => reopenOrder(shopper, id));
 
+export const stopEditingOrder = () => updateShopper(putCorrectionAside);
+
+export const noteRevisionSeen = (id: string, at: string) =>
+  updateShopper((shopper) => markRevisionSeen(shopper, id, at));
+
 /** Stores the basket as an order, then sends it. `lines` is the basket as the shopper saw it. */
-export async function placeOrder(form: OrderForm, lines: BasketLine[]): Promise<CheckoutResult> {
-  const checkout = { form, lines, createdAt: new Date().toISOString(), freshOrderId: newId(), freshDeviceId: newId() };
+export async function placeOrder(
+  form: OrderForm,
+  lines: BasketLine[],
+  about: { storeName?: string; language?: Language } = {},
+): Promise<CheckoutResult> {
+  const createdAt = new Date().toISOString();
+  const checkout = { ...about, form, lines, createdAt, freshOrderId: newId(), freshDeviceId: newId() };
   const id = await changeShopper((shopper) => queueOrder(shopper, checkout));
   if (id === null) return { outcome: 'basket_changed' };
   if (id === 'not_stored') return { outcome: id };

@@ -1,12 +1,19 @@
 import { postJson } from '@/services/api';
-import { orderReceiptSchema, readAnswer, type OrderReceipt, type SendResult } from '@doors/domain';
-import { settleOrder } from './order-book';
+import {
+  orderReceiptSchema,
+  readAnswer,
+  settleOrder,
+  type OrderReceipt,
+  type PlacedOrder,
+  type SendResult,
+} from '@doors/domain';
+import { matchServerPrices } from './prices';
 import { updateShopper } from './shopper';
-import type { PlacedOrder } from './shopper-schema';
 
 /** Sends an order once, and records what came of it. */
 export async function postOrder(order: PlacedOrder): Promise<SendResult<OrderReceipt>> {
   const result = readAnswer(await postJson('/orders', order.body), order.id, orderReceiptSchema);
   await updateShopper((shopper) => settleOrder(shopper, order, result));
+  if (result.kind === 'accepted') void matchServerPrices();
   return result;
 }

@@ -129,7 +129,7 @@ function world() {
 }
 
 test('after any 1,000 runs of bad luck, each order is on the server once, or visibly failed with its lines', async () => {
-  const seen = { taken: 0, unanswered: 0, refused: 0 };
+  const seen = { accepted: 0, unanswered: 0, refused: 0 };
   const property = fc.asyncProperty(fc.array(anyStep, { minLength: 4, maxLength: 24, size: 'max' }), async (steps) => {
     server.catalog.put('models', verona);
     const { run, calmDown, onServer, added, shopper, end } = world();
@@ -144,7 +144,7 @@ test('after any 1,000 runs of bad luck, each order is on the server once, or vis
     for (const order of shopper().orders) {
       expect(Object.keys(seen)).toContain(order.stage);
       seen[order.stage] += 1;
-      if (order.stage !== 'taken') continue;
+      if (order.stage !== 'accepted') continue;
       const copies = onServer().filter(({ id }) => id === order.id);
       expect(copies.map((copy) => [copy.number, copy.lines.map(widthOf)])).toEqual([
         [order.tracked.number, order.lines.map(widthOf)],
@@ -153,14 +153,16 @@ test('after any 1,000 runs of bad luck, each order is on the server once, or vis
 
     // A shopper who then follows every prompt gets each door exactly once.
     server.catalog.put('models', verona);
-    for (const at of shopper().orders.keys()) {
+    for (const { id } of shopper().orders) {
+      const at = shopper().orders.findIndex((order) => order.id === id);
       await run('retry', at);
       await run('edit', at);
+      if (shopper().correcting === id) await run('submit').then(calmDown);
     }
     await run('submit');
     await calmDown();
     expect(sorted(onServer().flatMap((order) => order.lines.map(widthOf)))).toEqual(sorted(added));
-    expect(shopper()).toMatchObject({ basket: [], lockedTo: null, correcting: [] });
+    expect(shopper()).toMatchObject({ basket: [], lockedTo: null, correcting: null });
     expect(sorted(shopper().orders.map((order) => order.tracked?.number))).toEqual(
       sorted(onServer().map((order) => order.number)),
     );

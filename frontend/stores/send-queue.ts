@@ -1,8 +1,15 @@
 import { postJson } from '@/services/api';
-import { feedbackReceiptSchema, readAnswer, REPLY_TIMEOUT_MS, retryDelayMs, type SendResult } from '@doors/domain';
+import {
+  feedbackReceiptSchema,
+  readAnswer,
+  REPLY_TIMEOUT_MS,
+  retryDelayMs,
+  type PlacedOrder,
+  type SendResult,
+} from '@doors/domain';
 import { postOrder } from './post-order';
 import { currentShopper, updateShopper } from './shopper';
-import type { PlacedOrder, QueuedMessage } from './shopper-schema';
+import type { QueuedMessage } from './shopper-schema';
 import { refreshOrders } from './tracking';
 
 type Attempt = SendResult<unknown>;
@@ -19,7 +26,7 @@ function waitingEntries(): (PlacedOrder | QueuedMessage)[] {
 
 const waitingEntry = (id: string) => waitingEntries().find((entry) => entry.id === id);
 
-/** A message has no Retry button, so it stays queued until the server has clearly taken or refused it. */
+/** A message has no Retry button, so it stays queued until the server has clearly accepted or refused it. */
 async function postMessage({ id, body }: QueuedMessage): Promise<Attempt> {
   const result = readAnswer(await postJson('/feedback', body), id, feedbackReceiptSchema);
   if (result.kind === 'retry' || result.kind === 'unanswered') return result;

@@ -24,16 +24,45 @@ test('what the first release stored opens whole, and its queue is sent', async (
   phone.storage.rows.set(ROW, RELEASE_1);
   server.setMode({ offline: true });
   const app = await reopened();
-  const { version: _, ...stored } = JSON.parse(RELEASE_1);
+  const stored = JSON.parse(RELEASE_1.replace('"taken"', '"accepted"'));
   expect(health(app)).toBe('sound');
-  expect(app.currentShopper()).toMatchObject(stored);
+  expect(app.currentShopper()).toMatchObject({ ...stored, version: 2, correcting: stored.correcting[0] });
 
+  const bodies = new Set();
+  const working = phone.network;
+  phone.network = (route, init) => (route === '/orders' && bodies.add(init.body), working(route, init));
   server.setMode();
   await eventually(() => {
     app.reconnect();
     expect([server.orders().length, server.feedback().length]).toEqual([1, 1]);
   });
-  expect(server.orders()[0].id).toBe(stored.orders.find((order) => order.stage === 'sending').id);
+  const queued = stored.orders.find((order) => order.stage === 'sending');
+  await eventually(() => expect(app.currentShopper().orders[1]).toMatchObject({ id: queued.id, stage: 'accepted' }));
+  expect((await reopened()).currentShopper().orders).toEqual(app.currentShopper().orders);
+  expect([server.orders().map(({ id }) => id), [...bodies]]).toEqual([[queued.id], [queued.body]]);
+});
+
+test('two orders that the first release was correcting in one basket are parted, and its bad phone still shows', async () => {
+  const stored = JSON.parse(RELEASE_1);
+  const [last, earlier] = stored.orders;
+  Object.assign(earlier, { stage: 'refused', form: { ...earlier.form, phone: '+78916123456' } });
+  stored.basket.push(...earlier.lines);
+  stored.correcting.unshift(earlier.id);
+  scene.phone.storage.rows.set(ROW, JSON.stringify(stored));
+  const shopper = (await reopened()).currentShopper();
+  expect(shopper).toMatchObject({ correcting: last.id, basket: stored.basket.slice(0, 2), damaged: [] });
+  expect(shopper.orders[1]).toMatchObject(earlier);
+});
+
+test('a damaged picture field costs only that layer, and its order is still sent', async () => {
+  const stored = JSON.parse(RELEASE_1);
+  const { look } = stored.orders[1].lines[0].item.door;
+  look.panes = 'x';
+  scene.phone.storage.rows.set(ROW, JSON.stringify(stored));
+  const { orders, damaged } = (await reopened()).currentShopper();
+  expect([orders.length, damaged]).toEqual([4, ['pictures']]);
+  expect(orders[1].lines[0].item.door.look).toMatchObject({ ...look, panes: [] });
+  await eventually(() => expect(scene.server.orders()).toMatchObject([{ id: orders[1].id }]));
 });
 
 test('a tap before the stored state has loaded wipes nothing', async () => {
@@ -106,11 +135,12 @@ test.each([RELEASE_1.slice(0, 900), 'null', '[]'])(
     scene.phone.storage.failWrites = false;
     expect(await app.addToBasket(doorItem(), 1)).toBe('added');
     expect(setAside()).toEqual([text]);
+    expect((await reopened()).currentShopper().damaged).toEqual(['everything']);
   },
 );
 
 test('what a newer app stored is left as it is', async () => {
-  const newer = JSON.stringify({ version: 2, wishlist: ['neva'] });
+  const newer = JSON.stringify({ version: 3, wishlist: ['neva'] });
   scene.phone.storage.rows.set(ROW, newer);
   const app = await reopened();
   expect([health(app), await app.addToBasket(doorItem(), 1)]).toEqual(['newer', 'not_stored']);

@@ -1,3 +1,4 @@
+import { logger } from '@/services/logger';
 import { readStateText, setStateTextAside, swapStateText } from '@/services/storage/state-text';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { create } from 'zustand';
@@ -40,6 +41,7 @@ async function read(): Promise<void> {
   const { shopper, health } = readShopper(text);
   let stored = text;
   if (health === 'damaged' && text !== null) {
+    logger.error(`Stored state is damaged: ${shopper.damaged.join(', ')}`);
     await setStateTextAside(text);
     stored = JSON.stringify(shopper);
     if (!(await swapStateText(text, stored))) return read();
@@ -49,7 +51,8 @@ async function read(): Promise<void> {
 }
 
 export const loadShopper = (): Promise<void> =>
-  inTurn(read).catch(() => {
+  inTurn(read).catch((cause) => {
+    logger.error('Could not read the stored state', cause);
     if (useShopperStore.getState().text === undefined) useShopperStore.setState({ health: 'unreadable' });
   });
 
@@ -74,7 +77,10 @@ export function changeShopper<Result>(change: (shopper: Shopper) => [Shopper, Re
       }
       await read();
     }
-  }).catch(() => 'not_stored' as const);
+  }).catch((cause) => {
+    logger.error('Could not store a change', cause);
+    return 'not_stored' as const;
+  });
 }
 
 /** `changeShopper` for a change with nothing to report but whether it was stored. */

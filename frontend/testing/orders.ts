@@ -8,6 +8,8 @@ export const FORM: OrderForm = {
   fulfilment: 'delivery',
   address: '1 Sample Street',
   comment: 'Ring twice',
+  storeId: null,
+  cityName: null,
 };
 
 /** A made-to-measure door. Each `n` up to 700 gives another. */

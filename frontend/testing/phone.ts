@@ -81,7 +81,12 @@ export function createPhone(serverUrl: string) {
         multiSet: whileAlive((pairs) => storage.multiSet(pairs)),
       }));
       const stores = ['basket', 'catalog', 'designs', 'outbox', 'preferences', 'shopper', 'start', 'tracking'];
-      const app = Object.assign({}, require('@/services/media'), ...stores.map((name) => require(`../stores/${name}`)));
+      const app = Object.assign(
+        {},
+        require('@/services/media'),
+        require('@/services/logger'),
+        ...stores.map((name) => require(`../stores/${name}`)),
+      );
 
       const stop = app.startStores();
       kill = () => {

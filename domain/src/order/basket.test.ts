@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { plainDoor, smallCatalog, smallIndex } from '../../testing/shop';
+import { fittedCatalog, plainDoor, smallCatalog, smallIndex } from '../../testing/shop';
 import { indexCatalog } from '../catalog/catalog';
-import { basketTotal, orderLineOf, putLine, reviewItem, sameItem } from './basket';
+import { addLine, basketTotal, orderLineOf, putLine, reviewItem, sameItem } from './basket';
 import { priceLines, quoteItem } from './lines';
 
 const door = (more = {}) =>
@@ -11,11 +11,11 @@ const premium = { modelId: 'verona', glassId: 'satin' };
 const line = (id, item, quantity = 1) => ({ id, item, quantity });
 
 test('the same door merges, and says when it reaches 50', () => {
-  expect(putLine([line('a', door(), 2)], line('b', door(), 48))).toEqual({
+  expect(addLine([line('a', door(), 2)], line('b', door(), 48))).toEqual({
     lines: [line('a', door(), 50)],
     outcome: 'added',
   });
-  expect(putLine([line('a', door(), 3)], line('b', door(), 48))).toEqual({
+  expect(addLine([line('a', door(), 3)], line('b', door(), 48))).toEqual({
     lines: [line('a', door(), 50)],
     outcome: 'capped',
   });
@@ -35,6 +35,38 @@ test('an edited line keeps its place, or joins the line that it now equals', () 
   const walnut = line('a', door({ colorId: 'walnut' }), 1);
   expect(putLine(lines, walnut).lines).toEqual([walnut, lines[1]]);
   expect(putLine(lines, line('a', lines[1].item, 2)).lines).toEqual([line('b', lines[1].item, 5)]);
+});
+
+test('a line of 30 edited into its twin of 30 loses nothing', () => {
+  const oak = line('b', door({ colorId: 'oak' }), 30);
+  const edited = line('a', oak.item, 30);
+  expect(putLine([line('a', door(), 30), oak], edited)).toEqual({ lines: [edited, oak], outcome: 'kept_apart' });
+});
+
+test('no edit changes the number of pieces, or takes a line past 50', () => {
+  const anyItem = fc.constantFrom(door(), door({ colorId: 'oak' }), lever);
+  const anyLines = fc.array(fc.tuple(anyItem, fc.integer({ min: 1, max: 50 })), { minLength: 1 });
+  const pieces = (lines) => lines.reduce((sum, { quantity }) => sum + quantity, 0);
+  fc.assert(
+    fc.property(anyLines, fc.nat(), anyItem, (pairs, at, item) => {
+      const before = pairs.map(([held, count], n) => line(`l${n}`, held, count));
+      const after = putLine(before, { ...before[at % before.length], item }).lines;
+      expect([pieces(after), after.every(({ quantity }) => quantity <= 50)]).toEqual([pieces(before), true]);
+    }),
+    { seed: 1 },
+  );
+});
+
+test("a fitting's new price shows as a change, also after more is added or the quantity is edited", () => {
+  const catalog = fittedCatalog();
+  const wanted = { type: 'door', designSnapshot: plainDoor({ fittingIds: ['hinge'] }), productId: null };
+  const lines = [line('a', quoteItem(wanted, indexCatalog(catalog)).item)];
+  catalog.products.find(({ id }) => id === 'hinge').price = 900;
+  const index = indexCatalog(catalog);
+  const { item } = quoteItem(wanted, index);
+  for (const changed of [addLine(lines, line('b', item, 2)), putLine(lines, line('a', item, 3))]) {
+    expect(changed.lines.map((held) => [held.quantity, reviewItem(held.item, index).wasPrice])).toEqual([[3, 13_400]]);
+  }
 });
 
 test('a basket of 100 lines takes no new line, but still merges', () => {
@@ -59,7 +91,7 @@ test('whatever is added, each item has one line, and the server reaches the same
   const items = [door(), door({ modelId: 'line' }), door({ ...premium, isCustomSize: true }), lever];
   fc.assert(
     fc.property(fc.array(fc.tuple(fc.constantFrom(...items), fc.integer({ min: 1, max: 50 }))), (additions) => {
-      const lines = additions.reduce((held, [item, count], at) => putLine(held, line(`l${at}`, item, count)).lines, []);
+      const lines = additions.reduce((held, [item, count], at) => addLine(held, line(`l${at}`, item, count)).lines, []);
       for (const item of items) {
         const wanted = additions.reduce((sum, [added, count]) => sum + (added === item ? count : 0), 0);
         const quantities = lines.filter((held) => sameItem(held.item, item)).map((held) => held.quantity);

@@ -1,6 +1,6 @@
 import { timestamp, uuid } from '../fields';
 import { revisionSchema } from '../revision/revision';
-import { z } from '../validation';
+import { checkWith, z, type FieldErrors } from '../validation';
 import { SERVER_STATUSES } from './status';
 
 export type { OrderForm, OrderFormInput, OrderRequest } from './order-request';
@@ -35,3 +35,13 @@ export const trackedOrderSchema = orderReceiptSchema.extend({
 export type TrackedOrder = z.infer<typeof trackedOrderSchema>;
 
 export const trackingReplySchema = z.object({ orders: z.array(trackedOrderSchema) });
+
+/** The orders that can be read in a reply, and the faults of each one that cannot. Throws if it is not the API's. */
+export function readTracking(reply: unknown): { listed: TrackedOrder[]; faults: FieldErrors[] } {
+  const { orders } = z.object({ orders: z.array(z.unknown()) }).parse(reply);
+  const checked = orders.map((order) => checkWith(trackedOrderSchema, order));
+  return {
+    listed: checked.flatMap((order) => (order.ok ? [order.value] : [])),
+    faults: checked.flatMap((order) => (order.ok ? [] : [order.fields])),
+  };
+}

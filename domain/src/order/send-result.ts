@@ -5,7 +5,9 @@ export const REPLY_TIMEOUT_MS = 15_000;
 const FIRST_RETRY_MS = 2_000;
 const SLOWEST_RETRY_MS = 60_000;
 const LONGEST_RETRY_AFTER_MS = 3_600_000;
-const TRY_LATER_STATUSES = [429, 502, 503, 504];
+/** 511 is a Wi-Fi login page that says what it is. */
+const TRY_LATER_STATUSES = [429, 502, 503, 504, 511];
+const RETRY = { kind: 'retry', notBeforeMs: 0 } as const;
 
 /** What came of one request. `body` is undefined if it was not JSON. */
 export type HttpAnswer = 'unreachable' | 'timeout' | { status: number; body: unknown; retryAfter: string | null };
@@ -33,17 +35,18 @@ export function readAnswer<Receipt extends { id: string }>(
   receiptSchema: z.ZodType<Receipt>,
   now = Date.now(),
 ): SendResult<Receipt> {
-  if (answer === 'unreachable') return { kind: 'retry', notBeforeMs: 0 };
+  if (answer === 'unreachable') return RETRY;
   if (answer === 'timeout') return { kind: 'unanswered' };
   const { status, body, retryAfter } = answer;
   if (TRY_LATER_STATUSES.includes(status)) return { kind: 'retry', notBeforeMs: retryAfterMs(retryAfter, now) };
+  if (status >= 500) return { kind: 'unanswered' };
 
   if (status === 200 || status === 201) {
     const receipt = receiptSchema.safeParse(body).data;
-    return receipt?.id === id ? { kind: 'accepted', receipt } : { kind: 'unanswered' };
+    return receipt?.id === id ? { kind: 'accepted', receipt } : RETRY;
   }
   const refusal = errorReplySchema.safeParse(body).data;
-  if (!refusal || status < 400 || status >= 500) return { kind: 'unanswered' };
+  if (!refusal || status < 400) return RETRY;
   if (status === 409) return { kind: 'conflict' };
   const fields = Object.entries(refusal.fields).map(([path, code]) => [path, asFieldCode(code)] as const);
   return { kind: 'refused', fields: Object.fromEntries(fields) };

@@ -1,79 +1,106 @@
-import { doorParams, lineTotal } from '@doors/domain';
+import { basketTotal, doorParams, roomOrName } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ActionButton, RoundButton } from '@/components/ui/buttons';
 import { Card } from '@/components/ui/card';
 import { useCardStyles } from '@/components/ui/card-styles';
-import { ItemRow, ItemStanding } from '@/components/ui/item-row';
+import { ItemDetails, ItemPicture, ItemStanding } from '@/components/ui/item-row';
+import { LineAmounts } from '@/components/ui/line-amounts';
+import { Press } from '@/components/ui/press';
 import { Row } from '@/components/ui/row';
 import { QuantityStepper } from '@/components/ui/stepper';
+import { SPACE, TARGET } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
 import { useRefusalToast } from '@/hooks/use-refusal-toast';
 import { useReviewedItem } from '@/hooks/use-reviewed';
 import { useStack } from '@/hooks/use-routing';
-import { removeLine, restoreLine, stepQuantity, type BasketLine } from '@/stores/basket';
-import { toast } from '@/stores/toast';
+import { setQuantity, stepQuantity, type BasketLine } from '@/stores/basket';
 
-export function BasketCard({ line, locked }: { line: BasketLine; locked: boolean }) {
-  const styles = useCardStyles();
+const styles = StyleSheet.create({
+  card: { gap: SPACE.s },
+  top: { alignItems: 'flex-start', gap: SPACE.m },
+  column: { flex: 1 },
+  text: { minHeight: TARGET, gap: SPACE.xs },
+  title: { marginRight: SPACE.xxl },
+  link: { alignSelf: 'flex-start', marginBottom: -SPACE.s },
+  bin: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },
+});
+
+interface BasketCardProps {
+  line: BasketLine;
+  locked: boolean;
+  onRemove: () => void;
+}
+
+export function BasketCard({ line, locked, onRemove }: BasketCardProps) {
+  const cardStyles = useCardStyles();
   const stack = useStack();
   const { t } = useTranslation();
   const { money } = useLocale();
   const wentThrough = useRefusalToast();
   const reviewed = useReviewedItem(line.item);
-  const { item, fault } = reviewed;
-  const gone = fault === 'model_removed' || fault === 'product_removed';
+  const { item, fault, wasPrice } = reviewed;
+  const { door, product } = item;
+  const title = roomOrName(item);
+  const editable = !locked && fault !== 'model_removed' && fault !== 'product_removed';
+  const Opener = editable ? Press : View;
 
-  const edit = () => {
-    if (item.door) stack.navigate('Configurator', { ...doorParams(item.door.choice), lineId: line.id });
-    else if (item.product) stack.navigate('ProductDetail', { productId: item.product.id });
-  };
-  const remove = async () => {
-    const removed = await removeLine(line.id);
-    if (!wentThrough(removed) || !removed || typeof removed === 'string') return;
-    const undo = { label: t('basket.undo'), onPress: () => void restoreLine(removed).then(wentThrough) };
-    toast({ text: t('basket.removed', { name: item.name }), action: undo });
-  };
-  const removal = {
-    label: t('basket.removeNamed', { name: item.name }),
-    disabled: locked,
-    onPress: () => void remove(),
+  const edit = (more?: { focus: 'direction' }) => {
+    if (door) stack.navigate('Configurator', { ...doorParams(door.choice), lineId: line.id, ...more });
+    else if (product) stack.navigate('ProductDetail', { productId: product.id, lineId: line.id });
   };
 
   return (
     <Card testID="basket-line" style={styles.card}>
-      <ItemRow
-        item={item}
-        faded={Boolean(fault)}
-        open={gone || locked ? undefined : { hint: t('basket.editHint'), onPress: edit }}
-      >
-        <ItemStanding reviewed={reviewed} each />
-      </ItemRow>
+      <Row style={styles.top}>
+        <Opener aria-hidden tabIndex={-1} onPress={edit}>
+          <ItemPicture item={item} faded={Boolean(fault)} />
+        </Opener>
+        <View style={styles.column}>
+          <Opener accessibilityHint={t('basket.editHint')} style={styles.text} onPress={edit}>
+            <Txt kind="heading" numberOfLines={3} style={styles.title}>
+              {title}
+            </Txt>
+            <ItemDetails item={item} shown={[title]} />
+            {(fault !== null || wasPrice !== null || line.quantity > 1) && <ItemStanding reviewed={reviewed} each />}
+          </Opener>
+          {editable && !fault && door && !(door.choice.hinges && door.choice.swing) && (
+            <ActionButton
+              look="plain"
+              label={t('basket.addDirection')}
+              style={styles.link}
+              onPress={() => edit({ focus: 'direction' })}
+            />
+          )}
+        </View>
+      </Row>
       {fault ? (
-        <Row style={styles.controls}>
-          {!gone && <ActionButton compact look="soft" label={t('basket.mend')} style={styles.grow} onPress={edit} />}
-          <ActionButton
-            compact
-            look="danger"
-            {...removal}
-            label={t('basket.remove')}
-            aria-label={removal.label}
-            style={styles.grow}
-          />
-        </Row>
+        editable && <ActionButton compact look="soft" label={t('basket.mend')} onPress={edit} />
       ) : (
-        <Row style={styles.controls}>
-          <QuantityStepper
-            value={line.quantity}
-            disabled={locked}
-            onChange={(quantity) => void stepQuantity(line.id, quantity - line.quantity).then(wentThrough)}
-          />
-          <RoundButton icon="trash-outline" color="inkSecond" {...removal} style={styles.tool} />
-          <Txt kind="heading" color="link" testID="line-total" style={styles.amount}>
-            {money(lineTotal({ ...item, quantity: line.quantity }))}
-          </Txt>
-        </Row>
+        <>
+          <LineAmounts line={{ ...line, item }} />
+          <Row style={cardStyles.controls}>
+            <QuantityStepper
+              value={line.quantity}
+              disabled={locked}
+              onChange={(quantity) => void setQuantity(line.id, quantity).then(wentThrough)}
+              onStep={(step) => void stepQuantity(line.id, step).then(wentThrough)}
+            />
+            <Txt kind="heading" color="link" testID="line-total" style={cardStyles.amount}>
+              {money(basketTotal([{ ...line, item }]))}
+            </Txt>
+          </Row>
+        </>
       )}
+      <RoundButton
+        icon="trash-outline"
+        color={fault ? 'bad' : 'inkFaint'}
+        label={t('basket.removeNamed', { name: title })}
+        disabled={locked}
+        style={styles.bin}
+        onPress={onRemove}
+      />
     </Card>
   );
 }

@@ -1,9 +1,19 @@
+import { formatPhone, normalisePhone } from '@doors/domain';
+import { isCallable } from '@doors/domain/src/forms';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/ui/form-field';
 import type { OrderControl } from './use-order-form';
 
+/** The number as it was understood, if it was typed some other way. */
+function understood(typed: string): string | null {
+  const phone = formatPhone(normalisePhone(typed) ?? typed);
+  return phone !== typed && isCallable(typed) ? phone : null;
+}
+
 export function ContactFields({ control, focus }: { control: OrderControl; focus: (name: 'phone' | 'email') => void }) {
   const { t } = useTranslation();
+  const phone = useWatch({ control, name: 'phone', compute: understood });
   return (
     <>
       <FormField
@@ -23,6 +33,7 @@ export function ContactFields({ control, focus }: { control: OrderControl; focus
         name="phone"
         label={t('checkout.phone')}
         placeholder="+7"
+        hint={phone ? t('checkout.willCall', { phone }) : undefined}
         inputMode="tel"
         autoComplete="tel"
         textContentType="telephoneNumber"

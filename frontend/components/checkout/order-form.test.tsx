@@ -1,8 +1,10 @@
+import { smallCatalog } from '@doors/domain/testing/shop';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import { CheckoutRoute } from '@/app/screens/checkout';
 import { Select } from '@/components/ui/select';
 import { addToBasket } from '@/stores/basket';
+import { showCatalog, useCatalogStore } from '@/stores/catalog';
 import { currentShopper } from '@/stores/shopper';
 import { answerOrders, receiptFor } from '@/testing/answer-orders';
 import { responseOf } from '@/testing/http-fetch';
@@ -26,6 +28,8 @@ async function filledForm() {
 
 beforeEach(async () => {
   resetState();
+  // The catalog is out of reach here, so the form does not wait for fresh prices.
+  useCatalogStore.setState({ offline: true });
   await addToBasket(doorItem({ colorId: 'oak' }), 2);
 });
 
@@ -61,7 +65,9 @@ test('a double tap sends one clean order, with the basket kept until the answer'
   expect(currentShopper().basket).toHaveLength(1);
 
   await act(async () => answer());
-  expect(sent).toMatchObject([{ customerName: 'Анна', phone: '+79000000001', email: null, total: 27_000 }]);
+  expect(sent).toMatchObject([
+    { customerName: 'Анна', phone: '+79000000001', email: null, language: 'en', total: 27_000 },
+  ]);
   await waitFor(() => expect(currentRoute()).toMatchObject({ name: 'OrderPlaced', params: { orderId: sent[0].id } }));
   expect(currentShopper().basket).toEqual([]);
 });
@@ -78,6 +84,43 @@ test('another city clears and disables delivery, and the address is not sent', a
   await press('radio', /^Pickup/);
   await submit();
   expect(sent).toMatchObject([{ city: 'other', fulfilment: 'pickup', address: null }]);
+});
+
+test('a pickup names its store, nearest city first, and another city its town', async () => {
+  const store = (id, city) => ({ id, name: `Store ${id}`, city, address: '3 Sample Quay', hours: 'Daily' });
+  showCatalog({ ...smallCatalog(), stores: [store('m', 'Москва'), store('p', 'Санкт-Петербург')] });
+  const sent = answerOrders();
+  await filledForm();
+  expect(screen.getByText('We will call +7 900 000-00-01')).toBeOnTheScreen();
+  await press('radio', /^Pickup/);
+  const [city, stores] = screen.UNSAFE_getAllByType(Select);
+  expect(stores.props.choices.map(({ value }) => value)).toEqual(['', 'p', 'm']);
+  await act(async () => stores.props.onChange('p'));
+  await act(async () => city.props.onChange('other'));
+  await type('Town (optional)', ' Выборг ');
+  await submit();
+  expect(sent).toMatchObject([{ storeId: 'p', cityName: 'Выборг', address: null }]);
+  expect(currentShopper()).toMatchObject({
+    orders: [{ storeName: 'Store p, 3 Sample Quay' }],
+    draft: { customerName: 'Анна', phone: '+79000000001' },
+  });
+});
+
+test("the server's error leaves a field as soon as it is corrected, and does not come back", async () => {
+  const phoneError = () => screen.queryByText(/^Enter a Russian phone number/);
+  const reopen = async () => {
+    await act(async () => screen.unmount());
+    await renderScreen('Checkout', CheckoutRoute);
+  };
+  answerOrders(() => responseOf(422, '{"error":"invalid","fields":{"phone":"phone_invalid"}}'));
+  await filledForm();
+  await submit();
+  await reopen();
+  expect(phoneError()).toBeOnTheScreen();
+  await type('Phone', '9000000002');
+  expect(phoneError()).toBeNull();
+  await reopen();
+  expect(phoneError()).toBeNull();
 });
 
 test('the form scrolls to the ways of receiving when none is chosen', async () => {

@@ -1,28 +1,27 @@
-import { useRef, useState } from 'react';
+import { correctedOrder } from '@doors/domain';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ScrollView } from 'react-native';
-import { OrderedLine } from '@/components/orders/ordered-line';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRefusalReasons } from '@/components/orders/use-refusal-reasons';
 import { PrivacyLine } from '@/components/shell/privacy-line';
 import { ActionButton } from '@/components/ui/buttons';
 import { EmptyBasket } from '@/components/ui/empty-basket';
 import { FormField } from '@/components/ui/form-field';
+import { useIsWide } from '@/components/ui/layout';
 import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
 import { Section } from '@/components/ui/section';
 import { SPACE } from '@/components/ui/tokens';
-import { TotalRow } from '@/components/ui/total-row';
+import { TotalBar } from '@/components/ui/total-bar';
 import { Txt } from '@/components/ui/txt';
-import { useReviewedBasket } from '@/hooks/use-reviewed';
 import { useOpenTab } from '@/hooks/use-routing';
-import { correctedOrder } from '@/stores/order-book';
 import { useShopper } from '@/stores/shopper';
 import { ContactFields } from './contact-fields';
 import { FulfilmentChoice } from './fulfilment-choice';
-import { FORM_FIELDS, useOrderForm } from './use-order-form';
+import { OrderSummary } from './order-summary';
+import { useCheckout } from './use-checkout';
+import { FORM_FIELDS } from './use-order-form';
 
-/** The rest are a tap away, in the basket. */
-const LINES_SHOWN = 5;
 const REASONS_SHOWN = 2;
 
 const styles = StyleSheet.create({
@@ -33,11 +32,9 @@ const styles = StyleSheet.create({
 export function OrderFormPage() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const { form, submit, sending, trouble } = useOrderForm();
-  const current = useReviewedBasket();
-  // The basket empties a moment before the confirmation opens; the form keeps showing what it sent.
-  const [submitted, setSubmitted] = useState(current);
-  const { lines, count, total, blocked, repriced } = sending ? submitted : current;
+  const isWide = useIsWide();
+  const { form, basket, sending, trouble, submit } = useCheckout();
+  const { lines, total, wasTotal, blocked, repriced } = basket;
   const sentElsewhere = useShopper((shopper) => shopper.lockedTo !== null) && !sending;
   const reasons = useRefusalReasons(useShopper(correctedOrder), FORM_FIELDS);
   const page = useRef<ScrollView>(null);
@@ -54,39 +51,44 @@ export function OrderFormPage() {
     );
   }
 
-  const send = () => {
-    setSubmitted(current);
-    submit(lines);
-  };
   const troubles = {
     refused: [t('checkout.refused'), ...reasons.slice(0, REASONS_SHOWN)].join('\n'),
+    repriced: t('checkout.repriced'),
     basket_changed: t('checkout.basket_changed'),
     not_stored: t('common.notStored'),
   };
   const problem = blocked ? t('basket.blocked') : trouble && troubles[trouble];
   const footer = (
     <>
-      {problem ? <Note tone="bad" icon="alert-circle" text={problem} /> : <TotalRow count={count} total={total} />}
+      {problem ? <Note tone="bad" icon="alert-circle" text={problem} /> : null}
       {sending && (
         <Txt kind="caption" color="inkSecond" role="status">
           {t('checkout.wait')}
         </Txt>
       )}
-      {blocked ? (
-        <ActionButton look="soft" label={t('checkout.toBasket')} onPress={() => openTab('Basket')} />
-      ) : (
-        <ActionButton
-          label={t(sending ? 'checkout.sending' : 'checkout.submit')}
-          busy={sending}
-          disabled={sentElsewhere}
-          onPress={send}
-        />
-      )}
+      <TotalBar total={total} wasTotal={wasTotal}>
+        {blocked ? (
+          <ActionButton look="soft" label={t('checkout.toBasket')} onPress={() => openTab('Basket')} />
+        ) : (
+          <ActionButton
+            label={t(sending ? 'checkout.sending' : 'checkout.submit')}
+            busy={sending}
+            disabled={sentElsewhere}
+            onPress={submit}
+          />
+        )}
+      </TotalBar>
     </>
   );
+  const summary = <OrderSummary lines={lines} />;
 
   return (
-    <Page title={t('checkout.title')} footer={footer} scrollRef={page}>
+    <Page
+      title={t('checkout.title')}
+      leftPane={isWide && <ScrollView tabIndex={0}>{summary}</ScrollView>}
+      footer={footer}
+      scrollRef={page}
+    >
       <View ref={fields} style={[styles.form, sending && styles.waiting]}>
         {repriced && <Note text={t('basket.notes.repriced')} />}
         <Section title={t('checkout.contact')}>
@@ -103,24 +105,7 @@ export function OrderFormPage() {
             placeholder={t('checkout.commentExample')}
           />
         </Section>
-        <Section title={t('checkout.summary')}>
-          {lines
-            .filter((line, at) => at < LINES_SHOWN || line.fault)
-            .map((line) => (
-              <OrderedLine key={line.id} line={line} fault={line.fault ?? undefined} />
-            ))}
-          {lines.length > LINES_SHOWN && (
-            <ActionButton
-              look="plain"
-              label={t('checkout.allLines', { count: lines.length })}
-              onPress={() => openTab('Basket')}
-            />
-          )}
-          {problem && <TotalRow count={count} total={total} />}
-          <Txt kind="caption" color="inkFaint">
-            {t('checkout.indicative')}
-          </Txt>
-        </Section>
+        {!isWide && summary}
       </View>
     </Page>
   );

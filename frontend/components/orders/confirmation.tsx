@@ -1,3 +1,4 @@
+import { currentLines, statusOf, type PlacedOrder } from '@doors/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,18 +10,16 @@ import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { haptics } from '@/services/device/haptics';
-import { statusOf } from '@/stores/order-book';
-import type { PlacedOrder } from '@/stores/shopper-schema';
 import { OrderContact } from './order-contact';
 import { OrderRemedy } from './order-remedy';
 import { OrderTotals } from './order-totals';
 import { OrderedLine } from './ordered-line';
 import { StatusTag } from './status-tag';
 
-const LINES_SHOWN = 2;
+const LINES_SHOWN = 8;
 
 const LOOKS = {
-  taken: { name: 'checkmark-circle', tint: 'green' },
+  accepted: { name: 'checkmark-circle', tint: 'green' },
   sending: { name: 'time', tint: 'amber' },
   unanswered: { name: 'alert-circle', tint: 'rose' },
   refused: { name: 'alert-circle', tint: 'rose' },
@@ -36,9 +35,10 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
   const { t } = useTranslation();
   const stack = useStack();
   const openTab = useOpenTab();
-  const { stage, tracked, form } = order;
+  const { stage, tracked } = order;
+  const lines = currentLines(order);
   useEffect(() => {
-    if (stage !== 'sending') haptics[stage === 'taken' ? 'success' : 'error']();
+    if (stage !== 'sending') haptics[stage === 'accepted' ? 'success' : 'error']();
   }, [stage]);
 
   const footer = (
@@ -54,7 +54,7 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
         <Txt kind="title" role="heading" aria-level={2} center>
           {t(`orders.outcome.${stage}`)}
         </Txt>
-        {stage === 'taken' && (
+        {stage === 'accepted' && (
           <Txt kind="small" color="inkSecond" center>
             {t('orders.willCall')}
           </Txt>
@@ -78,19 +78,19 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
         <OrderTotals order={order} />
       </Card>
       <Card>
-        {order.lines.slice(0, LINES_SHOWN).map((line) => (
+        {lines.slice(0, LINES_SHOWN).map((line) => (
           <OrderedLine key={line.id} line={line} />
         ))}
-        {order.lines.length > LINES_SHOWN && (
+        {lines.length > LINES_SHOWN && (
           <ActionButton
             look="plain"
-            label={t('checkout.allLines', { count: order.lines.length })}
+            label={t('checkout.allLines', { count: lines.length })}
             onPress={() => stack.navigate('OrderDetail', { orderId: order.id })}
           />
         )}
       </Card>
       <Card>
-        <OrderContact form={form} />
+        <OrderContact order={order} />
       </Card>
     </Page>
   );

@@ -1,4 +1,13 @@
-import { basketTotal } from '@doors/domain';
+import {
+  currentLines,
+  currentTotal,
+  hasUnseenRevision,
+  isTotalConfirmed,
+  roomOrName,
+  statusOf,
+  withCount,
+  type PlacedOrder,
+} from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ItemThumbnail } from '@/components/door/door-in-room';
@@ -7,13 +16,12 @@ import { useCardStyles } from '@/components/ui/card-styles';
 import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
 import { Row } from '@/components/ui/row';
+import { Tag } from '@/components/ui/tag';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
 import { useStack } from '@/hooks/use-routing';
 import { longDate } from '@/locales/dates';
-import { statusOf } from '@/stores/order-book';
-import type { PlacedOrder } from '@/stores/shopper-schema';
 import { OrderRemedy } from './order-remedy';
 import { StatusTag } from './status-tag';
 
@@ -28,14 +36,16 @@ export function useOrderTitle({ tracked }: PlacedOrder): string {
 }
 
 export function OrderCard({ order }: { order: PlacedOrder }) {
-  const cardSheet = useCardStyles();
+  const cardStyles = useCardStyles();
   const stack = useStack();
   const { language, money } = useLocale();
   const title = useOrderTitle(order);
-  const [first] = order.lines;
-  const names = order.lines.map(({ item, quantity }) => (quantity > 1 ? `${item.name} × ${quantity}` : item.name));
+  const { t } = useTranslation();
+  const lines = currentLines(order);
+  const [first] = lines;
+  const names = lines.map(({ item, quantity }) => withCount(roomOrName(item), quantity));
   return (
-    <Card testID="order" style={cardSheet.card}>
+    <Card testID="order" style={cardStyles.card}>
       <Press style={styles.row} onPress={() => stack.navigate('OrderDetail', { orderId: order.id })}>
         {first && <ItemThumbnail item={first.item} width={72} />}
         <View style={styles.text}>
@@ -48,12 +58,18 @@ export function OrderCard({ order }: { order: PlacedOrder }) {
               {names.join(', ')}
             </Txt>
           </View>
-          <Row style={cardSheet.controls}>
+          <Row style={cardStyles.controls}>
             <StatusTag status={statusOf(order)} />
             <Txt kind="heading" color="link">
-              {money(order.tracked?.total ?? basketTotal(order.lines))}
+              {money(currentTotal(order))}
             </Txt>
           </Row>
+          {!isTotalConfirmed(order) && (
+            <Txt kind="caption" color="inkFaint">
+              {t('basket.estimate')}
+            </Txt>
+          )}
+          {hasUnseenRevision(order) && <Tag tone="notice" icon="chatbubble-ellipses" label={t('orders.revised')} />}
         </View>
         <Icon name="chevron-forward" size={18} color="inkFaint" />
       </Press>

@@ -1,21 +1,21 @@
-import { formatPhone } from '@doors/domain';
+import { formatPhone, type PlacedOrder } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Fact } from '@/components/ui/fact';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
-import type { PlacedOrder } from '@/stores/shopper-schema';
 
 /** What the shopper filled in, leaving out the fields left blank. */
-export function OrderContact({ form }: { form: PlacedOrder['form'] }) {
+export function OrderContact({ order: { form, storeName } }: { order: PlacedOrder }) {
   const { t } = useTranslation();
   const { terms } = useLocale();
   const facts = [
     ['name', form.customerName],
     ['phone', formatPhone(form.phone)],
     ['email', form.email],
-    ['city', terms.city[form.city]],
+    ['city', form.cityName || terms.city[form.city]],
     ['way', terms.fulfilment[form.fulfilment]],
+    ['store', storeName],
     ['address', form.address],
   ] as const;
   return (

@@ -1,73 +1,78 @@
-import { Fragment } from 'react';
+import { statusOf, type PlacedOrder } from '@doors/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/ui/buttons';
-import { Card, Divider } from '@/components/ui/card';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/ui/card';
 import { Fact } from '@/components/ui/fact';
+import { useIsWide } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { Section } from '@/components/ui/section';
-import { useBusy } from '@/hooks/use-busy';
+import { SPACE } from '@/components/ui/tokens';
 import { useLocale } from '@/hooks/use-locale';
 import { useOrderTracking } from '@/hooks/use-order-tracking';
-import { useRefusalToast } from '@/hooks/use-refusal-toast';
-import { useOpenTab } from '@/hooks/use-routing';
 import { dateAndTime } from '@/locales/dates';
-import { addAllToBasket } from '@/stores/basket';
-import { statusOf } from '@/stores/order-book';
-import type { PlacedOrder } from '@/stores/shopper-schema';
-import { toast } from '@/stores/toast';
+import { noteRevisionSeen } from '@/stores/outbox';
+import { OrderActions } from './order-actions';
 import { useOrderTitle } from './order-card';
 import { OrderContact } from './order-contact';
+import { OrderLines } from './order-lines';
+import { OrderProgress } from './order-progress';
 import { OrderRemedy } from './order-remedy';
-import { OrderTotals } from './order-totals';
-import { OrderedLine } from './ordered-line';
+import { RevisionNote } from './revision-note';
 import { StatusTag } from './status-tag';
-import { StatusTimeline } from './status-timeline';
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACE.m },
+  panes: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.l },
+  main: { flex: 3 },
+  aside: { flex: 2 },
+});
 
 export function OrderDetails({ order }: { order: PlacedOrder }) {
   const { t } = useTranslation();
-  const { language } = useLocale();
+  const { language, terms } = useLocale();
   const title = useOrderTitle(order);
-  const openTab = useOpenTab();
-  const wentThrough = useRefusalToast();
   const refresh = useOrderTracking();
-  const [, run] = useBusy();
-
-  // The lines go in as they were ordered, so the basket shows which have changed in price or are gone.
-  const orderAgain = async () => {
-    const outcome = await addAllToBasket(order.lines);
-    if (!wentThrough(outcome)) return;
-    toast({ text: t(`common.basketOutcome.${outcome === 'capped' ? outcome : 'added'}`), tone: 'good' });
-    openTab('Basket');
-  };
-  const footer = order.tracked && (
-    <ActionButton look="soft" icon="repeat" label={t('orders.again')} onPress={() => run(orderAgain)} />
-  );
+  const isWide = useIsWide();
+  const focused = useIsFocused();
+  const { id, tracked } = order;
+  const revisedAt = tracked?.revision?.at;
+  useEffect(() => {
+    if (focused && revisedAt) void noteRevisionSeen(id, revisedAt);
+  }, [focused, id, revisedAt]);
 
   return (
-    <Page title={title} footer={footer} refresh={refresh}>
-      <Card>
-        {order.tracked ? (
-          <StatusTimeline tracked={order.tracked} />
-        ) : (
-          <>
-            <StatusTag status={statusOf(order)} />
-            <Fact label={t('orders.created')} value={dateAndTime(order.createdAt, language)} />
-          </>
-        )}
-        <OrderRemedy order={order} />
-      </Card>
-      <Section title={t('checkout.summary')}>
-        {order.lines.map((line, at) => (
-          <Fragment key={line.id}>
-            <OrderedLine withBreakdown line={line} fault={order.faults[`lines.${at}`]} />
-            <Divider />
-          </Fragment>
-        ))}
-        <OrderTotals order={order} />
-      </Section>
-      <Section title={t('orders.details')}>
-        <OrderContact form={order.form} />
-      </Section>
+    <Page wide title={title} refresh={refresh}>
+      <View style={isWide ? styles.panes : styles.cards}>
+        <View style={[styles.cards, isWide && styles.main]}>
+          <Card>
+            {tracked && tracked.status !== 'cancelled' ? (
+              <OrderProgress status={tracked.status} />
+            ) : (
+              <StatusTag status={statusOf(order)} />
+            )}
+            <OrderRemedy order={order} />
+          </Card>
+          {tracked?.revision && <RevisionNote revision={tracked.revision} />}
+          <OrderLines order={order} />
+        </View>
+        <View style={[styles.cards, isWide && styles.aside]}>
+          <OrderActions order={order} />
+          <Section title={t('orders.details')}>
+            <OrderContact order={order} />
+          </Section>
+          <Section title={t('orders.history')}>
+            {tracked ? (
+              tracked.history.map(({ status, at }, step) => (
+                <Fact key={step} label={terms.orderStatus[status]} value={dateAndTime(at, language)} />
+              ))
+            ) : (
+              <Fact label={t('orders.created')} value={dateAndTime(order.createdAt, language)} />
+            )}
+          </Section>
+        </View>
+      </View>
     </Page>
   );
 }

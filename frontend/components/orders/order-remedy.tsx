@@ -1,3 +1,4 @@
+import type { PlacedOrder } from '@doors/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/ui/buttons';
@@ -12,7 +13,6 @@ import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { refreshCatalog } from '@/stores/catalog';
 import { discardOrder, editOrder, retryOrder } from '@/stores/outbox';
 import { currentShopper } from '@/stores/shopper';
-import type { PlacedOrder } from '@/stores/shopper-schema';
 import { useRefusalReasons } from './use-refusal-reasons';
 
 function Refusal({ order }: { order: PlacedOrder }) {
@@ -69,12 +69,12 @@ export function OrderRemedy({ order }: { order: PlacedOrder }) {
         <ActionButton
           look="plain"
           label={t('orders.contactUs')}
-          onPress={() => stack.navigate('Feedback', { topic: 'question' })}
+          onPress={() => stack.navigate('Feedback', { topic: 'question', orderNumber: order.tracked?.number })}
         />
       </Note>
     );
   }
-  if (order.stage === 'taken') return null;
+  if (order.stage === 'accepted') return null;
 
   const failed = order.stage === 'unanswered';
   return (

@@ -1,52 +1,94 @@
-import { lineTotal, type BasketLine } from '@doors/domain';
+import { basketTotal, itemPrice, roomOrName, type BasketLine, type ComparedLine } from '@doors/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { PriceParts } from '@/components/door/price-parts';
 import { ActionButton } from '@/components/ui/buttons';
-import { useCardStyles } from '@/components/ui/card-styles';
-import { ItemRow } from '@/components/ui/item-row';
+import { Divider } from '@/components/ui/card';
+import { ItemDetails, ItemPicture } from '@/components/ui/item-row';
+import { LineAmounts } from '@/components/ui/line-amounts';
 import { Row } from '@/components/ui/row';
+import { Tag } from '@/components/ui/tag';
+import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
+import { LineChange } from './line-change';
 
-interface OrderedLineProps {
+const styles = StyleSheet.create({
+  line: { gap: SPACE.s },
+  top: { alignItems: 'flex-start', gap: SPACE.m },
+  text: { flex: 1, gap: 2 },
+  heading: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
+  title: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
+  toggle: { alignSelf: 'flex-start', marginVertical: -SPACE.m + 2 },
+});
+
+interface OrderedLineProps extends Partial<Omit<ComparedLine, 'line'>> {
   line: BasketLine;
   fault?: string;
   withBreakdown?: boolean;
 }
 
-/** A line that can no longer be changed. */
-export function OrderedLine({ line: { item, quantity }, fault, withBreakdown }: OrderedLineProps) {
-  const styles = useCardStyles();
+/** A line that the shopper can no longer change, with whatever a manager has changed in it. */
+export function OrderedLine({ line, state, changes = [], fault, withBreakdown }: OrderedLineProps) {
   const { t } = useTranslation();
   const { money, fault: faultText } = useLocale();
   const [open, setOpen] = useState(false);
+  const { item, quantity } = line;
+  const title = roomOrName(item);
+  const removed = state === 'removed';
+  const count = item.door?.fittings.length ?? 0;
+  const fittings = count > 0 && t('basket.withFittings', { count });
+  const notes = [quantity > 1 && `${quantity} × ${money(itemPrice(item))}`, !withBreakdown && fittings].filter(Boolean);
+
   return (
-    <>
-      <ItemRow item={item} faded={Boolean(fault)}>
-        <Row style={styles.controls}>
-          <Txt kind="small" color="inkSecond">{`${quantity} × ${money(item.unitPrice)}`}</Txt>
-          <Txt kind="strong" style={styles.amount}>
-            {money(lineTotal({ ...item, quantity }))}
-          </Txt>
-        </Row>
-        {fault ? (
-          <Txt kind="tag" color="bad">
-            {faultText(fault)}
-          </Txt>
-        ) : null}
-        {withBreakdown && item.door && (
-          <ActionButton
-            look="plain"
-            icon={open ? 'chevron-up' : 'chevron-down'}
-            label={t('common.priceDetails')}
-            aria-expanded={open}
-            style={styles.inline}
-            onPress={() => setOpen(!open)}
-          />
-        )}
-      </ItemRow>
-      {open && item.door && <PriceParts parts={item.door.parts} />}
-    </>
+    <View testID="ordered-line" style={styles.line}>
+      <Row style={styles.top}>
+        <ItemPicture item={item} width={60} faded={removed || Boolean(fault)} />
+        <View style={styles.text}>
+          <Row style={styles.heading}>
+            <Txt kind="strong" style={styles.title}>
+              {title}
+            </Txt>
+            <Txt kind="strong" color={removed ? 'inkFaint' : 'ink'} style={removed && styles.struck}>
+              {money(basketTotal([line]))}
+            </Txt>
+          </Row>
+          {(removed || state === 'added') && <Tag tone="notice" label={t(`orders.line.${state}`)} />}
+          <ItemDetails item={item} shown={[title, ...changes.map(({ now }) => now)]} />
+          {changes.map((change) => (
+            <LineChange key={change.field} change={change} />
+          ))}
+          {notes.length > 0 && (
+            <Txt kind="caption" color="inkSecond">
+              {notes.join(' · ')}
+            </Txt>
+          )}
+          {fault ? (
+            <Txt kind="tag" color="bad">
+              {faultText(fault)}
+            </Txt>
+          ) : null}
+          {withBreakdown && item.door && !removed && (
+            <ActionButton
+              look="plain"
+              icon={open ? 'chevron-up' : 'chevron-down'}
+              label={fittings || t('common.priceDetails')}
+              aria-expanded={open}
+              style={styles.toggle}
+              onPress={() => setOpen(!open)}
+            />
+          )}
+        </View>
+      </Row>
+      {open && item.door && (
+        <>
+          <PriceParts parts={item.door.parts} />
+          {count > 0 && <Divider />}
+          <LineAmounts line={line} />
+        </>
+      )}
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { PlacedOrder } from '@doors/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -6,7 +7,6 @@ import { LoadingRows } from '@/components/ui/skeleton';
 import { useOpenTab, useParams } from '@/hooks/use-routing';
 import { useOrder } from '@/stores/outbox';
 import { useShopperLoaded } from '@/stores/shopper';
-import type { PlacedOrder } from '@/stores/shopper-schema';
 
 /** Renders a screen for the order that its route names, or says that this device has no such order. */
 export function WithOrder({ children }: { children: (order: PlacedOrder) => ReactNode }) {

@@ -1,10 +1,12 @@
-import { lineTotal, QUANTITY, quoteItem, type Product } from '@doors/domain';
+import { itemOfProduct, lineTotal, QUANTITY, type Product } from '@doors/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Card } from '@/components/ui/card';
+import { Fact } from '@/components/ui/fact';
 import { Gallery } from '@/components/ui/gallery';
+import { useContentWidth, useIsWide } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { QuantityStepper } from '@/components/ui/stepper';
@@ -13,20 +15,30 @@ import { Txt } from '@/components/ui/txt';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
 import { useKeptPictures } from '@/hooks/use-kept-pictures';
 import { useLocale } from '@/hooks/use-locale';
+import { useParams, useStack } from '@/hooks/use-routing';
+import { useBasketLine } from '@/stores/basket';
 import type { LoadedCatalog } from '@/stores/catalog';
+
+/** What the gutters and the gallery's thumbnails take of the window's height. */
+const AROUND_PICTURE = 100;
 
 const styles = StyleSheet.create({ apart: { flexWrap: 'wrap', justifyContent: 'space-between' } });
 
-export function ProductOffer({ product, catalog, index }: { product: Product } & LoadedCatalog) {
+export function ProductOffer({ product, catalog }: { product: Product } & LoadedCatalog) {
   const { t } = useTranslation();
   const { money } = useLocale();
   const addToOrder = useAddToOrder();
-  const [quantity, setQuantity] = useState(QUANTITY.min);
+  const stack = useStack();
+  const line = useBasketLine(useParams<'ProductDetail'>().lineId);
+  const [chosenQuantity, setQuantity] = useState<number>();
+  const quantity = chosenQuantity ?? line?.quantity ?? QUANTITY.min;
+  const isWide = useIsWide();
+  const width = useContentWidth('pane');
+  const aspect = Math.max(1, width / (useWindowDimensions().height - AROUND_PICTURE));
   useKeptPictures(product.images);
 
-  const add = () => {
-    const quote = quoteItem({ type: 'product', productId: product.id, designSnapshot: null }, index);
-    if (quote.ok) void addToOrder(quote.item, quantity);
+  const add = async () => {
+    if ((await addToOrder(itemOfProduct(product), quantity, line?.id)) && line) stack.goBack();
   };
   const footer = (
     <>
@@ -36,14 +48,15 @@ export function ProductOffer({ product, catalog, index }: { product: Product } &
         </Txt>
         <QuantityStepper value={quantity} onChange={setQuantity} />
       </Row>
-      <ActionButton label={t('common.addToOrder')} onPress={add} />
+      <ActionButton label={t(line ? 'products.update' : 'common.addToOrder')} onPress={() => void add()} />
     </>
   );
 
   const category = catalog.categories.find(({ id }) => id === product.categoryId);
+  const gallery = <Gallery urls={product.images} width={width} aspect={aspect} label={product.name} />;
   return (
-    <Page title={category?.name ?? t('products.title')} footer={footer}>
-      <Gallery urls={product.images} aspect={1} label={product.name} />
+    <Page title={category?.name ?? t('products.title')} leftPane={isWide && gallery} footer={footer}>
+      {!isWide && gallery}
       <Card>
         <Txt kind="title" role="heading" aria-level={2}>
           {product.name}
@@ -54,6 +67,7 @@ export function ProductOffer({ product, catalog, index }: { product: Product } &
           </Txt>
           {product.isSample && <Tag tone="notice" label={t('common.sample')} />}
         </Row>
+        {product.article ? <Fact label={t('products.article')} value={product.article} /> : null}
         {product.description ? <Txt color="inkSecond">{product.description}</Txt> : null}
       </Card>
     </Page>

@@ -1,23 +1,22 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShopperStore } from '@/stores/shopper';
-import { Note } from './note';
 import type { PageProps } from './page';
-import { RowList, Spaced } from './row-list';
+import { RowList } from './row-list';
 import { LoadingRows } from './skeleton';
+import { StorageNotice } from './storage-notice';
 
 interface CardListProps<Entry> extends Pick<PageProps, 'refresh'> {
   entries: Entry[];
-  card: (entry: Entry) => ReactElement;
+  card: (entry: Entry, at: number) => ReactElement;
   empty: ReactElement;
   above?: ReactNode;
+  below?: ReactElement | null;
 }
 
 /** The shopper's designs, basket lines or orders. It never calls the list empty before storage has been read. */
-export function CardList<Entry extends { id: string }>({ entries, card, empty, above, refresh }: CardListProps<Entry>) {
-  const { t } = useTranslation();
+export function CardList<Entry extends { id: string }>(props: CardListProps<Entry>) {
+  const { entries, card, empty, above, below, refresh } = props;
   const health = useShopperStore((store) => store.health);
-  const trouble = health === 'damaged' || health === 'unreadable' ? t(`basket.storage.${health}`) : null;
   return (
     <RowList
       data={entries}
@@ -26,14 +25,11 @@ export function CardList<Entry extends { id: string }>({ entries, card, empty, a
       rowOf={card}
       ListHeaderComponent={
         <>
-          {trouble && (
-            <Spaced>
-              <Note tone="bad" icon="alert-circle" text={trouble} />
-            </Spaced>
-          )}
+          <StorageNotice />
           {above}
         </>
       }
+      ListFooterComponent={below}
       ListEmptyComponent={health === 'loading' ? <LoadingRows rows={2} /> : health === 'unreadable' ? null : empty}
     />
   );

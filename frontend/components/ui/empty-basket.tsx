@@ -9,7 +9,7 @@ import { Note } from './note';
 export function EmptyBasket() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const unsent = useShopper((shopper) => shopper.orders.some((order) => order.stage !== 'taken'));
+  const unsent = useShopper((shopper) => shopper.orders.some((order) => order.stage !== 'accepted'));
   return (
     <>
       {unsent && (

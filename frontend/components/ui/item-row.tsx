@@ -1,4 +1,4 @@
-import { itemSummary, type PricedItem, type ReviewedItem } from '@doors/domain';
+import { itemDetails, itemPrice, roomOrName, type PricedItem, type ReviewedItem } from '@doors/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,12 +15,35 @@ const styles = StyleSheet.create({
   row: { gap: SPACE.m },
   text: { flex: 1, gap: SPACE.xs },
   faded: { opacity: 0.45 },
+  details: { gap: 2 },
   prices: { flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0 },
 });
 
+/** What was chosen for an item, without the values that are `shown` elsewhere, such as its title. */
+export function ItemDetails({ item, shown }: { item: PricedItem; shown: string[] }) {
+  const isNews = (text?: string) => text && !shown.some((value) => text === value || text.endsWith(`: ${value}`));
+  const [finish, ...rest] = itemDetails(item, useLocale().language);
+  const first = [item.door?.choice.room, item.name, finish].filter(isNews).join(' · ');
+  return (
+    <View style={styles.details}>
+      {[first, ...rest].filter(isNews).map((text) => (
+        <Txt key={text} kind="caption" color="inkSecond">
+          {text}
+        </Txt>
+      ))}
+    </View>
+  );
+}
+
+export const ItemPicture = ({ item, faded, width = 72 }: { item: PricedItem; faded?: boolean; width?: number }) => (
+  <View style={faded && styles.faded}>
+    <ItemThumbnail item={item} width={width} />
+  </View>
+);
+
 interface ItemRowProps {
   item: PricedItem;
-  /** A design's own name. The model's then moves into the summary. */
+  /** A design's own name. */
   title?: string;
   faded?: boolean;
   /** Opens the item; `hint` says where. */
@@ -29,25 +52,24 @@ interface ItemRowProps {
 }
 
 /** A door or a product: its picture, name and configuration, with any prices as children. */
-export function ItemRow({ item, title = item.name, faded, open, children }: ItemRowProps) {
+export function ItemRow({ item, title = roomOrName(item), faded, open, children }: ItemRowProps) {
   const { t } = useTranslation();
-  const { language } = useLocale();
-  const custom = item.door?.choice.isCustomSize && t('configurator.customSize');
-  const summary = [title !== item.name && item.name, itemSummary(item, language), custom].filter(Boolean).join(' · ');
+  const count = item.door?.fittings.length ?? 0;
   const row = (
     <Row style={styles.row}>
-      <View style={faded && styles.faded}>
-        <ItemThumbnail item={item} width={72} />
-      </View>
+      <ItemPicture item={item} faded={faded} />
       <View style={styles.text}>
         <Txt kind="strong" numberOfLines={3}>
           {title}
         </Txt>
-        {summary ? (
-          <Txt kind="caption" color="inkSecond">
-            {summary}
-          </Txt>
-        ) : null}
+        <View style={styles.details}>
+          <ItemDetails item={item} shown={[title]} />
+          {count > 0 && (
+            <Txt kind="caption" color="inkSecond">
+              {t('basket.withFittings', { count })}
+            </Txt>
+          )}
+        </View>
         {children}
       </View>
       {open && <Icon name="chevron-forward" size={18} color="inkFaint" />}
@@ -75,7 +97,7 @@ export function ItemStanding({ reviewed, each }: { reviewed: ReviewedItem; each?
       </>
     );
   }
-  const price = money(reviewed.item.unitPrice);
+  const price = money(itemPrice(reviewed.item));
   return (
     <Row style={styles.prices}>
       <Txt kind={each ? 'small' : 'heading'} color={each ? 'ink' : 'link'}>

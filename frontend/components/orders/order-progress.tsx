@@ -1,0 +1,48 @@
+import { SERVER_STATUSES, type ServerStatus } from '@doors/domain';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { makeStyles, RADIUS, SPACE } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
+import { useLocale } from '@/hooks/use-locale';
+
+const STEPS: ServerStatus[] = SERVER_STATUSES.filter((status) => status !== 'cancelled');
+/** On a narrower screen, or with larger text, the four steps take two rows. */
+const ONE_ROW_WIDTH = 375;
+
+const useStyles = makeStyles((colors) => ({
+  steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, rowGap: SPACE.m },
+  step: { flexGrow: 1, gap: 6 },
+  half: { minWidth: '45%' },
+  track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.line },
+  passed: { backgroundColor: colors.link },
+}));
+
+/** How far an order has come on its way to delivery. */
+export function OrderProgress({ status }: { status: ServerStatus }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const names = { ...useLocale().terms.orderStatus, in_production: t('orders.production') };
+  const { width, fontScale } = useWindowDimensions();
+  const reached = STEPS.indexOf(status);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={t('orders.progress')}
+      aria-valuemin={0}
+      aria-valuemax={STEPS.length}
+      aria-valuenow={reached + 1}
+      aria-valuetext={names[status]}
+      style={styles.steps}
+    >
+      {STEPS.map((step, at) => (
+        <View key={step} style={[styles.step, width / fontScale < ONE_ROW_WIDTH && styles.half]}>
+          <View style={[styles.track, at <= reached && styles.passed]} />
+          <Txt kind={at <= reached ? 'tag' : 'caption'} color={at <= reached ? 'ink' : 'inkFaint'}>
+            {names[step]}
+          </Txt>
+        </View>
+      ))}
+    </View>
+  );
+}

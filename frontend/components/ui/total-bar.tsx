@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLocale } from '@/hooks/use-locale';
+import { Row } from './row';
+import { SPACE } from './tokens';
+import { Txt } from './txt';
+
+const styles = StyleSheet.create({
+  bar: { flexWrap: 'wrap', columnGap: SPACE.m },
+  total: { flexGrow: 1, maxWidth: '100%' },
+  action: { flexGrow: 3, minWidth: 140, maxWidth: '100%' },
+});
+
+interface TotalBarProps {
+  total: number;
+  /** At the prices that the lines were added for. */
+  wasTotal: number;
+  /** The main button. */
+  children: ReactNode;
+}
+
+export function TotalBar({ total, wasTotal, children }: TotalBarProps) {
+  const { t } = useTranslation();
+  const { money } = useLocale();
+  useAnnouncement(money(total), { changesOnly: true });
+  return (
+    <Row style={styles.bar}>
+      <View accessible aria-live="polite" style={styles.total}>
+        <Txt kind="title" testID="grand-total" maxFontSizeMultiplier={1.5}>
+          {money(total)}
+        </Txt>
+        {wasTotal !== total && (
+          <Txt kind="tag" color="onNotice">
+            {t('basket.totalWas', { price: money(wasTotal) })}
+          </Txt>
+        )}
+        <Txt kind="caption" color="inkSecond" maxFontSizeMultiplier={1.5}>
+          {t('basket.estimate')}
+        </Txt>
+      </View>
+      <View style={styles.action}>{children}</View>
+    </Row>
+  );
+}
