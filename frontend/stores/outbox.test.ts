@@ -183,7 +183,10 @@ test('when a price rises on the way, the lines come to the new total and the old
   const app = scene.phone.launch();
   await order(app);
   const repriced = { shownTotal: 24_000, tracked: { total: 26_000 }, lines: [{ item: { unitPrice: 13_000 } }] };
-  await eventually(() => expect(app.currentShopper().orders).toMatchObject([repriced]));
+  await eventually(() => {
+    jest.advanceTimersByTime(10);
+    expect(app.currentShopper().orders).toMatchObject([repriced]);
+  });
 });
 
 test('one status that cannot be read is logged, and the others are used', async () => {

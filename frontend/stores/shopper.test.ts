@@ -22,15 +22,15 @@ const RELEASE_1 = readFileSync(path.join(__dirname, '../testing/stored-by-1.0.0.
 test('what the first release stored opens whole, and its queue is sent', async () => {
   const { phone, server } = scene;
   phone.storage.rows.set(ROW, RELEASE_1);
+  const bodies = new Set();
+  const working = phone.network;
+  phone.network = (route, init) => (route === '/orders' && bodies.add(init.body), working(route, init));
   server.setMode({ offline: true });
   const app = await reopened();
   const stored = JSON.parse(RELEASE_1.replace('"taken"', '"accepted"'));
   expect(health(app)).toBe('sound');
   expect(app.currentShopper()).toMatchObject({ ...stored, version: 2, correcting: stored.correcting[0] });
 
-  const bodies = new Set();
-  const working = phone.network;
-  phone.network = (route, init) => (route === '/orders' && bodies.add(init.body), working(route, init));
   server.setMode();
   await eventually(() => {
     app.reconnect();

@@ -45,9 +45,3 @@ export const optionalEmail = z
   .refine((text) => text === '' || isEmail(text), 'email_invalid')
   .nullish()
   .transform((text) => text || null);
-
-export const phoneOrEmail = z
-  .string()
-  .trim()
-  .refine((text) => isEmail(text) || normalisePhone(text) !== null, 'contact_invalid')
-  .overwrite((text) => normalisePhone(text) ?? text);
