@@ -21,11 +21,12 @@ export interface MailEntry {
   recordId: string;
   /** The order's number or the sender's name. */
   label: string;
-  /** `failed`: the last attempt did not get through. It is still retried. */
+  /** `failed`: the last attempt did not reach every address. */
   state: 'waiting' | 'failed' | 'sent';
   attempts: number;
   lastError: string | null;
   createdAt: string;
+  /** Null once it is sent, and for one that is refused for good. */
   nextAttemptAt: string | null;
 }
 

@@ -3,7 +3,20 @@ import { createTransport } from 'nodemailer';
 import type { ServerConfig } from '../../config';
 import type { Services } from '../index';
 import { mailComposer, type MailMessage } from './compose';
+import { addressFailure, deliveredEarlier, type SmtpError } from './failure';
 import type { MailSender } from './worker';
+
+/** One spelling for an address, since nodemailer may report another than it was given. */
+const canonical = (address: string) => address.toLowerCase().replace(/[^@]+$/, (domain) => domainToASCII(domain));
+
+/** As text, a shopper's address with a comma in it would be read as several. */
+const mailboxes = (addresses: string[]) => addresses.map((address) => ({ name: '', address }));
+
+/** nodemailer throws when every address is refused, but lists the refusals when only some are. */
+function listRefusals(error: SmtpError) {
+  if (!error.rejectedErrors) throw error;
+  return { accepted: [], rejectedErrors: error.rejectedErrors };
+}
 
 export function smtpSender(services: Services, smtp: NonNullable<ServerConfig['smtp']>): MailSender {
   const compose = mailComposer(services);
@@ -21,25 +34,27 @@ export function smtpSender(services: Services, smtp: NonNullable<ServerConfig['s
   });
 
   const addressesOf = (party: MailMessage['to']) => (party === 'staff' ? smtp.staff : party);
-  // As text, a shopper's address with a comma in it would be read as several.
-  const mailboxes = (addresses: string[]) => addresses.map((address) => ({ name: '', address }));
 
   return {
     async deliver(mail) {
       const message = await compose(mail);
-      if (!message) return false;
-      const { rejected } = await transport.sendMail({
+      if (!message) return 'gone';
+      const earlier = deliveredEarlier(mail);
+      const waiting = addressesOf(message.to).filter((address) => !earlier.includes(canonical(address)));
+      if (waiting.length === 0) return 'sent';
+      const sending = transport.sendMail({
         ...message,
         from: { name: 'Door Catalog', address: smtp.sender },
-        to: mailboxes(addressesOf(message.to)),
+        to: mailboxes(waiting),
         replyTo: mailboxes(addressesOf(message.replyTo)),
         // The same on every attempt, so that a mailbox can drop the copy that a crash just after sending causes.
-        messageId: `<${mail.kind}${mail.revision ?? ''}.${mail.record_id}@${senderDomain}>`,
+        messageId: `<${mail.kind}${mail.kind === 'revision' ? mail.id : ''}.${mail.record_id}@${senderDomain}>`,
         subject: message.subject.replace(/[\s\p{Cc}]+/gu, ' '),
         headers: { 'Auto-Submitted': 'auto-generated' },
       });
-      if (rejected.length > 0) services.log(`The mail server refused these staff addresses: ${rejected.join(', ')}`);
-      return true;
+      const { accepted, rejectedErrors = [] } = await sending.catch(listRefusals);
+      if (rejectedErrors.length === 0) return 'sent';
+      return addressFailure(mail, rejectedErrors, [...earlier, ...accepted.map(canonical)].sort());
     },
     close: () => transport.close(),
   };

@@ -1,10 +1,11 @@
 import type { Connection } from '../../db/connection';
 import { mailTable, type QueuedMail } from '../../db/mail';
-import { codeOf, messageOf } from '../../http-error';
+import { messageOf } from '../../http-error';
+import { wholeFailure, type MailFailure } from './failure';
 
 export interface MailSender {
-  /** Resolves to false if what the message is about has been deleted. */
-  deliver(mail: QueuedMail): Promise<boolean>;
+  /** `gone` if what the message is about has been deleted. */
+  deliver(mail: QueuedMail): Promise<'sent' | 'gone' | MailFailure>;
   close(): void;
 }
 
@@ -15,10 +16,7 @@ const LONGEST_OUTAGE_DELAY_MS = 60_000;
 export const delayAfter = (failures: number, longestMs: number) =>
   Math.min(FIRST_DELAY_MS * 2 ** (failures - 1), longestMs);
 
-/** Faults of the mail server or the way to it, which the next message would meet too. */
-const OUTAGE = /^E(CONNECTION|SOCKET|TIMEDOUT|DNS|TLS|AUTH|NOAUTH|PROTOCOL|PROXY)$/;
-
-/** Sends the queued e-mails one at a time, each until it gets through. All its state is in the `mail` table. */
+/** Sends the queued e-mails one at a time; `failure.ts` decides which are tried again. All its state is in the `mail` table. */
 export class MailWorker {
   private readonly table: ReturnType<typeof mailTable>;
   private mailSender: MailSender | null = null;
@@ -56,6 +54,11 @@ export class MailWorker {
     return found || id === undefined;
   }
 
+  /** False if there is no such unsent e-mail. */
+  cancel(id: string): boolean {
+    return this.table.remove(id) > 0;
+  }
+
   /** Lets the e-mail in hand finish, so that it is not sent twice. */
   async stop(): Promise<void> {
     const { mailSender } = this;
@@ -78,17 +81,21 @@ export class MailWorker {
   }
 
   private async attempt(mailSender: MailSender, mail: QueuedMail): Promise<void> {
-    try {
-      const sent = await mailSender.deliver(mail);
-      this.outages = 0;
-      await this.record(() => (sent ? this.table.markSent(mail.id) : this.table.remove(mail.id)));
-    } catch (error) {
-      // The mail server's words can quote a shopper's address, so they go to the admin page and not to the log.
-      this.log(`E-mail ${mail.id} was not sent (${codeOf(error) || 'error'}). It will be tried again.`);
-      const next = new Date(Date.now() + delayAfter(mail.attempts + 1, LONGEST_MESSAGE_DELAY_MS)).toISOString();
-      await this.record(() => this.table.markFailed(mail.id, messageOf(error).slice(0, 500), next));
-      if (OUTAGE.test(codeOf(error))) await this.pause(delayAfter(++this.outages, LONGEST_OUTAGE_DELAY_MS), false);
-    }
+    const outcome = await mailSender.deliver(mail).catch((error: unknown) => wholeFailure(mail, error));
+    if (typeof outcome === 'object') return this.backOff(mail, outcome);
+    this.outages = 0;
+    await this.record(() => (outcome === 'sent' ? this.table.markSent(mail.id) : this.table.remove(mail.id)));
+  }
+
+  private async backOff(mail: QueuedMail, { code, answer, deliveredTo, delays }: MailFailure): Promise<void> {
+    this.log(`E-mail ${mail.id} was not sent (${code}). ${delays ? 'It will be tried again.' : 'See the Mail page.'}`);
+    const next = delays && new Date(Date.now() + delayAfter(mail.attempts + 1, LONGEST_MESSAGE_DELAY_MS)).toISOString();
+    await this.record(() => {
+      this.table.markFailed(mail.id, answer.slice(0, 500), next, deliveredTo);
+      if (next && delays === 'addresses') this.table.postpone(deliveredTo, next);
+    });
+    if (delays === 'queue') await this.pause(delayAfter(++this.outages, LONGEST_OUTAGE_DELAY_MS), false);
+    else this.outages = 0;
   }
 
   /** On a full disk it waits for room: going on would send the same e-mail over and over. */
