@@ -1,17 +1,15 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
-import dotenv from 'dotenv';
 import path from 'node:path';
 import { version } from '../package.json';
 import { DRAW_COMMAND, drawSamples } from './commands/samples';
 import { serve } from './commands/serve';
 import { readConfig } from './config';
+import { loadEnvFile } from './env-file';
 import { messageOf } from './http-error';
 import { openServices } from './services';
 import { resetPassword } from './services/admin/password';
-import { backUp, restore } from './services/backup';
-
-dotenv.config({ quiet: true });
+import { backUp, databaseIn, restore } from './services/backup';
 
 /** This file runs as dist/server/cli.js, or from backend/src in development. */
 const DIST_DIR = path.join(__dirname, __filename.endsWith('.ts') ? '../../dist' : '..');
@@ -19,6 +17,7 @@ const DIST_DIR = path.join(__dirname, __filename.endsWith('.ts') ? '../../dist' 
 const program = new Command('door-catalog')
   .description('Serves the shop, its API and its admin page. Settings come from the environment or a .env file.')
   .version(version)
+  .hook('preAction', loadEnvFile)
   .action(() => serve(__filename, DIST_DIR));
 
 program
@@ -33,9 +32,10 @@ program
 program
   .command('restore <folder>')
   .description('copy a backup into DATA_DIR, which must be new or empty')
-  .action(async (folder: string) => {
+  .option('--allow-missing-media', 'restore the records even if some of their pictures or documents are lost')
+  .action(async (folder: string, options: { allowMissingMedia?: true }) => {
     const { dataFolder } = readConfig(process.env);
-    await restore(path.resolve(folder), dataFolder);
+    await restore(path.resolve(folder), dataFolder, options);
     console.log(`Restored ${path.resolve(folder)} into ${dataFolder}. Phones will load the catalog again.`);
   });
 
@@ -43,7 +43,10 @@ program
   .command('reset-password [password]')
   .description('set the staff password, or generate one, and sign everyone out')
   .action(async (password?: string) => {
-    const services = openServices(readConfig(process.env));
+    const config = readConfig(process.env);
+    // Opening a folder that holds no shop would make a new one.
+    console.log(`The shop is ${databaseIn(config.dataFolder)}.`);
+    const services = openServices(config);
     await resetPassword(services, password).finally(services.close);
   });
 

@@ -10,7 +10,7 @@ export function writeLimit(perMinute: number): RequestHandler {
     limit: perMinute,
     standardHeaders: true,
     legacyHeaders: false,
-    // Any client can send these headers; without TRUST_PROXY they are ignored, which is no fault to report.
+    // Any client can send these headers; from an untrusted one they are ignored, which is no fault to report.
     validate: { xForwardedForHeader: false, forwardedHeader: false },
     handler: (_req, _res, next) => next(new HttpError(429, 'too_many_requests')),
   });

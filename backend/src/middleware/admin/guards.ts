@@ -1,5 +1,5 @@
 import type { Request, RequestHandler } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import { rateLimit, type Options } from 'express-rate-limit';
 import { HttpError } from '../../http-error';
 import type { StaffSessions } from '../../services/admin/sessions';
 
@@ -30,11 +30,9 @@ export const ownOriginWrites =
     next(reads || isOwn(req, publicUrl) ? undefined : new HttpError(403, 'wrong_origin'));
   };
 
-/** Ten wrong passwords in five minutes from one address. No setting turns it off. */
-export const signInLimit = (): RequestHandler =>
+const wrongPasswordLimit = (options: Partial<Options>): RequestHandler =>
   rateLimit({
     windowMs: 5 * 60_000,
-    limit: 10,
     skipSuccessfulRequests: true,
     // Only a wrong password uses up an attempt.
     requestWasSuccessful: (_req, res) => res.statusCode !== 401,
@@ -42,4 +40,11 @@ export const signInLimit = (): RequestHandler =>
     legacyHeaders: false,
     validate: { xForwardedForHeader: false, forwardedHeader: false },
     handler: (_req, _res, next) => next(new HttpError(429, 'too_many_requests')),
+    ...options,
   });
+
+/** In five minutes, ten from one address and fifty in all, since addresses can be forged. No setting turns it off. */
+export const signInLimits = (): RequestHandler[] => [
+  wrongPasswordLimit({ limit: 10 }),
+  wrongPasswordLimit({ limit: 50, keyGenerator: () => 'everyone' }),
+];

@@ -2,7 +2,7 @@ import cookieParser from 'cookie-parser';
 import { Router } from 'express';
 import { answerWith } from '../../controllers/admin/answer';
 import { sessionController } from '../../controllers/admin/session';
-import { ownOriginWrites, signInLimit, staffOnly } from '../../middleware/admin/guards';
+import { ownOriginWrites, signInLimits, staffOnly } from '../../middleware/admin/guards';
 import { allowOnly } from '../../middleware/errors';
 import { jsonBody } from '../../middleware/json-body';
 import type { Services } from '../../services';
@@ -17,11 +17,11 @@ import type { RouteTable } from './route-table';
 export function adminRoutes(services: Services): Router {
   const { publicUrl } = services.config;
   const sessions = staffSessions(services);
-  const { signIn, signOut } = sessionController(sessions, publicUrl);
+  const { signIn, signOut } = sessionController(sessions, services);
 
   const router = Router();
   router.use(ownOriginWrites(publicUrl));
-  router.post('/session', signInLimit(), jsonBody, signIn);
+  router.post('/session', signInLimits(), jsonBody, signIn);
   router.use(cookieParser(), staffOnly(sessions));
 
   const table: RouteTable = {

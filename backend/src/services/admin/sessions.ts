@@ -1,7 +1,6 @@
 import jwt from 'jsonwebtoken';
 import { createSecretKey, randomUUID } from 'node:crypto';
 import { readStaff, writeStaff, type StaffRecord } from '../../db/admin/staff-record';
-import { HttpError } from '../../http-error';
 import type { Services } from '../index';
 import { matchesHash } from './password';
 
@@ -22,10 +21,10 @@ function sessionIdOf(token: string, staff: StaffRecord | null): string | undefin
 
 export function staffSessions({ meta, db }: Services) {
   return {
-    /** Gives a token. Its secret is read with the hash, so a reset during the comparison voids it too. */
-    async open(password: string): Promise<string> {
+    /** A token for the right password. Its secret is read with the hash, so a reset during the comparison voids it too. */
+    async open(password: string): Promise<string | null> {
       const staff = readStaff(meta);
-      if (!staff || !(await matchesHash(password, staff.passwordHash))) throw new HttpError(401, 'wrong_password');
+      if (!staff || !(await matchesHash(password, staff.passwordHash))) return null;
       return jwt.sign({}, keyOf(staff), { jwtid: randomUUID(), expiresIn: SESSION_MS / 1000 });
     },
 
