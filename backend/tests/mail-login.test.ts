@@ -10,17 +10,17 @@ const TLS_FIRST = { secure: true };
 const STARTTLS = { disabledCommands: [] };
 
 /** Places an order at a shop whose mail server asks for a login. */
-async function orderThrough(scheme: string, query: string, serverOptions: object) {
+async function orderThrough(scheme: string, query: string, serverOptions: object, login = LOGIN) {
   const logins = [];
   const mailbox = await openMailbox({
     ...serverOptions,
     authOptional: false,
     onAuth({ username, password }, { secure }, done) {
       logins.push({ username, password, secure });
-      done(null, { user: username });
+      done(password === 'mistyped' ? new Error('Invalid user or password') : null, { user: username });
     },
   });
-  const SMTP_URL = `${mailbox.env.SMTP_URL.replace('smtp://', `${scheme}://${LOGIN}@`)}?${query}`;
+  const SMTP_URL = `${mailbox.env.SMTP_URL.replace('smtp://', `${scheme}://${login}@`)}?${query}`;
   const shop = await standIn({ env: { ...mailbox.env, SMTP_URL } });
   startMail(shop.services);
   const { number } = (await post(shop, '/orders', anOrder())).body;
@@ -34,6 +34,19 @@ test.each([
   const { mailbox, logins, number } = await orderThrough(scheme, query, serverOptions);
   expect((await mailbox.waitFor(number)).from.value[0].address).toBe('orders@shop.test');
   expect(logins).toEqual([{ username: 'orders@shop.test', password: 'p@ss/w#rd', secure: true }]);
+});
+
+test('an address as the user name, and a password with #, @ and :, work as they are typed', async () => {
+  const { mailbox, logins, number } = await orderThrough('smtp', TRUST, STARTTLS, 'orders@shop.test:2027#p@ss:w');
+  await mailbox.waitFor(number);
+  expect(logins).toEqual([{ username: 'orders@shop.test', password: '2027#p@ss:w', secure: true }]);
+});
+
+test('a wrong password shows as the mail server’s answer, and is itself shown nowhere', async () => {
+  const { shop } = await orderThrough('smtps', TRUST, TLS_FIRST, 'orders%40shop.test:mistyped');
+  const lastError = shop.services.db.sqlite.prepare('SELECT last_error FROM mail').pluck();
+  expect(await until(() => lastError.get(), 'a failed attempt')).toContain('535');
+  expect([lastError.get(), ...shop.logged].join()).not.toContain('mistyped');
 });
 
 test.each([

@@ -1,39 +1,47 @@
 import type { MailEntry } from '@doors/domain';
-import { Alert, Button, Chip, Link } from '@mui/material';
+import { Alert, Button, Chip } from '@mui/material';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { DataTable } from 'react-admin';
-import { Link as RouterLink } from 'react-router-dom';
 import { useOverview, useWrite } from '../api/queries';
 import { recordPath, send } from '../api/request';
 import { Failure } from '../parts/failure';
 import { RecordList } from '../records/record-list';
 import { useFormats } from '../words/wording';
-import { useInboxWords, useMailWords } from './words';
+import { MailActions, MailAnswer, MailSubject } from './mail-row';
+import { useMailWords } from './mail-words';
 
 const Column = DataTable.Col<MailEntry>;
 
 const STATE_COLORS = { waiting: 'default', failed: 'warning', sent: 'success' } as const;
+const FOLLOW_MS = 1500;
 
 export function SmtpNotice() {
   const words = useMailWords();
   return useOverview().data?.smtpConfigured === false && <Alert severity="warning">{words.noSmtp}</Alert>;
 }
 
+/** E-mails go after a retry has been answered, so the rows and the menu's count are read together, and often. */
+function useFollowQueue() {
+  const client = useQueryClient();
+  useEffect(() => {
+    const refresh = () => document.hidden || client.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+    const timer = setInterval(refresh, FOLLOW_MS);
+    return () => clearInterval(timer);
+  }, [client]);
+}
+
 export function MailList() {
   const words = useMailWords();
-  const inboxWords = useInboxWords();
   const { moment } = useFormats();
   const overview = useOverview().data;
   const canRetry = Boolean(overview?.smtpConfigured && overview.unsentMail);
   const retry = useWrite((path: string) => send('POST', `${path}/retry`));
+  useFollowQueue();
 
-  const subject = ({ kind, recordId, label }: MailEntry) => (
-    <Link component={RouterLink} to={`/${recordPath(kind === 'order' ? 'orders' : 'feedback', recordId)}`}>
-      {kind === 'order' ? inboxWords.order(label) : words.feedback(label)}
-    </Link>
-  );
-  const retryOne = (mail: MailEntry) =>
+  const actions = (mail: MailEntry) =>
     canRetry &&
-    mail.state !== 'sent' && <Button onClick={() => retry.mutate(recordPath('mail', mail.id))}>{words.retry}</Button>;
+    mail.state !== 'sent' && <MailActions mail={mail} onRetry={() => retry.mutate(recordPath('mail', mail.id))} />;
   return (
     <RecordList
       section="mail"
@@ -56,15 +64,15 @@ export function MailList() {
         </>
       }
     >
-      <Column label={words.about} render={subject} />
-      <Column source="createdAt" label={inboxWords.received} render={(mail) => moment(mail.createdAt)} />
+      <Column label={words.about} render={(mail) => <MailSubject mail={mail} />} />
+      <Column source="createdAt" label={words.queued} render={(mail) => moment(mail.createdAt)} />
       <Column
         label={words.state}
         render={({ state }) => <Chip color={STATE_COLORS[state]} label={words.states[state]} />}
       />
       <Column label={words.attempts} align="right" render={(mail) => String(mail.attempts)} />
-      <Column label={words.lastError} render={(mail) => mail.lastError} />
-      <Column label={words.retry} render={retryOne} />
+      <Column label={words.lastError} render={(mail) => <MailAnswer mail={mail} />} />
+      <Column label={words.actions} render={actions} />
     </RecordList>
   );
 }

@@ -5,18 +5,22 @@ import { until } from './until';
 
 export const STAFF_EMAIL = 'staff@shop.test';
 
+export const smtpError = (responseCode: number) => Object.assign(new Error('Refused by the mailbox'), { responseCode });
+
 /** A real SMTP server on loopback. `messages` holds what it accepted, as mailparser reads it. */
 export async function startMailbox(serverOptions = {}) {
   let server;
   let port = 0;
   let held: Promise<void> | undefined;
 
-  async function receive(stream) {
+  async function receive(stream, { envelope }) {
+    const recipients = envelope.rcptTo.map(({ address }) => address.toLowerCase());
     const message = await simpleParser(stream, { keepCidLinks: true, skipTextToHtml: true });
     mailbox.arrived += 1;
     await held;
-    if (mailbox.refuses(message)) throw Object.assign(new Error('Refused by the mailbox'), { responseCode: 550 });
-    mailbox.messages.push(message);
+    const refusal = mailbox.refuses(message);
+    if (refusal) throw smtpError(refusal === true ? 550 : refusal);
+    mailbox.messages.push(Object.assign(message, { recipients }));
   }
 
   const mailbox = {
@@ -25,8 +29,8 @@ export async function startMailbox(serverOptions = {}) {
     messages: [] as any[],
     /** How many have come in, answered or not. */
     arrived: 0,
-    /** Which messages get a 550. */
-    refuses: (_message: any): boolean => false,
+    /** Which messages get a 550, or the code that this gives. */
+    refuses: (_message: any): boolean | number => false,
 
     /** Makes it slow: no message gets an answer until the returned function is called. */
     hold(): () => void {
@@ -50,7 +54,7 @@ export async function startMailbox(serverOptions = {}) {
         disableReverseLookup: true,
         closeTimeout: 1,
         ...serverOptions,
-        onData: (stream, _session, done) => void receive(stream).then(() => done(), done),
+        onData: (stream, session, done) => void receive(stream, session).then(() => done(), done),
       });
       // A sender that is killed resets its connection.
       server.on('error', () => undefined);
