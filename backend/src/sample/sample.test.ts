@@ -1,4 +1,6 @@
 import {
+  fittingAmount,
+  fittingRows,
   fromPrice,
   indexCatalog,
   LIST_NAMES,
@@ -8,6 +10,7 @@ import {
   NONE_ID,
   OPTION_KINDS,
   priceDoor,
+  suitsWall,
 } from '@doors/domain';
 import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
@@ -15,17 +18,19 @@ import sharp from 'sharp';
 import { buildSampleCatalog } from '.';
 import { renderDoorPicture } from '../pictures/door-picture';
 import { lookWith } from './doors/gallery';
+import { planModels } from './doors/model-plans';
+import { SAMPLE_OPTIONS } from './doors/parts';
 
 const FILL_TIMEOUT = 600_000;
 
-async function fill(modelCount) {
+async function fill(modelCount, language = 'en') {
   const files = new Map();
   const saveMedia = async (bytes, extension) => {
     const url = `/media/${createHash('sha256').update(bytes).digest('hex').slice(0, 32)}.${extension}`;
     files.set(url, bytes);
     return url;
   };
-  const drafts = await buildSampleCatalog({ modelCount, saveMedia });
+  const drafts = await buildSampleCatalog({ modelCount, language, saveMedia });
   const stamp = (draft, at) => ({ ...draft, updatedAt: new Date(1_800_000_000_000 + at).toISOString() });
   return { files, lists: Object.fromEntries(LIST_NAMES.map((name) => [name, drafts[name].map(stamp)])) };
 }
@@ -46,6 +51,10 @@ describe('a catalog of 5,000 models', () => {
     const faulty = lists[name].filter((record) => !LIST_SCHEMAS[name].safeParse(record).success || !record.isSample);
     expect(faulty).toEqual([]);
     expect(distinct(lists[name].map(({ id }) => id))).toBe(lists[name].length);
+  });
+
+  test.each(['models', 'options', 'products'])('%s have their own articles', (name) => {
+    expect(distinct(lists[name].flatMap(({ article }) => article ?? []))).toBe(lists[name].length);
   });
 
   test('every file that a record names was saved, and no other', () => {
@@ -118,6 +127,40 @@ describe('a catalog of 5,000 models', () => {
     }
   });
 
+  test('the handle is a layer of its own, and no relief holds any ironmongery', async () => {
+    const alphaOf = (url) => sharp(files.get(url)).extractChannel('alpha').raw().toBuffer();
+    for (const { reliefUrl, handleUrl, handleAt } of new Map(showroom.map((it) => [it.reliefUrl, it])).values()) {
+      expect(handleAt.x).toBeLessThan(0.5);
+      expect((await alphaOf(reliefUrl)).includes(255)).toBe(false);
+      expect((await alphaOf(handleUrl))[160 * 320 + 160]).toBe(255);
+    }
+    const handles = lists.products.filter(({ categoryId }) => categoryId === 'handles');
+    const shown = handles.map(({ id }) => lookWith(showroom[0], index, { fittingIds: [id] }).handleUrl);
+    expect(distinct(shown)).toBe(handles.length);
+  });
+
+  test('a door can be fitted out in any of five metals, in any wall up to 370 mm', () => {
+    const rows = Object.fromEntries(fittingRows(index).map(({ category, products }) => [category.id, products]));
+    expect(Object.keys(rows)).toEqual(['handles', 'hinges', 'locks', 'frames', 'extensions', 'installation']);
+    const names = lists.products.map(({ name }) => name).join('\n');
+    for (const metal of ['black', 'brass', 'bronze', 'copper', 'nickel']) {
+      for (const part of ['lever', 'hinge', 'Latch', 'Privacy lock']) expect(names).toContain(`${part}, ${metal}`);
+    }
+    for (let wallMm = 60; wallMm <= 370; wallMm++) {
+      expect(rows.extensions.filter((product) => suitsWall(product, { wallMm }))).toHaveLength(wallMm > 80 ? 1 : 0);
+    }
+  });
+
+  test('most models come as a pair, which takes two handles and four hinges, but one lock and one frame', () => {
+    expect(showroom.filter((model) => model.allowsDouble)).toHaveLength(110);
+    const ids = ['volna-lever-brass', 'finial-hinge-brass', 'magnetic-latch-brass', 'frame-basic'];
+    const amounts = (leaves) => ids.map((id) => fittingAmount(index.products.get(id), leaves));
+    expect([amounts(1), amounts(2)]).toEqual([
+      [3400, 2900, 1850, 2400],
+      [6800, 5800, 1850, 2400],
+    ]);
+  });
+
   test('no decor crosses a pane of a model that offers it', async () => {
     for (const decor of optionsOf('decor')) {
       const alpha = await sharp(files.get(decor.layerUrl)).extractChannel('alpha').raw().toBuffer();
@@ -156,7 +199,7 @@ describe('a catalog of 5,000 models', () => {
   test('every category has products, and stores, news and links are plainly invented', () => {
     const shelves = lists.categories.map(({ id }) => lists.products.filter((product) => product.categoryId === id));
     expect(shelves.flat()).toHaveLength(lists.products.length);
-    expect(Math.min(...shelves.map((shelf) => shelf.length))).toBeGreaterThanOrEqual(4);
+    expect(shelves.map((shelf) => shelf.length)).toEqual([6, 6, 12, 3, 4, 2, 5]);
     expect(new Set(lists.stores.map(({ city }) => city))).toEqual(new Set(['St. Petersburg', 'Moscow']));
     for (const store of lists.stores)
       expect(store).toMatchObject({ isSample: true, phone: expect.stringMatching(/^\+7000/) });
@@ -166,17 +209,35 @@ describe('a catalog of 5,000 models', () => {
   });
 });
 
-test(
-  'a catalog of one model draws only the options that it offers, the same every time',
-  async () => {
-    const { lists } = await fill(1);
-    const offered = OPTION_KINDS.flatMap((kind) => lists.models[0][`${kind}Ids`]).filter((id) => id !== NONE_ID);
-    expect(lists.models).toHaveLength(1);
-    expect(lists.options.map(({ id }) => id).sort()).toEqual(offered.sort());
-    expect((await fill(1)).lists).toEqual(lists);
-  },
-  FILL_TIMEOUT,
-);
+describe('a catalog of one model', () => {
+  let english, russian;
+  const TEXTS = ['name', 'collection', 'description', 'title', 'body', 'city', 'address', 'hours'];
+  const LISTS = ['models', 'options', 'products', 'categories', 'stores', 'news'];
+  const notRussian = (texts) => texts.filter((text) => /[a-z]/.test(text) || !/[а-я]/.test(text));
+
+  beforeAll(async () => {
+    english = (await fill(1)).lists;
+    russian = (await fill(1, 'ru')).lists;
+  }, FILL_TIMEOUT);
+
+  test('it draws only the options that it offers', () => {
+    const offered = OPTION_KINDS.flatMap((kind) => english.models[0][`${kind}Ids`]).filter((id) => id !== NONE_ID);
+    expect(english.options.map(({ id }) => id).sort()).toEqual(offered.sort());
+  });
+
+  test.each(LISTS)('in Russian, %s have Russian texts, and the same ids, prices and pictures', (list) => {
+    const blankTexts = (record) => ({ ...record, ...Object.fromEntries(TEXTS.map((field) => [field, ''])) });
+    expect(russian[list].map(blankTexts)).toEqual(english[list].map(blankTexts));
+    expect(notRussian(russian[list].flatMap((record) => TEXTS.flatMap((field) => record[field] ?? [])))).toEqual([]);
+  });
+
+  test('the models and options that it leaves out have their Russian too', () => {
+    const names = Object.values(SAMPLE_OPTIONS).flatMap((kind) => Object.values(kind).map(({ name }) => name.ru));
+    const texts = planModels('ru').flatMap(({ series, fields }) => [series.ru, fields.collection, fields.description]);
+    expect(notRussian([...names, ...texts])).toEqual([]);
+    expect(distinct(names)).toBe(66);
+  });
+});
 
 test('with no models, nothing is made', async () => {
   const { lists, files } = await fill(0);
