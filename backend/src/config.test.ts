@@ -8,7 +8,7 @@ test('the defaults keep the server on this machine, with a write limit and no bu
     adminPassword: null,
     smtp: null,
     mailLanguage: 'en',
-    trustProxy: 0,
+    trustProxy: 'local',
     rateLimitPerMinute: 60,
     sampleModels: 120,
   });
@@ -46,8 +46,24 @@ test('one error names every bad setting, and shows no value', () => {
     TRUST_PROXY: 'true',
     RATE_LIMIT_PER_MINUTE: '-1',
     SAMPLE_MODELS: '1.5',
+    SAMPLE_LANGUAGE: 'rus',
+    APPLE_APP_ID: 'com.example.doors',
+    ANDROID_PACKAGE: 'doors',
+    ANDROID_CERT_SHA256: 'AB:CD',
   };
   for (const name of Object.keys(bad)) expect(() => readConfig(bad)).toThrow(`${name} must be`);
   expect(() => readConfig(bad)).not.toThrow('secret');
   expect(() => readConfig({ PUBLIC_URL: 'https://doors.example/shop' })).toThrow('no path');
+});
+
+test('no password makes another host of SMTP_URL', () => {
+  const smtpWith = (password) =>
+    readConfig({ SMTP_URL: `smtps://a@shop.test:${password}@mail.test`, STAFF_EMAIL: 'a@shop.test' }).smtp;
+  for (const password of ['2027#x', '#', 'x#y#', '2027%2Fx'])
+    expect(new URL(smtpWith(password).url).host).toBe('mail.test');
+  for (const password of ['2027/x', '2027?x', 'x/y']) expect(() => smtpWith(password)).toThrow('write / as %2F');
+});
+
+test('half of the Android settings is refused', () => {
+  expect(() => readConfig({ ANDROID_PACKAGE: 'com.example.doors' })).toThrow('must be set together');
 });

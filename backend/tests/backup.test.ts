@@ -1,4 +1,4 @@
-import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { anOrder } from '../../domain/testing/shop';
 import { inFolder, runCli, serverProcess, smallShopFolder } from './support/bundled-server';
@@ -68,4 +68,34 @@ test('a missing or damaged backup is named, and leaves the folder free for a goo
   }
   writeFileSync(file, good);
   expect((await runCli(['restore', backup], { DATA_DIR })).code).toBe(0);
+});
+
+test('a backup without its media is refused, unless the records are wanted all the same', async () => {
+  const backup = await smallShopFolder();
+  const coverUrl = await inFolder(backup, async ({ catalog, media }) => {
+    const url = await media.saveMedia(Buffer.from('picture'), 'webp');
+    catalog.write({
+      put: { news: [{ id: 'sale', title: 'Sale', date: '2027-01-01', body: 'Now on', coverUrl: url }] },
+    });
+    return url;
+  });
+  expect((await runCli(['restore', backup], { DATA_DIR: scratchFolder() })).code).toBe(0);
+
+  rmSync(path.join(backup, 'media'), { recursive: true });
+  const DATA_DIR = scratchFolder();
+  expect(await runCli(['restore', backup], { DATA_DIR })).toEqual({
+    code: 1,
+    output: expect.stringContaining(coverUrl),
+  });
+  expect(readdirSync(DATA_DIR)).toEqual([]);
+  expect((await runCli(['restore', backup, '--allow-missing-media'], { DATA_DIR })).code).toBe(0);
+});
+
+test('reset-password in a folder that holds no shop is refused, and makes none', async () => {
+  const DATA_DIR = path.join(scratchFolder(), 'data');
+  expect(await runCli(['reset-password'], { DATA_DIR })).toEqual({
+    code: 1,
+    output: expect.stringContaining(`There is no shop.sqlite in ${DATA_DIR}`),
+  });
+  expect(existsSync(DATA_DIR)).toBe(false);
 });

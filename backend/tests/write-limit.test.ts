@@ -18,7 +18,8 @@ test('orders and messages share one limit, which says when to come back and hold
 });
 
 test.each([
-  ['', 429],
+  ['0', 429],
+  ['', 201],
   ['1', 201],
 ])('with TRUST_PROXY=%s, a second forwarded address gets %d', async (TRUST_PROXY, expected) => {
   const shop = await standIn({ env: { RATE_LIMIT_PER_MINUTE: '1', TRUST_PROXY } });

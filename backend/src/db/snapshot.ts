@@ -1,5 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { codeOf } from '../http-error';
+import { STORED_MEDIA_URL } from './media-urls';
 import { schemaVersion } from './migrations';
 
 /** Writes a consistent copy of a database that may be in use. It reads every row, so a damaged one fails here. */
@@ -13,4 +14,9 @@ export function snapshotDatabase(source: string, target: string): void {
   } finally {
     sqlite.close();
   }
+}
+
+export function catalogMediaUrls(sqlite: Sqlite.Database): string[] {
+  const bodies = sqlite.prepare<[], string>('SELECT body FROM catalog_records').pluck().all();
+  return [...new Set(bodies.flatMap((body) => body.match(STORED_MEDIA_URL) ?? []))];
 }
