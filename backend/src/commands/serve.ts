@@ -3,6 +3,7 @@ import { localAddress, readConfig } from '../config';
 import { lockFolder } from '../db/folder-lock';
 import { openServices, type Services } from '../services';
 import { ensurePassword } from '../services/admin/password';
+import { startMediaCleanup } from '../services/unused-media';
 import { listen } from './listener';
 import { fillIfNew } from './samples';
 
@@ -43,6 +44,7 @@ export async function serve(cliFile: string, distDir: string): Promise<void> {
   await ensurePassword(services);
   await startMail(services);
   listener.open(createApp(services, distDir));
+  startMediaCleanup(services);
   stopOnSignal(() => listener.drain().then(services.close).then(unlock));
 
   const address = localAddress(host, listener.port);

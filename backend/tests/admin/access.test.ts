@@ -1,5 +1,5 @@
 import jwt from 'jsonwebtoken';
-import { staffRoutes } from '../../src/routes/admin/route-table';
+import { staffRoutes } from '../../src/routes/admin';
 import { PASSWORD, staffForEachTest, startStaff, type Method } from './staff';
 
 const staff = staffForEachTest();

@@ -52,6 +52,7 @@ export async function startMailbox(serverOptions = {}) {
         authOptional: true,
         disabledCommands: ['STARTTLS'],
         disableReverseLookup: true,
+        logger: false,
         closeTimeout: 1,
         ...serverOptions,
         onData: (stream, session, done) => void receive(stream, session).then(() => done(), done),

@@ -13,6 +13,14 @@ import { inboxRoutes } from './inbox';
 import { mailRoutes } from './mail';
 import type { RouteTable } from './route-table';
 
+export const staffRoutes = (services: Services): RouteTable => ({
+  '/stock': { get: answerWith(services.stock.art) },
+  ...catalogRoutes(services),
+  ...artRoutes(services),
+  ...inboxRoutes(services),
+  ...mailRoutes(services),
+});
+
 /** Mounted at /admin/api. Only signing in comes before the guard, so no route can be left open by mistake. */
 export function adminRoutes(services: Services): Router {
   const { publicUrl } = services.config;
@@ -26,11 +34,7 @@ export function adminRoutes(services: Services): Router {
 
   const table: RouteTable = {
     '/session': { get: answerWith(() => ({ signedIn: true })), delete: signOut },
-    '/stock': { get: answerWith(services.stock.art) },
-    ...catalogRoutes(services),
-    ...artRoutes(services),
-    ...inboxRoutes(services),
-    ...mailRoutes(services),
+    ...staffRoutes(services),
   };
   for (const [path, methods] of Object.entries(table)) {
     const route = router.route(path);
