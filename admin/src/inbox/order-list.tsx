@@ -1,13 +1,66 @@
 import { formatPhone, SERVER_STATUSES, type StaffOrder } from '@doors/domain';
-import { DataTable } from 'react-admin';
+import FileDownloadOutlined from '@mui/icons-material/FileDownloadOutlined';
+import { Button, TextField } from '@mui/material';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { DataTable, useListContext } from 'react-admin';
+import { download } from '../api/download';
+import { withQuery } from '../api/request';
+import { Failure } from '../parts/failure';
 import { RecordList, RowTitle } from '../records/record-list';
+import { useFaultText } from '../words/faults';
 import { useFormats, useTerms } from '../words/wording';
 import { StatusChip } from './parts';
 import { useInboxWords } from './words';
 
 const Column = DataTable.Col<StaffOrder>;
 
+/** One end of the period, as a Moscow day. */
+function DayFilter({ name }: { name: 'from' | 'to' }) {
+  const words = useInboxWords();
+  const faultText = useFaultText();
+  const { filterValues, setFilters } = useListContext();
+  // The filter comes back through the address a moment later, which would reset a date that is being typed.
+  const [typed, setTyped] = useState<string | null>(null);
+  const isReversed = name === 'to' && filterValues.to < filterValues.from;
+  return (
+    <TextField
+      type="date"
+      size="small"
+      label={words.period[name]}
+      value={typed ?? filterValues[name] ?? ''}
+      onChange={({ target }) => {
+        setTyped(target.value);
+        setFilters({ ...filterValues, [name]: target.value });
+      }}
+      onBlur={() => setTyped(null)}
+      error={isReversed}
+      helperText={isReversed && faultText('range_reversed')}
+      slotProps={{ inputLabel: { shrink: true }, htmlInput: { max: '9999-12-31' } }}
+      sx={{ flex: '1 1 150px', maxWidth: { sm: 170 } }}
+    />
+  );
+}
+
+function ExportButton({ busy, onExport }: { busy: boolean; onExport: (path: string) => void }) {
+  const words = useInboxWords();
+  const { language } = useFormats();
+  const { filterValues, total } = useListContext();
+  return (
+    <Button
+      variant="outlined"
+      startIcon={<FileDownloadOutlined />}
+      loading={busy}
+      disabled={!total}
+      onClick={() => onExport(withQuery('orders/export', { ...filterValues, language }))}
+    >
+      {words.export}
+    </Button>
+  );
+}
+
 export function OrderList() {
+  const workbook = useMutation({ mutationFn: (path: string) => download(path) });
   const words = useInboxWords();
   const terms = useTerms();
   const { price, moment } = useFormats();
@@ -17,6 +70,14 @@ export function OrderList() {
       received
       search={words.orderSearch}
       emptyHint={words.noOrders}
+      action={<ExportButton busy={workbook.isPending} onExport={workbook.mutate} />}
+      notice={<Failure error={workbook.error} />}
+      moreFilters={
+        <>
+          <DayFilter name="from" />
+          <DayFilter name="to" />
+        </>
+      }
       filters={[
         {
           name: 'status',

@@ -1,106 +1,111 @@
-import { lineTotal, NEXT_STATUSES, type ServerStatus, type StaffOrder } from '@doors/domain';
-import { Alert, Button, Divider, Typography } from '@mui/material';
-import { Fragment, useState } from 'react';
-import { useWrite } from '../api/queries';
-import { recordPath, send } from '../api/request';
-import { Failure } from '../parts/failure';
-import { Facts, Panel, WithAside } from '../parts/page';
-import { Question } from '../parts/question';
+import type { StaffOrder } from '@doors/domain';
+import EditOutlined from '@mui/icons-material/EditOutlined';
+import PrintOutlined from '@mui/icons-material/PrintOutlined';
+import { Alert, Box, Button, Stack } from '@mui/material';
+import { Link, Route, Routes } from 'react-router-dom';
+import { recordPath } from '../api/request';
+import { Facts, Hint, Panel, WithAside } from '../parts/page';
+import { RevisionPage } from '../revision/revision-page';
 import { useFormats, useTerms } from '../words/wording';
-import { ContactLink, ItemDetails, Quoted, StatusChip } from './parts';
+import { ContactFacts, OrderContents } from './order-contents';
+import { ContactsDialog, NoteDialog } from './order-dialogs';
+import { OrderHistory } from './order-history';
+import { PrintStyles } from './order-print';
+import { StatusPanel } from './order-status';
+import { Quoted } from './parts';
 import { ReceivedPage } from './received-page';
 import { useInboxWords } from './words';
 
-function StatusPanel({ order }: { order: StaffOrder }) {
-  const words = useInboxWords();
-  const terms = useTerms();
-  const { moment } = useFormats();
-  const [asked, ask] = useState<ServerStatus | null>(null);
-  const move = useWrite((status: ServerStatus) =>
-    send('PUT', recordPath('orders', order.id), { status, updatedAt: order.updatedAt }),
-  );
-  const captionOf = (status: ServerStatus) => (status === 'submitted' ? '' : words.step[status]);
-  // Each button gives way to the next step's, so a double click would take two steps without the question.
-  return (
-    <Panel title={words.status}>
-      <div role="status">
-        <StatusChip status={order.status} />
-      </div>
-      <Facts rows={order.history.map(({ status, at }) => [terms.orderStatus[status], moment(at)])} />
-      {NEXT_STATUSES[order.status].map((status) => (
-        <Button
-          key={status}
-          {...(status === 'cancelled' ? { color: 'error' } : { variant: 'contained' })}
-          onClick={() => ask(status)}
-        >
-          {captionOf(status)}
-        </Button>
-      ))}
-      <Failure error={move.error} />
-      {asked && (
-        <Question
-          title={`${captionOf(asked)}?`}
-          action={captionOf(asked)}
-          harmless={asked !== 'cancelled'}
-          busy={move.isPending}
-          onConfirm={() => move.mutate(asked, { onSettled: () => ask(null) })}
-          onClose={() => ask(null)}
-        >
-          {words.stepNote}
-        </Question>
-      )}
-    </Panel>
-  );
-}
+const pathOf = (order: StaffOrder, page: string) => `/${recordPath('orders', order.id)}/${page}`;
+
+const EditLink = ({ to, children }: { to: string; children: string }) => (
+  <Button component={Link} to={to} replace startIcon={<EditOutlined />} sx={{ alignSelf: 'flex-start', my: -1 }}>
+    {children}
+  </Button>
+);
 
 function OrderDetails({ order }: { order: StaffOrder }) {
   const words = useInboxWords();
   const terms = useTerms();
-  const { price } = useFormats();
+  const { price, moment, day } = useFormats();
+  const revision = order.revisions.at(-1);
+  const aside = (
+    <Stack gap={2} displayPrint="none">
+      <StatusPanel order={order} />
+      <Panel title={words.note}>
+        {order.note ? <Quoted text={order.note} /> : <Hint>{words.noteHint}</Hint>}
+        <EditLink to={pathOf(order, 'note')}>{order.note ? words.editNote : words.addNote}</EditLink>
+      </Panel>
+    </Stack>
+  );
   return (
-    <WithAside aside={<StatusPanel order={order} />}>
+    <WithAside aside={aside}>
+      <PrintStyles title={words.order(order.number)} />
+      <Box display="none" displayPrint="block">
+        {moment(order.createdAt)} · {terms.orderStatus[order.status]}
+      </Box>
       <Panel title={words.customer}>
-        <Facts
-          rows={[
-            [words.name, order.customerName],
-            [words.phone, <ContactLink key="phone" contact={order.phone} />],
-            [words.email, order.email && <ContactLink contact={order.email} />],
-            [words.city, terms.city[order.city]],
-            [words.fulfilment, terms.fulfilment[order.fulfilment]],
-            [words.address, order.address],
-          ]}
-        />
+        <ContactFacts contacts={order} />
+        <EditLink to={pathOf(order, 'contacts')}>{words.correctContacts}</EditLink>
       </Panel>
       {order.comment && (
         <Panel title={words.comment}>
           <Quoted text={order.comment} />
         </Panel>
       )}
-      <Panel title={words.lines}>
-        {order.lines.map((line, at) => (
-          <Fragment key={at}>
-            <ItemDetails item={line}>
-              {line.quantity} × {price(line.unitPrice)} = {price(lineTotal(line))}
-            </ItemDetails>
-            <Divider />
-          </Fragment>
-        ))}
-        <Typography fontSize={22} fontWeight={700} textAlign="right">
-          {words.total}: {price(order.total)}
-        </Typography>
-        {order.shownTotal !== order.total && (
+      <Panel
+        title={words.lines}
+        hint={revision && `${words.revision(order.revisions.length)} · ${moment(revision.at)}`}
+      >
+        {order.readyOn && <Facts rows={[[words.readyOn, <b key="day">{day(order.readyOn)}</b>]]} />}
+        <OrderContents version={order} />
+        {!revision && order.shownTotal !== order.total && (
           <Alert severity="warning">{words.shownTotal(price(order.shownTotal))}</Alert>
         )}
       </Panel>
+      {order.message && (
+        <Panel title={words.managerMessage}>
+          <Quoted text={order.message} />
+        </Panel>
+      )}
+      <Box displayPrint="none">
+        <OrderHistory order={order} />
+      </Box>
+      <Routes>
+        <Route index element={null} />
+        <Route path="note" element={<NoteDialog order={order} />} />
+        <Route path="contacts" element={<ContactsDialog order={order} />} />
+      </Routes>
     </WithAside>
   );
 }
 
 export function OrderPage() {
   const words = useInboxWords();
-  return (
-    <ReceivedPage<StaffOrder> list="orders" titleOf={(order) => words.order(order.number)} deleteNote={words.eraseNote}>
+  const actionsOf = (order: StaffOrder) => (
+    <>
+      <Button variant="contained" component={Link} to={pathOf(order, 'revise')} startIcon={<EditOutlined />}>
+        {words.revise}
+      </Button>
+      <Button startIcon={<PrintOutlined />} onClick={() => window.print()}>
+        {words.print}
+      </Button>
+    </>
+  );
+  const page = (
+    <ReceivedPage<StaffOrder>
+      list="orders"
+      titleOf={(order) => words.order(order.number)}
+      actionsOf={actionsOf}
+      deleteNote={words.eraseNote}
+    >
       {(order) => <OrderDetails order={order} />}
     </ReceivedPage>
+  );
+  return (
+    <Routes>
+      <Route path="revise" element={<RevisionPage />} />
+      <Route path="*" element={page} />
+    </Routes>
   );
 }

@@ -1,7 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useNavigate, useParams } from 'react-router-dom';
 import { useRead } from '../api/queries';
-import { recordPath } from '../api/request';
+import { asRequestError, recordPath } from '../api/request';
 import { Waiting } from '../parts/failure';
 import { Page } from '../parts/page';
 import { DeleteRecord } from '../records/delete-record';
@@ -9,22 +10,40 @@ import { DeleteRecord } from '../records/delete-record';
 interface ReceivedPageProps<Received> {
   list: 'orders' | 'feedback';
   titleOf: (record: Received) => string;
+  actionsOf: (record: Received) => ReactNode;
   deleteNote?: string;
   children: (record: Received) => ReactNode;
 }
 
 /** The page of one thing that a shopper sent. */
-export function ReceivedPage<Received>({ list, titleOf, deleteNote, children }: ReceivedPageProps<Received>) {
+export function ReceivedPage<Received>({
+  list,
+  titleOf,
+  actionsOf,
+  deleteNote,
+  children,
+}: ReceivedPageProps<Received>) {
   const { id = '' } = useParams();
   const navigate = useNavigate();
+  const client = useQueryClient();
   const query = useRead<Received>(recordPath(list, id));
-  const record = query.data;
+  // A colleague may have erased it since it was read.
+  const record = asRequestError(query.error).code === 'not_found' ? undefined : query.data;
   const title = record ? titleOf(record) : '…';
-  const erase = (
-    <DeleteRecord list={list} id={id} name={title} note={deleteNote} onDeleted={() => navigate(`/${list}`)} />
+
+  /** Whatever the page has kept of it goes too, or Back would show it again. */
+  function forget() {
+    client.removeQueries({ predicate: ({ state }) => JSON.stringify(state.data ?? null).includes(id) });
+    void navigate(`/${list}`, { replace: true });
+  }
+  const actions = record && (
+    <>
+      {actionsOf(record)}
+      <DeleteRecord list={list} id={id} name={title} note={deleteNote} onDeleted={forget} />
+    </>
   );
   return (
-    <Page section={list} title={title} actions={record && erase}>
+    <Page section={list} title={title} actions={actions}>
       {record ? children(record) : <Waiting query={query} />}
     </Page>
   );

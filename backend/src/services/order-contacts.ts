@@ -1,4 +1,4 @@
-import { CONTACT_FIELDS, foldText, z, type OrderContacts, type OrderForm } from '@doors/domain';
+import { CONTACT_FIELDS, foldText, storeLabel, z, type OrderContacts, type OrderForm } from '@doors/domain';
 import { orderFormSchema, shopperPhone } from '@doors/domain/src/forms';
 import { HttpError, parseOrThrow } from '../http-error';
 import type { CatalogService } from './catalog';
@@ -6,7 +6,7 @@ import type { CatalogService } from './catalog';
 /** An order keeps its store's name and address, so that it still reads when the store has gone. */
 export function storeNameOf(storeId: string | null, catalog: CatalogService): string | null {
   const store = storeId === null ? undefined : catalog.get('stores', storeId);
-  return store ? [store.name, store.city, store.address].filter(Boolean).join(', ') : null;
+  return store ? storeLabel(store) : null;
 }
 
 /** An order is found by its details as sent, and as corrected. */

@@ -30,7 +30,8 @@ function statusChange(order: StaffOrder, status: ServerStatus, at: string): Orde
   const { history } = order;
   if (status === order.status) return {};
   if (status === previousStatus(history)) return { status, history: JSON.stringify(history.slice(0, -1)) };
-  if (!NEXT_STATUSES[order.status].includes(status)) throw new HttpError(422, 'status_step', { status: 'invalid' });
+  const isNext = NEXT_STATUSES[order.status].some((next) => next === status);
+  if (!isNext) throw new HttpError(422, 'status_step', { status: 'invalid' });
   return { status, history: JSON.stringify([...history, { status, at }]) };
 }
 

@@ -6,7 +6,7 @@ export const ORDER_STATUSES = ['sending', 'failed', ...SERVER_STATUSES] as const
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
 
 /** Where staff may move an order next. */
-export const NEXT_STATUSES: Record<ServerStatus, readonly ServerStatus[]> = {
+export const NEXT_STATUSES: Record<ServerStatus, readonly Exclude<ServerStatus, 'submitted'>[]> = {
   submitted: ['confirmed', 'cancelled'],
   confirmed: ['in_production', 'cancelled'],
   in_production: ['delivered', 'cancelled'],

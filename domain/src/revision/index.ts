@@ -1,6 +1,7 @@
 export * from './agreed-catalog';
 export * from './line-changes';
 export * from './line-sheet';
+export * from './merge-terms';
 export * from './order-facts';
 export * from './repricing';
 export * from './requests';

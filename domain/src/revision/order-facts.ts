@@ -1,3 +1,4 @@
+import type { Store } from '../catalog/content-records';
 import { DOOR_TERMS } from '../door/door-terms';
 import type { Language } from '../format';
 import { TERMS } from '../terms';
@@ -8,6 +9,8 @@ import { STAFF_TERMS } from './staff-terms';
 
 export const cityText = ({ city, cityName }: OrderContacts, language: Language) =>
   cityName ?? TERMS[language].city[city];
+
+export const storeLabel = ({ name, city, address }: Store) => [name, city, address].filter(Boolean).join(', ');
 
 export const storeText = ({ storeId, storeName }: OrderContacts, language: Language) =>
   storeId === null ? '' : (storeName ?? STAFF_TERMS[language].storeGone);

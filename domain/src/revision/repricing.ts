@@ -2,12 +2,10 @@ import type { CatalogIndex } from '../catalog/catalog';
 import { choiceOf, sameChoice, type DoorChoice } from '../door/choice';
 import { customSizeSurcharge, isOptionPart, priceOfParts, type PricePart } from '../door/price';
 import { resolveDoor } from '../door/resolve';
-import { itemOfDoor, quoteItem, type OrderLine, type PricedLine, type Quote } from '../order/lines';
+import { itemOfDoor, quoteItem, type PricedLine, type Quote } from '../order/lines';
 import type { Checked, FieldErrors } from '../validation';
 import { agreedCatalog, type PricedDoor } from './agreed-catalog';
-
-/** A line as a manager asks for it. */
-export type WantedLine = Omit<OrderLine, 'unitPrice'>;
+import type { WantedLine } from './requests';
 
 export const wantedLineOf = ({ id, quantity, door, product }: PricedLine): WantedLine => ({
   id,

@@ -1,5 +1,5 @@
 import { calendarDate, FEEDBACK_TOPICS, foldText, normalisePhone, SERVER_STATUSES, z } from '@doors/domain';
-import { HttpError, parseOrThrow } from '../../http-error';
+import { parseOrThrow } from '../../http-error';
 import { flag, listQuerySchema } from './list-query';
 
 const DEFAULT_PAGE_SIZE = 100;
@@ -49,7 +49,6 @@ const moscowTime = (day: string | undefined, time: string) => day && new Date(`$
 /** `from` and `to` are Moscow days, both included. */
 export function readInboxQuery(rawQuery: unknown) {
   const { q, from, to, page, perPage = DEFAULT_PAGE_SIZE, ...rest } = parseOrThrow(inboxQuerySchema, rawQuery);
-  if (from && to && to < from) throw new HttpError(422, 'invalid', { to: 'range_reversed' });
   return {
     ...rest,
     offset: (page - 1) * perPage,
