@@ -1,6 +1,8 @@
 // Each folder in fixtures/ is a backup that a release made, with what that release read from it. Never regenerate one.
+import { pricedItemSchema, pricedLineSchema, projectAttachmentSchema } from '@doors/domain';
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { staffInbox } from '../src/services/admin/inbox';
 import { inFolder, serverProcess } from './support/bundled-server';
 import { get, post } from './support/requests';
 import { openMailbox, scratchFolder } from './support/teardown';
@@ -12,9 +14,21 @@ test.each(readdirSync(FIXTURES))('the data of %s opens whole', async (release) =
   cpSync(path.join(FIXTURES, release), DATA_DIR, { recursive: true });
   const held = JSON.parse(readFileSync(path.join(DATA_DIR, 'expected.json'), 'utf8'));
 
-  await inFolder(DATA_DIR, ({ orders, feedback, mail }) => {
+  await inFolder(DATA_DIR, async (services) => {
+    const { orders, feedback, mail } = services;
     for (const order of held.orders) expect(orders.find(order.id)).toMatchObject(order);
     for (const message of held.feedback) expect(feedback.find(message.id)).toMatchObject(message);
+    // Parsing adds nothing, so every newer field has its default.
+    for (const line of held.orders.flatMap(({ id }) => orders.find(id)!.lines))
+      expect(pricedLineSchema.parse(line)).toEqual(line);
+    for (const { attachment, doorItem } of held.feedback.map(({ id }) => feedback.find(id))) {
+      expect([projectAttachmentSchema.parse(attachment), pricedItemSchema.parse(doorItem)]).toEqual([
+        attachment,
+        doorItem,
+      ]);
+    }
+    const { id, email } = held.orders.find((order) => order.email);
+    expect((await staffInbox(services).listOrders({ q: email })).data).toMatchObject([{ id, note: '', storeId: null }]);
     expect(mail.unsent()).toBe(held.unsentMail.length);
   });
 

@@ -42,7 +42,6 @@ export const useInboxWords = wording(
     handled: 'Handled',
     markHandled: 'Mark as handled',
     markNew: 'Mark as new',
-    aboutOrder: 'About order',
   },
   {
     ...TERMS.ru.caption,
@@ -84,7 +83,6 @@ export const useInboxWords = wording(
     handled: 'Обработано',
     markHandled: 'Отметить обработанным',
     markNew: 'Вернуть в новые',
-    aboutOrder: 'По заказу',
   },
 );
 

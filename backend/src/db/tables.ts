@@ -38,7 +38,7 @@ export interface FeedbackRow {
   topic: FeedbackTopic;
   /** When the server took it. */
   created_at: string;
-  /** The name and the contact through `foldText`, one to a line. */
+  /** The name and the contact through `foldText`, and any order number, one to a line. */
   search_text: string;
   /** JSON: `StaffFeedback`. */
   body: string;

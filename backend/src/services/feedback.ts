@@ -1,5 +1,4 @@
 import {
-  feedbackRequestSchema,
   foldText,
   quoteItem,
   z,
@@ -8,6 +7,7 @@ import {
   type PricedItem,
   type StaffFeedback,
 } from '@doors/domain';
+import { feedbackRequestSchema } from '@doors/domain/src/order/feedback-request';
 import type { Connection } from '../db/connection';
 import { feedbackTable, staffFeedbackOf } from '../db/feedback';
 import { mailTable } from '../db/mail';
@@ -38,7 +38,7 @@ export function feedbackService(db: Connection, catalog: CatalogService, onMail:
     const earlier = findRepeated(body, feedback.find, feedbackFingerprint);
     if (earlier) return { receipt: { id: earlier.id, status: 'sent' }, isNew: false };
     const request = parseOrThrow(feedbackRequestSchema, body);
-    const { id, topic, name, contact } = request;
+    const { id, topic, name, contact, orderNumber } = request;
     const at = new Date().toISOString();
     const stored: StaffFeedback = { ...request, createdAt: at, status: 'sent', doorItem: attachedDoor(request) };
     feedback.insert({
@@ -46,7 +46,7 @@ export function feedbackService(db: Connection, catalog: CatalogService, onMail:
       fingerprint: feedbackFingerprint(body),
       topic,
       created_at: at,
-      search_text: `${foldText(name)}\n${foldText(contact)}`,
+      search_text: `${foldText(name)}\n${foldText(contact)}\n${orderNumber ?? ''}`,
       body: JSON.stringify(stored),
     });
     mail.add('feedback', id, name, at);

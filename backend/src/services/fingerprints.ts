@@ -77,6 +77,7 @@ const orderOf = (order: Fields) => ({
   cityName: unlessDefault(trimmed(order.cityName) || null),
 });
 
+/** The figures that the app works out from these are not content of their own. */
 function attachmentOf(attachment: Fields) {
   const measured = fieldsOf(attachment.measurements);
   const door = fieldsOf(attachment.door);
@@ -90,6 +91,7 @@ function attachmentOf(attachment: Fields) {
       freeWallMm: measured.freeWallMm ?? null,
     },
     door: attachment.door ? { name: trimmed(door.name), choice: doorOf(fieldsOf(door.choice)) } : null,
+    room: unlessDefault(trimmed(attachment.room), ''),
   };
 }
 
@@ -101,6 +103,7 @@ const feedbackOf = (feedback: Fields) => ({
   id: lowered(feedback.id),
   createdAt: feedback.createdAt,
   attachment: feedback.attachment ? attachmentOf(fieldsOf(feedback.attachment)) : null,
+  orderNumber: unlessDefault(feedback.orderNumber),
 });
 
 const digest = (content: object) => hash('sha256', JSON.stringify(content), 'base64url');

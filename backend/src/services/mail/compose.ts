@@ -1,11 +1,10 @@
-import type { Diagram, PricedItem } from '@doors/domain';
 import { hash } from 'node:crypto';
 import type { QueuedMail } from '../../db/mail';
 import { messageOf } from '../../http-error';
 import type { Services } from '../index';
 import type { Letter } from './letter';
 import { feedbackLetter } from './letter-feedback';
-import { DRAWING_WIDTH, letterHtml, type PicturedLetter } from './letter-html';
+import { letterHtml, type PicturedLetter } from './letter-html';
 import { THUMBNAIL } from './letter-items';
 import { orderLetter, revisionLetter } from './letter-order';
 import { letterText } from './letter-text';
@@ -31,7 +30,7 @@ function illustrator({ media, log }: Services) {
   const kept = new Map<string, Buffer | null>();
   return async (letter: Letter) => {
     const pictures = new Map<string, Attachment>();
-    async function attach(subject: unknown, extension: string, draw: () => Promise<Buffer | null>) {
+    async function attach(subject: unknown, filename: string, draw: () => Promise<Buffer | null>) {
       const name = hash('sha1', JSON.stringify(subject)).slice(0, 10);
       if (kept.size >= KEPT_PICTURES) kept.clear();
       try {
@@ -40,20 +39,20 @@ function illustrator({ media, log }: Services) {
         log(`An e-mail goes without one of its pictures: ${messageOf(error)}`);
       }
       const content = kept.get(name);
-      if (content) pictures.set(name, { cid: `${name}@doors`, filename: `${name}.${extension}`, content });
+      if (content) pictures.set(name, { cid: `${name}@doors`, filename, content });
       return pictures.get(name)?.cid;
     }
-    const itemId = (item: PricedItem) =>
-      attach(item.door?.look ?? item.product, 'jpg', () => drawThumbnail(item, media.readMedia));
-    const diagramId = (diagram: Diagram, width: number) => attach(diagram, 'png', () => drawDiagram(diagram, width));
 
-    const pictured: PicturedLetter = { ...letter, items: [], drawings: [] };
-    for (const { label, diagram } of letter.drawings) {
-      pictured.drawings.push({ label, id: await diagramId(diagram, DRAWING_WIDTH) });
-    }
-    for (const item of letter.items) {
-      const pictureId = await itemId(item.source);
-      const planId = item.plan ? await diagramId(item.plan, THUMBNAIL.width) : undefined;
+    const pictured: PicturedLetter = { ...letter, items: [] };
+    const diagram = letter.drawing?.diagram;
+    if (diagram) pictured.drawingId = await attach(diagram, 'drawing.png', () => drawDiagram(diagram, diagram.width));
+    for (const [at, item] of letter.items.entries()) {
+      const { source, plan } = item;
+      const look = source.door?.look ?? source.product;
+      const pictureId = await attach(look, `item-${at + 1}.jpg`, () => drawThumbnail(source, media.readMedia));
+      const planId = plan
+        ? await attach(plan, `plan-${at + 1}.png`, () => drawDiagram(plan, THUMBNAIL.width))
+        : undefined;
       pictured.items.push({ ...item, pictureId, planId });
     }
     return { pictured, pictures: [...pictures.values()] };

@@ -6,11 +6,9 @@ import { MAIL_WORDS } from './words';
 /** Gmail cuts a message off at about 100 KB of HTML, and with it the total and the link. */
 const MAX_BYTES = 99_000;
 
-export const DRAWING_WIDTH = 480;
-
-export interface PicturedLetter extends Omit<Letter, 'items' | 'drawings'> {
+export interface PicturedLetter extends Letter {
   items: PicturedItem[];
-  drawings: { label: string; id: string | undefined }[];
+  drawingId?: string;
 }
 
 const factRow = ({ label, value, href }: Fact) => markup`<tr valign="top">
@@ -19,10 +17,11 @@ const factRow = ({ label, value, href }: Fact) => markup`<tr valign="top">
   href ? markup`<a href="${href}" style="color:${COLOR.link};font-weight:600;text-decoration:none">${value}</a>` : value
 }</td></tr>`;
 
-const drawingCard = ({ label, id }: PicturedLetter['drawings'][number]) =>
-  id &&
+const drawingCard = ({ drawing, drawingId }: PicturedLetter) =>
+  drawing &&
+  drawingId &&
   card(
-    markup`<b>${label}</b><img src="cid:${id}" alt="${label}" width="${DRAWING_WIDTH}" style="display:block;max-width:100%;margin:8px auto 0">`,
+    markup`<b>${drawing.title}</b><img src="cid:${drawingId}" alt="${drawing.title}" width="${drawing.diagram.width}" style="display:block;max-width:100%;margin:8px auto 0">`,
   );
 
 const totalCard = ({ adjustments, total, notes }: PicturedLetter) =>
@@ -34,13 +33,13 @@ const totalCard = ({ adjustments, total, notes }: PicturedLetter) =>
   ]);
 
 function pageOf(letter: PicturedLetter, items: Piece): string {
-  const { language, heading, date, facts, drawings, link } = letter;
+  const { language, heading, date, facts, link } = letter;
   const planKey = letter.items.some((item) => item.planId) ? MAIL_WORDS[language].planKey : '';
   const rows = [
     markup`<tr><td style="padding:8px 4px 16px"><h1 style="margin:0;font-size:26px">${heading}</h1>
 <div style="color:${COLOR.inkFaint}">${date}</div></td></tr>`,
     card(table(facts.map(factRow))),
-    drawings.map(drawingCard),
+    drawingCard(letter),
     items,
     planKey && markup`<tr><td style="padding:0 16px 12px;font-size:13px;color:${COLOR.inkFaint}">${planKey}</td></tr>`,
     totalCard(letter),

@@ -33,7 +33,7 @@ export function orderLetter(current: StaffOrder, gaps: Allowances, language: Lan
       ...fulfilmentFacts(order, language),
       ...fact(words.comment, order.comment),
     ],
-    drawings: [],
+    drawing: null,
     items: order.lines.map((line) => letterItem(line, lineWarnings(line, gaps, language), language)),
     adjustments: [],
     total: { label: words.total, value: total },
@@ -69,7 +69,7 @@ export function revisionLetter(order: StaffOrder, nth: number, fallback: Languag
       ...fact(words.readyOn, revision.readyOn && day(revision.readyOn)),
       ...fulfilmentFacts(order, language),
     ],
-    drawings: [],
+    drawing: null,
     items: compared
       .filter(({ state }) => state !== 'removed')
       .map(({ line, state, changes }) => {

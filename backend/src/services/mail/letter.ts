@@ -39,7 +39,7 @@ export interface Letter {
   heading: string;
   date: string;
   facts: Fact[];
-  drawings: { label: string; diagram: Diagram }[];
+  drawing: { title: string; diagram: Diagram } | null;
   items: LetterItem[];
   adjustments: Fact[];
   total: Fact | null;

@@ -1,5 +1,6 @@
-import { diagramSvg, type Diagram, type PricedItem } from '@doors/domain';
+import type { Diagram, PricedItem } from '@doors/domain';
 import sharp from 'sharp';
+import { renderDiagram } from '../../pictures/diagram-picture';
 import { renderDoorPicture, type ReadMedia } from '../../pictures/door-picture';
 import { THUMBNAIL } from './letter-items';
 
@@ -20,7 +21,6 @@ export async function drawThumbnail({ door, product }: PricedItem, readMedia: Re
 
 /** A PNG, since Gmail shows no SVG, with two pixels for each of `shownWidth`. */
 export const drawDiagram = (diagram: Diagram, shownWidth: number): Promise<Buffer> =>
-  sharp(Buffer.from(diagramSvg(diagram)), { density: (72 * 2 * shownWidth) / diagram.width })
-    .flatten({ background: 'white' })
+  renderDiagram(diagram, 2 * shownWidth)
     .png()
     .toBuffer();
