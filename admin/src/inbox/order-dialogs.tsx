@@ -77,7 +77,7 @@ function FulfilmentFields({ order }: { order: StaffOrder }) {
   const terms = useTerms();
   const language = useLanguage();
   const [city, fulfilment] = useWatch({ name: ['city', 'fulfilment'] });
-  const listed = useRead<ListReply<Store>>('stores').data?.data ?? [];
+  const listed = useRead<ListReply<Store>>('stores').data?.data.filter((store) => !store.hidden) ?? [];
   const stores = new Map([['', words.noStore], ...listed.map((store) => [store.id, storeLabel(store)] as const)]);
   if (order.storeId) stores.set(order.storeId, storeText(order, language));
   return (

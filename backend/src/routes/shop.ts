@@ -1,6 +1,7 @@
 import compression from 'compression';
 import type { Express } from 'express';
 import { sendCatalog } from '../controllers/catalog';
+import { sendHighlights } from '../controllers/highlights';
 import { listDeviceOrders, takeFeedback, takeOrder } from '../controllers/submissions';
 import { allowOnly } from '../middleware/errors';
 import { anyOrigin, dataHeaders } from '../middleware/headers';
@@ -18,6 +19,7 @@ export function addShopRoutes(app: Express, { config, catalog, orders, feedback 
     .get(compression(), listDeviceOrders(orders))
     .all(allowOnly('GET, POST'));
   route('/catalog').get(sendCatalog(catalog, config)).all(allowOnly('GET'));
+  route('/highlights').get(sendHighlights(catalog)).all(allowOnly('GET'));
   route('/feedback').post(limit, jsonBody, takeFeedback(feedback)).all(allowOnly('POST'));
   route('/health')
     .get((_req, res) => void res.json({ status: 'ok' }))

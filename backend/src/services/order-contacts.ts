@@ -5,7 +5,7 @@ import type { CatalogService } from './catalog';
 
 /** An order keeps its store's name and address, so that it still reads when the store has gone. */
 export function storeNameOf(storeId: string | null, catalog: CatalogService): string | null {
-  const store = storeId === null ? undefined : catalog.get('stores', storeId);
+  const store = storeId === null ? undefined : catalog.shown('stores', storeId);
   return store ? storeLabel(store) : null;
 }
 

@@ -1,4 +1,5 @@
 import type { Fact, LetterItem } from './letter';
+import { factLine } from './letter-text';
 import { amountRow, card, COLOR, image, markup, noteStrip, RULE, table, type Piece } from './markup';
 
 /** The size at which an item's picture shows. */
@@ -7,16 +8,13 @@ export const THUMBNAIL = { width: 96, height: 160 };
 /** An item with the content ids of its pictures, where it has them. */
 export type PicturedItem = LetterItem & { pictureId?: string; planId?: string };
 
-const factLine = ({ label, value }: Fact) =>
-  markup`<span style="color:${COLOR.inkFaint}">${label}:</span> ${value}<br>`;
-
 const itemCard = ({ title, facts, amounts, notes, sum, pictureId, planId }: PicturedItem, at: number) =>
   card([
     table(markup`<tr valign="top">${
       (pictureId ?? planId) &&
       markup`<td width="${THUMBNAIL.width}" style="padding-right:14px">${image(pictureId, THUMBNAIL.width, title)}<br>${image(planId, THUMBNAIL.width)}</td>`
     }<td><div style="font-size:17px;font-weight:700">${at + 1}. ${title}</div>
-<div style="padding:2px 0 8px;font-size:14px">${facts.map(factLine)}</div>
+<div style="padding:2px 0 8px;font-size:14px">${facts.map(factLine).join('\n')}</div>
 ${table(amounts.map(amountRow), `font-size:13px;line-height:1.5;color:${COLOR.inkSecond}`)}
 ${table(amountRow(sum), `${RULE};margin-top:6px;padding-top:6px;font-weight:700`)}</td></tr>`),
     noteStrip(notes),
@@ -28,7 +26,7 @@ export const ROW_STYLES = `.rows td{${RULE};padding:8px 4px;vertical-align:top}.
 function itemRows(items: PicturedItem[], amountsOf: (item: PicturedItem) => string) {
   const rows = items.map((item, at) => {
     const { title, facts, notes, sum, pictureId, planId } = item;
-    const details = [facts.map(({ label, value }) => `${label}: ${value}`).join('; '), amountsOf(item), sum.label];
+    const details = [facts.map(factLine).join('; '), amountsOf(item), sum.label];
     return markup`<tr><td>${image(pictureId, 48)}<td><b>${at + 1}. ${title}</b><br>${details.filter(Boolean).join('\n')} = <b>${sum.value}</b>${notes.map((note) => markup`<br><i>${note}</i>`)}<td>${image(planId, 56)}`;
   });
   return card(markup`<div class="rows">${table(rows, 'font-size:13px')}</div>`);

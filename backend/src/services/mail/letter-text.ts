@@ -5,7 +5,7 @@ export const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 /** Further lines are indented, so that a shopper's text cannot pass for one of the letter's own lines. */
 const indented = (text: string) => text.replace(LINE_BREAK, '\n      ');
 
-const factLine = ({ label, value }: Fact) => `${label}: ${value}`;
+export const factLine = ({ label, value }: Fact) => `${label}: ${value}`;
 const amountLine = ({ label, value }: Fact) => `${label} — ${value}`;
 
 const block = (lines: string[], between = '\n') => lines.map(indented).join(between);
