@@ -2,14 +2,13 @@ import {
   catalogReplySchema,
   errorReplySchema,
   feedbackReceiptSchema,
-  feedbackRequestSchema,
   MAX_LINES,
   orderLineSchema,
   orderReceiptSchema,
-  orderRequestSchema,
   trackingReplySchema,
   z,
 } from '@doors/domain';
+import { feedbackRequestSchema, orderRequestSchema } from '@doors/domain/src/forms';
 import { version } from '../package.json';
 import { catalogQuerySchema } from './controllers/catalog';
 import { ordersQuerySchema } from './controllers/submissions';

@@ -16,6 +16,7 @@ const useWords = wording(
       link: 'an invented address',
       patents: 'invented patents',
       tests: 'invented test reports',
+      documents: 'invented documents',
     },
   },
   {
@@ -27,6 +28,7 @@ const useWords = wording(
       link: 'вымышленный адрес',
       patents: 'вымышленные патенты',
       tests: 'вымышленные протоколы испытаний',
+      documents: 'вымышленные документы',
     },
   },
 );
