@@ -13,5 +13,5 @@ const useWords = wording(
 );
 
 export function HandleField() {
-  return <FileBox name="layerUrl" {...useWords()} purpose="layer" optional />;
+  return <FileBox name="layerUrl" {...useWords()} purpose="handle" optional />;
 }

@@ -1,53 +1,87 @@
-import type { DoorLook, LeafDesign, ListReply } from '@doors/domain';
-import { Box, Button, ButtonBase, Dialog, DialogActions, DialogContent, DialogTitle, Pagination } from '@mui/material';
+import type { LeafDesign, ListReply, StockArt } from '@doors/domain';
+import {
+  Box,
+  Button,
+  ButtonBase,
+  Dialog,
+  DialogActions,
+  DialogContent,
+  DialogTitle,
+  Pagination,
+  Typography,
+} from '@mui/material';
 import { useState } from 'react';
+import { useStockArt } from '../api/art';
 import { useRead } from '../api/queries';
 import { withQuery } from '../api/request';
 import { Waiting } from '../parts/failure';
-import { Hint } from '../parts/page';
 import { DoorPicture } from '../parts/pictures';
+import type { LeafArt } from '../photos/photo-door';
 import { useCommonWords } from '../words/common';
+import { useLanguage } from '../words/wording';
+import { stockLook } from './looks';
 import { useLeafWords } from './words';
 
 const PER_PAGE = 48;
 
 interface LeafChooserProps {
-  /** The designs are shown in this door's finish. */
-  look: DoorLook;
-  /** Shown in the panes of a design that has some. */
-  glassUrl: string | null;
-  onChoose: (design: LeafDesign) => void;
+  onChoose: (art: LeafArt) => void;
   onClose: () => void;
 }
 
-export function LeafChooser({ look, glassUrl, onChoose, onClose }: LeafChooserProps) {
+interface DesignsProps extends Pick<LeafChooserProps, 'onChoose'> {
+  title: string;
+  designs: LeafDesign[];
+  stock: StockArt;
+}
+
+function Designs({ title, designs, stock, onChoose }: DesignsProps) {
+  if (designs.length === 0) return null;
+  return (
+    <Box component="section" aria-label={title} mb={2}>
+      <Typography variant="h3" mb={1}>
+        {title}
+      </Typography>
+      <Box display="grid" gridTemplateColumns="repeat(auto-fill, minmax(104px, 1fr))" gap={1.5} alignItems="start">
+        {designs.map(({ id, modelName, reliefUrl, panes, handleAt = null }) => (
+          <ButtonBase
+            key={id}
+            focusRipple
+            onClick={() => onChoose({ reliefUrl, panes, handleAt })}
+            sx={{ display: 'block', font: 'inherit', fontSize: 13, borderRadius: 1 }}
+          >
+            <DoorPicture height={170} look={stockLook(stock, { reliefUrl, panes, handleAt })} />
+            <Box py={0.5}>{modelName}</Box>
+          </ButtonBase>
+        ))}
+      </Box>
+    </Box>
+  );
+}
+
+export function LeafChooser({ onChoose, onClose }: LeafChooserProps) {
   const words = useLeafWords();
   const common = useCommonWords();
+  const language = useLanguage();
   const [page, setPage] = useState(1);
-  const designs = useRead<ListReply<LeafDesign>>(withQuery('leafDesigns', { page, perPage: PER_PAGE }));
-  const pages = Math.ceil((designs.data?.total ?? 0) / PER_PAGE);
+  const stock = useStockArt();
+  const used = useRead<ListReply<LeafDesign>>(withQuery('leafDesigns', { page, perPage: PER_PAGE }));
+  const pages = Math.ceil((used.data?.total ?? 0) / PER_PAGE);
+  const shapes = stock.data?.leaves.map((leaf) => ({ ...leaf, modelName: leaf.name[language] })) ?? [];
   return (
     <Dialog open fullWidth maxWidth="md" onClose={onClose}>
       <DialogTitle fontWeight={700}>{words.choose}</DialogTitle>
       <DialogContent>
-        {!designs.data && <Waiting query={designs} />}
-        {designs.data?.total === 0 && <Hint>{words.noDesigns}</Hint>}
-        <Box display="grid" gridTemplateColumns="repeat(auto-fill, minmax(104px, 1fr))" gap={1.5} alignItems="start">
-          {designs.data?.data.map((design) => (
-            <ButtonBase
-              key={design.id}
-              focusRipple
-              onClick={() => onChoose(design)}
-              sx={{ display: 'block', font: 'inherit', fontSize: 13, borderRadius: 1 }}
-            >
-              <DoorPicture
-                height={170}
-                look={{ ...look, ...design, decorUrl: null, glassUrl: design.panes.length > 0 ? glassUrl : null }}
-              />
-              <Box py={0.5}>{design.modelName}</Box>
-            </ButtonBase>
-          ))}
-        </Box>
+        {stock.data && used.data ? (
+          <>
+            {page === 1 && (
+              <Designs title={words.stockShapes} designs={shapes} stock={stock.data} onChoose={onChoose} />
+            )}
+            <Designs title={words.ofModels} designs={used.data.data} stock={stock.data} onChoose={onChoose} />
+          </>
+        ) : (
+          <Waiting query={stock.data ? used : stock} />
+        )}
       </DialogContent>
       <DialogActions>
         {pages > 1 && <Pagination count={pages} page={page} onChange={(_, next) => setPage(next)} />}

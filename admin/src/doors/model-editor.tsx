@@ -19,6 +19,7 @@ const BLANK_MODEL = {
   style: 'classic',
   isPremium: false,
   allowsCustomSize: false,
+  allowsDouble: false,
   glazed: false,
   images: [],
   standardSizes: [800, 600, 700, 900].map((widthMm) => ({ ...ART_LEAF, widthMm })),
@@ -28,6 +29,7 @@ const BLANK_MODEL = {
   glassIds: [],
   reliefUrl: null,
   panes: [],
+  handleAt: null,
 };
 
 function AboutPanel() {
@@ -40,6 +42,7 @@ function AboutPanel() {
     <Panel title={words.about}>
       <Columns min={240}>
         <TextBox name="name" label={common.name} />
+        <TextBox name="article" label={words.article} />
         <SuggestBox name="collection" label={words.collection} suggestions={collections} />
         <FigureBox name="basePrice" label={words.basePrice} kind="roubles" />
         <ChoiceBox name="style" label={words.style} choices={DOOR_STYLES.map((style) => [style, terms.style[style]])} />
@@ -48,6 +51,7 @@ function AboutPanel() {
       <Columns min={240}>
         <Toggle name="isPremium" label={words.premium} />
         <Toggle name="allowsCustomSize" label={words.custom} hint={words.customHint} forced={isPremium} />
+        <Toggle name="allowsDouble" label={words.double} hint={words.doubleHint} />
       </Columns>
     </Panel>
   );
@@ -69,13 +73,13 @@ export function ModelEditor() {
       aside={<ModelPreview index={index} />}
     >
       <AboutPanel />
+      <LeafPanel index={index} />
       <Panel title={words.options} hint={words.optionsHint}>
         <Toggle name="glazed" label={words.glazed} hint={words.glazedHint} />
         {OPTION_KINDS.map((kind) => (
           <OptionPicker key={kind} kind={kind} index={index} />
         ))}
       </Panel>
-      <LeafPanel index={index} />
       <SizesPanel />
       <GalleryPanel hint={words.galleryHint} />
     </RecordEditor>

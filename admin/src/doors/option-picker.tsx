@@ -1,5 +1,5 @@
-import { foldText, NONE_ID, offeredOptions, type DoorOption, type OptionKind } from '@doors/domain';
-import { Box, Button, FormHelperText, Link, MenuItem, Stack, TextField, Typography } from '@mui/material';
+import { NONE_ID, offeredOptions, searchByName, type DoorOption, type OptionKind } from '@doors/domain';
+import { Button, FormHelperText, Link, MenuItem, Stack, TextField, Typography } from '@mui/material';
 import { useState } from 'react';
 import type { OptionIndex } from '../api/queries';
 import { useField } from '../fields/use-field';
@@ -7,7 +7,7 @@ import { Hint } from '../parts/page';
 import { useCommonWords } from '../words/common';
 import { useFormats, useTerms } from '../words/wording';
 import { useDraftModel } from './looks';
-import { SwatchTile } from './swatch-tile';
+import { SwatchGrid, SwatchTile } from './swatch-tile';
 import { useModelWords } from './words';
 
 const SEARCH_FROM = 15;
@@ -56,13 +56,14 @@ export function OptionPicker({ kind, index }: PickerProps) {
   const [search, setSearch] = useState('');
 
   const options = [...index.options.values()].filter((option) => option.kind === kind);
-  const none = { id: NONE_ID, name: common.none, priceDelta: 0, swatchUrl: undefined };
+  const none = { id: NONE_ID, name: common.none, priceDelta: 0, swatchUrl: undefined, hidden: false };
   const tiles = kind === 'decor' || kind === 'glass' ? [none, ...options] : options;
-  const shown = tiles.filter((tile) => foldText(tile.name).includes(foldText(search)));
+  const shown = searchByName(tiles, search);
   // An option that has since been deleted has no tile, so the next change drops it.
   const chosen = value.filter((id) => tiles.some((tile) => tile.id === id));
   const tick = (ids: string[]) => set([...new Set([...chosen, ...ids])]);
   const untick = (ids: string[]) => set(chosen.filter((id) => !ids.includes(id)));
+  const surcharge = (delta: number) => (delta ? `${delta > 0 ? '+' : '−'}${price(Math.abs(delta))}` : words.included);
   const shownIds = shown.map((tile) => tile.id);
 
   return (
@@ -77,25 +78,18 @@ export function OptionPicker({ kind, index }: PickerProps) {
         </Button>
         <Button onClick={() => untick(shownIds)}>{words.clear}</Button>
       </Stack>
-      <Box
-        display="grid"
-        gridTemplateColumns="repeat(auto-fill, minmax(80px, 1fr))"
-        gap={0.5}
-        py={0.5}
-        maxHeight={{ sm: 640 }}
-        overflow="auto"
-      >
-        {shown.map(({ id, name, swatchUrl, priceDelta }) => (
+      <SwatchGrid sx={{ maxHeight: { sm: 640 }, overflow: 'auto' }}>
+        {shown.map(({ id, name, swatchUrl, priceDelta, hidden }) => (
           <SwatchTile
             key={id}
             name={name}
             swatchUrl={swatchUrl}
-            detail={priceDelta ? `+${price(priceDelta)}` : words.included}
+            detail={[surcharge(priceDelta), hidden && common.hidden].filter(Boolean).join(' · ')}
             checked={chosen.includes(id)}
             onChange={() => (chosen.includes(id) ? untick : tick)([id])}
           />
         ))}
-      </Box>
+      </SwatchGrid>
       {options.length === 0 && (
         <Hint>
           {words.noOptions}{' '}

@@ -32,7 +32,16 @@ const Tile = styled('label')(({ theme: { palette } }) => ({
   },
 }));
 
+export const SwatchGrid = styled('div')({
+  display: 'grid',
+  gridTemplateColumns: 'repeat(auto-fill, minmax(80px, 1fr))',
+  gap: 4,
+  paddingBlock: 4,
+});
+
 interface SwatchTileProps {
+  /** Of the tiles that share it, only one can be chosen. */
+  radioGroup?: string;
   name: string;
   detail: string;
   swatchUrl?: string;
@@ -40,9 +49,9 @@ interface SwatchTileProps {
   onChange: () => void;
 }
 
-export const SwatchTile = ({ name, detail, swatchUrl, checked, onChange }: SwatchTileProps) => (
+export const SwatchTile = ({ radioGroup, name, detail, swatchUrl, checked, onChange }: SwatchTileProps) => (
   <Tile>
-    <input type="checkbox" checked={checked} onChange={onChange} />
+    <input type={radioGroup ? 'radio' : 'checkbox'} name={radioGroup} checked={checked} onChange={onChange} />
     <Thumb url={swatchUrl}>
       <Block color="disabled" />
     </Thumb>

@@ -4,6 +4,7 @@ import Close from '@mui/icons-material/Close';
 import Description from '@mui/icons-material/DescriptionOutlined';
 import ImageOutlined from '@mui/icons-material/ImageOutlined';
 import { Box, Button, FormHelperText, IconButton, Stack, Typography } from '@mui/material';
+import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { Hint, Panel } from '../parts/page';
 import { Thumb } from '../parts/pictures';
@@ -14,16 +15,24 @@ import { useField, type FieldProps } from './use-field';
 interface FileBoxProps extends FieldProps {
   purpose: UploadPurpose;
   optional?: boolean;
-  onUploaded?: (url: string) => unknown;
+  onChanged?: () => unknown;
+  /** Further buttons. */
+  children?: ReactNode;
 }
 
-export function FileBox({ name, label, hint, purpose, optional, onUploaded }: FileBoxProps) {
+export function FileBox({ name, label, hint, purpose, optional, onChanged, children }: FileBoxProps) {
   const words = useCommonWords();
   const { value, set, control, fault } = useField<string | null>(name);
   const isDocument = purpose === 'document';
+
+  function change(url: string | null) {
+    set(url);
+    return onChanged?.();
+  }
+
   return (
     <Stack direction="row" gap={2}>
-      <Thumb url={isDocument ? null : value} size={isDocument ? 56 : 88} fit="contain">
+      <Thumb url={isDocument ? null : value} size={isDocument ? 56 : 88}>
         {isDocument ? <Description color={value ? 'primary' : 'disabled'} /> : <ImageOutlined color="disabled" />}
       </Thumb>
       <Box minWidth={0}>
@@ -37,10 +46,7 @@ export function FileBox({ name, label, hint, purpose, optional, onUploaded }: Fi
             label={label}
             purpose={purpose}
             buttonRef={control.inputRef}
-            onUploaded={(url) => {
-              set(url);
-              return onUploaded?.(url);
-            }}
+            onUploaded={change}
           />
           {value && isDocument && (
             <Button href={value} target="_blank" rel="noreferrer">
@@ -48,10 +54,11 @@ export function FileBox({ name, label, hint, purpose, optional, onUploaded }: Fi
             </Button>
           )}
           {value && optional && (
-            <Button aria-label={`${words.remove}: ${label}`} onClick={() => set(null)}>
+            <Button aria-label={`${words.remove}: ${label}`} onClick={() => change(null)}>
               {words.remove}
             </Button>
           )}
+          {children}
         </Stack>
         {fault && <FormHelperText error>{fault}</FormHelperText>}
       </Box>
@@ -69,7 +76,7 @@ export function GalleryPanel({ hint }: { hint?: string }) {
         <Stack direction="row" gap={1.5} flexWrap="wrap">
           {images.map((url, at) => (
             <div key={at}>
-              <Thumb url={url} size={112} fit="contain" />
+              <Thumb url={url} size={112} />
               <Stack direction="row" justifyContent="space-between">
                 <IconButton
                   aria-label={`${words.moveEarlier}: ${words.picture(at + 1)}`}

@@ -1,31 +1,37 @@
 import type { UploadPurpose } from '@doors/domain';
-import FileUpload from '@mui/icons-material/FileUploadOutlined';
-import { Button, FormHelperText } from '@mui/material';
+import { FormHelperText } from '@mui/material';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { useRef, type Ref } from 'react';
+import type { Ref } from 'react';
 import { uploadFile } from '../api/request';
 import { useFailureText } from '../words/faults';
+import { ChooseFiles, PICTURE_TYPES } from './choose-files';
 
 /** Marks the work that a form waits for before it can be saved. */
 export const UPLOADING = { mutationKey: ['upload'] };
 
 export const useIsUploading = () => useIsMutating(UPLOADING) > 0;
 
-const PICTURE_TYPES = 'image/jpeg,image/png,image/webp,image/tiff,image/avif,image/gif';
-
 interface UploadButtonProps {
   caption: string;
-  /** What the file is, for screen readers. */
-  label: string;
+  /** What the file is, for screen readers, where the caption does not say. */
+  label?: string;
+  variant?: 'outlined' | 'contained';
   purpose: UploadPurpose;
   multiple?: boolean;
   buttonRef?: Ref<HTMLButtonElement>;
   onUploaded: (url: string) => unknown;
 }
 
-export function UploadButton({ caption, label, purpose, multiple, buttonRef, onUploaded }: UploadButtonProps) {
+export function UploadButton({
+  caption,
+  label,
+  variant = 'outlined',
+  purpose,
+  multiple,
+  buttonRef,
+  onUploaded,
+}: UploadButtonProps) {
   const failureText = useFailureText();
-  const input = useRef<HTMLInputElement>(null);
   const upload = useMutation({
     ...UPLOADING,
     // One bad file does not hold back the others.
@@ -41,28 +47,17 @@ export function UploadButton({ caption, label, purpose, multiple, buttonRef, onU
   });
   return (
     <div>
-      <Button
+      <ChooseFiles
         ref={buttonRef}
-        variant="outlined"
-        startIcon={<FileUpload />}
+        variant={variant}
+        multiple={multiple}
+        accept={purpose === 'document' ? `${PICTURE_TYPES},application/pdf` : undefined}
         loading={upload.isPending}
-        loadingPosition="start"
-        aria-label={`${caption}: ${label}`}
-        onClick={() => input.current?.click()}
+        aria-label={label && `${caption}: ${label}`}
+        onChosen={upload.mutate}
       >
         {caption}
-      </Button>
-      <input
-        ref={input}
-        hidden
-        type="file"
-        multiple={multiple}
-        accept={purpose === 'document' ? `${PICTURE_TYPES},application/pdf` : PICTURE_TYPES}
-        onChange={(event) => {
-          upload.mutate([...(event.target.files ?? [])]);
-          event.target.value = '';
-        }}
-      />
+      </ChooseFiles>
       {upload.data?.map(({ file, error }, at) => (
         <FormHelperText key={at} error role="alert">
           {file}: {failureText(error)}

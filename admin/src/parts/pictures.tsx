@@ -49,7 +49,9 @@ export function DoorLayers({ look }: { look: DoorLook }) {
 
 interface DoorPictureProps {
   look: DoorLook;
-  height: number;
+  height?: number;
+  /** Width over height, for a picture that is given no height. */
+  shape?: number;
   width?: number | string;
   /** Without one, the picture is decoration. */
   label?: string;
@@ -59,15 +61,19 @@ const { wallLit, wallShade, floorFar, floorNear, skirting } = ROOM_COLORS;
 const ROOM = `linear-gradient(transparent 89%, ${skirting} 0 92%, ${floorFar} 0, ${floorNear}),
   linear-gradient(110deg, ${wallLit}, ${wallShade})`;
 
-export function DoorPicture({ look, height, width = '100%', label }: DoorPictureProps) {
+export function DoorPicture({ look, height, shape, width = '100%', label }: DoorPictureProps) {
   const door = drawDoor(look);
   return (
-    <Box borderRadius={1} flexShrink={0} sx={{ width, height, background: ROOM, py: `${height * 0.07}px` }}>
+    <Box
+      borderRadius={1}
+      flexShrink={0}
+      position="relative"
+      sx={{ width, height, aspectRatio: shape, background: ROOM }}
+    >
       <svg
         viewBox={`0 0 ${door.width} ${door.height}`}
-        width="100%"
-        height="100%"
-        display="block"
+        preserveAspectRatio="xMidYMax"
+        style={{ position: 'absolute', inset: '7% 4%', width: '92%', height: '86%' }}
         {...(label ? { role: 'img', 'aria-label': label } : { 'aria-hidden': true })}
       >
         <rect width={door.width} height={door.height} fill={skirting} />
@@ -80,11 +86,10 @@ export function DoorPicture({ look, height, width = '100%', label }: DoorPicture
 interface ThumbProps {
   url: string | null | undefined;
   size?: number;
-  fit?: 'cover' | 'contain';
   children?: ReactNode;
 }
 
-export const Thumb = ({ url, size = 56, fit = 'contain', children }: ThumbProps) => (
+export const Thumb = ({ url, size = 56, children }: ThumbProps) => (
   <Box
     display="grid"
     flexShrink={0}
@@ -95,7 +100,7 @@ export const Thumb = ({ url, size = 56, fit = 'contain', children }: ThumbProps)
     sx={{ width: size, height: size, placeItems: 'center', bgcolor: url ? wallShade : 'action.hover' }}
   >
     {url ? (
-      <img src={url} alt="" loading="lazy" width={size - 2} height={size - 2} style={{ objectFit: fit }} />
+      <img src={url} alt="" loading="lazy" width={size - 2} height={size - 2} style={{ objectFit: 'contain' }} />
     ) : (
       children
     )}

@@ -1,3 +1,4 @@
 export * from './art-api';
 export * from './stock';
 export * from './relief';
+export * from './photo-names';

@@ -11,7 +11,7 @@ import { HttpError, parseOrThrow } from '../../http-error';
 import { runJob } from '../../jobs';
 import type { MediaStore } from '../media';
 import { throwIfFaults } from './checks';
-import { fileFaults } from './record-rules';
+import { fileFaults } from './record-files';
 
 const swatchRequestSchema = z.object({ layerUrl: mediaUrl, kind: z.enum(OPTION_KINDS) });
 const flipRequestSchema = z.object({ layerUrl: mediaUrl });

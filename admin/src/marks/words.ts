@@ -1,0 +1,36 @@
+import { wording } from '../words/wording';
+
+export const useMarkWords = wording(
+  {
+    photo: 'The photo',
+    edge: { left: 'Left edge', right: 'Right edge', top: 'Top edge', bottom: 'Bottom edge' },
+    drawHandle: 'Draw a handle',
+    handleHint: 'Click the leaf where the handle turns.',
+    handle: { x: 'Handle across', y: 'Handle down' },
+    panes: 'Glass panes',
+    panesHint: 'Drag over the leaf to draw a pane. Drag a pane to move it, or its corner to resize it.',
+    pane: (place: number) => `Pane ${place}`,
+    addPane: 'Add a pane',
+    removePane: 'Remove the pane',
+    paneShape: 'Shape of the pane',
+    shape: { rectangle: 'Rectangle', arch: 'Arch', oval: 'Oval' },
+    side: { x: 'From the left', y: 'From the top', width: 'Pane width', height: 'Pane height' },
+    rise: 'Arch height',
+  },
+  {
+    photo: 'Фото',
+    edge: { left: 'Левый край', right: 'Правый край', top: 'Верхний край', bottom: 'Нижний край' },
+    drawHandle: 'Рисовать ручку',
+    handleHint: 'Щёлкните по полотну там, где ось ручки.',
+    handle: { x: 'Ручка слева', y: 'Ручка сверху' },
+    panes: 'Стёкла',
+    panesHint: 'Проведите по полотну, чтобы нарисовать стекло. Его можно двигать, а за угол — менять размер.',
+    pane: (place) => `Стекло ${place}`,
+    addPane: 'Добавить стекло',
+    removePane: 'Убрать стекло',
+    paneShape: 'Форма стекла',
+    shape: { rectangle: 'Прямое', arch: 'Арка', oval: 'Овал' },
+    side: { x: 'Отступ слева', y: 'Отступ сверху', width: 'Ширина стекла', height: 'Высота стекла' },
+    rise: 'Подъём арки',
+  },
+);
