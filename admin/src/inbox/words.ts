@@ -85,34 +85,3 @@ export const useInboxWords = wording(
     markNew: 'Вернуть в новые',
   },
 );
-
-export const useMailWords = wording(
-  {
-    noSmtp:
-      'E-mail is not set up, so nobody is told about new orders and feedback. They are safe here, and their e-mails will go out once whoever runs the server sets SMTP_URL and STAFF_EMAIL.',
-    empty: 'No e-mails are waiting.',
-    about: 'About',
-    feedback: (name: string) => `Feedback from ${name}`,
-    state: 'State',
-    states: { waiting: 'Waiting', failed: 'Failed', sent: 'Sent' },
-    unsent: 'Not sent yet',
-    attempts: 'Attempts',
-    lastError: 'Mail server’s answer',
-    retry: 'Retry',
-    retryAll: 'Retry all now',
-  },
-  {
-    noSmtp:
-      'Почта не настроена, поэтому о новых заказах и обращениях никто не уведомляется. Они хранятся здесь, а письма уйдут, когда администратор задаст SMTP_URL и STAFF_EMAIL.',
-    empty: 'Неотправленных писем нет.',
-    about: 'О чём',
-    feedback: (name) => `Обращение: ${name}`,
-    state: 'Состояние',
-    states: { waiting: 'Ожидает', failed: 'Ошибка', sent: 'Отправлено' },
-    unsent: 'Не отправлено',
-    attempts: 'Попыток',
-    lastError: 'Ответ почтового сервера',
-    retry: 'Повторить',
-    retryAll: 'Повторить все',
-  },
-);

@@ -7,7 +7,7 @@ import {
   type PricedItem,
   type StaffFeedback,
 } from '@doors/domain';
-import { feedbackRequestSchema } from '@doors/domain/src/order/feedback-request';
+import { feedbackRequestSchema } from '@doors/domain/src/forms';
 import type { Connection } from '../db/connection';
 import { feedbackTable, staffFeedbackOf } from '../db/feedback';
 import { mailTable } from '../db/mail';

@@ -1,8 +1,7 @@
-import type { FeedbackTopic, ListReply, MailEntry, ServerStatus } from '@doors/domain';
+import type { FeedbackTopic, ServerStatus } from '@doors/domain';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Connection } from '../connection';
 import { staffFeedbackOf } from '../feedback';
-import { mailEntryOf } from '../mail';
 import { staffOrderOf } from '../orders';
 import type { Tables } from '../tables';
 
@@ -73,14 +72,6 @@ export function inboxTables({ query, sqlite }: Connection) {
         .where(matching(wanted));
       const page = rows.select(['body', 'handled_at']).orderBy('created_at', order).limit(limit).offset(offset);
       return { data: (await page.execute()).map(staffFeedbackOf), total: await countOf(rows) };
-    },
-
-    /** With no state, all that is not sent yet. */
-    async mail({ offset, limit, order }: InboxQuery, state?: MailEntry['state']): Promise<ListReply<MailEntry>> {
-      const all = query.selectFrom('mail');
-      const rows = state ? all.where('state', '=', state) : all.where('next_attempt_at', 'is not', null);
-      const page = await rows.selectAll().orderBy('id', order).limit(limit).offset(offset).execute();
-      return { data: page.map(mailEntryOf), total: await countOf(rows) };
     },
 
     /** Its e-mails go with it, since they hold names and addresses too. */

@@ -12,7 +12,6 @@ const inboxQuerySchema = listQuerySchema.extend({
   status: z.enum(SERVER_STATUSES).optional(),
   topic: z.enum(FEEDBACK_TOPICS).optional(),
   handled: flag.optional(),
-  state: z.enum(['waiting', 'failed', 'sent']).optional(),
 });
 
 const ORDER_NUMBER = /(?<![\d+])[0-6]\d[01]\d[0-3]\d-\d{4,}/;

@@ -24,7 +24,6 @@ export function staffInbox({ db, orders, feedback, log }: Services) {
   return {
     listOrders: (rawQuery: unknown) => tables.orders(readInboxQuery(rawQuery)),
     listFeedback: (rawQuery: unknown) => tables.feedback(readInboxQuery(rawQuery)),
-    listMail: (rawQuery: unknown) => tables.mail(readInboxQuery(rawQuery), readInboxQuery(rawQuery).state),
     eraseOrder: eraser('orders', orders.find, ({ number }) => `order ${number}`),
     eraseFeedback: eraser('feedback', feedback.find, ({ createdAt }) => `the feedback received at ${createdAt}`),
   };
