@@ -54,6 +54,7 @@ export function ModelDetail({ model, index, color }: ModelDetailProps) {
   const shown = Math.min(slide, drawnAt);
   // Nothing says which options a maker's photo shows. A sample's first picture is of its defaults.
   const isPictured = shown === drawnAt || (model.isSample && shown === 0 && colorId === model.colorIds[0]);
+  const isTicked = isPictured || wantedColor !== undefined;
   const priceLabel = isPictured ? t('doors.asPictured') : t('doors.inColor', { color: colorName });
   const chooseColor = (id: string | null) => {
     setWantedColor(id ?? undefined);
@@ -75,12 +76,12 @@ export function ModelDetail({ model, index, color }: ModelDetailProps) {
   return (
     <Page title={model.name} footer={footer} leftPane={isWide && gallery}>
       {!isWide && gallery}
-      <ChoiceGroup title={terms.optionKind.color} detail={colorName}>
+      <ChoiceGroup title={terms.optionKind.color} detail={isTicked ? colorName : ''}>
         <SwatchRow
           label={terms.optionKind.color}
           entries={colors}
           swatchWidth={74}
-          chosenId={colorId}
+          chosenId={isTicked ? colorId : null}
           onChoose={chooseColor}
         />
       </ChoiceGroup>

@@ -30,7 +30,7 @@ export function ModelTags({ model }: { model: DoorModel }) {
       <Tag label={model.collection} />
       <Tag label={terms.style[model.style]} />
       {model.glazed && <Tag label={t('doors.glazed')} />}
-      {model.article ? <Tag tone="neutral" label={t('doors.article', { article: model.article })} /> : null}
+      {model.article ? <Tag label={t('doors.article', { article: model.article })} /> : null}
     </Row>
   );
 }

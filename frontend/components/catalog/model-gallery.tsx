@@ -1,15 +1,15 @@
-import type { CatalogIndex, DoorModel } from '@doors/domain';
+import { clamp, type CatalogIndex, type DoorModel } from '@doors/domain';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DrawnModel } from '@/components/door/model-picture';
 import { ROOM_ASPECT } from '@/components/door/room';
-import { Slides, thumbnailsHeight } from '@/components/ui/slides';
 import { useContentWidth, useIsWide } from '@/components/ui/layout';
 import { Photo } from '@/components/ui/photo';
-import { GUTTER, SPACE } from '@/components/ui/tokens';
+import { Slides } from '@/components/ui/slides';
 
-/** On a phone, this leaves room for the colors on the first screenful. */
-const SHARE_OF_PHONE = 0.46;
+/** What the thumbnails and margins take of the window's height, with the title and the price bar on a phone. */
+const AROUND_PICTURE = { phone: 260, wide: 100 };
+const LEAST_HEIGHT = 200;
 
 interface ModelGalleryProps {
   model: DoorModel;
@@ -21,17 +21,15 @@ interface ModelGalleryProps {
 
 /** The model's photos, and after them its door drawn in the chosen color. */
 export function ModelGallery({ model, index, colorId, shown, onShow }: ModelGalleryProps) {
-  const width = useContentWidth('pane');
-  const { height } = useWindowDimensions();
+  const paneWidth = useContentWidth('pane');
   const { top, bottom } = useSafeAreaInsets();
-  const count = model.images.length + 1;
-  const paneHeight = height - top - bottom - 2 * GUTTER - SPACE.l - thumbnailsHeight(count, width);
-  const tallest = useIsWide() ? paneHeight : height * SHARE_OF_PHONE;
+  const room = useWindowDimensions().height - top - bottom - AROUND_PICTURE[useIsWide() ? 'wide' : 'phone'];
+  const height = Math.round(clamp(room, LEAST_HEIGHT, paneWidth / ROOM_ASPECT));
   return (
     <Slides
-      count={count}
-      width={width}
-      height={Math.round(Math.min(width / ROOM_ASPECT, tallest))}
+      count={model.images.length + 1}
+      width={Math.round(height * ROOM_ASPECT)}
+      height={height}
       label={model.name}
       shown={shown}
       onShow={onShow}

@@ -2,9 +2,8 @@ import type { NewsItem } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/card';
-import { useContentWidth } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
-import { Photo } from '@/components/ui/photo';
+import { Picture } from '@/components/ui/picture';
 import { Row } from '@/components/ui/row';
 import { Tag } from '@/components/ui/tag';
 import { RADIUS } from '@/components/ui/tokens';
@@ -15,18 +14,17 @@ import { longDate } from '@/locales/dates';
 import { COVER_ASPECT } from './news-row';
 
 const styles = StyleSheet.create({
-  cover: { borderRadius: RADIUS.l },
+  cover: { aspectRatio: COVER_ASPECT, borderRadius: RADIUS.l },
   dateline: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });
 
 export function NewsStory({ item }: { item: NewsItem }) {
   const { t } = useTranslation();
   const { language } = useLocale();
-  const width = useContentWidth();
   useKeptPictures([item.coverUrl]);
   return (
     <Page title={t('news.title')}>
-      <Photo url={item.coverUrl} width={width} height={Math.round(width / COVER_ASPECT)} style={styles.cover} />
+      <Picture url={item.coverUrl} style={styles.cover} />
       <Card>
         <Row style={styles.dateline}>
           <Txt kind="small" color="inkFaint">

@@ -10,8 +10,6 @@ export interface BitmapProps {
   /** Within the parent. Without it the image fills the parent. */
   place?: Place;
   mirrored?: boolean;
-  /** A radius in points. */
-  blur?: number;
   /** True in recycled lists, where the last item's picture must not linger. */
   blankWhileLoading?: boolean;
   /** Gives the picture's own width over its height. */
@@ -32,7 +30,7 @@ function squeezeOnto(place: Place, aspect: number) {
 }
 
 /** A bare image. When `uri` changes, the old picture stays until the new one is ready, so nothing flashes. */
-export function Bitmap({ uri, fit, place, mirrored, blur, blankWhileLoading, onAspect, onLoad, onError }: BitmapProps) {
+export function Bitmap({ uri, fit, place, mirrored, blankWhileLoading, onAspect, onLoad, onError }: BitmapProps) {
   // On Android expo-image decodes a `fill` picture at full size, and a `cover` one at the size of its view.
   const squeezed = Platform.OS === 'android' && fit === 'fill' && place !== undefined;
   const [own, setOwn] = useState<{ uri: string; aspect: number }>();
@@ -43,7 +41,6 @@ export function Bitmap({ uri, fit, place, mirrored, blur, blankWhileLoading, onA
       accessible={false}
       source={{ uri }}
       contentFit={squeezed ? 'cover' : fit}
-      blurRadius={blur}
       cachePolicy="memory-disk"
       recyclingKey={blankWhileLoading ? uri : undefined}
       style={{

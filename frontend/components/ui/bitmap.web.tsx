@@ -1,7 +1,7 @@
 import type { BitmapProps } from './bitmap';
 
 /** expo-image replaces its element when the source changes, which blanks a frame; one `img` does not. */
-export function Bitmap({ uri, fit, place, mirrored, blur, blankWhileLoading, onAspect, onLoad, onError }: BitmapProps) {
+export function Bitmap({ uri, fit, place, mirrored, blankWhileLoading, onAspect, onLoad, onError }: BitmapProps) {
   return (
     <img
       key={blankWhileLoading ? uri : undefined}
@@ -13,7 +13,6 @@ export function Bitmap({ uri, fit, place, mirrored, blur, blankWhileLoading, onA
         ...(place ?? { left: 0, top: 0, width: '100%', height: '100%' }),
         objectFit: fit,
         transform: mirrored ? 'scaleX(-1)' : undefined,
-        filter: blur ? `blur(${blur}px)` : undefined,
       }}
       onLoad={({ currentTarget }) => {
         onAspect?.(currentTarget.naturalWidth / currentTarget.naturalHeight);

@@ -10,7 +10,9 @@ import { makeStyles } from './tokens';
 const BARE_DOOR_ASPECT = 0.55;
 
 const useStyles = makeStyles((colors) => ({
-  frame: { overflow: 'hidden', backgroundColor: colors.inset },
+  frame: { overflow: 'hidden' },
+  // Shop photos are taken on white, so this continues them in either theme.
+  mat: { backgroundColor: 'white' },
   shadow: { position: 'absolute', boxShadow: DOOR_SHADOW },
   cover: {
     position: 'absolute',
@@ -40,28 +42,24 @@ function onFloor(aspect: number, roomWidth: number, roomHeight: number): Place {
   return { left: (roomWidth - height * aspect) / 2, top: floor - height, width: height * aspect, height };
 }
 
-/** A photo of any shape, shown whole. A blur of the photo itself fills what it leaves of the frame. */
+/** A photo of any shape, shown whole. */
 export function Photo({ url, width, height, label, ofDoor, fallback, style }: PhotoProps) {
   const styles = useStyles();
   /** With a null aspect if it failed. */
   const [loaded, setLoaded] = useState<{ url: string; aspect: number | null }>();
   const aspect = !url ? null : loaded?.url === url ? loaded.aspect : undefined;
   const standing = ofDoor && aspect && aspect < BARE_DOOR_ASPECT ? onFloor(aspect, width, height) : undefined;
-  const leavesGap = !standing && aspect ? Math.abs(height * aspect - width) > 1 : false;
-  const blur = Math.round(width / 10);
-  // A blur fades out at its edges, so those lie outside the frame.
-  const beyond = { left: -2 * blur, top: -2 * blur, width: width + 4 * blur, height: height + 4 * blur };
+  const leavesGap = aspect ? !standing && Math.abs(height * aspect - width) > 1 : false;
 
   return (
     <View
       accessible={Boolean(label)}
       role={label ? 'img' : undefined}
       aria-label={label}
-      style={[styles.frame, { width, height }, style]}
+      style={[styles.frame, leavesGap && styles.mat, { width, height }, style]}
     >
       {standing && <Room height={height} />}
       {standing && <View style={[styles.shadow, standing]} />}
-      {url && leavesGap ? <MediaImage url={url} fit="cover" place={beyond} blur={blur} /> : null}
       {url ? (
         <MediaImage
           url={url}

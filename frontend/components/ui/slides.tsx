@@ -6,20 +6,13 @@ import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-nativ
 import { Press } from './press';
 import { RADIUS, SPACE, TARGET, makeStyles } from './tokens';
 
-/** A thumbnail with its ring and the gap after it. */
-const THUMBNAIL_STEP = TARGET + 8 + SPACE.s;
-
 const useStyles = makeStyles((colors) => ({
-  frame: { overflow: 'hidden', borderRadius: RADIUS.l },
-  thumbnails: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACE.s, marginTop: SPACE.s },
+  frame: { alignSelf: 'center', overflow: 'hidden', borderRadius: RADIUS.l },
+  thumbnails: { flexGrow: 1, justifyContent: 'center', gap: SPACE.xs, paddingTop: SPACE.s },
   thumbnail: { padding: 2, borderRadius: 14, borderWidth: 2, borderColor: 'transparent' },
   chosen: { borderColor: colors.link },
   small: { overflow: 'hidden', borderRadius: RADIUS.s },
 }));
-
-/** What the thumbnails of so many slides take beneath the picture. */
-export const thumbnailsHeight = (count: number, width: number) =>
-  count < 2 ? 0 : Math.ceil(count / Math.floor((width + SPACE.s) / THUMBNAIL_STEP)) * THUMBNAIL_STEP;
 
 /** An upward drag that starts on the picture scrolls the page. */
 function takeOnlySidewaysDrags(pan: CarouselPanGesture) {
@@ -55,6 +48,7 @@ export function Slides({ count, renderSlide, width, height, label, shown, onShow
       </View>
     );
 
+  const shrink = (TARGET - SPACE.xs) / Math.min(width, height);
   const indexes = Array.from({ length: count }, (_, index) => index);
   return (
     <View>
@@ -71,7 +65,7 @@ export function Slides({ count, renderSlide, width, height, label, shown, onShow
           renderItem={({ item }) => renderSlide(item, size)}
         />
       </GestureHandlerRootView>
-      <View role="radiogroup" aria-label={label} style={styles.thumbnails}>
+      <ScrollView horizontal role="radiogroup" aria-label={label} contentContainerStyle={styles.thumbnails}>
         {indexes.map((index) => (
           <Press
             key={index}
@@ -82,11 +76,11 @@ export function Slides({ count, renderSlide, width, height, label, shown, onShow
             onPress={() => onShow(index)}
           >
             <View aria-hidden style={styles.small}>
-              {renderSlide(index, { width: TARGET, height: TARGET })}
+              {renderSlide(index, { width: width * shrink, height: height * shrink })}
             </View>
           </Press>
         ))}
-      </View>
+      </ScrollView>
     </View>
   );
 }
