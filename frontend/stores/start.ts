@@ -1,8 +1,8 @@
+import { releaseBasket } from '@doors/domain';
 import { watchStateText } from '@/services/storage/state-text';
 import { onWakeUp } from '@/services/wake-ups';
 import { followCatalog, refreshCatalog, useCatalogStore } from './catalog';
 import { followOfflineArt } from './offline-art';
-import { releaseBasket } from './order-book';
 import { adoptWaiting, sendAllWaiting, stopSending } from './send-queue';
 import { loadShopper, updateShopper } from './shopper';
 
@@ -10,7 +10,7 @@ import { loadShopper, updateShopper } from './shopper';
 export function startStores(): () => void {
   void loadShopper();
   // A basket that is locked at launch belongs to an order whose form was closed mid-send.
-  void updateShopper(releaseBasket).then(sendAllWaiting);
+  void updateShopper((shopper) => (shopper.lockedTo ? releaseBasket(shopper) : shopper)).then(sendAllWaiting);
 
   const stops = [
     followCatalog(),
