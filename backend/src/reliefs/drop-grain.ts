@@ -4,6 +4,7 @@ import { Plane } from './plane';
 
 /** Shade under this is the noise of the photo's compression. */
 const DEAD_ZONE = 0.006;
+const SMOOTH_UNDER = 0.005;
 
 /** An edge is part of the design if it is this many times as steep as the usual grain, and goes on for so long. */
 const STEEP = 7;
@@ -61,10 +62,21 @@ function designMask(shade: Plane, glass: Plane): Plane {
       Math.max(upright(x, y), level(x, y)) / STEEP_IF_STRAIGHT,
     ),
   );
-  const long = patchesOf(edges.over(1).grow(3)).filter(
+  const long = patchesOf(edges.over(1).grow(2)).filter(
     ({ width, height }) => width > SHORTEST.across || height > SHORTEST.down,
   );
-  return maskOf(long, shade).grow(4).shrink(5).blur(2);
+  return maskOf(long, shade).grow(6).shrink(6).blur(2);
+}
+
+/** What is left of the grain is far fainter than the design's own edges. */
+function withoutScratches(shade: Plane): Plane {
+  const depth = shade.map(Math.abs).blur(2);
+  const ofDesign =
+    quantile(
+      depth.sample().filter((value) => value > 0.002),
+      0.9,
+    ) + 0.002;
+  return shade.map((value, x, y) => value * ramp(depth.at(x, y), 0.15 * ofDesign, 0.3 * ofDesign));
 }
 
 /** Keeps the shade near the design's edges. Elsewhere it keeps only what is far deeper than the grain. */
@@ -73,8 +85,9 @@ export function dropGrain(shade: Plane, glass: Plane, grain: number): Plane {
   const smooth = smoothAlongEdges(shade, design, 4 + 10 * ramp(grain, 0.003, 0.015));
   const broad = shade.blur(2);
   const beyond = (value: number, limit: number) => Math.sign(value) * Math.max(0, Math.abs(value) - limit);
-  return design.map(
+  const kept = design.map(
     (share, x, y) =>
       share * beyond(smooth.at(x, y), DEAD_ZONE + grain) + (1 - share) * beyond(broad.at(x, y), DEAD_ZONE + 10 * grain),
   );
+  return grain > SMOOTH_UNDER ? withoutScratches(kept) : kept;
 }

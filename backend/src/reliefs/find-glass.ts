@@ -1,6 +1,8 @@
+import { clamp, type Point } from '@doors/domain';
+import type { Region } from 'sharp';
 import { LAYER_PX } from '../drawing/layer';
 import { median, quantile, steps } from './numbers';
-import { patchesOf, type Patch } from './patches';
+import { patchesOf, splitAtGaps, type Patch } from './patches';
 import type { Photo } from './photo';
 import { Plane } from './plane';
 
@@ -10,17 +12,17 @@ const { width, height } = LAYER_PX;
 const STILE = 40;
 const STILE_COLUMNS = [...steps(12, STILE, 3), ...steps(width - STILE, width - 12, 3)];
 
-const SMALLEST_PIXELS = 900;
+const SMALLEST_PIXELS = 600;
 
 /** A patch this narrow may be a moulding's shadow or patina, so it must stand out far more. */
-const STRIP = { width: 36, unlike: 4.5 };
+const STRIP = { width: 36, unlike: 3.5 };
 
 type Reading = (x: number, y: number) => number;
 
 /** The finish's own value in each row, since light is seldom even from head to foot. */
 function finishByRow(read: Reading): number[] {
   const rows = steps(0, height, 10).map((y) => median(STILE_COLUMNS.map((x) => read(x, y))));
-  const steady = rows.map((_, at) => median(rows.slice(Math.max(0, at - 12), at + 13)));
+  const steady = rows.map((_, at) => median(rows.slice(clamp(at - 20, 0, rows.length - 41)).slice(0, 41)));
   return steps(0, height).map((y) => steady[Math.floor(y / 10)] ?? 0);
 }
 
@@ -48,8 +50,13 @@ function unlikeFinish({ light, redness, yellowness }: Photo): Plane {
   );
 }
 
+const isHandle = (box: Region, { x, y }: Point) =>
+  [box.left, box.left + box.width].every((side) => Math.abs(side - x * width) < 110) &&
+  [box.top, box.top + box.height].every((side) => Math.abs(side - y * height) < 140) &&
+  Math.min(box.width, box.height) < 50;
+
 /** What may be glass. Engraved lines are closed over, and thin shadows are opened away. */
-export function findGlass(leaf: Photo): Patch[] {
+export function findGlass(leaf: Photo, handleAt: Point | null): Patch[] {
   const unlike = unlikeFinish(leaf);
   // Compression bleeds the glass's tint into the bars, so the border is drawn halfway to the glass's own.
   const ofGlass = quantile(
@@ -61,9 +68,12 @@ export function findGlass(leaf: Photo): Patch[] {
     .grow(1)
     .shrink(3)
     .grow(2);
-  return patchesOf(mask).filter(({ pixels, ...box }) => {
-    const isStrip = pixels.length / Math.max(box.width, box.height) < STRIP.width;
-    const standsOut = () => median(pixels.map((pixel) => unlike.values[pixel] ?? 0)) > STRIP.unlike;
-    return pixels.length > SMALLEST_PIXELS && (!isStrip || standsOut());
-  });
+  return patchesOf(mask)
+    .flatMap((patch) => splitAtGaps(patch, width))
+    .filter(({ pixels, ...box }) => {
+      if (handleAt && isHandle(box, handleAt)) return false;
+      const isStrip = pixels.length / Math.max(box.width, box.height) < STRIP.width;
+      const standsOut = () => median(pixels.map((pixel) => unlike.values[pixel] ?? 0)) > STRIP.unlike;
+      return pixels.length > SMALLEST_PIXELS && (!isStrip || standsOut());
+    });
 }

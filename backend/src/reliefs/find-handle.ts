@@ -20,7 +20,10 @@ function oddness({ light, redness, yellowness }: Photo): Plane {
     return (x: number, y: number) => Math.abs(plane.at(x, BAND.top + y) - (usual[x] ?? 0));
   };
   const [ofLight, ofRed, ofYellow] = [offUsual(light), offUsual(redness), offUsual(yellowness)];
-  return new Plane(BAND, (x, y) => ofLight(x, y) + ofRed(x, y) + ofYellow(x, y));
+  const odd = new Plane(BAND, (x, y) => ofLight(x, y) + ofRed(x, y) + ofYellow(x, y));
+  // With a ceiling, a grey rose counts for more than the end of a thin black inlay.
+  const ceiling = 35 + 5 * median(odd.sample());
+  return odd.map((value) => Math.min(value, ceiling));
 }
 
 /** The spindle: an odd spot on one stile that the other stile lacks, best of all with a lever beside it. */

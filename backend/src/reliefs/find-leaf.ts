@@ -1,3 +1,4 @@
+import { clamp } from '@doors/domain';
 import type { Region } from 'sharp';
 import { maxBy, median, quantile, ramp, steps } from './numbers';
 import type { Plane } from './plane';
@@ -5,6 +6,7 @@ import type { Plane } from './plane';
 /** Width over height of what shows of a leaf. The lines of its own stiles and panels enclose less. */
 const NARROWEST_LEAF = 0.345;
 const WIDEST_USUAL_LEAF = 0.415;
+const WIDEST_LEAF = 0.43;
 
 /** No stile is narrower than this share of a door's width, so a line further out belongs to the frame. */
 const NARROWEST_STILE = 0.1;
@@ -75,7 +77,8 @@ export function findLeaf(light: Plane, door: Region): Region {
 
   // An outline may take in the floor under the leaf, or the door's reflection in it.
   const doorBottom = door.top + door.height;
-  const feet = [endAt(doorBottom), ...levels(doorBottom - 0.08 * door.height, doorBottom)];
+  const spare = clamp(doorBottom - top - width / WIDEST_LEAF, 0.03 * door.height, 0.16 * door.height);
+  const feet = [endAt(doorBottom), ...levels(doorBottom - spare, doorBottom)];
   const bottom = maxBy(feet, (line) => line.contrast)?.at ?? doorBottom;
   return { left, top, width, height: bottom - top };
 }

@@ -1,5 +1,5 @@
 import type { Region } from 'sharp';
-import { maxBy, quantile, steps } from './numbers';
+import { maxBy, quantile, steps, sum } from './numbers';
 import type { Photo } from './photo';
 import type { Plane } from './plane';
 
@@ -10,6 +10,12 @@ const WIDEST = 0.58;
 /** The step in brightness, of 255, by which a white casing still shows on a white ground. */
 const FAINTEST_EDGE = 2;
 
+/** A plain background has edges in less than this share of its pixels. */
+const BLANK = 0.01;
+
+/** Striped wallpaper makes boxes without end. */
+const MOST_TRIED = 2000;
+
 interface Upright {
   x: number;
   top: number;
@@ -18,12 +24,12 @@ interface Upright {
 
 const isDoorShaped = ({ width, height }: Region) => width > NARROWEST * height && width < WIDEST * height;
 
-function uprightEdges({ light, yellowness }: Photo): Plane {
-  const ofColor = yellowness.slope(1, 0).blur(0, 4);
-  const edges = light
-    .slope(1, 0)
-    .blur(0, 4)
-    .map((ofLight, x, y) => Math.max(Math.abs(ofLight), Math.abs(ofColor.at(x, y)) / 2));
+/** A mask of upright edges for a step across, and of level ones for a step down. */
+function edgesOf(tone: Plane, dx: number, dy: number): Plane {
+  const edges = tone
+    .slope(dx, dy)
+    .blur(4 * dy, 4 * dx)
+    .map(Math.abs);
   const noise = quantile(edges.sample(), 0.25);
   return edges.over(Math.max(FAINTEST_EDGE, 7 * noise));
 }
@@ -49,24 +55,40 @@ function boxBetween(left: Upright, right: Upright): Region[] {
   return isDoorShaped(box) && unevenness < 0.1 * box.height ? [box] : [];
 }
 
-/** The door with its casing: the largest door-shaped box between two upright lines, or a photo cropped to the door. */
-export function findOutline(photo: Photo): Region | undefined {
-  const edges = uprightEdges(photo);
-  const whole = { left: 0, top: 0, width: edges.width, height: edges.height };
-  const uprights = steps(0, whole.width)
-    .map((x) => longestUpright(edges, x))
-    .filter(({ top, bottom }) => bottom - top > 0.25 * whole.height);
-  const boxes = uprights.flatMap((left) => uprights.flatMap((right) => boxBetween(left, right)));
-  const largest = maxBy(boxes, (box) => box.width * box.height);
+const shareSet = (mask: Plane, xs: number[], ys: number[]) =>
+  sum(ys.flatMap((y) => xs.map((x) => mask.at(x, y)))) / Math.max(1, xs.length * ys.length);
 
-  const isBlank = (xs: number[], ys: number[]) =>
-    quantile(
-      ys.flatMap((y) => xs.map((x) => edges.at(x, y))),
-      0.99,
-    ) === 0;
+/** The door with its casing: the largest door-shaped box of two uprights and a head, or a photo cropped to the door. */
+export function findOutline(photo: Photo): Region | undefined {
+  const tone = photo.light.map((light, x, y) => light + 0.3 * photo.yellowness.at(x, y));
+  const [sides, heads] = [edgesOf(tone, 1, 0), edgesOf(tone, 0, 1)];
+  const { width, height } = sides;
+  const uprights = steps(0, width)
+    .map((x) => longestUpright(sides, x))
+    .filter(({ top, bottom }) => bottom - top > 0.25 * height);
+
+  function hasHead(box: Region): boolean {
+    const right = box.left + box.width;
+    // A head may be cut off by the photo's top, but so are walls and windows, which have other things beside them.
+    if (box.top < 3)
+      return (
+        shareSet(sides, [...steps(0, box.left - 4, 9), ...steps(right + 4, width, 9)], steps(0, height, 29)) < BLANK
+      );
+    const along = steps(box.left, right, Math.ceil(box.width / 24));
+    return steps(box.top - 4, box.top + 0.03 * box.height, 2).some((y) => shareSet(heads, along, [y]) > 0.85);
+  }
+  const largest = uprights
+    .flatMap((left) => uprights.flatMap((right) => boxBetween(left, right)))
+    .sort((a, b) => b.width * b.height - a.width * a.height)
+    .slice(0, MOST_TRIED)
+    .find(hasHead);
+
+  const whole = { left: 0, top: 0, width, height };
   const hasMargin =
-    largest && largest.top > 0.02 * whole.height && isBlank(steps(0, whole.width), steps(0, largest.top - 4, 2));
-  const standsApart =
-    largest && largest.height > 0.6 * whole.height && largest.height < 0.9 * whole.height && hasMargin;
-  return isDoorShaped(whole) && uprights.length > 0 && !standsApart ? whole : largest;
+    largest &&
+    largest.top > 0.02 * height &&
+    largest.height > 0.6 * height &&
+    largest.height < 0.9 * height &&
+    shareSet(sides, steps(0, width), steps(0, largest.top - 4, 2)) < BLANK;
+  return isDoorShaped(whole) && uprights.length > 0 && !hasMargin ? whole : largest;
 }

@@ -37,7 +37,7 @@ export async function makeRelief(
   const photo = await readPhoto(cut.resize({ ...LAYER_PX, fit: 'fill' }));
 
   const seenHandle = marks.handleAt === undefined ? findHandle(photo) : marks.handleAt;
-  const patches = marks.panes?.length === 0 ? [] : findGlass(photo);
+  const patches = marks.panes?.length === 0 ? [] : findGlass(photo, seenHandle);
   const seenPanes = marks.panes ?? patches.flatMap((patch) => fitPane(patch) ?? []).slice(0, MAX_PANES);
   const inPanes = paneMask(seenPanes);
   // Glass that juts out of its pane's simple shape would otherwise be taken for shade.
