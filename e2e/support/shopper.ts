@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export const livePrice = (page: Page) => page.getByTestId('live-price');
 
@@ -45,4 +45,14 @@ export async function saveDesign(page: Page, name?: string) {
   if (name) await page.getByRole('textbox', { name: 'Design name' }).fill(name);
   await button(page, 'Save').click();
   await expect(page.getByText('Design saved')).toBeVisible();
+}
+
+/** Two raw touches, of which the second lands on whatever is there by then. */
+export async function tapTwice(page: Page, control: Locator, apartMs = 150) {
+  await control.tap({ trial: true });
+  const box = await control.boundingBox();
+  for (const pause of [apartMs, 600]) {
+    await page.touchscreen.tap(box.x + box.width * 0.8, box.y + box.height / 2);
+    await page.waitForTimeout(pause);
+  }
 }

@@ -19,11 +19,12 @@ import { expect, test } from '../support/shop';
 import { SERVER_COMMAND } from '../support/shop-process';
 import { button, openConfigurator, openTab, saveDesign } from '../support/shopper';
 
-test('a changed price shows on the design and in the basket, and a late one on the confirmation', async ({
+test('a changed price shows on the design and in the basket, before sending, and a late one on the confirmation', async ({
   page,
   ownShop,
 }) => {
   const shop = await ownShop();
+  await page.clock.install();
   await openConfigurator(page, 'neva-1', shop.url);
   await saveDesign(page, 'Hall');
   await fillBasket(page, ['neva-1'], shop.url);
@@ -38,15 +39,28 @@ test('a changed price shows on the design and in the basket, and a late one on t
   await expect(grandTotal(page)).toHaveText('13,000 ₽');
 
   await fillOrderForm(page);
+  await editRecord(shop, 'models/neva-1', { basePrice: 13_500 });
+  // With the clock held, the check waits for the prices however busy the machine is.
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 2_000));
+  await submitOrder(page);
+  await expect(async () => {
+    await page.clock.runFor(20);
+    await expect(shown(page, /^Prices have just changed/)).toBeVisible({ timeout: 300 });
+  }).toPass();
+  await page.clock.resume();
+  await expect(grandTotal(page)).toHaveText('13,500 ₽');
+  expect(await ordersOf(shop, 'Anna Sample')).toEqual([]);
+
   await page.route('**/orders', async (route) => {
     await editRecord(shop, 'models/neva-1', { basePrice: 14_000 });
     await route.continue();
   });
   await submitOrder(page);
   await orderNumber(page);
-  await expect(shown(page, /^Total when you ordered13,000\s₽$/)).toBeVisible();
-  await expect(shown(page, /^Confirmed total14,000\s₽$/)).toBeVisible();
-  expect(await ordersOf(shop, 'Anna Sample')).toMatchObject([{ total: 14_000, shownTotal: 13_000 }]);
+  await expect(shown(page, /^Total when you ordered13,500\s₽$/)).toBeVisible();
+  await expect(shown(page, /^Estimate before delivery14,000\s₽$/)).toBeVisible();
+  await expect(page.getByTestId('ordered-line')).toContainText('14,000');
+  expect(await ordersOf(shop, 'Anna Sample')).toMatchObject([{ total: 14_000, shownTotal: 13_500 }]);
 });
 
 test('a deleted model breaks neither the basket, the designs nor the history', async ({ page, ownShop }) => {

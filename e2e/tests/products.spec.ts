@@ -26,9 +26,14 @@ test('a product is found by its category and ordered in a quantity, and staff ge
   await expect(basketLines(page)).toContainText([LEVER]);
   await expect(grandTotal(page)).toContainText('10,200');
 
+  await basketLines(page).getByText(LEVER).click();
+  await button(page, 'Decrease quantity').click();
+  await button(page, 'Update order').click();
+  await expect(grandTotal(page)).toContainText('6,800');
+
   const { text } = await shop.mailbox.waitFor(await checkOut(page));
   expect(text).toContain(LEVER);
-  expect(text).toContain('10,200');
+  expect(text).toContain('6,800');
 });
 
 test('a product in the basket follows its new price, and then its removal', async ({ page, ownShop }) => {
@@ -48,5 +53,6 @@ test('a product in the basket follows its new price, and then its removal', asyn
   await page.goto(`${shop.url}/products/${lever.id}`);
   await expect(page.getByRole('heading', { name: 'No longer available' })).toBeVisible();
   await button(page, 'All products').click();
-  await expect(button(page, /Handles/)).toContainText('5 products');
+  const left = (await shop.catalog()).products.filter(({ categoryId }) => categoryId === lever.categoryId);
+  await expect(button(page, /Handles/)).toContainText(`${left.length} products`);
 });

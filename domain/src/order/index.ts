@@ -6,7 +6,6 @@ export * from './lines';
 export * from './order';
 export * from './order-book';
 export * from './order-correction';
-export * from './order-request';
 export * from './order-tracking';
 export * from './pickup';
 export * from './placed-order';

@@ -1,7 +1,7 @@
 import { categoriesInOrder, productsOf } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
-import { ShelfPage } from '@/components/products/product-pages';
-import { CategoryRow } from '@/components/products/product-rows';
+import { ProductsPage } from '@/components/products/product-pages';
+import { CategoryCard } from '@/components/products/product-cards';
 import { WithCatalog } from '@/components/shell/catalog-page';
 
 export function CategoriesRoute() {
@@ -9,10 +9,12 @@ export function CategoriesRoute() {
   return (
     <WithCatalog title={title}>
       {({ catalog }) => (
-        <ShelfPage
+        <ProductsPage
           title={title}
           items={categoriesInOrder(catalog.categories)}
-          rowOf={(category) => <CategoryRow category={category} products={productsOf(category.id, catalog.products)} />}
+          cardOf={(category) => (
+            <CategoryCard category={category} products={productsOf(category.id, catalog.products)} />
+          )}
         />
       )}
     </WithCatalog>

@@ -1,7 +1,7 @@
 import { productsOf } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
-import { ShelfPage, WithdrawnPage } from '@/components/products/product-pages';
-import { ProductRow } from '@/components/products/product-rows';
+import { ProductsPage, WithdrawnPage } from '@/components/products/product-pages';
+import { ProductCard } from '@/components/products/product-cards';
 import { WithCatalog } from '@/components/shell/catalog-page';
 import { useParams } from '@/hooks/use-routing';
 
@@ -14,10 +14,10 @@ export function ProductListRoute() {
         const category = catalog.categories.find(({ id }) => id === categoryId);
         if (!category) return <WithdrawnPage />;
         return (
-          <ShelfPage
+          <ProductsPage
             title={category.name}
             items={productsOf(categoryId, catalog.products)}
-            rowOf={(product) => <ProductRow product={product} />}
+            cardOf={(product) => <ProductCard product={product} />}
           />
         );
       }}

@@ -1,16 +1,32 @@
-import type { ComponentProps } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GonePage } from '@/components/shell/gone-page';
 import { ListPage } from '@/components/shell/list-page';
+import { GridRow, inRowsOf } from '@/components/ui/grid-row';
 import { useStack } from '@/hooks/use-routing';
+import { useProductColumns } from './product-cards';
 
-type ShelfProps<Item> = Pick<ComponentProps<typeof ListPage<Item>>, 'title' | 'items' | 'rowOf'>;
+interface ProductsPageProps<Item> {
+  title: string;
+  items: Item[];
+  cardOf: (item: Item) => ReactElement;
+}
 
 /** A list of categories or of products. */
-export function ShelfPage<Item extends { id: string }>(list: ShelfProps<Item>) {
+export function ProductsPage<Item extends { id: string }>({ title, items, cardOf }: ProductsPageProps<Item>) {
+  const columns = useProductColumns();
   const { t } = useTranslation();
   const empty = { icon: 'cube-outline', title: t('products.empty'), hint: t('products.emptyHint') } as const;
-  return <ListPage {...list} keyOf={(item) => item.id} empty={empty} />;
+  return (
+    <ListPage
+      title={title}
+      wide={columns > 1}
+      items={inRowsOf(columns, items)}
+      keyOf={(row) => row.map(({ id }) => id).join()}
+      rowOf={(row) => <GridRow columns={columns}>{row.map(cardOf)}</GridRow>}
+      empty={empty}
+    />
+  );
 }
 
 /** Stands for a removed category or product. */
