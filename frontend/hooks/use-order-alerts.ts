@@ -1,4 +1,5 @@
 import { hasUnseenRevision, orderById, statusOf } from '@doors/domain';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { onWakeUp } from '@/services/wake-ups';
@@ -29,7 +30,8 @@ export function useOrderAlerts(): void {
   const announce = useEffectEvent((now: Shopper, before: Shopper) => {
     const route = stack.getState().routes.at(-1);
     const openId = route?.name === 'Checkout' ? before.lockedTo : (route?.params as { orderId?: string })?.orderId;
-    const action = { label: t('orders.view'), onPress: () => openTab('MyOrders') };
+    const inMyOrders = route && getFocusedRouteNameFromRoute(route) === 'MyOrders';
+    const action = inMyOrders ? undefined : { label: t('orders.view'), onPress: () => openTab('MyOrders') };
     for (const order of now.orders) {
       const earlier = orderById(before, order.id);
       if (!earlier || earlier === order || order.id === openId) continue;

@@ -1,1 +1,0 @@
-export { releaseBasket } from '@doors/domain';
