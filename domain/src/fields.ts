@@ -44,6 +44,9 @@ export const recordBase = z.object({
 export const sizeSchema = z.object({ widthMm: millimetres.min(1), heightMm: millimetres.min(1) });
 export type Size = z.infer<typeof sizeSchema>;
 export const sameSize = (a: Size, b: Size) => a.widthMm === b.widthMm && a.heightMm === b.heightMm;
+export const distinctSizes = (sizes: Size[]) => [
+  ...new Map(sizes.map((size) => [`${size.widthMm} ${size.heightMm}`, size])).values(),
+];
 
 export interface Span {
   min: number;

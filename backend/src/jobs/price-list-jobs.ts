@@ -1,1 +1,4 @@
-export const priceListJobs = {};
+import { readPriceList } from '../price-lists/read';
+import { writeWorkbook } from '../workbooks/write';
+
+export const priceListJobs = { readPriceList, writeWorkbook };

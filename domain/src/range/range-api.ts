@@ -8,7 +8,8 @@ export type RangeFieldCode =
   | 'last_choice'
   | 'price_too_low';
 
-export type RangeErrorCode = 'in_use';
+export type RangeErrorCode =
+  'in_use' | 'preview_stale' | 'list_old_excel' | 'list_unreadable' | 'list_too_large' | 'list_too_long';
 
 export interface SampleRemoval {
   removed: number;

@@ -44,6 +44,13 @@ function compare(a: unknown, b: unknown): number {
 
 const offersOption = (model: DoorModel, id: string) => OPTION_KINDS.some((kind) => model[`${kind}Ids`].includes(id));
 
+/** A list ignores a misspelt filter, but a bulk change would then reach every record. */
+export function requireKnownFilters(list: ListName, filter: object): void {
+  const known = { ...catalogQuerySchema.shape, ...FILTERS[list]?.shape };
+  const unknown = Object.keys(filter).filter((name) => !Object.hasOwn(known, name));
+  throwIfFaults(Object.fromEntries(unknown.map((name) => [`filter.${name}`, 'invalid'])));
+}
+
 /** All the records that a list's query asks for, in its order. */
 export function filterRecords(catalog: CatalogService, list: ListName, rawQuery: unknown) {
   const { q, sort, order, optionId, hidden, hasImages } = parseOrThrow(catalogQuerySchema, rawQuery);

@@ -1,19 +1,19 @@
-import { modelSaveFaults, type DoorOption, type ListName } from '@doors/domain';
+import { idsWithoutOption, modelSaveFaults, type DoorOption, type ListName } from '@doors/domain';
 import type { CatalogService } from '../catalog';
 import type { Services } from '../index';
 import { releaseFiles } from '../unused-media';
 import { modelsOffering } from './catalog-lists';
 import { found, inUse } from './checks';
 
-function removeOption(catalog: CatalogService, { id, kind }: DoorOption, detach: boolean): void {
-  const field = `${kind}Ids` as const;
-  const models = modelsOffering(catalog, id).map((model) => ({
+function removeOption(catalog: CatalogService, option: DoorOption, detach: boolean): void {
+  const field = `${option.kind}Ids` as const;
+  const models = modelsOffering(catalog, option.id).map((model) => ({
     ...model,
-    [field]: model[field].filter((other) => other !== id),
+    [field]: idsWithoutOption(model, option),
   }));
   const stranded = models.filter((model) => modelSaveFaults(model, catalog.staffIndex)[field]);
   if (stranded.length > 0 || (models.length > 0 && !detach)) throw inUse(models, stranded);
-  catalog.write({ put: { models }, remove: { options: [id] } });
+  catalog.write({ put: { models }, remove: { options: [option.id] } });
 }
 
 /** `detach` agrees to taking an option away from the models that can do without it. */

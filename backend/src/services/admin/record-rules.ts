@@ -1,11 +1,11 @@
 import {
   articleKey,
+  distinctSizes,
   isSamplePhone,
   modelSaveFaults,
   OPTION_KINDS,
   optionEditFaults,
   saleFaults,
-  sameSize,
   systemSaveFaults,
   takesCustomSize,
   type DoorOption,
@@ -58,11 +58,10 @@ function keepModelsOnSale(was: DoorOption, now: DoorOption, catalog: CatalogServ
 const RULES: { [L in ListName]?: Rule<L> } = {
   models(model, catalog) {
     throwIfFaults(modelSaveFaults(model, catalog.staffIndex));
-    const sizes = model.standardSizes;
     return {
       ...model,
       ...Object.fromEntries(OPTION_KINDS.map((kind) => [`${kind}Ids`, [...new Set(model[`${kind}Ids`])]])),
-      standardSizes: sizes.filter((size, at) => sizes.findIndex((other) => sameSize(other, size)) === at),
+      standardSizes: distinctSizes(model.standardSizes),
       allowsCustomSize: takesCustomSize(model),
     };
   },

@@ -1,0 +1,75 @@
+import {
+  foldText,
+  readAmount,
+  wholeRoubles,
+  withSign,
+  type ChangeFault,
+  type ColumnRole,
+  type RowPlace,
+  type SheetLayout,
+} from '@doors/domain';
+import type { Sheet } from '../workbooks/sheet';
+import { cleanText } from './cells';
+
+/** A row that prices something. A cell that the list lacks is empty. */
+export interface PricedRow extends RowPlace, Record<'id' | 'article' | 'name' | 'group' | 'sizes', string> {
+  content: SheetLayout['content'];
+  price: number;
+}
+
+export interface SheetRows {
+  priced: PricedRow[];
+  faults: ChangeFault[];
+  unpriced: number;
+}
+
+const BLANK = /^[-–—]$/;
+const TOTAL = /^(итого|всего|(grand |sub)?total)(:| по .*)?$/i;
+const COLLECTION_HEADING = /^(?:коллекция|серия|collection|series):? [«"“]?(.+?)[»"”]?:?$/i;
+/** What a spreadsheet makes of a long article that it takes for a number: 4,6E+12. */
+const ROUNDED_ARTICLE = /^\d([.,]\d+)?e\+\d+$/i;
+
+/** Reads the rows under the header. Headings, totals and repeats of the header are no goods, and are passed over. */
+export function readRows({ name: sheet, rows }: Sheet, layout: SheetLayout, skipped: Set<number>): SheetRows {
+  const { headerRow, columns, content } = layout;
+  const headerRows = rows.slice(Math.max(headerRow - 2, 0), headerRow);
+  const titles = new Set(headerRows.flat().map(foldText));
+  const width = rows[headerRow - 1]?.length ?? Infinity;
+  const result: SheetRows = { priced: [], faults: [], unpriced: 0 };
+  let collection = '';
+
+  function readRow(cells: string[], row: number): unknown {
+    const filled = cells.map(cleanText).filter(Boolean);
+    const cell = (role: ColumnRole) => cleanText(cells[columns[role] ?? -1]).replace(BLANK, '');
+    const [article, name, priceText] = [cell('article').replace(/^="(.*)"$/, '$1'), cell('name'), cell('price')];
+    const amount = cells[columns.price ?? -1]?.trim().includes('\n') ? null : withSign(readAmount)(priceText);
+    const fault = (cause: ChangeFault['cause'], value: string) =>
+      result.faults.push({ sheet, row, cause, name: name || article, value });
+
+    if (filled.every((text) => titles.has(foldText(text))) || filled.some((text) => TOTAL.test(text))) return;
+    if (filled.length === 1) collection = COLLECTION_HEADING.exec(filled.join())?.[1] ?? collection;
+    if (!priceText || (filled.length === 1 && amount === null)) return result.unpriced++;
+
+    if (cells.slice(width).some(cleanText)) return fault('cells_shifted', filled.join(' | '));
+    if (!name && !article) return fault('name_missing', priceText);
+    if (ROUNDED_ARTICLE.test(article)) return fault('article_mangled', article);
+    if (amount === null) return fault('price_unreadable', priceText);
+    const price = wholeRoubles(amount);
+    if (price === null) return fault('price_kopecks', priceText);
+    const sizes = cell('sizes') || (cell('width') && cell('height') && `${cell('width')}×${cell('height')}`);
+    result.priced.push({
+      sheet,
+      row,
+      content,
+      id: cell('id'),
+      article,
+      name,
+      group: cell('group') || collection,
+      sizes,
+      price,
+    });
+  }
+
+  for (let row = headerRow + 1; row <= rows.length; row++) if (!skipped.has(row)) readRow(rows[row - 1] ?? [], row);
+  return result;
+}

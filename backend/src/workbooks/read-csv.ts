@@ -1,0 +1,46 @@
+import iconv from 'iconv-lite';
+import { detect } from 'jschardet';
+import Papa from 'papaparse';
+import { HEADING_ROWS, requireRowsWithin, unreadable, type Sheet } from './sheet';
+
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1251', 'windows-1252', 'cp866'];
+const DELIMITERS = ['\t', ';', ',', '|'];
+
+/** A quoted cell may follow a space. One that only starts with a quoted word, as `"Ladoga" 2` does, is plain text. */
+function withPlainQuotes(text: string, delimiter: string): string {
+  const inCell = `[^"\\n${delimiter}]`;
+  const startsQuoted = new RegExp(`(?<=^|[${delimiter}])"${inCell}+" *[^ "\\n${delimiter}][^\\n${delimiter}]*`, 'gm');
+  return text
+    .replace(new RegExp(`([${delimiter}]) +"(?!")`, 'g'), '$1"')
+    .replace(startsQuoted, (cell) => `"${cell.replaceAll('"', '""')}"`);
+}
+
+/**
+ * Reads a CSV file or pasted cells. Titles and decimal commas mislead a count of separators, so the one to use is
+ * the first that gives rows which `isTable` accepts.
+ */
+export function readCsv(bytes: Buffer, isTable: (rows: string[][]) => boolean): Sheet {
+  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  if (!encoding) throw unreadable();
+  const text = iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
+
+  const start = text.slice(0, 100_000);
+  const firstRows = (delimiter: string) =>
+    Papa.parse<string[]>(withPlainQuotes(start, delimiter), { delimiter, preview: HEADING_ROWS }).data;
+  const present = DELIMITERS.filter((mark) => start.includes(mark));
+  const delimiter = present.find((mark) => isTable(firstRows(mark))) ?? present[0] ?? ';';
+
+  const sheet: Sheet = { name: 'CSV', rows: [] };
+  let filledRows = 0;
+  Papa.parse<string[]>(withPlainQuotes(text, delimiter), {
+    delimiter,
+    newline: '\n',
+    step({ data, errors }) {
+      sheet.rows.push(data);
+      if (errors.length > 0 && data.some((cell) => cell.includes('\n') || cell.includes(delimiter)))
+        sheet.unclosedQuoteRow ??= sheet.rows.length;
+      if (data.some((cell) => cell.trim())) requireRowsWithin(++filledRows, HEADING_ROWS);
+    },
+  });
+  return sheet;
+}

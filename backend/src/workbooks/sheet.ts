@@ -1,0 +1,21 @@
+import { PRICE_LIST_LIMITS } from '@doors/domain';
+import { HttpError } from '../http-error';
+
+export interface Sheet {
+  name: string;
+  /** Each cell as text. The first is row 1, whether or not it is empty. */
+  rows: string[][];
+  hidden?: boolean;
+  /** In a CSV file, the row whose quotation mark swallows the rows after it. */
+  unclosedQuoteRow?: number;
+}
+
+/** Covers, titles and headers do not count against the limit, and cannot be told from goods while a file is opened. */
+export const HEADING_ROWS = 100;
+
+export function requireRowsWithin(count: number, allowance = 0): void {
+  if (count > PRICE_LIST_LIMITS.rows + allowance) throw new HttpError(413, 'list_too_long', { file: 'too_long' });
+}
+
+export const unreadable = () => new HttpError(422, 'list_unreadable', { file: 'invalid' });
+export const tooLarge = () => new HttpError(413, 'list_too_large', { file: 'too_big' });
