@@ -7,9 +7,10 @@ import { Admin, CustomRoutes, Resource, resolveBrowserLocale } from 'react-admin
 import { Navigate, Route } from 'react-router-dom';
 import { dataProvider } from './api/data-provider';
 import { queryClient } from './api/queries';
-import { CategoryEditor, NewsEditor, ProductEditor, SocialLinkEditor, StoreEditor } from './content/editors';
+import { CategoryEditor, NewsEditor, SocialLinkEditor, StoreEditor } from './content/editors';
 import { CategoryList, NewsList, ProductList, SocialLinkList, StoreList } from './content/lists';
 import { OverviewPage } from './content/overview-page';
+import { ProductEditor } from './content/product-editor';
 import { SettingsPage } from './content/settings-page';
 import { ModelEditor } from './doors/model-editor';
 import { ModelList } from './doors/model-list';
@@ -19,6 +20,10 @@ import { FeedbackList, FeedbackPage } from './inbox/feedback-pages';
 import { MailList } from './inbox/mail-list';
 import { OrderList } from './inbox/order-list';
 import { OrderPage } from './inbox/order-page';
+import { PhotosPage } from './photos/photos-page';
+import { ChangeList } from './range/change-list';
+import { PriceListPage } from './range/price-list-page';
+import { staffStore } from './records/list-store';
 import { Frame } from './shell/frame';
 import { staffTheme } from './shell/theme';
 import { SystemEditor, SystemList } from './systems/system-pages';
@@ -50,6 +55,7 @@ export const StaffApp = () => (
     dataProvider={dataProvider}
     i18nProvider={i18nProvider}
     queryClient={queryClient}
+    store={staffStore}
     layout={Frame}
     dashboard={OverviewPage}
     catchAll={ToOverview}
@@ -60,7 +66,10 @@ export const StaffApp = () => (
     <Resource name="orders" list={OrderList} edit={OrderPage} />
     <Resource name="feedback" list={FeedbackList} edit={FeedbackPage} />
     <Resource name="mail" list={MailList} />
+    <Resource name="changes" list={ChangeList} />
     <CustomRoutes>
+      <Route path="/priceList" element={<PriceListPage />} />
+      <Route path="/photos" element={<PhotosPage />} />
       <Route path="/settings" element={<SettingsPage />} />
     </CustomRoutes>
   </Admin>

@@ -1,10 +1,8 @@
 import { moscowDate } from '@doors/domain';
 import type { ReactNode } from 'react';
-import { useCategories } from '../api/queries';
 import { FigureBox } from '../fields/figure-box';
-import { FileBox, GalleryPanel } from '../fields/file-fields';
-import { ChoiceBox, DateBox, LongTextBox, TextBox } from '../fields/text-fields';
-import { Waiting } from '../parts/failure';
+import { FileBox } from '../fields/file-fields';
+import { DateBox, LongTextBox, TextBox, Toggle } from '../fields/text-fields';
 import { Columns, Panel } from '../parts/page';
 import { RecordEditor } from '../records/record-editor';
 import { useCommonWords } from '../words/common';
@@ -19,33 +17,9 @@ interface ContentEditorProps {
 
 function ContentEditor({ list, blank = {}, children }: ContentEditorProps) {
   return (
-    <RecordEditor list={list} newTitle={useContentWords()[list].title} blank={blank} canDuplicate={list === 'products'}>
+    <RecordEditor list={list} newTitle={useContentWords()[list].title} blank={blank}>
       <Panel>{children}</Panel>
-      {list === 'products' && <GalleryPanel />}
     </RecordEditor>
-  );
-}
-
-export function ProductEditor() {
-  const words = useContentWords();
-  const common = useCommonWords();
-  const categories = useCategories();
-  if (!categories.data) return <Waiting query={categories} />;
-  const { data, total } = categories.data;
-  return (
-    <ContentEditor list="products" blank={{ images: [] }}>
-      <TextBox name="name" label={common.name} />
-      <Columns>
-        <ChoiceBox
-          name="categoryId"
-          label={words.category}
-          hint={total ? undefined : words.products.empty}
-          choices={data.map(({ id, name }) => [id, name])}
-        />
-        <FigureBox name="price" label={words.price} kind="roubles" />
-      </Columns>
-      <LongTextBox name="description" label={common.description} />
-    </ContentEditor>
   );
 }
 
@@ -53,9 +27,10 @@ export function CategoryEditor() {
   const words = useContentWords();
   const common = useCommonWords();
   return (
-    <ContentEditor list="categories" blank={{ sort: 0 }}>
+    <ContentEditor list="categories" blank={{ sort: 0, offeredWithDoor: false }}>
       <TextBox name="name" label={common.name} />
       <FigureBox name="sort" label={words.sort} hint={words.sortHint} kind="count" />
+      <Toggle name="offeredWithDoor" label={words.offeredWithDoor} hint={words.offeredWithDoorHint} />
     </ContentEditor>
   );
 }
@@ -85,7 +60,7 @@ export function NewsEditor() {
   return (
     <ContentEditor list="news" blank={{ date: moscowDate() }}>
       <TextBox name="title" label={words.headline} />
-      <DateBox name="date" label={words.date} />
+      <DateBox name="date" label={words.date} hint={words.dateHint} />
       <LongTextBox name="body" label={words.body} />
       <FileBox name="coverUrl" label={words.cover} purpose="picture" />
     </ContentEditor>

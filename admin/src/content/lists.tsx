@@ -1,11 +1,14 @@
 import {
   formatPhone,
+  isDue,
+  moscowDate,
   type NewsItem,
   type Product,
   type ProductCategory,
   type SocialLink,
   type Store,
 } from '@doors/domain';
+import { Chip } from '@mui/material';
 import type { ComponentProps } from 'react';
 import { DataTable } from 'react-admin';
 import { useCategories } from '../api/queries';
@@ -28,7 +31,9 @@ export function ProductList() {
   const words = useContentWords();
   const common = useCommonWords();
   const { price } = useFormats();
-  const categories = new Map(useCategories().data?.data.map(({ id, name }) => [id, name]));
+  const categories = new Map(
+    useCategories().data?.data.map(({ id, name, hidden }) => [id, hidden ? `${name} · ${common.hidden}` : name]),
+  );
   return (
     <ContentList section="products" filters={[{ name: 'categoryId', label: words.category, choices: [...categories] }]}>
       <Column<Product>
@@ -50,7 +55,9 @@ export function CategoryList() {
       <Column<ProductCategory>
         source="name"
         label={common.name}
-        render={(one) => <RowTitle record={one} title={one.name} />}
+        render={(one) => (
+          <RowTitle record={one} title={one.name} detail={one.offeredWithDoor ? words.offeredWithDoor : undefined} />
+        )}
       />
       <Column source="sort" label={words.sort} align="right" />
     </ContentList>
@@ -84,7 +91,15 @@ export function NewsList() {
         label={words.headline}
         render={(one) => <RowTitle record={one} title={one.title} picture={<Thumb url={one.coverUrl} />} />}
       />
-      <Column<NewsItem> source="date" label={words.date} render={(one) => day(one.date)} />
+      <Column<NewsItem>
+        source="date"
+        label={words.date}
+        render={(one) => (
+          <>
+            {day(one.date)} {!isDue(one, moscowDate()) && <Chip color="primary" label={words.scheduled} />}
+          </>
+        )}
+      />
     </ContentList>
   );
 }

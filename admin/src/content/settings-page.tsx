@@ -28,6 +28,9 @@ export function SettingsPage() {
             <TextBox name="minAppVersion" label={words.minVersion} hint={words.minVersionHint} />
             <TextBox name="privacyPolicyUrl" label={words.privacy} hint={words.privacyHint} type="url" />
           </Panel>
+          <Panel title={words.prices}>
+            <TextBox name="priceCovers" label={words.priceCovers} hint={words.priceCoversHint} />
+          </Panel>
           <Panel title={words.allowances} hint={words.allowancesHint}>
             <SpanBoxes name="widthAllowance" label={words.width} />
             <SpanBoxes name="heightAllowance" label={words.height} />

@@ -3,7 +3,9 @@ import { Chip, Stack } from '@mui/material';
 import { DataTable } from 'react-admin';
 import { useOptionIndex, useOverview } from '../api/queries';
 import { DoorPicture } from '../parts/pictures';
-import { RecordList, RowTitle, type ListFilter } from '../records/record-list';
+import { useRangeWords } from '../range/words';
+import type { ListFilter } from '../records/list-filters';
+import { RecordList, RowTitle } from '../records/record-list';
 import { useCommonWords } from '../words/common';
 import { useFormats, useTerms } from '../words/wording';
 import { defaultLook } from './looks';
@@ -14,6 +16,7 @@ const Column = DataTable.Col<DoorModel>;
 export function ModelList() {
   const words = useModelWords();
   const common = useCommonWords();
+  const range = useRangeWords();
   const terms = useTerms();
   const { price, moment } = useFormats();
   const index = useOptionIndex().data;
@@ -27,6 +30,7 @@ export function ModelList() {
     { name: 'style', label: words.style, choices: DOOR_STYLES.map((style) => [style, terms.style[style]]) },
     { name: 'isPremium', label: words.premium, choices: yesOrNo },
     { name: 'glazed', label: words.glazed, choices: yesOrNo },
+    { name: 'hasImages', label: range.hasPhoto, choices: yesOrNo },
   ];
   const title = (model: DoorModel) => (
     <RowTitle

@@ -10,6 +10,12 @@ export const rangeFaults: Record<Language, Record<RangeFieldCode | RangeErrorCod
     options_hidden: 'Every option of one kind is hidden, so nobody could order this model.',
     last_choice: 'Some visible models offer nothing else of this kind. Give them another option, or hide them first.',
     price_too_low: 'A door on sale would cost less than 1 ₽.',
+    preview_stale:
+      'Nothing was written: the records have changed since the preview, or this is applied already. Check the values again.',
+    list_old_excel: 'This is an old .xls file, or it has a password. Save it as .xlsx without one, or paste its cells.',
+    list_unreadable: 'This file is damaged, or is no price list. Use .xlsx or CSV, or paste the cells.',
+    list_too_large: 'This workbook is too large: it may unpack to 100 MB. Copy the table alone to a new file.',
+    list_too_long: 'A list may have up to 20,000 rows. Split it into parts.',
     in_use: 'Other records use this one.',
   },
   ru: {
@@ -21,6 +27,14 @@ export const rangeFaults: Record<Language, Record<RangeFieldCode | RangeErrorCod
     options_hidden: 'Все опции одного вида скрыты, поэтому модель нельзя заказать.',
     last_choice: 'У некоторых видимых моделей нет другой опции этого вида. Добавьте им замену или сначала скройте их.',
     price_too_low: 'Дверь в продаже стоила бы меньше 1 ₽.',
+    preview_stale:
+      'Ничего не записано: после предпросмотра записи изменились, или это уже применено. Проверьте значения ещё раз.',
+    list_old_excel:
+      'Это файл старого формата .xls или файл с паролем. Сохраните его как .xlsx без пароля или вставьте ячейки.',
+    list_unreadable: 'Файл повреждён, или это не прайс-лист. Нужен .xlsx или CSV; можно также вставить ячейки.',
+    list_too_large:
+      'Книга слишком велика: после распаковки допустимо до 100 МБ. Скопируйте в новый файл только таблицу.',
+    list_too_long: 'В прайс-листе может быть до 20 000 строк. Разделите его на части.',
     in_use: 'Эта запись используется в других.',
   },
 };

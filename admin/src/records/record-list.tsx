@@ -1,32 +1,24 @@
+import { LIST_NAMES } from '@doors/domain';
 import Add from '@mui/icons-material/Add';
-import SearchIcon from '@mui/icons-material/Search';
-import { Box, Button, Card, Chip, Link, MenuItem, Stack, TextField, Typography } from '@mui/material';
+import VisibilityOff from '@mui/icons-material/VisibilityOffOutlined';
+import { Box, Button, Card, Chip, Link, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { DataTable, ListBase, Pagination, useListContext, useResourceContext, type SortPayload } from 'react-admin';
 import { Link as RouterLink } from 'react-router-dom';
 import { recordPath } from '../api/request';
 import { Waiting } from '../parts/failure';
 import { Hint, Page } from '../parts/page';
+import { BulkBar } from '../range/bulk-bar';
+import { useRangeWords } from '../range/words';
 import type { SectionName } from '../shell/words';
 import { useCommonWords } from '../words/common';
-import { useSearchText } from './use-search-text';
+import { ListFilters, type ListFilter, type ListFiltersProps } from './list-filters';
 
-export interface ListFilter {
-  name: string;
-  label: string;
-  choices: [value: string, caption: string][];
-  /** What the list shows while nothing is chosen, if that is not everything. */
-  unset?: string;
-}
-
-interface RecordListProps {
+interface RecordListProps extends ListFiltersProps {
   section: SectionName;
   sort?: SortPayload;
-  /** For what arrives from outside: newest first, kept up to date, and with no search for a name remembered. */
+  /** For what arrives from outside: the list keeps itself up to date. */
   received?: boolean;
-  /** The search field's label; false for a list without one. */
-  search?: string | false;
-  filters?: ListFilter[];
   /** The caption of the button that adds a record, where staff can. */
   addCaption?: string;
   emptyHint: string;
@@ -39,45 +31,10 @@ interface RecordListProps {
 
 const REFRESH_MS = 10_000;
 
-function Narrowing({ search, filters = [] }: Pick<RecordListProps, 'search' | 'filters'>) {
-  const words = useCommonWords();
-  const { filterValues, setFilters } = useListContext();
-  const { text: q, type, leave } = useSearchText();
-  return (
-    <Stack direction="row" gap={1.5} flexWrap="wrap" p={2} borderRadius="16px" bgcolor="background.paper">
-      {search !== false && (
-        <TextField
-          type="search"
-          size="small"
-          label={search ?? words.search}
-          value={q}
-          onChange={({ target }) => type(target.value)}
-          onBlur={leave}
-          slotProps={{ input: { endAdornment: <SearchIcon color="action" /> }, htmlInput: { maxLength: 200 } }}
-          sx={{ flex: '2 1 240px' }}
-        />
-      )}
-      {filters.map(({ name, label, choices, unset = words.any }) => (
-        <TextField
-          key={name}
-          select
-          size="small"
-          slotProps={{ select: { displayEmpty: true }, inputLabel: { shrink: true } }}
-          label={label}
-          value={filterValues[name] ?? ''}
-          onChange={({ target }) => setFilters({ ...filterValues, q, [name]: target.value })}
-          sx={{ flex: '1 1 136px', maxWidth: { sm: 280 } }}
-        >
-          {[['', unset], ...choices].map(([value, caption]) => (
-            <MenuItem key={value} value={value}>
-              {caption}
-            </MenuItem>
-          ))}
-        </TextField>
-      ))}
-    </Stack>
-  );
-}
+/** No edit changes this order, so rows keep their places while staff work through them. */
+const NEWEST_FIRST: SortPayload = { field: 'createdAt', order: 'DESC' };
+
+const catalogListOf = (section: SectionName) => LIST_NAMES.find((list) => list === section);
 
 function Rows({ section, emptyHint, opensRows = true, children }: RecordListProps) {
   const words = useCommonWords();
@@ -99,7 +56,11 @@ function Rows({ section, emptyHint, opensRows = true, children }: RecordListProp
   return (
     <Card>
       <Box overflow="auto">
-        <DataTable bulkActionButtons={false} rowClick={opensRows && ((id) => `/${recordPath(section, id)}`)}>
+        <DataTable
+          bulkActionButtons={Boolean(catalogListOf(section))}
+          bulkActionsToolbar={false}
+          rowClick={opensRows && ((id) => `/${recordPath(section, id)}`)}
+        >
           {children}
         </DataTable>
       </Box>
@@ -109,8 +70,18 @@ function Rows({ section, emptyHint, opensRows = true, children }: RecordListProp
 }
 
 export function RecordList(props: RecordListProps) {
-  const { section, received, addCaption } = props;
-  const sort = props.sort ?? { field: received ? 'createdAt' : 'updatedAt', order: 'DESC' };
+  const { section, received, addCaption, filters = [], sort = NEWEST_FIRST } = props;
+  const words = useRangeWords();
+  const { visibility } = useCommonWords();
+  const list = catalogListOf(section);
+  const byVisibility: ListFilter = {
+    name: 'hidden',
+    label: visibility,
+    choices: [
+      ['false', words.shownOnes],
+      ['true', words.hiddenOnes],
+    ],
+  };
   // The page shows a failure in place of the rows, so the stock notification is turned off.
   const queryOptions = { onError: () => undefined, refetchInterval: received ? REFRESH_MS : undefined };
   const add = addCaption && (
@@ -119,24 +90,19 @@ export function RecordList(props: RecordListProps) {
     </Button>
   );
   return (
-    <ListBase
-      resource={section}
-      sort={sort}
-      perPage={25}
-      queryOptions={queryOptions}
-      storeKey={received ? false : undefined}
-    >
+    <ListBase resource={section} sort={sort} perPage={25} queryOptions={queryOptions}>
       <Page section={section} actions={add ?? props.action}>
         {props.notice}
-        <Narrowing search={props.search} filters={props.filters} />
+        <ListFilters {...props} filters={list ? [...filters, byVisibility] : filters} />
         <Rows {...props} />
+        {list && <BulkBar list={list} />}
       </Page>
     </ListBase>
   );
 }
 
 interface RowTitleProps {
-  record: { id: string; isSample?: boolean };
+  record: { id: string; isSample?: boolean; hidden?: boolean; article?: string | null };
   title: string;
   picture?: ReactNode;
   detail?: string;
@@ -145,6 +111,7 @@ interface RowTitleProps {
 /** A row's first cell. Its link is the keyboard's way into the record. */
 export function RowTitle({ record, title, picture, detail }: RowTitleProps) {
   const words = useCommonWords();
+  const { articleOf } = useRangeWords();
   const to = `/${recordPath(useResourceContext() ?? '', record.id)}`;
   return (
     <Stack direction="row" gap={1.5} alignItems="center">
@@ -160,7 +127,9 @@ export function RowTitle({ record, title, picture, detail }: RowTitleProps) {
         >
           {title}
         </Link>
-        {record.isSample && <Chip color="warning" label={words.sample} />}
+        {record.isSample && <Chip color="warning" label={words.sample} sx={{ mr: 0.5 }} />}
+        {record.hidden && <Chip icon={<VisibilityOff />} label={words.hidden} />}
+        {record.article && <Hint>{articleOf(record.article)}</Hint>}
         {detail && <Hint>{detail}</Hint>}
       </Box>
     </Stack>

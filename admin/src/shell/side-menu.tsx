@@ -4,13 +4,16 @@ import Chat from '@mui/icons-material/ChatBubbleOutline';
 import DoorFront from '@mui/icons-material/DoorFrontOutlined';
 import DoorSliding from '@mui/icons-material/DoorSlidingOutlined';
 import Handyman from '@mui/icons-material/HandymanOutlined';
+import History from '@mui/icons-material/History';
 import Home from '@mui/icons-material/HomeOutlined';
 import Logout from '@mui/icons-material/Logout';
 import Mail from '@mui/icons-material/MailOutline';
 import Newspaper from '@mui/icons-material/NewspaperOutlined';
 import Palette from '@mui/icons-material/PaletteOutlined';
+import PhotoLibrary from '@mui/icons-material/PhotoLibraryOutlined';
 import Place from '@mui/icons-material/PlaceOutlined';
 import Receipt from '@mui/icons-material/ReceiptLongOutlined';
+import TableView from '@mui/icons-material/TableViewOutlined';
 import Tune from '@mui/icons-material/Tune';
 import { Box, Chip, ListItemButton, Stack } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
@@ -24,6 +27,7 @@ import { useShellWords, type SectionName } from './words';
 const GROUPS: Partial<Record<SectionName, typeof Home>>[] = [
   { '': Home, orders: Receipt, feedback: Chat, mail: Mail },
   { models: DoorFront, options: Palette, doorSystems: DoorSliding, products: Handyman, categories: Category },
+  { priceList: TableView, photos: PhotoLibrary, changes: History },
   { stores: Place, news: Newspaper, socialLinks: AlternateEmail, settings: Tune },
 ];
 

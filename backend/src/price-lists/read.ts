@@ -71,7 +71,7 @@ export async function readPriceList(
   const [longest] = (tables.length > 0 ? tables : [...opened]).sort(
     (a, b) => b.sheet.rows.length - a.sheet.rows.length,
   );
-  if (longest && guesses.every((guess) => guess === 'ignore')) guesses[opened.indexOf(longest)] = 'any';
+  if (longest && !guesses.some((guess) => guess !== 'ignore')) guesses[opened.indexOf(longest)] = 'any';
 
   const list: PriceList = { sheets: [], priced: [], faults: [], unpriced: 0 };
   for (const [at, { sheet, chosen, header }] of opened.entries()) {

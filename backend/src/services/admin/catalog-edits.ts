@@ -1,4 +1,12 @@
-import { LIST_SCHEMAS, shopSettingsSchema, z, type ListName, type RecordOf } from '@doors/domain';
+import {
+  LIST_SCHEMAS,
+  MECHANISMS,
+  shopSettingsSchema,
+  usualFigures,
+  z,
+  type ListName,
+  type RecordOf,
+} from '@doors/domain';
 import { randomBytes } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { parseOrThrow, HttpError } from '../../http-error';
@@ -18,6 +26,14 @@ const RESERVED_ID = 'create';
 
 export const newRecordId = () => randomBytes(8).toString('hex');
 
+const newSystemSchema = z.object({ mechanism: z.enum(MECHANISMS), figures: anyRecord.default({}) });
+
+/** A new door system's figures start from those that suit its mechanism. */
+function withUsualFigures(fields: Fields): Fields {
+  const system = newSystemSchema.safeParse(fields).data;
+  return system ? { ...fields, figures: { ...usualFigures(system.mechanism), ...system.figures } } : fields;
+}
+
 /** Whatever waits comes first, so that no other request can come between a check and its write. */
 export function catalogEdits({ catalog, media, stock }: Services) {
   async function withArt(list: ListName, fields: Fields, stored?: object): Promise<Fields> {
@@ -35,7 +51,7 @@ export function catalogEdits({ catalog, media, stock }: Services) {
 
   return {
     async create(list: ListName, body: unknown) {
-      const fields = await withArt(list, parseOrThrow(anyRecord, body));
+      const fields = await withArt(list, withUsualFigures(parseOrThrow(anyRecord, body)));
       const id = fields.id ?? newRecordId();
       if (id === RESERVED_ID) throwIfFaults({ id: 'invalid' });
       if (typeof id === 'string' && catalog.get(list, id)) throw new HttpError(409, 'conflict', { id: 'invalid' });

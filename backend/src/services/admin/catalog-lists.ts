@@ -80,9 +80,9 @@ export const modelsOffering = (catalog: CatalogService, optionId: string) =>
 export function findLeafDesigns(catalog: CatalogService, rawQuery: unknown) {
   const query = parseOrThrow(listQuerySchema, rawQuery);
   const designs = new Map<string, LeafDesign>();
-  for (const { id, name, reliefUrl, panes } of catalog.list('models')) {
+  for (const { id, name, reliefUrl, panes, handleAt } of catalog.list('models')) {
     const key = JSON.stringify([reliefUrl, panes]);
-    if (reliefUrl && !designs.has(key)) designs.set(key, { id, reliefUrl, panes, modelName: name });
+    if (reliefUrl && !designs.has(key)) designs.set(key, { id, reliefUrl, panes, handleAt, modelName: name });
   }
   return pageOf([...designs.values()], query);
 }

@@ -1,0 +1,111 @@
+import { suitsList, type ChangePreview, type ListName } from '@doors/domain';
+import Close from '@mui/icons-material/Close';
+import { Button, Card, IconButton, Stack, Typography } from '@mui/material';
+import { useState } from 'react';
+import { BulkActionsToolbar, BulkActionsToolbarClasses, useListContext } from 'react-admin';
+import { useCommonWords } from '../words/common';
+import { BulkDialog } from './bulk-dialog';
+import { OptionDialog } from './option-dialog';
+import { PriceDialog } from './price-dialog';
+import { UndoButton } from './undo-button';
+import { useCount } from './use-change';
+import { useRangeWords } from './words';
+
+const DIALOGS = {
+  percent: PriceDialog,
+  addOption: OptionDialog,
+  removeOption: OptionDialog,
+  hide: BulkDialog,
+  show: BulkDialog,
+};
+type Action = keyof typeof DIALOGS;
+
+/** Under the rows and always in view, so that ticking one moves nothing. */
+const FLOATING = {
+  position: 'sticky',
+  bottom: 8,
+  zIndex: 3,
+  border: 1,
+  borderColor: 'divider',
+  boxShadow: 6,
+  [`&& .${BulkActionsToolbarClasses.toolbar}`]: {
+    position: 'static',
+    transform: 'none',
+    height: 'auto',
+    flexWrap: 'wrap',
+    bgcolor: 'transparent',
+    py: 0.5,
+  },
+  [`&& .${BulkActionsToolbarClasses.title}, && .${BulkActionsToolbarClasses.topToolbar}`]: {
+    flex: '0 1 auto',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-start',
+    gap: 0.5,
+  },
+  [`& .${BulkActionsToolbarClasses.icon}`]: { width: 44, height: 44 },
+};
+
+function Selection({ list, onApplied }: { list: ListName; onApplied: (applied: ChangePreview) => void }) {
+  const words = useRangeWords();
+  const count = useCount();
+  const { selectedIds, filterValues, total = 0, data = [], onSelect } = useListContext();
+  const [action, setAction] = useState<Action | null>(null);
+  // "All" is sent as the filter, however many rows pass it, and ends when a tick or the filter changes.
+  const [allAt, setAllAt] = useState('');
+  const isAll = allAt === JSON.stringify([selectedIds, filterValues]);
+  const selectAll = () => {
+    const ids = data.map(({ id }) => id);
+    onSelect(ids);
+    setAllAt(JSON.stringify([ids, filterValues]));
+  };
+  const target = isAll ? { list, filter: filterValues } : { list, ids: selectedIds };
+  const Dialog = action && DIALOGS[action];
+  return (
+    <Card sx={FLOATING}>
+      <BulkActionsToolbar
+        label={words.selected(count(isAll ? total : selectedIds.length))}
+        selectAllButton={
+          !isAll && total > selectedIds.length && <Button onClick={selectAll}>{words.selectAll(count(total))}</Button>
+        }
+      >
+        {(Object.keys(DIALOGS) as Action[])
+          .filter((type) => suitsList(type, list))
+          .map((type) => (
+            <Button key={type} onClick={() => setAction(type)} sx={{ px: 1.25 }}>
+              {words.action[type]}
+            </Button>
+          ))}
+      </BulkActionsToolbar>
+      {Dialog && <Dialog type={action} target={target} onApplied={onApplied} onClose={() => setAction(null)} />}
+    </Card>
+  );
+}
+
+/** What can be done with the ticked rows, and afterwards the way back. */
+export function BulkBar({ list }: { list: ListName }) {
+  const words = useRangeWords();
+  const common = useCommonWords();
+  const count = useCount();
+  const { selectedIds, onUnselectItems } = useListContext();
+  const [applied, setApplied] = useState<ChangePreview | null>(null);
+  const finish = (change: ChangePreview) => {
+    setApplied(change);
+    onUnselectItems();
+  };
+  if (selectedIds.length > 0) return <Selection list={list} onApplied={finish} />;
+  return (
+    applied && (
+      <Card sx={FLOATING}>
+        <Stack direction="row" gap={1} alignItems="center" p={1} pl={3}>
+          <Typography role="status" flex={1}>
+            {words.applied(count(applied.changes.length))}
+          </Typography>
+          <UndoButton changeId={applied.changeId} onUndone={() => setApplied(null)} />
+          <IconButton aria-label={common.close} onClick={() => setApplied(null)}>
+            <Close fontSize="small" />
+          </IconButton>
+        </Stack>
+      </Card>
+    )
+  );
+}
