@@ -4,7 +4,7 @@ import { Thumb } from '../parts/pictures';
 import { RecordList, RowTitle } from '../records/record-list';
 import { useCommonWords } from '../words/common';
 import { useFormats, useTerms } from '../words/wording';
-import { useOptionWords } from './words';
+import { useOptionWords } from './option-words';
 
 const Column = DataTable.Col<DoorOption>;
 

@@ -43,7 +43,7 @@ const FLOATING = {
     gap: 0.5,
   },
   [`& .${BulkActionsToolbarClasses.icon}`]: { width: 44, height: 44 },
-};
+} as const;
 
 function Selection({ list, onApplied }: { list: ListName; onApplied: (applied: ChangePreview) => void }) {
   const words = useRangeWords();

@@ -1,0 +1,170 @@
+import fc from 'fast-check';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import writeXlsxFile from 'write-excel-file/node';
+import { readSizes, sizesText } from './cells';
+import { readPriceList } from './read';
+
+const workbook = (sheets: Record<string, any[][]>) =>
+  writeXlsxFile(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }))).toBuffer();
+
+function rewritten(bytes: Buffer, file: string, rewrite: (xml: string) => string) {
+  const files = unzipSync(bytes);
+  return Buffer.from(zipSync({ ...files, [file]: strToU8(rewrite(strFromU8(files[file]))) }));
+}
+
+/** Each priced row and each fault, as one line. */
+async function read(file: string | Buffer, corrections = []) {
+  const { priced, faults } = await readPriceList(Buffer.from(file), corrections, []);
+  return [
+    ...priced.map(({ article, name, group, price }) => [article, name, group, price].filter(String).join('|')),
+    ...faults.map(({ row, cause }) => `${row}: ${cause}`),
+  ];
+}
+
+test.each([
+  ['600*2000\n700*2000', '600×2000, 700×2000'],
+  ['700х2000, 800Х2000 мм', '700×2000, 800×2000'],
+  ['550/600 x 1900; 600,700 × 2000', '550×1900, 600×1900, 600×2000, 700×2000'],
+  ['2000х600/700', '600×2000, 700×2000'],
+  ['200*60 см', '600×2000'],
+  ['600x2000x40 700x2000x40', '600×2000, 700×2000'],
+  ['600-900*2000', null],
+  ['0,6*2,0', null],
+  ['2000*600/700, 1900*550', null],
+  ['600, 700', null],
+  ['600*2000 и нестандарт', null],
+])('the sizes %j read as %s', (text, sizes) => {
+  const read = readSizes(text);
+  expect(read && sizesText(read)).toBe(sizes);
+});
+
+test.each([
+  ['the retail one of several prices', 'Модель;Опт;Старая цена;Розница\nА 1;5;6;7', ['А 1|7']],
+  ['a header of two rows', 'Модель;Цена, руб.;\n;дилер;розница\nА 1;5;7', ['А 1|7']],
+  ['two prices that might be the one', 'Модель;Цена;\n;ПГ;ПО\nА 1;5;7', ['2: price_column_unclear']],
+  ['prices in another currency', 'Model,"Price, €"\nA 1,5', ['1: price_column_unclear']],
+  ['no price column', 'Модель;Остаток\nА 1;5', ['1: header_missing']],
+  ['a title that looks like a header', 'Модели 2027;Цены с НДС\nКод;Название;Цена\n07;А 1;5', ['07|А 1|5']],
+  [
+    'pasted cells with no header',
+    '001949\tЛадога 1\t7 420\n001950\tЛадога 2\t9 150',
+    ['001949|Ладога 1|7420', '001950|Ладога 2|9150'],
+  ],
+  ['no header and two columns of figures', 'Ладога 1\t5\t7420', ['1: header_missing']],
+  [
+    'headings, a repeated header, a total and a note',
+    'Модель;Цена\nСерия «Озёра»;\nА 1;5\nМодель;Цена\nА 2;—\nИтого:;5\nЦены с НДС',
+    ['А 1|Озёра|5'],
+  ],
+  [
+    'quotation marks in names',
+    'Модель;Цена\n"Ладога" ПГ;5\nДверь "Нева";6\n"А; ""Б""";7',
+    ['"Ладога" ПГ|5', 'Дверь "Нева"|6', 'А; "Б"|7'],
+  ],
+  ['a quotation mark that never closes', 'Модель;Цена\n"Ладога;5\nНева;6', ['2: quote_unclosed']],
+  ['a comma inside an unquoted price', 'Name,Price\nA 1,12,900', ['2: cells_shifted']],
+  [
+    'articles as Excel keeps and spoils them',
+    'Артикул;Цена\n="007";5\n4,6E+12;6\n;7',
+    ['007|5', '3: article_mangled', '4: name_missing'],
+  ],
+  [
+    'prices of every kind',
+    'Модель;Цена\nа;5 228 \nб;836.00\nв;7419.999999999999\nг;1000+\nд;"800\n900"\nе;13.500\nж;10,5',
+    [
+      'а|5228',
+      'б|836',
+      'в|7420',
+      '5: price_unreadable',
+      '6: price_unreadable',
+      '7: price_unreadable',
+      '8: price_kopecks',
+    ],
+  ],
+])('a list with %s', async (_, text, lines) => {
+  expect(await read(text)).toEqual(lines);
+});
+
+test('staff can say which columns to read', async () => {
+  const corrections = [{ sheet: 'CSV', headerRow: 1, columns: { name: 0, price: 2 } }];
+  expect(await read('Что;ПГ;ПО\nА 1;5;7', corrections)).toEqual(['А 1|7']);
+});
+
+test('a table reads the same whatever its separator, encoding, line ends, title and order of columns', async () => {
+  const table = [
+    ['№', 'Артикул', 'Наименование', 'Цена, руб.'],
+    ['1', '001949', 'Ладога "Люкс", ПГ', '12 500,00'],
+    ['', '', 'Эмаль', ''],
+    ['2', '', 'Ёлка;\nдуб', '9150'],
+  ];
+  const saved = fc.record({
+    delimiter: fc.constantFrom(';', ',', '\t'),
+    newline: fc.constantFrom('\n', '\r\n', '\r'),
+    quotes: fc.boolean(),
+    encoding: fc.constantFrom('utf8', 'win1251', 'utf16le'),
+    title: fc.constantFrom('', 'Прайс-лист, цены на двери; январь\n\n'),
+    order: fc.shuffledSubarray([0, 1, 2, 3], { minLength: 4 }),
+  });
+  const holds = fc.asyncProperty(saved, async ({ encoding, title, order, ...format }) => {
+    const text =
+      title +
+      Papa.unparse(
+        table.map((row) => order.map((at) => row[at])),
+        format,
+      );
+    const bytes = iconv.encode(text, encoding, { addBOM: encoding === 'utf16le' || format.quotes });
+    expect(await read(bytes)).toEqual(['001949|Ладога "Люкс", ПГ|12500', 'Ёлка; дуб|9150']);
+  });
+  await fc.assert(holds, { seed: 11, numRuns: 60 });
+});
+
+describe('a workbook', () => {
+  const header = ['Код', 'Модель', 'Цена'];
+
+  test('is read as it looks: merged cells, padded numbers and error values', async () => {
+    const bytes = await workbook({
+      Обложка: [['Фабрика']],
+      Двери: [
+        ...Array(8).fill([null]),
+        header,
+        [{ value: 1949, format: '000000' }, 'А 1', { value: 7420, rowSpan: 2 }],
+        [1950, 'А 2', null],
+        [1951, 'А 3', 404],
+      ],
+    });
+    const withError = rewritten(bytes, 'xl/worksheets/sheet2.xml', (xml) => xml.replace('><v>404<', ' t="e"><v>#N/A<'));
+    expect(await read(withError)).toEqual(['001949|А 1|7420', '1950|А 2|7420', '12: price_unreadable']);
+  });
+
+  test('has every sheet of doors read, and one of hardware or a hidden one only when staff ask', async () => {
+    const sheets = ['Эмаль', 'Шпон', 'Фурнитура', 'Черновик'].map((name) => [name, [header, [null, name, 5]]]);
+    const hide = (xml: string) => xml.replace('name="Черновик"', '$& state="hidden"');
+    const bytes = rewritten(await workbook(Object.fromEntries(sheets)), 'xl/workbook.xml', hide);
+    expect(await read(bytes)).toEqual(['Эмаль|5', 'Шпон|5']);
+    const corrections = [
+      { sheet: 'Шпон', content: 'ignore' },
+      { sheet: 'Фурнитура', content: 'products' },
+    ];
+    expect(await read(bytes, corrections)).toEqual(['Эмаль|5', 'Фурнитура|5']);
+  });
+
+  test('is refused if it is old, cut short, or would fill the memory', async () => {
+    const bytes = await workbook({ Двери: [header] });
+    const farCell = '<row r="900000"><c r="XFD900000"><v>1</v></c></row></sheetData>';
+    const huge = Buffer.from(bytes);
+    huge.writeUInt32LE(101 * 1024 * 1024, huge.indexOf('PK\x01\x02') + 24);
+    await expect(read(Buffer.from('d0cf11e0a1b11ae1', 'hex'))).rejects.toThrow('list_old_excel');
+    await expect(read(bytes.subarray(0, 900))).rejects.toThrow('list_unreadable');
+    await expect(read(huge)).rejects.toThrow('list_too_large');
+    const stray = rewritten(bytes, 'xl/worksheets/sheet1.xml', (xml) => xml.replace('</sheetData>', farCell));
+    await expect(read(stray)).rejects.toThrow('list_too_large');
+  });
+});
+
+test('20,000 rows are read, and one more is refused', async () => {
+  const listOf = (rows: number) => `Модель;Цена\n${'А;5\n'.repeat(rows)}`;
+  expect(await read(listOf(20_000))).toHaveLength(20_000);
+  await expect(read(listOf(20_001))).rejects.toThrow('list_too_long');
+});
