@@ -2,12 +2,9 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
-import writeXlsxFile from 'write-excel-file/node';
+import { workbook } from '../../tests/support/workbook';
 import { readSizes, sizesText } from './cells';
 import { readPriceList } from './read';
-
-const workbook = (sheets: Record<string, any[][]>) =>
-  writeXlsxFile(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }))).toBuffer();
 
 function rewritten(bytes: Buffer, file: string, rewrite: (xml: string) => string) {
   const files = unzipSync(bytes);

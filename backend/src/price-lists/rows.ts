@@ -46,7 +46,7 @@ export function readRows({ name: sheet, rows }: Sheet, layout: SheetLayout, skip
     const fault = (cause: ChangeFault['cause'], value: string) =>
       result.faults.push({ sheet, row, cause, name: name || article, value });
 
-    if (filled.every((text) => titles.has(foldText(text))) || filled.some((text) => TOTAL.test(text))) return;
+    if (filled.every((text) => titles.has(foldText(text))) || TOTAL.test(name || (filled[0] ?? ''))) return;
     if (filled.length === 1) collection = COLLECTION_HEADING.exec(filled.join())?.[1] ?? collection;
     if (!priceText || (filled.length === 1 && amount === null)) return result.unpriced++;
 

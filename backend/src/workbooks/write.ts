@@ -1,4 +1,4 @@
-import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import writeXlsxFile, { type Cell } from 'write-excel-file/universal';
 
 export type WorkbookCell = string | number | Date | null;
 
@@ -18,8 +18,8 @@ function cellOf(value: WorkbookCell): Cell {
 }
 
 /** An `.xlsx` file with a bold, frozen header on each sheet. A date is written as its time in UTC. */
-export const writeWorkbook = (sheets: WorkbookSheet[]): Promise<Buffer> =>
-  writeXlsxFile(
+export async function writeWorkbook(sheets: WorkbookSheet[]): Promise<Buffer> {
+  const file = await writeXlsxFile(
     sheets.map(({ name, columns, rows }) => ({
       sheet: name,
       stickyRowsCount: 1,
@@ -29,4 +29,6 @@ export const writeWorkbook = (sheets: WorkbookSheet[]): Promise<Buffer> =>
         ...rows.map((row) => row.map(cellOf)),
       ],
     })),
-  ).toBuffer();
+  ).toBlob();
+  return Buffer.from(await file.arrayBuffer());
+}

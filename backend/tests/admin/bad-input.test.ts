@@ -1,7 +1,7 @@
 import { LIST_NAMES, modelFaults } from '@doors/domain';
 import fc from 'fast-check';
 import { anOrder } from '../../../domain/testing/shop';
-import { staffRoutes } from '../../src/routes/admin/route-table';
+import { staffRoutes } from '../../src/routes/admin';
 import { plainPicture, staffForEachTest, type Method } from './staff';
 
 const staff = staffForEachTest();
@@ -29,7 +29,7 @@ const routesFor = (...methods: Method[]) =>
 
 /** The routes that read a JSON body. */
 const bodyRoutes = () => [
-  ...routesFor('post', 'put').filter(({ path }) => !/uploads|retry/.test(path)),
+  ...routesFor('post', 'put').filter(({ path }) => !/uploads|priceList|retry|undo/.test(path)),
   { method: 'post' as const, path: 'session' },
 ];
 

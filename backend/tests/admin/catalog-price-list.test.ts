@@ -1,7 +1,7 @@
 import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/node';
-import writeXlsxFile from 'write-excel-file/node';
 import { fittedCatalog } from '../../../domain/testing/shop';
+import { workbook } from '../support/workbook';
 import { startStaff, type Staff } from './staff';
 
 // One server for all, since each would start a job process of its own.
@@ -42,7 +42,7 @@ test('in the export, staff can rename, reprice, and copy a row to add a record',
   models.push(['00200', 'Line 6', ...models[2].slice(2)]);
   options[2].splice(1, 3, 'Light oak', 'Color', -500);
   products.push([null, 'Steel lever', ...products[1].slice(2)]);
-  expect((await apply(await writeXlsxFile(sheets).toBuffer()).expect(200)).body.changes).toMatchObject([
+  expect((await apply(await workbook({ models, options, products })).expect(200)).body.changes).toMatchObject([
     { id: 'neva', before: { name: 'Neva 1' }, after: { name: 'Neva One' } },
     { action: 'add', after: { name: 'Line 6', collection: 'Nord', basePrice: 14_300 } },
     { id: 'oak', after: { name: 'Light oak', priceDelta: -500 } },
