@@ -29,9 +29,11 @@ test('each plain form makes its record, and removing the samples leaves just tho
     await saveTo(page, section);
   }
 
-  await add('Categories', 'Add a category', { Name: 'Stops' });
-  await add('Products', 'Add a product', { Name: 'Floor stop', Price: '1 200 руб.' }, async () => {
+  await add('Categories', 'Add a category', { Name: 'Stops' }, () => page.getByLabel('Offered with a door').check());
+  await add('Products', 'Add a product', { Name: 'Floor stop', Article: '007', Price: '1 200,00 руб.' }, async () => {
     await pick(page, 'Category', 'Stops');
+    await page.getByLabel('Suits only some walls').check();
+    await fillIn(page, { 'Pieces for one door': '2', 'Wall thickness, from': '80', 'Wall thickness, to': '160' });
     await upload(page, 'Pictures', [await aPicture('red'), await aPicture('blue')]);
     await press(page, 'Move earlier: Picture 2');
   });
@@ -57,8 +59,16 @@ test('each plain form makes its record, and removing the samples leaves just tho
     models: [],
     options: [],
     doorSystems: [],
-    categories: [{ name: 'Stops' }],
-    products: [{ price: 1200, images: [expect.any(String), expect.any(String)] }],
+    categories: [{ name: 'Stops', offeredWithDoor: true }],
+    products: [
+      {
+        article: '007',
+        price: 1200,
+        perDoor: 2,
+        wallMm: { min: 80, max: 160 },
+        images: [expect.any(String), expect.any(String)],
+      },
+    ],
     stores: [{ lat: 55.75, lon: 37.62, phone: '+79000000001' }],
     news: [{ title: 'Open' }],
     socialLinks: [{ url: 'https://example.com/doors' }],
@@ -118,7 +128,17 @@ for (const { name, ...look } of LOOKS) {
       ];
 
       await signIn(page, shop);
-      for (const route of ['', ...LIST_NAMES, 'orders', 'feedback', 'mail', 'settings', ...records]) {
+      for (const route of [
+        '',
+        ...LIST_NAMES,
+        'orders',
+        'feedback',
+        'mail',
+        'settings',
+        'priceList',
+        'changes',
+        ...records,
+      ]) {
         await page.goto('about:blank');
         await page.goto(`/admin#/${route}`);
         await expect(heading(page)).toHaveText(/\p{L}/u);

@@ -32,6 +32,8 @@ export function readSizes(text: string): Size[] | null {
   const sizes = [...plain.matchAll(SIZE_GROUP)].flatMap(([, first, second]) =>
     figures(second).flatMap((b) => figures(first).map((a) => leafOf(a, b))),
   );
-  // Anything squarer comes of pairing two widths or two heights.
-  return sizes.every(({ widthMm, heightMm }) => heightMm >= widthMm * 1.4) ? distinctSizes(sizes) : null;
+  // Anything smaller comes of a decimal comma, and anything squarer of pairing two widths or two heights.
+  return sizes.every(({ widthMm, heightMm }) => widthMm >= 100 && heightMm >= widthMm * 1.4)
+    ? distinctSizes(sizes)
+    : null;
 }

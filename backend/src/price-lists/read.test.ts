@@ -150,7 +150,7 @@ describe('a workbook', () => {
   test('is refused if it is old, cut short, or would fill the memory', async () => {
     const bytes = await workbook({ Двери: [header] });
     const farCell = '<row r="900000"><c r="XFD900000"><v>1</v></c></row></sheetData>';
-    const huge = Buffer.from(bytes);
+    const huge = Buffer.from(zipSync({ 'filler.xml': strToU8(Array.from(Array(99_999).keys()).join()) }));
     huge.writeUInt32LE(101 * 1024 * 1024, huge.indexOf('PK\x01\x02') + 24);
     await expect(read(Buffer.from('d0cf11e0a1b11ae1', 'hex'))).rejects.toThrow('list_old_excel');
     await expect(read(bytes.subarray(0, 900))).rejects.toThrow('list_unreadable');

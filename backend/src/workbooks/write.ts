@@ -29,6 +29,6 @@ export async function writeWorkbook(sheets: WorkbookSheet[]): Promise<Buffer> {
         ...rows.map((row) => row.map(cellOf)),
       ],
     })),
-  ).toBlob();
-  return Buffer.from(await file.arrayBuffer());
+  ).toArrayBuffer();
+  return Buffer.from(file);
 }

@@ -25,11 +25,11 @@ function listAfter<L extends keyof CatalogIndex>(list: L, index: CatalogIndex, s
   return records as Map<string, RecordOf<L>>;
 }
 
-/** A fault that a model had before, under an older release's rules, does not stand in the way of its price. */
+/** Only what the model's own edit causes: not an option's doing, nor a fault that an older release let through. */
 function newModelFaults(now: DoorModel, before: CatalogIndex, after: CatalogIndex): StaffFaults {
   const faults = Object.entries(modelSaveFaults(now, after));
   const was = faults.length > 0 && before.models.get(now.id);
-  const old = was ? modelSaveFaults(was, before) : {};
+  const old = was ? modelSaveFaults(was, after) : {};
   return Object.fromEntries(faults.filter(([field, cause]) => old[field] !== cause));
 }
 
