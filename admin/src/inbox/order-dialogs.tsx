@@ -47,7 +47,7 @@ function OrderDialog(props: { order: StaffOrder; title: string; schema: z.ZodTyp
       <IconButton aria-label={words.close} onClick={close} sx={{ position: 'absolute', top: 10, right: 10 }}>
         <Close />
       </IconButton>
-      <DialogContent sx={{ pt: 1 }}>
+      <DialogContent sx={{ pt: 1, '& .MuiCard-root': { px: 0, pb: 0, border: 0, borderRadius: 0, boxShadow: 'none' } }}>
         <RecordForm schema={props.schema} method="PUT" path={path} initial={opened} onSaved={close}>
           {props.children}
         </RecordForm>

@@ -5,12 +5,29 @@ import { DiagramPicture } from '../parts/diagram-picture';
 import { Columns } from '../parts/page';
 import { DoorPicture, Thumb } from '../parts/pictures';
 import { useFormats } from '../words/wording';
+import { useInboxWords } from './words';
 
 const PICTURE_WIDTH = 104;
 
-export const AmountRow = ({ label, children }: { label: ReactNode; children: ReactNode }) => (
+export const AmountRow = ({
+  label,
+  detail,
+  children,
+}: {
+  label: string;
+  detail?: string | null;
+  children: ReactNode;
+}) => (
   <Stack direction="row" justifyContent="space-between" gap={2}>
-    <span>{label}</span>
+    <span>
+      {label}
+      {detail && ' '}
+      {detail && (
+        <Box component="span" display="inline-block" color="text.secondary">
+          {detail}
+        </Box>
+      )}
+    </span>
     <Box component="span" whiteSpace="nowrap">
       {children}
     </Box>
@@ -35,6 +52,7 @@ interface OrderLineProps {
 
 /** A door or a product, with all that the factory needs to know of it. */
 export function OrderLine({ line, place, warnings, children }: OrderLineProps) {
+  const words = useInboxWords();
   const { language, price } = useFormats();
   const { title, facts, parts, fittings, plan, unknown } = lineSheet(line, language);
   return (
@@ -52,7 +70,7 @@ export function OrderLine({ line, place, warnings, children }: OrderLineProps) {
           {place && `${place}. `}
           {title}
         </Typography>
-        <Columns min={220}>
+        <Columns min={330}>
           <div>
             {facts.map(({ label, value }) => (
               <div key={label}>
@@ -64,8 +82,8 @@ export function OrderLine({ line, place, warnings, children }: OrderLineProps) {
             ))}
           </div>
           <div>
-            {[...parts, ...fittings].map(({ label, amount }, at) => (
-              <AmountRow key={at} label={label}>
+            {[...parts, ...fittings].map(({ label, article, amount }, at) => (
+              <AmountRow key={at} label={label} detail={article && words.shortArticle(article)}>
                 {price(amount)}
               </AmountRow>
             ))}

@@ -46,11 +46,13 @@ function Preview({ item }: { item: PricedItem }) {
       <Box role="status" fontSize={18} fontWeight={700} mt={1}>
         <AmountRow label={words.oneDoor}>{price(itemPrice(item))}</AmountRow>
       </Box>
-      {[...parts, ...fittings].map(({ label, amount }, at) => (
-        <AmountRow key={at} label={label}>
-          {price(amount)}
-        </AmountRow>
-      ))}
+      <Stack gap={0.5} display={{ xs: 'none', md: 'flex' }}>
+        {[...parts, ...fittings].map(({ label, amount }, at) => (
+          <AmountRow key={at} label={label}>
+            {price(amount)}
+          </AmountRow>
+        ))}
+      </Stack>
     </Stack>
   );
 }
@@ -94,7 +96,14 @@ export function LineDialog({ title, line, agreed, catalog, onDone, onClose }: Li
   });
   const quantity = <FigureBox name="quantity" label={words.door.caption.quantity} kind="count" />;
   return (
-    <Dialog open fullWidth fullScreen={isNarrow} maxWidth="md" onClose={leave}>
+    <Dialog
+      open
+      fullWidth
+      fullScreen={isNarrow}
+      maxWidth="md"
+      onClose={leave}
+      slotProps={{ paper: { sx: isNarrow ? { borderRadius: 0 } : {} } }}
+    >
       <DialogTitle fontWeight={700}>{title}</DialogTitle>
       <DialogContent dividers>
         <Stack direction={{ md: 'row' }} gap={3} alignItems={{ md: 'flex-start' }}>

@@ -43,6 +43,6 @@ test('a leaf that misses its opening and an extension for another wall are point
   const item = itemOf({ opening: { widthMm: 780, heightMm: 2070, wallMm: 120 }, fittingIds: ['wide'] });
   expect(lineWarnings(item, catalog.settings, 'en')).toEqual([
     'This door needs an opening 880–900\u00a0mm wide',
-    'Extension 200 is for walls of 161–260\u00a0mm',
+    '“Extension 200” does not suit this wall: it is for 161–260\u00a0mm',
   ]);
 });

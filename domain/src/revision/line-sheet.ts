@@ -20,6 +20,7 @@ export interface SheetFact {
 /** A part or a fitting with its article, and what it adds to one door. */
 export interface SheetAmount {
   label: string;
+  article?: string | null;
   amount: number;
 }
 
@@ -96,18 +97,19 @@ export function lineSheet(item: PricedItem, language: Language): LineSheet {
     { label: words.hand, value: handText(choice, language) },
     ...omitted.map((kind) => ({ label: TERMS[language].optionKind[kind], value: words.none })),
   ];
-  const labelled = (label: string, code: string | null | undefined) => (code ? words.withArticle(label, code) : label);
   const direction = directionOf(choice);
   const unknown = unknownText(choice, language);
   return {
     title,
     facts: facts.filter(({ value }) => value),
     parts: parts.map((part) => ({
-      label: labelled(pricePartLabel(part, language), part.article),
+      label: pricePartLabel(part, language),
+      article: part.article,
       amount: part.amount,
     })),
     fittings: fittings.map((fitting) => ({
-      label: labelled(fittingText(fitting, choice.leaves), fitting.article),
+      label: fittingText(fitting, choice.leaves),
+      article: fitting.article,
       amount: fittingAmount(fitting, choice.leaves),
     })),
     plan: direction && directionPlan(direction, choice.leaves),

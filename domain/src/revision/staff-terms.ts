@@ -3,7 +3,7 @@ import type { Language } from '../format';
 const en = {
   collection: 'Collection',
   article: 'Article',
-  withArticle: (name: string, article: string) => `${name}, art.\u00a0${article}`,
+  shortArticle: (article: string) => `art.\u00a0${article}`,
   hand: 'Hand',
   none: 'none',
   stillUnknown: 'Still unknown',
@@ -19,7 +19,7 @@ const en = {
     widthMm: (span: string) => `This door needs an opening ${span} wide`,
     heightMm: (span: string) => `This door needs an opening ${span} high`,
   },
-  wrongWall: (name: string, span: string) => `${name} is for walls of ${span}`,
+  wrongWall: (name: string, span: string) => `“${name}” does not suit this wall: it is for ${span}`,
   planKey: 'Plans are seen from above. The room is tinted, and the mark stands outside it.',
   town: 'Town',
   store: 'Pickup store',
@@ -39,13 +39,13 @@ const en = {
   price: 'Price',
   amount: 'Amount',
   moscowTime: 'Moscow time',
-  change: { added: 'Added', removed: 'Removed', changed: 'Changed' },
+  change: { added: 'Added', removed: 'Removed' },
 };
 
 const ru: typeof en = {
   collection: 'Коллекция',
   article: 'Артикул',
-  withArticle: (name, article) => `${name}, арт.\u00a0${article}`,
+  shortArticle: (article) => `арт.\u00a0${article}`,
   hand: 'Сторона',
   none: 'нет',
   stillUnknown: 'Нужно уточнить',
@@ -61,10 +61,10 @@ const ru: typeof en = {
     widthMm: (span) => `Для этой двери нужен проём шириной ${span}`,
     heightMm: (span) => `Для этой двери нужен проём высотой ${span}`,
   },
-  wrongWall: (name, span) => `${name} — для стен ${span}`,
+  wrongWall: (name, span) => `«${name}» не подходит: нужна стена ${span}`,
   planKey: 'Схемы даны сверху. Комната закрашена, метка стоит снаружи.',
   town: 'Населённый пункт',
-  store: 'Салон самовывоза',
+  store: 'Салон',
   storeGone: 'Этого салона больше нет в списке. Согласуйте другой.',
   readyOn: 'Дата готовности',
   managerMessage: 'Сообщение покупателю',
@@ -81,7 +81,7 @@ const ru: typeof en = {
   price: 'Цена',
   amount: 'Сумма',
   moscowTime: 'мск',
-  change: { added: 'Добавлено', removed: 'Убрано', changed: 'Изменено' },
+  change: { added: 'Добавлено', removed: 'Убрано' },
 };
 
 /** The words of an order's paperwork, shared by the admin page, its print, e-mails and the export. */

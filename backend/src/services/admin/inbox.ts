@@ -1,5 +1,5 @@
 import { inboxTables } from '../../db/admin/inbox';
-import { emptyWal } from '../../db/wal';
+import { diskScrubber } from '../../db/scrub';
 import type { Services } from '../index';
 import { found } from './checks';
 import { readInboxQuery } from './inbox-query';
@@ -7,6 +7,7 @@ import { readInboxQuery } from './inbox-query';
 /** What shoppers have sent. */
 export function staffInbox({ db, orders, feedback, log }: Services) {
   const tables = inboxTables(db);
+  const scrubDisk = diskScrubber(db, log);
 
   const eraser =
     <T>(table: 'orders' | 'feedback', find: (id: string) => T | undefined, nameOf: (record: T) => string) =>
@@ -17,7 +18,7 @@ export function staffInbox({ db, orders, feedback, log }: Services) {
         return record;
       });
       log(`Staff erased ${nameOf(erased)}.`);
-      emptyWal(db.sqlite, log);
+      scrubDisk();
       return erased;
     };
 

@@ -5,7 +5,7 @@ import type { Services } from '../index';
 import type { Letter } from './letter';
 import { feedbackLetter } from './letter-feedback';
 import { letterHtml, type PicturedLetter } from './letter-html';
-import { THUMBNAIL } from './letter-items';
+import { PLAN_WIDTH } from './letter-items';
 import { orderLetter, revisionLetter } from './letter-order';
 import { letterText } from './letter-text';
 import { drawDiagram, drawThumbnail } from './thumbnail';
@@ -50,9 +50,7 @@ function illustrator({ media, log }: Services) {
       const { source, plan } = item;
       const look = source.door?.look ?? source.product;
       const pictureId = await attach(look, `item-${at + 1}.jpg`, () => drawThumbnail(source, media.readMedia));
-      const planId = plan
-        ? await attach(plan, `plan-${at + 1}.png`, () => drawDiagram(plan, THUMBNAIL.width))
-        : undefined;
+      const planId = plan ? await attach(plan, `plan-${at + 1}.png`, () => drawDiagram(plan, PLAN_WIDTH)) : undefined;
       pictured.items.push({ ...item, pictureId, planId });
     }
     return { pictured, pictures: [...pictures.values()] };

@@ -4,6 +4,7 @@ import { amountRow, card, COLOR, image, markup, noteStrip, RULE, table, type Pie
 
 /** The size at which an item's picture shows. */
 export const THUMBNAIL = { width: 96, height: 160 };
+export const PLAN_WIDTH = 72;
 
 /** An item with the content ids of its pictures, where it has them. */
 export type PicturedItem = LetterItem & { pictureId?: string; planId?: string };
@@ -12,11 +13,11 @@ const itemCard = ({ title, facts, amounts, notes, sum, pictureId, planId }: Pict
   card([
     table(markup`<tr valign="top">${
       (pictureId ?? planId) &&
-      markup`<td width="${THUMBNAIL.width}" style="padding-right:14px">${image(pictureId, THUMBNAIL.width, title)}<br>${image(planId, THUMBNAIL.width)}</td>`
+      markup`<td width="${THUMBNAIL.width}" style="padding-right:14px">${image(pictureId, THUMBNAIL.width, title)}</td>`
     }<td><div style="font-size:17px;font-weight:700">${at + 1}. ${title}</div>
-<div style="padding:2px 0 8px;font-size:14px">${facts.map(factLine).join('\n')}</div>
-${table(amounts.map(amountRow), `font-size:13px;line-height:1.5;color:${COLOR.inkSecond}`)}
-${table(amountRow(sum), `${RULE};margin-top:6px;padding-top:6px;font-weight:700`)}</td></tr>`),
+<div style="padding:2px 0 8px;font-size:14px">${facts.map(factLine).join('\n')}</div>${image(planId, PLAN_WIDTH)}</td></tr>`),
+    table(amounts.map(amountRow), `margin-top:8px;font-size:13px;line-height:1.5;color:${COLOR.inkSecond}`),
+    table(amountRow(sum), `${RULE};margin-top:6px;padding-top:6px;font-weight:700`),
     noteStrip(notes),
   ]);
 

@@ -56,7 +56,10 @@ export function contactFact(contact: string | null, language: Language): Fact[] 
 }
 
 export const amountFacts = (amounts: SheetAmount[], language: Language): Fact[] =>
-  amounts.map(({ label, amount }) => ({ label, value: formatRoubles(amount, language) }));
+  amounts.map(({ label, article, amount }) => ({
+    label: article ? `${label}, ${MAIL_WORDS[language].shortArticle(article)}` : label,
+    value: formatRoubles(amount, language),
+  }));
 
 export function letterItem(line: PricedItem & { quantity: number }, notes: string[], language: Language): LetterItem {
   const { title, facts, plan, parts, fittings, unknown } = lineSheet(line, language);
