@@ -71,9 +71,9 @@ export function OrderList() {
       search={words.orderSearch}
       emptyHint={words.noOrders}
       action={<ExportButton busy={workbook.isPending} onExport={workbook.mutate} />}
-      notice={
+      notice={<Failure error={workbook.error} />}
+      moreFilters={
         <>
-          <Failure error={workbook.error} />
           <DayFilter name="from" />
           <DayFilter name="to" />
         </>
