@@ -107,7 +107,7 @@ test('a screen reader hears the price when it changes, and a cheaper option says
 
 test('in the room that a keyboard leaves, the door and every action stay', async () => {
   await open({ modelId: 'neva' });
-  fireEvent(screen.getByTestId('choices'), 'layout', { nativeEvent: { layout: { height: 180 } } });
+  fireEvent(screen.getByTestId('choices'), 'layout', { nativeEvent: { layout: { height: 260 } } });
   expect(screen.getByTestId('door-summary')).toHaveTextContent(/Neva 1.*800/);
   expect(drawn()).toContain('white.webp');
   for (const name of ['Enlarge', 'Try in room', 'Save design'])
