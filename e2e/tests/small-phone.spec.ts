@@ -22,6 +22,19 @@ test("a size's error shows whole, also in the room that a keyboard leaves", asyn
   await expect(width).toBeInViewport({ ratio: 1 });
 });
 
+test('under a keyboard, the field in use, the door and its actions all stay in reach', async ({ page }) => {
+  await openConfigurator(page, 'neva-1');
+  for (const name of ['Wall thickness', 'Quantity']) {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await field(page, name).click();
+    await page.setViewportSize({ width: 320, height: 340 });
+    await expect.poll(async () => (await page.getByTestId('door-preview').boundingBox()).height).toBe(44);
+    await expect(field(page, name)).toBeInViewport({ ratio: 1 });
+    for (const action of ['Enlarge', 'Try in room', 'Save design', 'Add to order'])
+      await button(page, action).click({ trial: true });
+  }
+});
+
 test('the buttons of the enlarged door stand clear of it', async ({ page }) => {
   await openConfigurator(page, 'verona-2');
   await button(page, 'Enlarge').click();

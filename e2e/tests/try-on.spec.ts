@@ -115,6 +115,20 @@ test.describe('with a camera', () => {
     for (const room of [beside, underHint, shutter]) expect(isCameraGreen(await sample(photo, room, 1, 1))).toBe(true);
   });
 
+  test('a double door fills its doorway, and stays put when the Offline strip goes', async ({ page, context }) => {
+    await page.goto('/doors/neva-1/try-on?size=600x2000&leaves=2');
+    await markDoorway(page, [75, 200], [315, 600]);
+    await expect(button(page, 'Take a photo')).toBeEnabled();
+    const places = () => Promise.all([door(page).boundingBox(), page.locator('video').boundingBox()]);
+    const before = await places();
+    expect(before[0].width).toBeGreaterThan(240);
+    for (const offline of [true, false]) {
+      await context.setOffline(offline);
+      await expect(page.getByText('Offline', { exact: true })).toBeVisible({ visible: offline });
+      expect(await places()).toEqual(before);
+    }
+  });
+
   test('taps too close together ask for a new pair, and a doorway can be marked again', async ({ page }) => {
     await page.goto(TRY_ON);
     await markDoorway(page, [200, 300], [215, 320]);

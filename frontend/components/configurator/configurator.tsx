@@ -28,7 +28,7 @@ interface ConfiguratorProps {
 export function Configurator({ offer, params, onModel }: ConfiguratorProps) {
   const stack = useStack();
   const isWide = useIsWide();
-  const addToOrder = useAddToOrder();
+  const addToOrder = useAddToOrder({ fromBasket: Boolean(params.another) });
   const line = useBasketLine(params.lineId);
   const draft = useDoorDraft(offer, params, line?.quantity);
   useRememberDoor(draft);

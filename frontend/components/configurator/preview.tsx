@@ -58,12 +58,14 @@ export function Preview({ draft, width, height }: Extent & { draft: DoorDraft })
   const { language } = useLocale();
   const wallAndFloor =
     height < SMALLEST_PREVIEW ? height : Math.min(height, (height - BUTTON_FLOOR) / (1 - FLOOR_SHARE));
+  // The door stays clear of the Enlarge button, which in a tall pane is well above it.
+  const sideWall = height > 2.5 * width ? SPACE.xl : BUTTON_FLOOR;
   return (
     <View style={[styles.floor, { width, height }]}>
       <DoorInRoom
         look={item.door.look}
         height={Math.round(wallAndFloor)}
-        maxDoorWidth={Math.min(width - 2 * BUTTON_FLOOR, height * THUMBNAIL_RATIO - SPACE.xs)}
+        maxDoorWidth={Math.min(width - 2 * sideWall, height * THUMBNAIL_RATIO - SPACE.xs)}
         label={doorLabel(item, language)}
       />
     </View>

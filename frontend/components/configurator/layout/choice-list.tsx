@@ -41,7 +41,7 @@ export function ChoiceList({ draft, actions, startAt, ref }: ChoiceListProps) {
   const [room, setRoom] = useState(useWindowDimensions().height - insets.top - insets.bottom - USUAL_BARS);
   const { large, small } = actions ? previewHeights(room) : { large: 0, small: 0 };
   const travel = large - small;
-  const isWhole = useDeferredValue(true, startAt !== undefined);
+  const isWhole = useDeferredValue(true, startAt !== undefined || travel === 0);
 
   const fittings = useMemo(() => fittingRows(draft.index), [draft.index]);
   const lastLinks: LinkedSection[] = fittings.length > 0 ? ['opening', 'fittings'] : ['opening'];

@@ -10,6 +10,7 @@ import { useLocale } from '@/hooks/use-locale';
 import type { DoorActions } from '../preview';
 
 const LARGEST_TEXT = 1.3;
+const USUAL_PHONE = 360;
 
 const styles = StyleSheet.create({ words: { flex: 1 }, buttons: { gap: SPACE.s } });
 
@@ -36,9 +37,11 @@ export function DoorSummary({ draft, height, actions }: DoorSummaryProps) {
 function Words({ draft, height }: Omit<DoorSummaryProps, 'actions'>) {
   const { language } = useLocale();
   const { room, name, finish, size, direction } = useDrafted(draft, ({ item }) => describeItem(item, language));
-  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_TEXT);
+  const { width, fontScale } = useWindowDimensions();
+  const textScale = Math.min(fontScale, LARGEST_TEXT);
   const lines = Math.floor((height / textScale - TYPE.strong.lineHeight) / TYPE.caption.lineHeight);
-  const details = lines > 4 ? [finish, size, direction] : [size, direction];
+  const holdsAll = lines > 4 && (width >= USUAL_PHONE || !direction);
+  const details = holdsAll ? [finish, size, direction] : [size, direction];
   return (
     <View testID="door-summary" style={styles.words}>
       <Txt kind="strong" numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT}>

@@ -17,7 +17,7 @@ const useStyles = makeStyles((colors) => ({
     minWidth: TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.s,
+    paddingHorizontal: 5,
     borderBottomWidth: 2,
     borderColor: 'transparent',
   },

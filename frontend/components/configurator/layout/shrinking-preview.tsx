@@ -45,7 +45,7 @@ export function ShrinkingPreview({ draft, actions, large, small, shrink, isSmall
     const between = (...outputRange: number[]) => shrink.interpolate({ inputRange: [0, 1], outputRange });
     return {
       frame: {
-        width: between(width, smallWidth),
+        width: between(large > small ? width : smallWidth, smallWidth),
         height: between(large, small),
         borderRadius: between(large > small ? RADIUS.l : RADIUS.m, RADIUS.m),
       },

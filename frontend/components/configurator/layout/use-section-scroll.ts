@@ -13,6 +13,9 @@ const SMALL_FROM = 0.6;
 const KEYBOARD = 100;
 /** Kept in view beneath a section, for the fields or the message that are about to appear. */
 const SPARE = 110;
+/** In a list lower than this, a section's title makes way for its fields and their error. */
+const CRAMPED = 140;
+const TITLE = 30;
 
 interface SectionScrollOptions {
   links: LinkedSection[];
@@ -41,13 +44,15 @@ export function useSectionScroll(
   const focused = useRef<Section>(null);
   const awaited = useRef(startAt ?? null);
 
+  const isCramped = height < CRAMPED;
   const above = (section: Section) => SECTIONS.slice(0, SECTIONS.indexOf(section));
   const topOf = (section: Section) => above(section).reduce((top, each) => top + (heights.current[each] ?? 0), 0);
 
   const show = (section: Section, animated = !reducedMotion) => {
     const isMeasured = [...above(section), section].every((each) => each in heights.current);
     awaited.current = isMeasured ? null : section;
-    const y = topOf(section) + (isFieldSection(section) ? travel : 0);
+    const skipped = isCramped ? clamp((heights.current[section] ?? 0) - height, 0, TITLE) : 0;
+    const y = topOf(section) + skipped + (isFieldSection(section) ? travel : 0);
     if (isMeasured) list.current?.scrollTo({ y, animated });
   };
 
@@ -85,6 +90,7 @@ export function useSectionScroll(
     onLayout: (event) => {
       heights.current[section] = event.nativeEvent.layout.height;
       if (awaited.current) show(awaited.current, false);
+      else if (isCramped && focused.current === section) show(section, false);
     },
   });
 
