@@ -18,6 +18,9 @@ import { renderRoom } from './room';
 
 export type ReadMedia = (url: string) => Promise<Buffer>;
 
+/** Pixels to the millimetre in a layer that is 480 wide. */
+const ART_SCALE = 0.6;
+
 type View = Placement & { size: PixelSize };
 
 const blank = ({ width, height }: PixelSize, background = '#0000') =>
@@ -38,6 +41,8 @@ export async function layerOverlays(
   view: View,
   cached = pixelCache(),
 ): Promise<PlacedPixels[]> {
+  // From the art's own scale up there is no detail to gain, and the cheaper kernel looks the same.
+  const kernel = view.scale < ART_SCALE ? 'lanczos3' : 'linear';
   const overlays = layers.map(async ({ url, image, clip, mirrored = false, oval }) => {
     const whole = regionOf(image, view);
     const bounds = regionOf(clip, view);
@@ -46,7 +51,7 @@ export async function layerOverlays(
     const stretched = await cached(`${url} ${whole.width} ${whole.height} ${mirrored}`, async () =>
       toPixels(
         sharp(await readMedia(url))
-          .resize(whole.width, whole.height, { fit: 'fill' })
+          .resize(whole.width, whole.height, { fit: 'fill', kernel })
           .flop(mirrored),
       ),
     );

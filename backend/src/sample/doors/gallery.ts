@@ -7,7 +7,7 @@ import {
   type DoorModel,
 } from '@doors/domain';
 import { doorOverlays } from '../../pictures/door-picture';
-import { fromPixels, fromSvg, overlayAt, pixelCache, toPixels } from '../../pictures/pixels';
+import { fromPixels, fromSvg, overlayAt, pixelCache, toPixels, type PixelCache } from '../../pictures/pixels';
 import { stageDoor, type Staging } from '../../pictures/placement';
 import { casingShadowSvg, roomSvg } from '../../pictures/room';
 import { interiorSvg, type Interior } from '../art/interior';
@@ -58,14 +58,16 @@ interface Shot {
   interior?: Interior;
 }
 
-/** Shots that share layers are painted one after another, so that a small cache serves most of them. */
-async function paintShots(shots: Shot[], cacheSize: number, { readMedia, saveMedia }: SampleMedia): Promise<string[]> {
-  const layers = pixelCache(cacheSize);
+/** Shots are painted finish by finish, so that only a few finishes are kept decoded. Other layers keep coming back. */
+async function paintShots(shots: Shot[], { readMedia, saveMedia }: SampleMedia): Promise<string[]> {
+  const finishes = pixelCache(8);
+  const otherLayers = pixelCache(Infinity);
   const rooms = pixelCache(40);
   const finishOf = ({ look }: Shot) => `${look.colorUrl} ${look.casingMm}`;
   const queue = [...shots.entries()].sort(([, a], [, b]) => finishOf(a).localeCompare(finishOf(b)));
   const urls: string[] = [];
   await inBatches(queue, async ([at, { look, staging, interior }]) => {
+    const layers: PixelCache = (key, make) => (key.startsWith(`${look.colorUrl} `) ? finishes : otherLayers)(key, make);
     const [backdrop, door] = await Promise.all([
       rooms(JSON.stringify([interior, look.casingMm]), async () => {
         const room = await rooms(JSON.stringify([interior]), () =>
@@ -89,10 +91,9 @@ export async function paintGalleries(models: DoorModel[], index: OptionIndex, me
     const look = lookWith(model, index, { colorId, glassId: model.glassIds[1] });
     return { ...shot(look), interior: interiorFor(model, colorId) };
   });
-  const wholeDoors = await paintShots([...standard.map((look) => shot(look)), ...furnished], 96, media);
+  const wholeDoors = await paintShots([...standard.map((look) => shot(look)), ...furnished], media);
   const closeUps = await paintShots(
     standard.map((look) => shot(look, CLOSE_UP)),
-    48,
     media,
   );
   return models.map((_, at) =>
