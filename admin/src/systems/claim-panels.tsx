@@ -4,7 +4,9 @@ import {
   OPENINGS_A_DAY,
   PATENT_KINDS,
   PATENT_STATUSES,
+  patentSchema,
   patentStanding,
+  testReportSchema,
   yearsOfUse,
   type Patent,
   type TestReport,
@@ -14,8 +16,12 @@ import { FigureBox } from '../fields/figure-box';
 import { ChoiceBox, DateBox, LongTextBox, TextBox, Toggle } from '../fields/text-fields';
 import { Columns } from '../parts/page';
 import { useTerms } from '../words/wording';
-import { EvidencePanel } from './evidence-panel';
-import { useClaimWords } from './words';
+import { DocumentBox } from './documents-panel';
+import { SubRecordsPanel } from './sub-records-panel';
+import { useClaimWords } from './claim-words';
+
+const emptied = <Shape extends object>({ shape }: { shape: Shape }) =>
+  Object.fromEntries(Object.keys(shape).map((field) => [field, null])) as Record<keyof Shape, null>;
 
 export function PatentsPanel() {
   const words = useClaimWords();
@@ -28,35 +34,46 @@ export function PatentsPanel() {
     );
   };
   return (
-    <EvidencePanel<Patent>
+    <SubRecordsPanel<Patent>
       list="patents"
+      title={words.patents}
       hint={words.patentsHint}
       addCaption={words.addPatent}
       captionOf={words.patent}
-      blank={{ kind: 'utility_model', status: 'pending' }}
+      blank={{ ...emptied(patentSchema), isSample: false, kind: 'utility_model', status: 'pending' }}
       standingOf={standingOf}
     >
-      {(path) => (
-        <Columns min={240}>
-          <TextBox name={`${path}.title`} label={words.title} />
-          <TextBox name={`${path}.number`} label={words.number} />
-          <ChoiceBox
-            name={`${path}.kind`}
-            label={words.kind}
-            choices={PATENT_KINDS.map((kind) => [kind, kindNames[kind]])}
+      {(path, { isSample }) => (
+        <>
+          <Columns min={240}>
+            <TextBox name={`${path}.title`} label={words.title} />
+            <TextBox name={`${path}.number`} label={words.number} />
+            <ChoiceBox
+              name={`${path}.kind`}
+              label={words.kind}
+              choices={PATENT_KINDS.map((kind) => [kind, kindNames[kind]])}
+            />
+            <ChoiceBox
+              name={`${path}.status`}
+              label={words.status}
+              choices={PATENT_STATUSES.map((status) => [status, words.statuses[status]])}
+            />
+            <TextBox name={`${path}.office`} label={words.office} />
+            <TextBox name={`${path}.holder`} label={words.holder} />
+            <DateBox name={`${path}.filedOn`} label={words.filedOn} />
+            <DateBox name={`${path}.expiresOn`} label={words.expiresOn} />
+          </Columns>
+          <TextBox name={`${path}.protects`} label={words.protects} hint={words.protectsHint} multiline />
+          <TextBox
+            name={`${path}.registerUrl`}
+            label={words.registerUrl}
+            hint={isSample ? words.noRegister : words.registerHint}
+            disabled={isSample}
           />
-          <ChoiceBox
-            name={`${path}.status`}
-            label={words.status}
-            choices={PATENT_STATUSES.map((status) => [status, words.statuses[status]])}
-          />
-          <TextBox name={`${path}.office`} label={words.office} />
-          <TextBox name={`${path}.holder`} label={words.holder} />
-          <DateBox name={`${path}.filedOn`} label={words.filedOn} />
-          <DateBox name={`${path}.expiresOn`} label={words.expiresOn} />
-        </Columns>
+          <DocumentBox name={`${path}.documentUrl`} optional />
+        </>
       )}
-    </EvidencePanel>
+    </SubRecordsPanel>
   );
 }
 
@@ -67,12 +84,13 @@ export function TestsPanel() {
     return <Chip color={tested ? 'success' : 'default'} label={tested ? words.tested : words.notCounted} />;
   };
   return (
-    <EvidencePanel<TestReport>
+    <SubRecordsPanel<TestReport>
       list="tests"
+      title={words.tests}
       hint={words.testsHint}
       addCaption={words.addTest}
       captionOf={words.test}
-      blank={{ passed: false, isIndependent: false }}
+      blank={{ ...emptied(testReportSchema), isSample: false, passed: false, isIndependent: false }}
       standingOf={standingOf}
     >
       {(path, { cycles }) => (
@@ -97,8 +115,9 @@ export function TestsPanel() {
             <Toggle name={`${path}.passed`} label={words.passed} />
             <Toggle name={`${path}.isIndependent`} label={words.independent} hint={words.independentHint} />
           </Columns>
+          <DocumentBox name={`${path}.documentUrl`} optional />
         </>
       )}
-    </EvidencePanel>
+    </SubRecordsPanel>
   );
 }

@@ -1,11 +1,9 @@
-import { MECHANISMS, systemFiguresSchema, systemSaveFaults, type DoorSystem } from '@doors/domain';
+import { systemSaveFaults, usualFigures, type DoorSystem } from '@doors/domain';
 import { Chip, Stack } from '@mui/material';
 import { DataTable } from 'react-admin';
-import { useWatch } from 'react-hook-form';
-import { FigureBox, SpanBoxes } from '../fields/figure-box';
+import { FigureBox } from '../fields/figure-box';
 import { GalleryPanel } from '../fields/file-fields';
-import { ChoiceBox, LinesBox, LongTextBox, TextBox } from '../fields/text-fields';
-import { useHasFault } from '../fields/use-field';
+import { LinesBox, LongTextBox, TextBox } from '../fields/text-fields';
 import { Columns, Panel } from '../parts/page';
 import { Thumb } from '../parts/pictures';
 import { RecordEditor } from '../records/record-editor';
@@ -14,7 +12,10 @@ import { useCommonWords } from '../words/common';
 import { useTerms } from '../words/wording';
 import { BadgePreview, Badges, expiringPatents } from './badges';
 import { PatentsPanel, TestsPanel } from './claim-panels';
-import { useClaimWords, useSystemWords } from './words';
+import { DocumentsPanel } from './documents-panel';
+import { FiguresPanel, MechanismBox } from './figures-panel';
+import { useClaimWords } from './claim-words';
+import { useSystemWords } from './words';
 
 const Column = DataTable.Col<DoorSystem>;
 
@@ -42,41 +43,15 @@ export function SystemList() {
   );
 }
 
-function FiguresPanel() {
-  const words = useSystemWords();
-  const mechanism = useWatch<DoorSystem, 'mechanism'>({ name: 'mechanism' });
-  const faulty = useHasFault('figures');
-  const offsetFaulty = useHasFault('figures.pivotOffsetMm');
-  if (mechanism === 'other' && !faulty) return null;
-  return (
-    <Panel title={words.figures} hint={words.figuresHint}>
-      <SpanBoxes name="figures.leafWidthMm" label={words.leafWidth} />
-      <SpanBoxes name="figures.leafHeightMm" label={words.leafHeight} />
-      <Columns min={240}>
-        <FigureBox
-          name="figures.widthAllowanceMm"
-          label={words.widthAllowance}
-          hint={words.allowanceHint}
-          kind="signedMm"
-        />
-        <FigureBox name="figures.heightAllowanceMm" label={words.heightAllowance} kind="signedMm" />
-        <FigureBox name="figures.passageLostMm" label={words.passageLost} hint={words.passageHint} kind="mm" />
-        <FigureBox name="figures.minWallThicknessMm" label={words.wall} hint={words.wallHint} kind="mm" />
-        <FigureBox name="figures.maxLeafWeightKg" label={words.weight} kind="count" optional />
-        {(mechanism === 'pivot' || offsetFaulty) && (
-          <FigureBox name="figures.pivotOffsetMm" label={words.pivotOffset} hint={words.pivotHint} kind="mm" />
-        )}
-      </Columns>
-    </Panel>
-  );
-}
-
 const BLANK_SYSTEM = {
   mechanism: 'other',
   images: [],
   benefits: [],
   suitedTo: [],
-  figures: systemFiguresSchema.parse({}),
+  figures: usualFigures('other'),
+  priceFrom: null,
+  warrantyMonths: null,
+  documents: [],
   patents: [],
   tests: [],
 };
@@ -84,7 +59,6 @@ const BLANK_SYSTEM = {
 export function SystemEditor() {
   const words = useSystemWords();
   const common = useCommonWords();
-  const terms = useTerms();
   return (
     <RecordEditor
       list="doorSystems"
@@ -96,21 +70,21 @@ export function SystemEditor() {
       <Panel title={words.about}>
         <Columns min={240}>
           <TextBox name="name" label={common.name} />
-          <ChoiceBox
-            name="mechanism"
-            label={words.mechanism}
-            hint={words.mechanismHint}
-            choices={MECHANISMS.map((mechanism) => [mechanism, terms.mechanism[mechanism]])}
-          />
+          <MechanismBox />
         </Columns>
         <TextBox name="summary" label={words.summary} hint={words.summaryHint} multiline />
         <LongTextBox name="description" label={common.description} />
         <LinesBox name="benefits" label={words.benefits} />
         <LinesBox name="suitedTo" label={words.suitedTo} />
+        <Columns min={240}>
+          <FigureBox name="priceFrom" label={words.priceFrom} hint={words.priceHint} kind="roubles" optional />
+          <FigureBox name="warrantyMonths" label={words.warranty} kind="count" optional />
+        </Columns>
       </Panel>
       <FiguresPanel />
       <PatentsPanel />
       <TestsPanel />
+      <DocumentsPanel />
       <GalleryPanel />
     </RecordEditor>
   );

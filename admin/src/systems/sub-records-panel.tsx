@@ -2,36 +2,37 @@ import Add from '@mui/icons-material/Add';
 import { Alert, Button, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { FileBox } from '../fields/file-fields';
 import { useIsUploading } from '../fields/upload-button';
 import { Panel } from '../parts/page';
 import { useCommonWords } from '../words/common';
-import { useClaimWords } from './words';
+import { useClaimWords } from './claim-words';
 
-interface EvidencePanelProps<Item> {
-  list: 'patents' | 'tests';
+interface SubRecordsPanelProps<Item> {
+  list: 'patents' | 'tests' | 'documents';
+  title: string;
   hint: string;
   addCaption: string;
   captionOf: (place: number) => string;
-  blank: Partial<Item>;
-  standingOf: (item: Item) => ReactNode;
+  /** Every field: the form fills an undefined one from whatever record stood in that place when it was opened. */
+  blank: { [Field in keyof Item]-?: Item[Field] | null };
+  standingOf?: (item: Item) => ReactNode;
   /** An item's fields, whose names start with `path`. */
   children: (path: string, item: Item) => ReactNode;
 }
 
-/** The frame that patents and tests share: a list of records, each with its standing and its document. */
-export function EvidencePanel<Item extends { isSample: boolean }>(props: EvidencePanelProps<Item>) {
+/** A list of records within a system, which staff add and remove. */
+export function SubRecordsPanel<Item extends { isSample?: boolean }>(props: SubRecordsPanelProps<Item>) {
   const { list, captionOf } = props;
   const words = useClaimWords();
   const common = useCommonWords();
   const { fields, append, remove } = useFieldArray({ name: list });
   // An upload is addressed to a place in the list, so the list must not shift under it.
   const uploading = useIsUploading();
-  const items: Item[] = useWatch({ name: list });
+  const items: Item[] | undefined = useWatch({ name: list });
   return (
-    <Panel title={words[list]} hint={props.hint}>
+    <Panel title={props.title} hint={props.hint}>
       {fields.map(({ id, ...first }, at) => {
-        const item = items[at] ?? (first as Item);
+        const item = items?.[at] ?? (first as Item);
         return (
           <Stack
             key={id}
@@ -44,7 +45,7 @@ export function EvidencePanel<Item extends { isSample: boolean }>(props: Evidenc
           >
             <Stack direction="row" alignItems="center" gap={1} flexWrap="wrap">
               <Typography variant="h3">{captionOf(at + 1)}</Typography>
-              {props.standingOf(item)}
+              {props.standingOf?.(item)}
               <Button
                 color="error"
                 aria-label={`${common.remove}: ${captionOf(at + 1)}`}
@@ -61,13 +62,6 @@ export function EvidencePanel<Item extends { isSample: boolean }>(props: Evidenc
               </Alert>
             )}
             {props.children(`${list}.${at}`, item)}
-            <FileBox
-              name={`${list}.${at}.documentUrl`}
-              label={words.document}
-              hint={words.documentHint}
-              purpose="document"
-              optional
-            />
           </Stack>
         );
       })}
