@@ -1,45 +1,57 @@
-import { moscowDate, claimsOf, indexById, systemFiguresSchema, type DraftLists } from '@doors/domain';
+import {
+  appraise,
+  catalogSettingsSchema,
+  claimsOf,
+  indexById,
+  moscowDate,
+  NOTHING_MEASURED,
+  usualFigures,
+  type DraftLists,
+} from '@doors/domain';
 import { inBatches } from '../batches';
 import { lookWith } from '../doors/gallery';
 import type { SampleKit } from '../kit';
-import { patentDocument, reportDocument } from './documents';
+import { bifold } from './catalog/bifold';
+import { pivot } from './catalog/pivot';
+import { pocket } from './catalog/pocket';
+import { pocketGrand } from './catalog/pocket-grand';
+import { roto } from './catalog/roto';
+import { wallSlide } from './catalog/wall-slide';
+import { sampleDocuments } from './documents';
 import { paintSystem } from './pictures';
-import { POCKET, POCKET_GRAND, WALL_SLIDE } from './sliding-systems';
-import { BIFOLD, PIVOT, ROTO } from './turning-systems';
+import type { Say } from './sample-system';
 
-/** Six invented systems, with their pictures and the documents behind their claims. */
-export function sampleSystems({
-  models,
-  options,
-  saveMedia,
-  readMedia,
-}: SampleKit): Promise<DraftLists['doorSystems']> {
+/** Six invented systems, with their pictures, their installation sheets and the documents behind their claims. */
+export function sampleSystems(kit: SampleKit): Promise<DraftLists['doorSystems']> {
+  const { language, models, options, saveMedia } = kit;
+  const say: Say = (en, ru) => (language === 'ru' ? ru : en);
+  const write = sampleDocuments(language, say);
   const index = { options: indexById(options) };
-  const withDocuments = <Evidence>(records: Evidence[], write: (record: Evidence) => Promise<Buffer>) =>
+  const withDocuments = <Evidence>(records: Evidence[], document: (record: Evidence) => Promise<Buffer>) =>
     Promise.all(
-      records.map(async (record) => ({ ...record, documentUrl: await saveMedia(await write(record), 'pdf') })),
+      records.map(async (record) => ({ ...record, documentUrl: await saveMedia(await document(record), 'pdf') })),
     );
 
-  return inBatches(
-    [ROTO, WALL_SLIDE, BIFOLD, POCKET, PIVOT, POCKET_GRAND],
-    async ({ paragraphs, shownWith, ...system }) => {
-      const model = models.find(({ id }) => id === shownWith.modelId) ?? models.at(-1);
-      if (!model) throw new Error('Sample systems need a door to show.');
-      const figures = systemFiguresSchema.parse(system.figures);
-      const linkage = { movement: system.mechanism, widthMm: shownWith.widthMm, pivotOffsetMm: figures.pivotOffsetMm };
-      const pictures = await paintSystem(linkage, { ...lookWith(model, index), widthMm: linkage.widthMm }, readMedia);
-      const { patented, tested } = claimsOf(system, moscowDate());
-      return {
-        ...system,
-        figures,
-        patented,
-        tested,
-        isSample: true,
-        description: paragraphs.join('\n\n'),
-        images: await Promise.all(pictures.map((picture) => saveMedia(picture, 'webp'))),
-        patents: await withDocuments(system.patents, patentDocument),
-        tests: await withDocuments(system.tests, reportDocument),
-      };
-    },
-  );
+  return inBatches([roto, wallSlide, bifold, pocket, pivot, pocketGrand], async (describe) => {
+    const sample = describe(say);
+    const { paragraphs, shownWith, ...rest } = sample;
+    const system = { ...rest, figures: { ...usualFigures(rest.mechanism), ...rest.figures } };
+    const model = models.find(({ id }) => id === shownWith.modelId) ?? models.at(-1);
+    const appraisal = appraise(system, NOTHING_MEASURED, catalogSettingsSchema.parse({}));
+    if (!model || !appraisal) throw new Error('A sample system needs a door to show, and a geometry.');
+    const pictures = await paintSystem(sample, appraisal, lookWith(model, index), kit);
+    const sheetUrl = await saveMedia(await write.installationSheet(system, appraisal), 'pdf');
+    const { patented, tested } = claimsOf(system, moscowDate());
+    return {
+      ...system,
+      patented,
+      tested,
+      isSample: true,
+      description: paragraphs.join('\n\n'),
+      images: await Promise.all(pictures.map((picture) => saveMedia(picture, 'webp'))),
+      documents: [{ title: write.sheetTitle, url: sheetUrl, isSample: true }],
+      patents: await withDocuments(system.patents, write.patent),
+      tests: await withDocuments(system.tests, write.report),
+    };
+  });
 }

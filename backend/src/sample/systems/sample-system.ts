@@ -1,14 +1,19 @@
 import type { DoorSystem, Movement, SystemFigures } from '@doors/domain';
+import type { Interior } from '../art/interior';
+
+/** Picks the words in the samples' language. */
+export type Say = (en: string, ru: string) => string;
 
 /** A system before its pictures and documents exist. */
 export interface SampleSystem extends Pick<
   DoorSystem,
-  'id' | 'name' | 'summary' | 'benefits' | 'suitedTo' | 'patents' | 'tests'
+  'id' | 'name' | 'summary' | 'benefits' | 'suitedTo' | 'priceFrom' | 'warrantyMonths' | 'patents' | 'tests'
 > {
   mechanism: Exclude<Movement, 'hinged'>;
   /** How it works, where it suits, what the wall needs, and its drawbacks. */
   paragraphs: [string, string, string, string];
+  /** Those that differ from the mechanism's usual ones. */
   figures: Partial<SystemFigures>;
   /** The door in its pictures. A catalog too small to have it shows another. */
-  shownWith: { modelId: string; widthMm: number };
+  shownWith: { modelId: string; widthMm: number; wall: Interior['wall'] };
 }
