@@ -6,7 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { Hint, Panel } from '../parts/page';
 import { useCommonWords } from '../words/common';
 import { useFormats } from '../words/wording';
-import { useClaimWords } from './claim-words';
+import { useClaimWords } from './words';
 
 type Evidence = Pick<DoorSystem, 'patents' | 'tests'>;
 

@@ -18,7 +18,7 @@ import { Columns } from '../parts/page';
 import { useTerms } from '../words/wording';
 import { DocumentBox } from './documents-panel';
 import { SubRecordsPanel } from './sub-records-panel';
-import { useClaimWords } from './claim-words';
+import { useClaimWords } from './words';
 
 const emptied = <Shape extends object>({ shape }: { shape: Shape }) =>
   Object.fromEntries(Object.keys(shape).map((field) => [field, null])) as Record<keyof Shape, null>;

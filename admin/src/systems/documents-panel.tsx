@@ -2,8 +2,7 @@ import type { SystemDocument } from '@doors/domain';
 import { FileBox } from '../fields/file-fields';
 import { TextBox } from '../fields/text-fields';
 import { SubRecordsPanel } from './sub-records-panel';
-import { useClaimWords } from './claim-words';
-import { useSystemWords } from './words';
+import { useClaimWords, useSystemWords } from './words';
 
 export function DocumentBox({ name, optional }: { name: string; optional?: boolean }) {
   const words = useClaimWords();

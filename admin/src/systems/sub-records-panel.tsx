@@ -5,7 +5,7 @@ import { useFieldArray, useWatch } from 'react-hook-form';
 import { useIsUploading } from '../fields/upload-button';
 import { Panel } from '../parts/page';
 import { useCommonWords } from '../words/common';
-import { useClaimWords } from './claim-words';
+import { useClaimWords } from './words';
 
 interface SubRecordsPanelProps<Item> {
   list: 'patents' | 'tests' | 'documents';

@@ -14,8 +14,7 @@ import { BadgePreview, Badges, expiringPatents } from './badges';
 import { PatentsPanel, TestsPanel } from './claim-panels';
 import { DocumentsPanel } from './documents-panel';
 import { FiguresPanel, MechanismBox } from './figures-panel';
-import { useClaimWords } from './claim-words';
-import { useSystemWords } from './words';
+import { useClaimWords, useSystemWords } from './words';
 
 const Column = DataTable.Col<DoorSystem>;
 
