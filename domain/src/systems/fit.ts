@@ -12,10 +12,11 @@ export interface Hardware {
 
 export function hardwareOf({ mechanism, figures }: Pick<DoorSystem, 'mechanism' | 'figures'>): Hardware | null {
   if (mechanism === 'other') return null;
-  if (mechanism !== 'wall_sliding') return { movement: mechanism, figures };
-  // Such a leaf has no frame, so it must cover the opening. Release 1.0.0 let staff save one that did not.
-  const widthAllowanceMm = Math.min(0, figures.widthAllowanceMm);
-  const heightAllowanceMm = Math.min(0, figures.heightAllowanceMm);
+  if (mechanism === 'pocket') return { movement: mechanism, figures };
+  // Whatever is stored, a leaf in front of the wall covers its opening, and one that turns goes into it.
+  const possible = mechanism === 'wall_sliding' ? Math.min : Math.max;
+  const widthAllowanceMm = possible(0, figures.widthAllowanceMm);
+  const heightAllowanceMm = possible(0, figures.heightAllowanceMm);
   return { movement: mechanism, figures: { ...figures, widthAllowanceMm, heightAllowanceMm } };
 }
 

@@ -52,7 +52,7 @@ export function leafAt({ movement, widthMm: width, pivotOffsetMm: offset }: Link
   }
 }
 
-export const slides = (movement: Movement | 'other') => movement === 'wall_sliding' || movement === 'pocket';
+export const slides = (movement: Movement) => movement === 'wall_sliding' || movement === 'pocket';
 
 /** How far the leaf laps over each side of the doorway in a drawing. */
 export const drawnOverlapMm = (movement: Movement) => (movement === 'wall_sliding' ? 50 : 0);

@@ -1,9 +1,8 @@
 import { inCentimetres } from '../catalog/record-faults';
 import type { StaffFaults } from '../staff-api';
-import { slides } from './geometry';
 import type { DoorSystem } from './system-record';
 
-export type SystemFieldCode = 'leaf_too_narrow' | 'leaf_too_large' | 'sample_in_register';
+export type SystemFieldCode = 'leaf_too_narrow' | 'sample_in_register';
 
 function figureFaults({ mechanism, figures }: Pick<DoorSystem, 'mechanism' | 'figures'>): StaffFaults {
   if (mechanism === 'other') return {};
@@ -12,9 +11,8 @@ function figureFaults({ mechanism, figures }: Pick<DoorSystem, 'mechanism' | 'fi
     ...inCentimetres('figures.leafHeightMm.min', figures.leafHeightMm.min, 'heightMm'),
   };
   for (const name of ['widthAllowanceMm', 'heightAllowanceMm'] as const) {
-    // A wall-sliding leaf has no frame to close the gap, and a turning one has to pass through the opening.
+    // A wall-sliding leaf has no frame to close the gap.
     if (mechanism === 'wall_sliding' && figures[name] > 0) faults[`figures.${name}`] = 'leaf_too_narrow';
-    if (!slides(mechanism) && figures[name] < 0) faults[`figures.${name}`] = 'leaf_too_large';
   }
   // An axis past the middle of the leaf would swing more of it behind the wall than into the room.
   const pastTheMiddle = mechanism === 'pivot' && figures.pivotOffsetMm > figures.leafWidthMm.min / 2;

@@ -1,6 +1,7 @@
 import { appraise, trustedMeasurements } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GridRow, inRowsOf } from '@/components/ui/grid-row';
 import { IconTile } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
@@ -18,8 +19,6 @@ import { useSectionPictures } from './use-section-pictures';
 const NARROWEST_CARD = 360;
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.m / 2 },
-  cell: { padding: SPACE.m / 2 },
   request: { width: '100%', maxWidth: 420, alignSelf: 'center' },
 });
 
@@ -46,13 +45,13 @@ export function SystemList({ loaded }: { loaded: LoadedCatalog }) {
         }
         onPress={() => stack.navigate('SystemCompare')}
       />
-      <View style={styles.grid}>
-        {doorSystems.map((system) => (
-          <View key={system.id} style={[styles.cell, { width: `${Math.floor(1e4 / columns) / 100}%` }]}>
-            <SystemCard system={system} appraisal={appraise(system, opening, settings)} />
-          </View>
-        ))}
-      </View>
+      {inRowsOf(columns, doorSystems).map((row, at) => (
+        <GridRow key={at} columns={columns}>
+          {row.map((system) => (
+            <SystemCard key={system.id} system={system} appraisal={appraise(system, opening, settings)} />
+          ))}
+        </GridRow>
+      ))}
       <View style={styles.request}>
         <RequestButton />
       </View>

@@ -12,10 +12,11 @@ import {
   type TestReport,
 } from '@doors/domain';
 import { samplePdf } from './pdf';
-import type { Say } from './sample-system';
+import { sayIn } from './sample-system';
 
 /** The writers of a sample system's PDFs. */
-export function sampleDocuments(language: Language, say: Say) {
+export function sampleDocuments(language: Language) {
+  const say = sayIn(language);
   const terms = TERMS[language];
   const number = say('Number', 'Номер');
   const sheetTitle = say('Installation sheet', 'Монтажная схема');
@@ -28,7 +29,7 @@ export function sampleDocuments(language: Language, say: Say) {
   };
 
   const patent = (record: Patent) =>
-    samplePdf(say, {
+    samplePdf(language, {
       heading: record.status === 'pending' ? say('Patent application', 'Заявка на патент') : say('Patent', 'Патент'),
       title: record.title,
       rows: [
@@ -44,7 +45,7 @@ export function sampleDocuments(language: Language, say: Say) {
     });
 
   const report = (test: TestReport) =>
-    samplePdf(say, {
+    samplePdf(language, {
       heading: say('Test report', 'Протокол испытаний'),
       title: test.subject,
       rows: [
@@ -67,7 +68,7 @@ export function sampleDocuments(language: Language, say: Say) {
     const openings = openingSpans({ movement: appraisal.movement, figures });
     const wall = formatMm(figures.minWallThicknessMm, language);
     const kg = figures.maxLeafWeightKg;
-    return samplePdf(say, {
+    return samplePdf(language, {
       heading: sheetTitle,
       title: name,
       rows: [

@@ -19,13 +19,12 @@ import { roto } from './catalog/roto';
 import { wallSlide } from './catalog/wall-slide';
 import { sampleDocuments } from './documents';
 import { paintSystem } from './pictures';
-import type { Say } from './sample-system';
+import { sayIn } from './sample-system';
 
 /** Six invented systems, with their pictures, their installation sheets and the documents behind their claims. */
 export function sampleSystems(kit: SampleKit): Promise<DraftLists['doorSystems']> {
   const { language, models, options, saveMedia } = kit;
-  const say: Say = (en, ru) => (language === 'ru' ? ru : en);
-  const write = sampleDocuments(language, say);
+  const write = sampleDocuments(language);
   const index = { options: indexById(options) };
   const withDocuments = <Evidence>(records: Evidence[], document: (record: Evidence) => Promise<Buffer>) =>
     Promise.all(
@@ -33,7 +32,7 @@ export function sampleSystems(kit: SampleKit): Promise<DraftLists['doorSystems']
     );
 
   return inBatches([roto, wallSlide, bifold, pocket, pivot, pocketGrand], async (describe) => {
-    const sample = describe(say);
+    const sample = describe(sayIn(language));
     const { paragraphs, shownWith, ...rest } = sample;
     const system = { ...rest, figures: { ...usualFigures(rest.mechanism), ...rest.figures } };
     const model = models.find(({ id }) => id === shownWith.modelId) ?? models.at(-1);

@@ -1,9 +1,9 @@
-import type { Diagram } from '@doors/domain';
+import type { Diagram, Language } from '@doors/domain';
 import fontkit from '@pdf-lib/fontkit';
-import { degrees, PDFDocument, rgb } from 'pdf-lib';
+import { degrees, PDFDocument, rgb, StandardFonts } from 'pdf-lib';
 import { renderDiagram } from '../../pictures/diagram-picture';
 import { readFont } from '../../pictures/font';
-import type { Say } from './sample-system';
+import { sayIn } from './sample-system';
 
 const MARGIN = 60;
 const VALUE_X = 210;
@@ -20,12 +20,14 @@ interface PdfContent {
 }
 
 /** One page that says three times over that it is a sample. It holds no time of making, so its bytes never vary. */
-export async function samplePdf(say: Say, { heading, title, rows, drawing }: PdfContent): Promise<Buffer> {
+export async function samplePdf(language: Language, { heading, title, rows, drawing }: PdfContent): Promise<Buffer> {
+  const say = sayIn(language);
   const sample = say('SAMPLE', 'ОБРАЗЕЦ');
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(`${sample}. ${heading}: ${title}`);
   pdf.registerFontkit(fontkit);
-  const font = await pdf.embedFont(readFont(), { subset: true, features: { calt: false } });
+  // A PDF's built-in fonts have no Cyrillic. Inter goes in whole, since pdf-lib's subset of it loses letters.
+  const font = await pdf.embedFont(language === 'ru' ? readFont() : StandardFonts.Helvetica, { features: { calt: false } });
   const page = pdf.addPage();
   page.setFont(font);
   const right = page.getWidth() - MARGIN;

@@ -35,9 +35,9 @@ export function openingDrawing(appraisal: Appraisal, language: Language): Diagra
   return { width: WIDTH, height: Math.ceil(plan.bottom) + 6, ...marks };
 }
 
-/** The plan alone, and larger. */
+/** The plan alone and without figures, for a picture that shows whatever the shopper's opening is. */
 export function planDrawing(appraisal: Appraisal, language: Language): Diagram {
-  const { marks, bottom } = planMarks(appraisal, sheetFor(appraisal, [24, 24], 0.15), 0, language);
+  const { marks, bottom } = planMarks(appraisal, sheetFor(appraisal, [24, 24], 0.15), 0, language, false);
   return { width: WIDTH, height: Math.ceil(bottom) + 6, ...marks };
 }
 

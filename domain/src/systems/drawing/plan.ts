@@ -16,7 +16,7 @@ function restingPose({ movement, opening, leaf, passageMm }: Appraisal): number 
 }
 
 /** The open leaf from above, with the room below the wall, from `top` down. */
-export function planMarks(appraisal: Appraisal, { width, scale, x }: Sheet, top: number, language: Language) {
+export function planMarks(appraisal: Appraisal, { width, scale, x }: Sheet, top: number, language: Language, withFigures = true) {
   const { movement, opening, leaf, passageMm, needs, hinged } = appraisal;
   const words = SYSTEM_TERMS[language].drawing;
   const linkage = linkageOf(appraisal);
@@ -44,12 +44,13 @@ export function planMarks(appraisal: Appraisal, { width, scale, x }: Sheet, top:
     { d: pose(restingPose(appraisal)), stroke: 'link', width: 4 },
   ];
   const bottom = wallY + Math.max(half, hinged.leafWidthMm * scale, ...swept.map(({ y }) => y * scale)) + 16;
-  const yardstick = `${words.hinged} ${formatArea(hinged.floorM2, language)}`;
+  const label = (name: string, figure: string | number) => (withFigures ? `${name} ${figure}` : name);
+  const yardstick = label(words.hinged, formatArea(hinged.floorM2, language));
   const marks = joinMarks(
     { shapes: shapes.filter((shape) => shape !== false) },
     { labels: [{ text: yardstick, x: x(opening.widthMm / 2), y: bottom, centred: true, color: 'inkFaint' }] },
-    passageMm === null ? {} : dimensionAcross(`${words.passage} ${passageMm}`, x(frameMm), x(frameMm + passageMm), row),
-    slides(movement) ? dimensionAcross(`${words[movement]} ${needs.freeWallMm}`, side, end, row) : {},
+    passageMm === null ? {} : dimensionAcross(label(words.passage, passageMm), x(frameMm), x(frameMm + passageMm), row),
+    slides(movement) ? dimensionAcross(label(words[movement], needs.freeWallMm), side, end, row) : {},
   );
   return { marks, bottom };
 }
