@@ -36,7 +36,7 @@ export function Badges({ system }: { system: Evidence }) {
 export function BadgePreview() {
   const words = useClaimWords();
   const { day } = useFormats();
-  const system = useWatch() as Evidence;
+  const system = useWatch() as DoorSystem;
   return (
     <Panel title={words.preview}>
       <div role="status">
@@ -47,6 +47,11 @@ export function BadgePreview() {
           {words.expiring(patent.number ?? '', day(patent.expiresOn ?? ''))}
         </Alert>
       ))}
+      {system.isSample && (
+        <Alert severity="warning" role="note">
+          {words.sampleFigures}
+        </Alert>
+      )}
       <Hint>{words.rule}</Hint>
     </Panel>
   );

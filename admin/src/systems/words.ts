@@ -85,6 +85,8 @@ export const useClaimWords = wording(
     expiring: (number: string, day: string) => `Patent ${number} expires on ${day}.`,
     expiringShort: 'Patent expires soon',
     sampleNote: 'This record is invented and always shows a “Sample” mark. Remove it and add your real one.',
+    sampleFigures:
+      'This system’s price, warranty and figures are invented. Saving takes their “Sample” mark off, so enter your own first.',
     document: 'Document',
     documentHint: 'A PDF or a picture, up to 20 MB. Shoppers can open it.',
     patents: 'Patents',
@@ -142,6 +144,8 @@ export const useClaimWords = wording(
     expiring: (number, day) => `Патент ${number} действует до ${day}`,
     expiringShort: 'Патент скоро истечёт',
     sampleNote: 'Эта запись вымышлена и всегда помечена как образец. Уберите её и добавьте настоящую.',
+    sampleFigures:
+      'Цена, гарантия и характеристики этой системы вымышлены. После сохранения пометка «Образец» с них снимется, поэтому сначала введите свои.',
     document: 'Документ',
     documentHint: 'PDF или изображение, до 20 МБ. Покупатели смогут его открыть.',
     patents: 'Патенты',

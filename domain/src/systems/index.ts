@@ -13,4 +13,3 @@ export * from './system-faults';
 export * from './system-record';
 export * from './system-terms';
 export * from './usual-figures';
-export * from '../order/feedback-request';

@@ -1,5 +1,6 @@
 import { projectFacts, type ProjectAttachment } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { RoundButton } from '@/components/ui/buttons';
 import { Card } from '@/components/ui/card';
 import { Fact } from '@/components/ui/fact';
@@ -8,6 +9,9 @@ import { Row } from '@/components/ui/row';
 import { SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
+
+/** A longer value reads better as a paragraph under its label. */
+const LONGEST_VALUE = 32;
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: SPACE.s },
@@ -30,9 +34,18 @@ export function AttachmentCard({ attachment, onRemove }: { attachment: ProjectAt
         </Txt>
         <RoundButton icon="close" label={t('feedback.detach')} style={styles.remove} onPress={onRemove} />
       </Row>
-      {projectFacts(attachment, language).map(([label, value], at) => (
-        <Fact key={at} label={label} value={value} />
-      ))}
+      {projectFacts(attachment, language).map(([label, value], at) =>
+        value.length <= LONGEST_VALUE ? (
+          <Fact key={at} label={label} value={value} />
+        ) : (
+          <View key={at} accessible>
+            <Txt kind="small" color="inkSecond">
+              {label}
+            </Txt>
+            <Txt kind="small">{value}</Txt>
+          </View>
+        ),
+      )}
     </Card>
   );
 }

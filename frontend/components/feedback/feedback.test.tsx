@@ -1,7 +1,8 @@
 import { plainDoor, smallCatalog } from '@doors/domain/testing/shop';
 import { anOpening, aSystem } from '@doors/domain/testing/systems';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FeedbackRoute } from '@/app/screens/feedback';
+import { showCatalog } from '@/stores/catalog';
 import { setPreference } from '@/stores/preferences';
 import { currentShopper } from '@/stores/shopper';
 import { toast } from '@/stores/toast';
@@ -9,7 +10,7 @@ import { phoneStorage } from '@/testing/phone-storage';
 import { renderScreen } from '@/testing/render';
 import { resetState } from '@/testing/state';
 
-jest.mock('@/components/ui/toast', () => ({ ...jest.requireActual('@/components/ui/toast'), toast: jest.fn() }));
+jest.mock('@/stores/toast', () => ({ ...jest.requireActual('@/stores/toast'), toast: jest.fn() }));
 
 const MESSAGE = 'Will it suit a narrow hallway?';
 const open = (params?) => renderScreen('Feedback', FeedbackRoute, params);
@@ -67,23 +68,60 @@ it('says when a message is only queued, even before the catalog has ever loaded'
   expect(currentShopper().messages).toMatchObject([{ text: MESSAGE }]);
 });
 
-it.each([true, false])('sends the attachment as it shows (kept: %s)', async (kept) => {
-  await setPreference('opening', anOpening());
-  await setPreference('lastDoor', plainDoor());
-  await open({ topic: 'door_system', systemId: 'roto' });
-  expect(screen.getByLabelText('Attached to your message')).toHaveTextContent(/Roto.*890 mm.*2070 mm.*Neva 1/);
-  await press('Remove the attachment');
-  if (kept) await press('Attach Roto again');
-  await fill();
+it.each([true, false])(
+  'sends the attachment as it showed, whatever staff delete meanwhile (kept: %s)',
+  async (kept) => {
+    await setPreference('opening', anOpening());
+    await setPreference('lastDoor', plainDoor());
+    await open({ topic: 'door_system', systemId: 'roto' });
+    expect(screen.getByLabelText('Attached to your message')).toHaveTextContent(/Roto.*890 mm.*2070 mm.*Neva 1/);
+    act(() => showCatalog({ ...smallCatalog(), models: [] }));
+    await press('Remove the attachment');
+    if (kept) await press('Attach the project again');
+    await fill();
+    await press('Send');
+    const door = { name: 'Neva 1', choice: plainDoor() };
+    expect(posted[0].topic).toBe('door_system');
+    expect(posted[0].attachment).toEqual(
+      kept
+        ? expect.objectContaining({
+            systemName: 'Roto',
+            measurements: anOpening(),
+            door: expect.objectContaining(door),
+          })
+        : null,
+    );
+  },
+);
+
+it('shares the name and the contact with the order form, and sends the number of the order', async () => {
+  await setPreference('draft', { customerName: 'Anna', phone: '8 900 000-00-01', address: 'Nevsky 1' });
+  await open({ topic: 'question', orderNumber: '270109-4827' });
+  expect(screen.getByText('About order 270109-4827')).toBeTruthy();
+  await act(async () => {
+    fireEvent.changeText(screen.getByDisplayValue('8 900 000-00-01'), 'anna@example.com');
+    fireEvent.changeText(screen.getByLabelText('Message'), MESSAGE);
+  });
   await press('Send');
-  const door = { name: 'Neva 1', choice: plainDoor() };
-  expect(posted[0].topic).toBe('door_system');
-  expect(posted[0].attachment).toEqual(
-    kept ? { systemId: 'roto', systemName: 'Roto', measurements: anOpening(), door } : null,
-  );
+  expect(posted).toMatchObject([{ name: 'Anna', orderNumber: '270109-4827' }]);
+  expect(currentShopper()).toMatchObject({
+    draft: { phone: '8 900 000-00-01', email: 'anna@example.com', address: 'Nevsky 1' },
+    messageDraft: null,
+  });
 });
 
 describe('typed text', () => {
+  it('outlives the app, with what it was about', async () => {
+    await open({ topic: 'door_system', systemId: 'roto' });
+    expect(screen.getByDisplayValue('Please prepare a project and a price for Roto.')).toBeTruthy();
+    await fill();
+    await waitFor(() => expect(currentShopper().messageDraft).not.toBeNull(), { timeout: 10_000 });
+    screen.unmount();
+    await open();
+    await press('Send');
+    expect(posted).toMatchObject([{ topic: 'door_system', message: MESSAGE, attachment: { systemId: 'roto' } }]);
+  });
+
   it('is given up only after a question', async () => {
     const { currentRoute } = await open();
     await fill();
@@ -92,6 +130,7 @@ describe('typed text', () => {
     expect(screen.getByDisplayValue(MESSAGE)).toBeTruthy();
     await press('Back');
     await press('Discard');
+    expect(currentShopper().messageDraft).toBeNull();
     expect(currentRoute().name).toBe('Tabs');
   });
 

@@ -1,5 +1,5 @@
 import type { FeedbackForm, ProjectAttachment } from '@doors/domain';
-import { feedbackFormSchema } from '@doors/domain/src/order/feedback-request';
+import { feedbackFormSchema } from '@doors/domain/src/forms';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';

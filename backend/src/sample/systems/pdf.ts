@@ -27,7 +27,9 @@ export async function samplePdf(language: Language, { heading, title, rows, draw
   pdf.setTitle(`${sample}. ${heading}: ${title}`);
   pdf.registerFontkit(fontkit);
   // A PDF's built-in fonts have no Cyrillic. Inter goes in whole, since pdf-lib's subset of it loses letters.
-  const font = await pdf.embedFont(language === 'ru' ? readFont() : StandardFonts.Helvetica, { features: { calt: false } });
+  const font = await pdf.embedFont(language === 'ru' ? readFont() : StandardFonts.Helvetica, {
+    features: { calt: false },
+  });
   const page = pdf.addPage();
   page.setFont(font);
   const right = page.getWidth() - MARGIN;

@@ -3,7 +3,10 @@ import type { Interior } from '../art/interior';
 
 /** Picks the words in the samples' language. */
 export type Say = (en: string, ru: string) => string;
-export const sayIn = (language: Language): Say => (en, ru) => ({ en, ru })[language];
+export const sayIn =
+  (language: Language): Say =>
+  (en, ru) =>
+    ({ en, ru })[language];
 
 /** A system before its pictures and documents exist. */
 export interface SampleSystem extends Pick<

@@ -1,5 +1,5 @@
-import { checkFit, claimsOf, doorSystemSchema, hardwareOf } from '@doors/domain';
-import { STAMP } from '@doors/domain/testing/shop';
+import { appraise, claimsOf, doorSystemSchema, systemSaveFaults } from '@doors/domain';
+import { smallCatalog, STAMP } from '@doors/domain/testing/shop';
 import { anOpening } from '@doors/domain/testing/systems';
 import { createHash } from 'node:crypto';
 import { PDFDocument } from 'pdf-lib';
@@ -16,9 +16,11 @@ const media = {
   },
 };
 
+const titleOf = async (url) => (await PDFDocument.load(new Uint8Array(files.get(url)))).getTitle();
+
 let systems;
 beforeAll(async () => {
-  const drafts = await sampleSystems({ ...media, ...(await sampleDoors(1, media)) });
+  const drafts = await sampleSystems({ ...media, ...(await sampleDoors(1, media, 'ru')), language: 'ru' });
   systems = drafts.map((draft) => doorSystemSchema.parse({ ...draft, updatedAt: STAMP }));
 }, 120_000);
 
@@ -42,12 +44,31 @@ it('marks every record and its document as a sample', async () => {
   for (const record of systems.flatMap(({ patents, tests }) => [...patents, ...tests])) {
     expect(record.isSample).toBe(true);
     expect(record.number ?? record.reportNumber).toMatch(/^SAMPLE-/);
-    const pdf = await PDFDocument.load(new Uint8Array(files.get(record.documentUrl)));
-    expect(pdf.getTitle()).toMatch(/^SAMPLE\./);
+    expect(await titleOf(record.documentUrl)).toMatch(/^ОБРАЗЕЦ\./);
+  }
+  for (const { documents } of systems) {
+    expect(documents).toMatchObject([{ title: 'Монтажная схема', isSample: true }]);
+    expect(await titleOf(documents[0].url)).toMatch(/^ОБРАЗЕЦ\./);
+  }
+});
+
+it('gives each a price, a warranty and plain words for its patents, all in Russian and fit to be saved', () => {
+  for (const system of systems) {
+    const { name, summary, description, benefits, suitedTo, patents, tests } = system;
+    const evidence = [
+      ...patents.flatMap((one) => [one.title, one.protects, one.holder, one.office]),
+      ...tests.flatMap((one) => [one.subject, one.specimen, one.result, one.laboratory]),
+    ];
+    for (const text of [name, summary, description, ...benefits, ...suitedTo, ...evidence])
+      expect(text).toMatch(/^[^a-z]+$/i);
+    expect(Math.min(system.priceFrom, system.warrantyMonths)).toBeGreaterThan(0);
+    expect(systemSaveFaults(system)).toEqual({});
   }
 });
 
 it('fits every system into a usual opening in a thick wall', () => {
   const opening = anOpening({ wallThicknessMm: 125 });
-  expect(systems.map((system) => checkFit(hardwareOf(system), opening).verdict)).toEqual(Array(6).fill('fits'));
+  expect(systems.map((system) => appraise(system, opening, smallCatalog().settings).verdict)).toEqual(
+    Array(6).fill('fits'),
+  );
 });

@@ -16,7 +16,13 @@ function restingPose({ movement, opening, leaf, passageMm }: Appraisal): number 
 }
 
 /** The open leaf from above, with the room below the wall, from `top` down. */
-export function planMarks(appraisal: Appraisal, { width, scale, x }: Sheet, top: number, language: Language, withFigures = true) {
+export function planMarks(
+  appraisal: Appraisal,
+  { width, scale, x }: Sheet,
+  top: number,
+  language: Language,
+  withFigures = true,
+) {
   const { movement, opening, leaf, passageMm, needs, hinged } = appraisal;
   const words = SYSTEM_TERMS[language].drawing;
   const linkage = linkageOf(appraisal);

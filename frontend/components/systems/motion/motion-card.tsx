@@ -57,7 +57,7 @@ export function MotionCard({ name, appraisal, loaded, width }: MotionCardProps) 
         <Txt kind="heading" role="heading" aria-level={2}>
           {t('systems.motion.title')}
         </Txt>
-        {roomPercent > 0 && (
+        {roomPercent > 0 && appraisal.passageMm !== null && (
           <Txt kind="label" color="link" style={styles.shrink}>
             {saved(roomPercent)}
           </Txt>

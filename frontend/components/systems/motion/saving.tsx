@@ -21,12 +21,15 @@ export function Saving({ name, appraisal }: { name: string; appraisal: Appraisal
   const { area, mm, words } = useFigures();
   const { movement, opening, floor, hinged, saving, needs } = appraisal;
   const barOf = (m2: number) => ({ width: `${(100 * m2) / Math.max(floor.room, hinged.floorM2)}%` as const });
-  const sentences = [
-    t(isExample(appraisal) ? 'systems.motion.forUsual' : 'systems.motion.forYours', { length: mm(opening.widthMm) }),
+  const savings = [
     saving.roomPercent > 0
       ? t('systems.motion.frees', { area: area(saving.roomM2), percent: saving.roomPercent })
       : t('systems.motion.freesNone'),
     floor.behind > 0 && t('systems.motion.behind', { area: area(floor.behind), percent: saving.bothSidesPercent }),
+  ];
+  const sentences = [
+    t(isExample(appraisal) ? 'systems.motion.forUsual' : 'systems.motion.forYours', { length: mm(opening.widthMm) }),
+    ...(appraisal.passageMm === null ? [t('systems.motion.noLeaf')] : savings),
     slides(movement) && `${t(`systems.fit.needs.${movement}`, { length: mm(needs.freeWallMm) })}.`,
   ];
   return (

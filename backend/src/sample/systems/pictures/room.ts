@@ -101,10 +101,10 @@ async function leafPixels({ movement }: Linkage, look: DoorLook, readMedia: Read
 
 /** Nothing may stand where a leaf slides along the wall, whereas the wall over a pocket stays free. */
 function furnitureFor({ movement }: Linkage): Interior['furniture'] {
-  if (movement === 'wall_sliding') return [['tree', -1300]];
+  if (movement === 'wall_sliding') return [['tree', -1380]];
   return [
-    ['tree', movement === 'pocket' ? -1350 : -1150],
-    ['printOverStool', movement === 'pocket' ? 1150 : 1050],
+    ['tree', -1380],
+    ['printOverStool', 1380],
   ];
 }
 
