@@ -12,6 +12,7 @@ import {
   NOTHING_MEASURED,
   openingDrawing,
   readAsCentimetres,
+  SMALLEST_MEASURE_MM,
   systemSaveFaults,
   usualFigures,
 } from '..';
@@ -92,9 +93,9 @@ describe('the fit check', () => {
     };
     const from = (min) => fc.integer({ min, max: 3000 });
     const openings = fc.record({
-      widthMm: from(400),
-      heightMm: from(1500),
-      wallThicknessMm: from(40),
+      widthMm: from(SMALLEST_MEASURE_MM.widthMm),
+      heightMm: from(SMALLEST_MEASURE_MM.heightMm),
+      wallThicknessMm: from(SMALLEST_MEASURE_MM.wallThicknessMm),
       freeWallMm: from(0),
     });
     fc.assert(
