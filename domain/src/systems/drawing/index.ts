@@ -27,7 +27,7 @@ export function openingDrawing(appraisal: Appraisal, language: Language): Diagra
   const words = SYSTEM_TERMS[language].drawing;
   const tallestMm = Math.max(appraisal.opening.heightMm, appraisal.leaf.heightMm, 1500);
   const sheet = sheetFor(appraisal, [62, 12], TALLEST_DOOR / tallestMm);
-  const caption = (text: string, top: number) => ({ labels: [{ text, x: 0, y: top - 8, color: 'inkFaint' as const }] });
+  const caption = (text: string, top: number) => ({ labels: [{ text, x: 6, y: top - 6, color: 'inkFaint' as const }] });
   const front = frontMarks(appraisal, sheet, CAPTION, language);
   const planTop = front.bottom + CAPTION + 14;
   const plan = planMarks(appraisal, sheet, planTop, language);
