@@ -103,7 +103,7 @@ describe('the fit check', () => {
         const mended = { ...opening };
         // A wider opening needs more free wall, hence a second round.
         for (let round = 0; round < 2; round++) {
-          for (const { reason, byMm } of checkFit(hardware, opening).misfits ?? []) {
+          for (const { reason, byMm } of checkFit(hardware, mended).misfits) {
             mended[MENDS[reason][0]] += MENDS[reason][1] * byMm;
           }
         }
