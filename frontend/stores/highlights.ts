@@ -5,6 +5,9 @@ import { askServer } from '@/services/api';
 import { logger } from '@/services/logger';
 import { readLines, writeLines } from '@/services/storage/catalog-text';
 
+/** The default limit is the domain's, and reading it would build every schema before Home's first frame. */
+const TIMEOUT_MS = 10_000;
+
 export const useHighlightsStore = create(() => ({ highlights: null as Highlights | null }));
 
 function showUnlessShown(highlights: unknown): void {
@@ -15,7 +18,7 @@ function showUnlessShown(highlights: unknown): void {
 /** Call it before the first render. Home shows whichever comes first, the kept copy or the server's. */
 export function loadHighlights(): void {
   const kept = readLines('highlights').then(([line = 'null']) => JSON.parse(line));
-  for (const source of [kept, askServer('/highlights', {})]) {
+  for (const source of [kept, askServer('/highlights', {}, TIMEOUT_MS)]) {
     source.then(showUnlessShown, (cause) => logger.warn('Could not load the highlights', cause));
   }
 }
