@@ -14,7 +14,7 @@ export type ProjectFact = [label: string, value: string];
 const fact = (label: string, value: string | false | null | undefined): ProjectFact[] =>
   value ? [[label, value]] : [];
 
-export const formatArea = (m2: number, language: Language) =>
+export const formatFloorArea = (m2: number, language: Language) =>
   `${m2 === 0 ? '0' : formatDecimal(m2, 2, language)}\u00a0${SYSTEM_TERMS[language].squareMetres}`;
 
 /** "Wall is 5 mm too thin". */
@@ -53,8 +53,8 @@ function figureFacts(appraisal: Appraisal, language: Language): ProjectFact[] {
   const { room, behind } = appraisal.floor;
   return [
     ...sizeFacts(appraisal, language),
-    ...fact(caption.floor, formatArea(room, language)),
-    ...fact(caption.floorBehind, behind > 0 && formatArea(behind, language)),
+    ...fact(caption.floor, formatFloorArea(room, language)),
+    ...fact(caption.floorBehind, behind > 0 && formatFloorArea(behind, language)),
   ];
 }
 
@@ -105,7 +105,7 @@ export function projectFacts(attachment: ProjectAttachment, language: Language):
     ...fact(caption.verdict, appraisal && verdictText(appraisal, language)),
     ...(own ? figureFacts(own, language) : []),
     ...(candidates ? candidateFacts(candidates, language) : []),
-    ...(hinged ? fact(caption.hinged[hinged.leaves], formatArea(hinged.floorM2, language)) : []),
+    ...(hinged ? fact(caption.hinged[hinged.leaves], formatFloorArea(hinged.floorM2, language)) : []),
     ...(door ? doorFacts(door, language) : []),
     ...fact(caption.priceFrom, priceFrom !== undefined && `${from} ${formatRoubles(priceFrom, language)}`),
   ];

@@ -6,7 +6,6 @@ import { IconTile } from '@/components/ui/icon';
 import { useContentWidth } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
-import { SPACE } from '@/components/ui/tokens';
 import { useStack } from '@/hooks/use-routing';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { usePreference } from '@/stores/preferences';

@@ -1,4 +1,4 @@
-import { formatArea, formatMm, formatSize, SYSTEM_TERMS, type Measurements, type Span } from '@doors/domain';
+import { formatFloorArea, formatMm, formatSize, SYSTEM_TERMS, type Measurements, type Span } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { useLocale } from '@/hooks/use-locale';
 
@@ -13,7 +13,7 @@ export function useFigures() {
     span: ({ min, max }: Span) => (min === max ? mm(max) : `${min}–${mm(max)}`),
     size: ({ widthMm, heightMm }: Measurements) =>
       formatSize({ widthMm: widthMm ?? '?', heightMm: heightMm ?? '?' }, language),
-    area: (m2: number) => formatArea(m2, language),
+    area: (m2: number) => formatFloorArea(m2, language),
     saved: (percent: number) => (percent === 100 ? t('systems.noFloor') : t('systems.lessFloor', { percent })),
   };
 }

@@ -1,7 +1,7 @@
 import type { DiagramShape } from '../../diagram';
 import type { Language } from '../../format';
 import { linkageOf, type Appraisal } from '../appraisal';
-import { formatArea } from '../facts';
+import { formatFloorArea } from '../facts';
 import { hingedOutlines, sweptOutline } from '../floor';
 import { leafAt, slides, type Spot } from '../geometry';
 import { SYSTEM_TERMS } from '../system-terms';
@@ -51,7 +51,7 @@ export function planMarks(
   ];
   const bottom = wallY + Math.max(half, hinged.leafWidthMm * scale, ...swept.map(({ y }) => y * scale)) + 16;
   const label = (name: string, figure: string | number) => (withFigures ? `${name} ${figure}` : name);
-  const yardstick = label(words.hinged, formatArea(hinged.floorM2, language));
+  const yardstick = label(words.hinged, formatFloorArea(hinged.floorM2, language));
   const marks = joinMarks(
     { shapes: shapes.filter((shape) => shape !== false) },
     { labels: [{ text: yardstick, x: x(opening.widthMm / 2), y: bottom, centred: true, color: 'inkFaint' }] },

@@ -1,9 +1,10 @@
-import { DOOR_TERMS, MEASURES, type Measure } from '@doors/domain';
+import { DOOR_TERMS, MEASURES, ROOM_MAX, type Measure } from '@doors/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Card } from '@/components/ui/card';
+import { Field } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { Press } from '@/components/ui/press';
 import { Section } from '@/components/ui/section';
@@ -11,6 +12,8 @@ import { RADIUS, SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
 import type { OpeningForm } from '@/hooks/use-opening';
+import { useRefusalToast } from '@/hooks/use-refusal-toast';
+import { setPreference, usePreference } from '@/stores/preferences';
 import { useFigures } from '../use-figures';
 import { OpeningFields } from './opening-fields';
 
@@ -27,6 +30,22 @@ const styles = StyleSheet.create({
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
 });
+
+/** The room that came from the configurator, for a shopper who goes on to measure another. */
+function RoomField() {
+  const { language } = useLocale();
+  const wentThrough = useRefusalToast();
+  const [room] = useState(usePreference('openingRoom'));
+  if (room === '') return null;
+  return (
+    <Field
+      label={DOOR_TERMS[language].caption.room}
+      defaultValue={room}
+      maxLength={ROOM_MAX}
+      onChangeText={(text) => void setPreference('openingRoom', text.trim()).then(wentThrough)}
+    />
+  );
+}
 
 interface FoldingOpeningProps {
   form: OpeningForm;
@@ -52,6 +71,7 @@ export function FoldingOpening({ form, measures = MEASURES, optional }: FoldingO
     return (
       <Section title={t('systems.compare.opening')}>
         <OpeningFields form={form} measures={measures} />
+        <RoomField />
         {!isDoubtful && (
           <ActionButton compact look="soft" label={t('systems.compare.done')} onPress={() => setMode('folded')} />
         )}
