@@ -21,7 +21,8 @@ export function useFormats() {
   return {
     language,
     price: (value: number) => formatRoubles(value, language),
-    moment: (iso: string) => new Date(iso).toLocaleString(locale, { dateStyle: 'medium', timeStyle: 'short' }),
+    moment: (iso: string) =>
+      new Date(iso).toLocaleString(locale, { dateStyle: 'medium', timeStyle: 'short', timeZone: 'Europe/Moscow' }),
     day: (date: string) => new Date(date).toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' }),
   };
 }
