@@ -121,5 +121,3 @@ export const useLeafWords = wording(
     },
   },
 );
-
-export { useOptionWords } from './option-words';

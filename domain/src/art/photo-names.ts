@@ -46,7 +46,8 @@ export function photoMatcher<Model extends Named>(models: readonly Model[]): (fi
       if (article && withoutZeros(article) === withoutZeros(whole)) return { model, score: EXACT.withoutZeros };
       if (FROM_CAMERA.test(fileName)) return { model, score: 0 };
       const place = article ? ` ${whole} `.indexOf(` ${article} `) : -1;
-      const byArticle = place === 0 || (place > 0 && article.length >= TELLING_LENGTH) ? 100 + article.length : 0;
+      const isTelling = place >= 0 && article.length >= TELLING_LENGTH;
+      const byArticle = isTelling ? 100 + article.length : place === 0 ? 0.25 : 0;
       const byName = holdsAll(words, name) ? name.length + (holdsAll(words, collection) ? 0.5 : 0) : 0;
       return { model, score: byArticle + byName };
     });
