@@ -21,8 +21,9 @@ test('each tile opens its section, and Back returns', async ({ page }) => {
   await expect(page).toHaveURL('/doors');
 });
 
-test('Home shows the latest three news items and opens the social profiles', async ({ page, shop }) => {
+test('without waiting for the catalog, Home shows three news items and the social profiles', async ({ page, shop }) => {
   const { news, socialLinks } = await shop.catalog();
+  await page.route('**/catalog', () => undefined);
   await page.addInitScript('window.open = (url) => void (window.opened = url)');
   await page.goto('/');
   for (const [at, item] of news.sort((a, b) => b.date.localeCompare(a.date)).entries())

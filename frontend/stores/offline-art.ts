@@ -7,7 +7,7 @@ import { useShopperStore } from './shopper';
 const SETTLE_MS = 1_500;
 
 /** The media URLs at any depth of `value`. */
-const mediaIn = (value: unknown) => JSON.stringify(value).match(/(?<=")\/media\/\w[\w.-]*(?=")/g) ?? [];
+const mediaIn = (value: unknown) => JSON.stringify(value).match(/\/media\/\w[\w.-]*/g) ?? [];
 
 /** What it takes to draw and configure any door, the most needed first. */
 function artAhead({ catalog, index }: LoadedCatalog) {

@@ -19,7 +19,7 @@ function Attempt({ url, onError, ...bitmap }: MediaImageProps) {
 }
 
 /** A catalog picture. After a failure it tries again, ever less often, and at once when the server answers. */
-export function MediaImage({ url, onError, ...bitmap }: MediaImageProps) {
+export function MediaImage({ url, onLoad, onError, ...bitmap }: MediaImageProps) {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const [failures, setFailures] = useState(0);
 
@@ -34,10 +34,14 @@ export function MediaImage({ url, onError, ...bitmap }: MediaImageProps) {
     };
   }, [failedUrl, failures]);
 
+  const succeed = () => {
+    setFailures(0);
+    onLoad?.();
+  };
   const fail = () => {
     setFailedUrl(url);
     setFailures(failures + 1);
     onError?.();
   };
-  return url === failedUrl ? null : <Attempt url={url} onError={fail} {...bitmap} />;
+  return url === failedUrl ? null : <Attempt url={url} onLoad={succeed} onError={fail} {...bitmap} />;
 }
