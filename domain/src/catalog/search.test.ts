@@ -40,6 +40,8 @@ test.each([
   ['%', ['Бежевый хит 100%']],
   ['верона 3', []],
   ['milano', []],
+  ['zzzz', []],
+  ['qq', []],
 ])('"%s" finds %j', (query, names) => {
   expect(found(query)).toEqual(names);
 });

@@ -15,7 +15,7 @@ const soundOf = (word: string) =>
     .replace(/w/g, 'v')
     .replace(/[jy]/g, 'i')
     .replace(/^ie/, 'e')
-    .replace(/(\D)\1+/g, '$1') || word;
+    .replace(/(?!^)(\D)\1/g, '$1') || word;
 
 /** Runs of letters and runs of digits, so that "Верона-2" and "верона2" hold the same two words. */
 const wordsOf = (folded: string): string[] => folded.match(/\d+|\p{L}+/gu) ?? [];
@@ -78,13 +78,21 @@ function rankFor(query: string): (record: Searchable) => number {
  */
 export function createSearch<Item extends object>(fieldsOf: (item: Item) => (string | null | undefined)[]) {
   const known = new WeakMap<Item, Searchable>();
+  const sounds = new Map<string, string>();
+
+  /** Transliteration is slow, and a range's names share few words. */
+  function knownSoundOf(word: string): string {
+    if (/^\d/.test(word)) return word;
+    if (!sounds.has(word)) sounds.set(word, soundOf(word));
+    return sounds.get(word) ?? word;
+  }
 
   function searchable(item: Item): Searchable {
     let record = known.get(item);
     if (!record) {
       const folded = fieldsOf(item).map((field) => (field ? foldText(field) : ''));
       const words = folded.map(wordsOf);
-      record = { folded, written: spell(words), sounded: spell(words.map((field) => field.map(soundOf))) };
+      record = { folded, written: spell(words), sounded: spell(words.map((field) => field.map(knownSoundOf))) };
       known.set(item, record);
     }
     return record;

@@ -9,13 +9,13 @@ import type { LoadedCatalog } from '@/stores/catalog';
 /** What shows while the catalog is awaited: that it is loading, or a request to connect. */
 export function CatalogPending({ rows }: { rows?: number }) {
   const { t } = useTranslation();
-  const { offline, refreshing, refresh } = useCatalogStatus();
+  const { phase, offline, refreshing, refresh } = useCatalogStatus();
   if (!offline) return <LoadingRows rows={rows} />;
   return (
     <EmptyState
       icon="cloud-offline-outline"
       title={t('common.connect')}
-      hint={t('common.connectHint')}
+      hint={t(phase === 'ready' ? 'doors.newerThanCatalog' : 'common.connectHint')}
       action={{ label: t('common.retry'), busy: refreshing, onPress: () => void refresh() }}
     />
   );
