@@ -111,7 +111,7 @@ test('the comparison judges the opening, and shares it with each system and with
   await page.goto('/systems/roto');
   await field(page, 'Opening width').fill('890');
   await button(page, 'Compare all systems').click();
-  await expect(page.getByRole('heading', { name: 'Your opening' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your opening', exact: true })).toBeVisible();
   await field(page, 'Opening width').fill('790');
   await field(page, 'Opening height').fill('2070');
   await field(page, 'Wall thickness').fill('100');
@@ -196,7 +196,7 @@ test('the section reads offline, and a cached patent still runs out', async ({ p
 
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`the section and the request pass an accessibility scan in the ${colorScheme} theme`, async ({ page }) => {
-    await page.emulateMedia({ colorScheme });
+    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
     const scan = async () => {
       const violations = await violationsOn(page, ['wcag2a', 'wcag2aa', 'wcag21aa']);
       expect(violations.map(({ id, nodes }) => [id, nodes[0].html, nodes[0].failureSummary])).toEqual([]);

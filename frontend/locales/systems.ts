@@ -119,8 +119,8 @@ export const systems = pair(
       },
       example: 'An example, for an opening of {{size}}',
       others: { fits: 'These fit your opening', unknown: 'These may fit, once you measure more' },
-      noneFits:
-        'No system fits this opening as it is, but openings can often be altered. Request a project, and we will look for a way.',
+      noneFits: 'No system fits this opening',
+      canAlter: 'Openings can often be altered. Request a project, and we will look for a way.',
       estimate: 'This is an estimate. A manager confirms it before anything is made.',
     },
     compare: {
@@ -265,8 +265,8 @@ export const systems = pair(
       },
       example: 'Пример для проёма {{size}}',
       others: { fits: 'К вашему проёму подходят', unknown: 'Могут подойти, нужны ещё замеры' },
-      noneFits:
-        'К такому проёму не подходит ни одна система, но проём часто можно изменить. Запросите проект, и мы поищем решение.',
+      noneFits: 'Ни одна система не подходит',
+      canAlter: 'Проём часто можно изменить. Запросите проект, и мы поищем решение.',
       estimate: 'Это оценка. Перед изготовлением её подтвердит менеджер.',
     },
     compare: {

@@ -6,7 +6,7 @@ import { readFont } from '../../pictures/font';
 import { sayIn } from './sample-system';
 
 const MARGIN = 60;
-const VALUE_X = 210;
+const VALUE_X = 225;
 const FOOT = 60;
 const INK = rgb(0.06, 0.09, 0.16);
 const FAINT = rgb(0.36, 0.42, 0.5);

@@ -2,7 +2,6 @@ import { compareSystems, USUAL_OPENING, type AppraisedSystem } from '@doors/doma
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/card';
-import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { SPACE } from '@/components/ui/tokens';
@@ -39,12 +38,11 @@ export function Comparison({ loaded }: { loaded: LoadedCatalog }) {
   return (
     <Page title={title} footer={<RequestButton />}>
       <FoldingOpening form={form} />
-      <Txt kind="strong" role="heading" aria-level={2}>
-        {form.opening.widthMm === null
+      <Txt kind="strong" role="heading" aria-level={2} aria-live="polite" color={noneFits ? 'bad' : 'ink'}>
+        {form.opening.widthMm === null && !noneFits
           ? t('systems.compare.usual', { length: mm(USUAL_OPENING.widthMm) })
-          : [t('systems.compare.whatFits'), room].filter(Boolean).join(' · ')}
+          : [t(noneFits ? 'systems.fit.noneFits' : 'systems.compare.whatFits'), room].filter(Boolean).join(' · ')}
       </Txt>
-      {noneFits && <Note text={t('systems.fit.noneFits')} />}
       <Card style={styles.table}>
         <Row aria-hidden style={styles.head}>
           <Txt kind="caption" color="inkSecond" style={styles.grow}>
@@ -59,7 +57,7 @@ export function Comparison({ loaded }: { loaded: LoadedCatalog }) {
         {ranked.filter(isRuledOut).map(rowOf)}
       </Card>
       <Txt kind="caption" color="inkFaint">
-        {t('systems.fit.estimate')}
+        {t(noneFits ? 'systems.fit.canAlter' : 'systems.fit.estimate')}
       </Txt>
     </Page>
   );

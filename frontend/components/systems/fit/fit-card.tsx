@@ -33,7 +33,8 @@ function Alternatives({ offer, opening }: { offer: SystemsOnOffer; opening: Meas
   const groups = (['fits', 'unknown'] as const)
     .map((verdict) => ({ verdict, members: ranked.filter(({ appraisal }) => appraisal?.verdict === verdict) }))
     .filter(({ members }) => members.length > 0);
-  if (groups.length === 0) return <Txt kind="small">{t('systems.fit.noneFits')}</Txt>;
+  if (groups.length === 0)
+    return <Txt kind="small">{`${t('systems.fit.noneFits')}. ${t('systems.fit.canAlter')}`}</Txt>;
   return groups.map(({ verdict, members }) => (
     <Row key={verdict} role="group" aria-label={t(`systems.fit.others.${verdict}`)} style={styles.chips}>
       <Txt kind="label" style={styles.line}>
