@@ -111,7 +111,7 @@ test('two quick taps remove one line and leave the confirmation open, where a lo
   await fillOrderForm(page, 'Two Taps');
   const email = `${'long'.repeat(15)}@${'address'.repeat(8)}.example`;
   await field(page, 'E-mail (optional)').fill(email);
-  await tapTwice(page, button(page, 'Submit order'));
+  await tapTwice(page, button(page, 'Submit order'), 300);
   await orderNumber(page);
   await shown(page, email).evaluate((text) => text.scrollIntoView({ block: 'center' }));
   await expect(shown(page, email)).toBeInViewport({ ratio: 1 });

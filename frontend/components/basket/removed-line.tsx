@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
 import { Card } from '@/components/ui/card';
-import { SPACE } from '@/components/ui/tokens';
+import { SPACE, TARGET } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.xs },
-  text: { flex: 1 },
+  // Undo stays clear of where the bin was.
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.xs, paddingRight: TARGET + SPACE.xs },
+  text: { flexShrink: 1 },
 });
 
 export function RemovedLine({ line, onUndo }: { line: BasketLine; onUndo: () => void }) {

@@ -41,14 +41,8 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
     if (stage !== 'sending') haptics[stage === 'accepted' ? 'success' : 'error']();
   }, [stage]);
 
-  const footer = (
-    <>
-      <ActionButton label={t('orders.open')} onPress={() => openTab('MyOrders')} />
-      <ActionButton look="plain" label={t('orders.keepBrowsing')} onPress={() => openTab('Doors')} />
-    </>
-  );
   return (
-    <Page title={t('orders.order')} footer={footer}>
+    <Page title={t('orders.order')}>
       <View aria-live="polite" style={styles.lead}>
         <IconTile {...LOOKS[stage]} size={72} />
         <Txt kind="title" role="heading" aria-level={2} center>
@@ -77,6 +71,11 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
         <Divider />
         <OrderTotals order={order} />
       </Card>
+      {/* Not in a footer, where a finger that is still tapping "Submit order" would land on them. */}
+      <View>
+        <ActionButton label={t('orders.open')} onPress={() => openTab('MyOrders')} />
+        <ActionButton look="plain" label={t('orders.keepBrowsing')} onPress={() => openTab('Doors')} />
+      </View>
       <Card>
         {lines.slice(0, LINES_SHOWN).map((line) => (
           <OrderedLine key={line.id} line={line} />
