@@ -11,7 +11,7 @@ const useCauseWords = wording<Record<PriceListCause | 'edited_since', Sentence>>
     price_column_unclear: (titles) =>
       `Which column is your price in roubles: ${titles}? Check the columns and confirm them.`,
     quote_unclosed: () => 'A quotation mark opens here and never closes. Mend the file.',
-    price_unreadable: (text) => `“${text}” is not a price.`,
+    price_unreadable: (text) => `“${text}” is not clear as a price in roubles. Write one figure, such as 12 900.`,
     price_kopecks: (text) => `“${text}” has kopecks. Prices are whole roubles.`,
     price_conflict: (price, rows) => `The price here is ${price}, but row ${rows} gives this record another.`,
     sizes_unreadable: (text) => `The sizes “${text}” are not clear. Write them as 600×2000, 700×2000.`,
@@ -31,7 +31,7 @@ const useCauseWords = wording<Record<PriceListCause | 'edited_since', Sentence>>
     price_column_unclear: (titles) =>
       `В каком столбце ваша цена в рублях: ${titles}? Проверьте столбцы и подтвердите их.`,
     quote_unclosed: () => 'Здесь открывается кавычка, которая нигде не закрыта. Исправьте файл.',
-    price_unreadable: (text) => `«${text}» — не цена.`,
+    price_unreadable: (text) => `«${text}» не похоже на цену в рублях. Нужно одно число, например 12 900.`,
     price_kopecks: (text) => `В цене «${text}» есть копейки. Нужны целые рубли.`,
     price_conflict: (price, rows) => `Здесь цена ${price}, а в строке ${rows} у той же записи другая.`,
     sizes_unreadable: (text) => `Не удалось разобрать размеры «${text}». Запишите так: 600×2000, 700×2000.`,

@@ -1,4 +1,4 @@
-import { distinctSizes, type Size } from '@doors/domain';
+import { distinctSizes, readAmount, withSign, type Size } from '@doors/domain';
 
 /** A cell's text on one line, without the invisible characters that copying brings along. */
 export const cleanText = (text = '') =>
@@ -7,6 +7,14 @@ export const cleanText = (text = '') =>
     .replace(/[\u00ad\u200b\u200e\u200f\u2060]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
+
+/** The sum in a cell, or null. Two lines are two prices, and `1.29E+04` has lost digits that `1.2900E+04` has not. */
+export function readCellAmount(cell = ''): number | null {
+  const text = cleanText(cell);
+  const [, decimals, exponent] = /^\d[.,](\d+)e\+(\d+)$/i.exec(text) ?? [];
+  if (decimals) return decimals.length >= Number(exponent) ? Number(text.replace(',', '.')) : null;
+  return /\d\s*\n\s*\d/.test(cell) ? null : withSign(readAmount)(text);
+}
 
 export const sizesText = (sizes: Size[]) => sizes.map((size) => `${size.widthMm}×${size.heightMm}`).join(', ');
 

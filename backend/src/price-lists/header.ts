@@ -1,6 +1,6 @@
-import { readAmount, withSign, type SheetLayout } from '@doors/domain';
+import type { SheetLayout } from '@doors/domain';
 import { HEADING_ROWS } from '../workbooks/sheet';
-import { cleanText } from './cells';
+import { cleanText, readCellAmount } from './cells';
 import { isNotRoubles, roleOf } from './column-titles';
 
 type Rows = string[][];
@@ -13,7 +13,7 @@ export interface Header extends Pick<SheetLayout, 'headerRow' | 'columns'> {
 export const isUsable = ({ columns: { price, name, article } }: Header) =>
   price !== undefined && (name ?? article) !== undefined;
 
-const isAmount = (cell = '') => withSign(readAmount)(cell) !== null;
+const isAmount = (cell = '') => readCellAmount(cell) !== null;
 
 function headerOf(titles: string[], headerRow: number): Header {
   const ranked = titles

@@ -61,6 +61,7 @@ test.each([
     ['"Ладога" ПГ|5', 'Дверь "Нева"|6', 'А; "Б"|7'],
   ],
   ['a quotation mark that never closes', 'Модель;Цена\n"Ладога;5\nНева;6', ['2: quote_unclosed']],
+  ['exponents', 'Name,Price\nA 1,1.2900E+04\nA 2,1.29E+04', ['A 1|12900', '3: price_unreadable']],
   ['a comma inside an unquoted price', 'Name,Price\nA 1,12,900', ['2: cells_shifted']],
   [
     'articles as Excel keeps and spoils them',

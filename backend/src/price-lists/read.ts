@@ -10,7 +10,7 @@ import {
 import { HttpError } from '../http-error';
 import { readCsv } from '../workbooks/read-csv';
 import { readXlsx } from '../workbooks/read-xlsx';
-import { requireRowsWithin, type Sheet } from '../workbooks/sheet';
+import type { Sheet } from '../workbooks/sheet';
 import { cleanText } from './cells';
 import { EXPORT_WORDS } from './export-words';
 import { guessHeader, headerAt, isUsable, type Header } from './header';
@@ -88,6 +88,5 @@ export async function readPriceList(
     list.faults.push(...faults);
     list.unpriced += unpriced;
   }
-  requireRowsWithin(list.priced.length + list.faults.length);
   return list;
 }

@@ -1,15 +1,13 @@
 import {
   foldText,
-  readAmount,
   wholeRoubles,
-  withSign,
   type ChangeFault,
   type ColumnRole,
   type RowPlace,
   type SheetLayout,
 } from '@doors/domain';
 import type { Sheet } from '../workbooks/sheet';
-import { cleanText } from './cells';
+import { cleanText, readCellAmount } from './cells';
 
 /** A row that prices something. A cell that the list lacks is empty. */
 export interface PricedRow extends RowPlace, Record<'id' | 'article' | 'name' | 'group' | 'sizes', string> {
@@ -39,10 +37,12 @@ export function readRows({ name: sheet, rows }: Sheet, layout: SheetLayout, skip
   let collection = '';
 
   function readRow(cells: string[], row: number): unknown {
-    const filled = cells.map(cleanText).filter(Boolean);
-    const cell = (role: ColumnRole) => cleanText(cells[columns[role] ?? -1]).replace(BLANK, '');
+    const texts = cells.map(cleanText);
+    const filled = texts.filter(Boolean);
+    if (filled.length === 0) return;
+    const cell = (role: ColumnRole) => texts[columns[role] ?? -1]?.replace(BLANK, '') ?? '';
     const [article, name, priceText] = [cell('article').replace(/^="(.*)"$/, '$1'), cell('name'), cell('price')];
-    const amount = cells[columns.price ?? -1]?.trim().includes('\n') ? null : withSign(readAmount)(priceText);
+    const amount = readCellAmount(cells[columns.price ?? -1]);
     const fault = (cause: ChangeFault['cause'], value: string) =>
       result.faults.push({ sheet, row, cause, name: name || article, value });
 

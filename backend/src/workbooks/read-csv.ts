@@ -5,6 +5,8 @@ import { HEADING_ROWS, requireRowsWithin, unreadable, type Sheet } from './sheet
 
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1251', 'windows-1252', 'cp866'];
 const DELIMITERS = ['\t', ';', ',', '|'];
+/** Excel's own bounds. What goes beyond them did not come from a spreadsheet. */
+const SPREADSHEET = { rows: 1_048_576, columns: 16_384, characters: 32_767 };
 
 /** A quoted cell may follow a space. One that only starts with a quoted word, as `"Ladoga" 2` does, is plain text. */
 function withPlainQuotes(text: string, delimiter: string): string {
@@ -35,11 +37,15 @@ export function readCsv(bytes: Buffer, isTable: (rows: string[][]) => boolean): 
   Papa.parse<string[]>(withPlainQuotes(text, delimiter), {
     delimiter,
     newline: '\n',
+    // The fast mode splits the whole file before its first row can be counted.
+    fastMode: false,
     step({ data, errors }) {
-      sheet.rows.push(data);
-      if (errors.length > 0 && data.some((cell) => cell.includes('\n') || cell.includes(delimiter)))
-        sheet.unclosedQuoteRow ??= sheet.rows.length;
-      if (data.some((cell) => cell.trim())) requireRowsWithin(++filledRows, HEADING_ROWS);
+      if (sheet.rows.length > SPREADSHEET.rows || data.length > SPREADSHEET.columns) throw unreadable();
+      if (!data.some((cell) => cell.trim())) return sheet.rows.push([]);
+      requireRowsWithin(++filledRows);
+      sheet.rows.push(data.map((cell) => cell.slice(0, SPREADSHEET.characters)));
+      const swallowsCells = errors.length > 0 && data.some((cell) => cell.includes('\n') || cell.includes(delimiter));
+      if (swallowsCells) sheet.unclosedQuoteRow ??= sheet.rows.length;
     },
   });
   return sheet;

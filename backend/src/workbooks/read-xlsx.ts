@@ -2,7 +2,7 @@ import { PRICE_LIST_LIMITS } from '@doors/domain';
 import { unzipSync, zipSync } from 'fflate';
 import readXlsxFile, { type SheetData } from 'read-excel-file/node';
 import { HttpError } from '../http-error';
-import { HEADING_ROWS, requireRowsWithin, tooLarge, unreadable, type Sheet } from './sheet';
+import { requireRowsWithin, tooLarge, unreadable, type Sheet } from './sheet';
 import { marksOf, type SheetMarks } from './xlsx-marks';
 
 /** The reader fills in every cell up to the last used row and column, and one stray value can make that billions. */
@@ -36,9 +36,9 @@ function rowsAsSeen(data: SheetData, { errors, padded, merges }: SheetMarks): st
 export async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   try {
     const files = unpack(bytes);
-    const marks = marksOf(files, PRICE_LIST_LIMITS.rows + HEADING_ROWS);
+    const marks = marksOf(files, PRICE_LIST_LIMITS.rows * 2);
     const total = (measure: 'filledRows' | 'area') => marks.reduce((sum, sheet) => sum + sheet[measure], 0);
-    requireRowsWithin(total('filledRows'), HEADING_ROWS);
+    requireRowsWithin(total('filledRows'), marks.length);
     if (total('area') > MOST_CELLS) throw tooLarge();
     // The reader gets only what was measured above, whatever sizes the archive claimed.
     const sheets = await readXlsxFile(Buffer.from(zipSync(files, { level: 0 }).buffer));

@@ -10,11 +10,12 @@ export interface Sheet {
   unclosedQuoteRow?: number;
 }
 
-/** Covers, titles and headers do not count against the limit, and cannot be told from goods while a file is opened. */
+/** How far down a header is looked for. */
 export const HEADING_ROWS = 100;
 
-export function requireRowsWithin(count: number, allowance = 0): void {
-  if (count > PRICE_LIST_LIMITS.rows + allowance) throw new HttpError(413, 'list_too_long', { file: 'too_long' });
+/** `count` is of rows that hold anything. Each sheet's header is allowed on top of the limit. */
+export function requireRowsWithin(count: number, sheets = 1): void {
+  if (count > PRICE_LIST_LIMITS.rows + sheets) throw new HttpError(413, 'list_too_long', { file: 'too_long' });
 }
 
 export const unreadable = () => new HttpError(422, 'list_unreadable', { file: 'invalid' });
