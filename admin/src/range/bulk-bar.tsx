@@ -1,8 +1,9 @@
 import { suitsList, type ChangePreview, type ListName } from '@doors/domain';
 import Close from '@mui/icons-material/Close';
-import { Button, Card, IconButton, Stack, Typography } from '@mui/material';
+import { Button, IconButton, Stack, Typography } from '@mui/material';
 import { useState } from 'react';
 import { BulkActionsToolbar, BulkActionsToolbarClasses, useListContext } from 'react-admin';
+import { FloatingBar } from '../parts/floating-bar';
 import { useCommonWords } from '../words/common';
 import { BulkDialog } from './bulk-dialog';
 import { OptionDialog } from './option-dialog';
@@ -20,29 +21,21 @@ const DIALOGS = {
 };
 type Action = keyof typeof DIALOGS;
 
-/** Under the rows and always in view, so that ticking one moves nothing. */
-const FLOATING = {
-  position: 'sticky',
-  bottom: 8,
-  zIndex: 3,
-  border: 1,
-  borderColor: 'divider',
-  boxShadow: 6,
-  [`&& .${BulkActionsToolbarClasses.toolbar}`]: {
+const { toolbar, title, topToolbar, icon } = BulkActionsToolbarClasses;
+
+/** The stock toolbar lies over the filters. This one floats under the rows, so that ticking one moves nothing. */
+const TOOLBAR = {
+  [`&& .${toolbar}`]: {
     position: 'static',
     transform: 'none',
     height: 'auto',
     flexWrap: 'wrap',
-    bgcolor: 'transparent',
+    background: 'none',
     py: 0.5,
   },
-  [`&& .${BulkActionsToolbarClasses.title}, && .${BulkActionsToolbarClasses.topToolbar}`]: {
-    flex: '0 1 auto',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-start',
-    gap: 0.5,
-  },
-  [`& .${BulkActionsToolbarClasses.icon}`]: { width: 44, height: 44 },
+  [`&& .${title}`]: { flex: '0 1 auto', gap: 0.5 },
+  [`&& .${topToolbar}`]: { flex: '0 1 auto', justifyContent: 'flex-start', gap: 0.5, overflowX: 'auto' },
+  [`& .${icon}`]: { width: 44, height: 44 },
 } as const;
 
 function Selection({ list, onApplied }: { list: ListName; onApplied: (applied: ChangePreview) => void }) {
@@ -61,7 +54,7 @@ function Selection({ list, onApplied }: { list: ListName; onApplied: (applied: C
   const target = isAll ? { list, filter: filterValues } : { list, ids: selectedIds };
   const Dialog = action && DIALOGS[action];
   return (
-    <Card sx={FLOATING}>
+    <FloatingBar sx={TOOLBAR}>
       <BulkActionsToolbar
         label={words.selected(count(isAll ? total : selectedIds.length))}
         selectAllButton={
@@ -71,13 +64,13 @@ function Selection({ list, onApplied }: { list: ListName; onApplied: (applied: C
         {(Object.keys(DIALOGS) as Action[])
           .filter((type) => suitsList(type, list))
           .map((type) => (
-            <Button key={type} onClick={() => setAction(type)} sx={{ px: 1.25 }}>
+            <Button key={type} onClick={() => setAction(type)} sx={{ px: 1.25, flexShrink: 0 }}>
               {words.action[type]}
             </Button>
           ))}
       </BulkActionsToolbar>
       {Dialog && <Dialog type={action} target={target} onApplied={onApplied} onClose={() => setAction(null)} />}
-    </Card>
+    </FloatingBar>
   );
 }
 
@@ -95,7 +88,7 @@ export function BulkBar({ list }: { list: ListName }) {
   if (selectedIds.length > 0) return <Selection list={list} onApplied={finish} />;
   return (
     applied && (
-      <Card sx={FLOATING}>
+      <FloatingBar>
         <Stack direction="row" gap={1} alignItems="center" p={1} pl={3}>
           <Typography role="status" flex={1}>
             {words.applied(count(applied.changes.length))}
@@ -105,7 +98,7 @@ export function BulkBar({ list }: { list: ListName }) {
             <Close fontSize="small" />
           </IconButton>
         </Stack>
-      </Card>
+      </FloatingBar>
     )
   );
 }

@@ -69,7 +69,7 @@ export function ChangeDialog({ title, action, request, onLeaveOut, onApplied, on
         <Box width="100%">
           <Failure error={error} />
         </Box>
-        <Typography role="status" variant="body2" flex={1}>
+        <Typography role="status" variant="body2" flex={{ xs: '100%', sm: 1 }}>
           {changes.length > 0 && words.willChange(count(changes.length))}
         </Typography>
         <Button disabled={isApplying} onClick={onClose}>

@@ -7,6 +7,7 @@ import { RecordList } from '../records/record-list';
 import { useShellWords } from '../shell/words';
 import { useFormats } from '../words/wording';
 import { UndoButton } from './undo-button';
+import { useCount } from './use-change';
 import { useRangeWords } from './words';
 
 const Column = DataTable.Col<PastChange>;
@@ -15,6 +16,7 @@ export function ChangeList() {
   const words = useRangeWords();
   const sections = useShellWords().section;
   const { language, price, moment } = useFormats();
+  const count = useCount();
   const options = useOptionIndex().data?.options;
 
   function detailOf(action: BulkAction): string | undefined {
@@ -23,7 +25,7 @@ export function ChangeList() {
     return 'optionId' in action ? options?.get(action.optionId)?.name : undefined;
   }
 
-  const summary = ({ source }: PastChange) => (
+  const summary = ({ source, madeAt, recordCount }: PastChange) => (
     <>
       <Typography variant="body2" fontWeight={600}>
         {source.type === 'import' ? words.imported : words.action[source.action.type]}
@@ -32,6 +34,9 @@ export function ChangeList() {
         {source.type === 'import'
           ? source.label
           : [sections[source.list], detailOf(source.action)].filter(Boolean).join(' · ')}
+      </Hint>
+      <Hint>
+        {moment(madeAt)} · {words.applied(count(recordCount))}
       </Hint>
     </>
   );
@@ -44,8 +49,6 @@ export function ChangeList() {
       notice={<Alert severity="info">{words.historyHint}</Alert>}
     >
       <Column label={words.change} render={summary} />
-      <Column label={words.recordCount} align="right" render={({ recordCount }) => recordCount} />
-      <Column label={words.madeAt} render={({ madeAt }) => moment(madeAt)} />
       <Column
         label={words.undo}
         align="right"

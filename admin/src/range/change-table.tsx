@@ -8,6 +8,14 @@ import { useFormats } from '../words/wording';
 import { usePages } from './use-pages';
 import { useRangeWords } from './words';
 
+/** On a phone the name takes a line of its own, above the two values. */
+const TABLE = {
+  tableLayout: 'fixed',
+  '& tr': { display: { xs: 'grid', sm: 'table-row' }, gridTemplateColumns: '2fr 3fr' },
+  '& th, & td': { pl: 0, pr: 1.5, overflowWrap: 'anywhere' },
+  '& th:first-of-type': { gridColumn: 'span 2', pb: { xs: 0, sm: 1.5 }, borderBottomWidth: { xs: 0, sm: 1 } },
+} as const;
+
 type Values = RecordChange['after'];
 
 /** Each field with its value. Of a list of options it gives the length, and those that `other` lacks. */
@@ -74,7 +82,7 @@ export function ChangeTable({ changes }: { changes: RecordChange[] }) {
   const namesList = changes.some(({ list, sheet }) => sheet && list !== 'models');
   return (
     <Stack gap={1.5}>
-      <Table size="small" sx={{ tableLayout: 'fixed', '& th, & td': { pl: 0, pr: 1.5, overflowWrap: 'anywhere' } }}>
+      <Table size="small" sx={TABLE}>
         <TableHead>
           <TableRow>
             {[words.record, words.before, words.after].map((title) => (

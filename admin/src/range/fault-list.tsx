@@ -32,13 +32,15 @@ export function FaultList({ faults, action, actionFor }: FaultListProps) {
             key={at}
             component="li"
             direction="row"
-            gap={2}
+            columnGap={2}
+            flexWrap="wrap"
+            justifyContent="flex-end"
             alignItems="center"
             py={1}
             borderBottom={1}
             borderColor="divider"
           >
-            <Box flex={1} minWidth={0} sx={{ overflowWrap: 'anywhere' }}>
+            <Box flex="1 1 220px" minWidth={0} sx={{ overflowWrap: 'anywhere' }}>
               <Typography variant="body2" fontWeight={600}>
                 {[fault.row && place(fault.sheet, fault.row), fault.name].filter(Boolean).join(' · ')}
               </Typography>

@@ -1,6 +1,7 @@
 import type { PriceListPreview } from '@doors/domain';
-import { Alert, Box, Button, Card, FormControlLabel, LinearProgress, Stack, Switch, Typography } from '@mui/material';
+import { Alert, Box, Button, FormControlLabel, LinearProgress, Stack, Switch, Typography } from '@mui/material';
 import { Failure, Waiting } from '../parts/failure';
+import { FloatingBar } from '../parts/floating-bar';
 import { Panel } from '../parts/page';
 import { useCommonWords } from '../words/common';
 import { ChangeTable } from './change-table';
@@ -67,7 +68,7 @@ export function ImportPreview({ file, onApplied, onClose }: ImportPreviewProps) 
       ) : (
         <Waiting query={preview} />
       )}
-      <Card sx={{ position: 'sticky', bottom: 8, zIndex: 3, border: 1, borderColor: 'divider', boxShadow: 6 }}>
+      <FloatingBar>
         {shown && preview.isFetching && <LinearProgress aria-label={common.loading} sx={{ mb: '-4px' }} />}
         <Stack direction="row" columnGap={2} flexWrap="wrap" alignItems="center" p={1.5}>
           <Button
@@ -94,7 +95,7 @@ export function ImportPreview({ file, onApplied, onClose }: ImportPreviewProps) 
             </Box>
           )}
         </Stack>
-      </Card>
+      </FloatingBar>
     </>
   );
 }

@@ -37,7 +37,7 @@ export function ListFilters({ search, filters = [], moreFilters }: ListFiltersPr
           onChange={({ target }) => type(target.value)}
           onBlur={leave}
           slotProps={{ input: { endAdornment: <SearchIcon color="action" /> }, htmlInput: { maxLength: 200 } }}
-          sx={{ flex: '2 1 240px' }}
+          sx={{ flex: '2 1 200px' }}
         />
       )}
       {filters.map(({ name, label, choices, unset = words.any }) => (
@@ -49,7 +49,7 @@ export function ListFilters({ search, filters = [], moreFilters }: ListFiltersPr
           label={label}
           value={filterValues[name] ?? ''}
           onChange={({ target }) => setFilters({ ...filterValues, q, [name]: target.value })}
-          sx={{ flex: '1 1 136px', maxWidth: { sm: 280 } }}
+          sx={{ flex: '1 1 120px', maxWidth: { sm: 280 } }}
         >
           {[['', unset], ...choices].map(([value, caption]) => (
             <MenuItem key={value} value={value}>

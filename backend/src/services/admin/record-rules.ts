@@ -110,5 +110,3 @@ export function applyRules<L extends ListName>(list: L, record: RecordOf<L>, cat
   }
   return RULES[list]?.(record, catalog) ?? record;
 }
-
-export { fileFaults } from './record-files';
