@@ -7,8 +7,11 @@ import { PackedBody } from './packed-body';
 
 export const catalogQuerySchema = z.object({ since: z.union([timestamp, z.literal('')], 'date_invalid').optional() });
 
-/** Phones ask from a handful of times, the recent writes. The bounds are for clients that ask from many. */
-const KEPT_INCREMENTS = { count: 64, bytesEach: 128 * 1024 };
+/**
+ * Phones ask from a handful of times, the recent writes, and after a bulk change each answer is as large as the catalog.
+ * The bounds are for clients that ask from many.
+ */
+const KEPT_INCREMENTS = { count: 64, bytes: 32 * 1024 * 1024 };
 
 export function sendCatalog(catalog: CatalogService, config: ServerConfig): RequestHandler {
   // The default is this machine's own address, which is of no use to a phone.
@@ -23,8 +26,9 @@ export function sendCatalog(catalog: CatalogService, config: ServerConfig): Requ
     const kept = replies.get(start);
     if (kept) return kept;
     const made = new PackedBody(Buffer.from(JSON.stringify({ ...catalog.reply(since), publicUrl })));
-    const small = replies.size < KEPT_INCREMENTS.count && made.bytes.length <= KEPT_INCREMENTS.bytesEach;
-    if (start === null || small) replies.set(start, made);
+    const bytes = [...replies.values(), made].reduce((sum, reply) => sum + reply.bytes.length, 0);
+    const fits = replies.size < KEPT_INCREMENTS.count && bytes <= KEPT_INCREMENTS.bytes;
+    if (start === null || fits) replies.set(start, made);
     return made;
   }
 
