@@ -9,6 +9,7 @@ import {
   z,
 } from '@doors/domain';
 import { feedbackRequestSchema, orderRequestSchema } from '@doors/domain/src/forms';
+import { toJSONSchema } from 'zod';
 import { version } from '../package.json';
 import { catalogQuerySchema } from './controllers/catalog';
 import { ordersQuerySchema } from './controllers/submissions';
@@ -30,7 +31,7 @@ const REPLIES = {
 type SchemaName = keyof typeof REQUESTS | keyof typeof REPLIES;
 
 function jsonSchema(schema: z.ZodType, io: 'input' | 'output') {
-  const { $schema: _, ...converted } = z.toJSONSchema(schema, {
+  const { $schema: _, ...converted } = toJSONSchema(schema, {
     io,
     override({ jsonSchema: made }) {
       // Later releases add fields to replies, and a `format` says more clearly what its long pattern does.

@@ -1,4 +1,4 @@
-import * as z from 'zod';
+import * as z from './zod';
 
 /** Why one field was refused. Servers send these codes and clients put them into words. */
 export const FIELD_CODES = [
