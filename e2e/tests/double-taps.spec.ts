@@ -1,25 +1,14 @@
-import type { Locator, Page } from '@playwright/test';
 import { expect, test } from '../support/shop';
-import { button, livePrice } from '../support/shopper';
-
-/** Raw touches, which land on whatever is there by then. */
-async function tapTwice(page: Page, control: Locator) {
-  await control.tap({ trial: true });
-  const { x, y, width, height } = (await control.boundingBox())!;
-  for (const wait of [150, 600]) {
-    await page.touchscreen.tap(x + width * 0.8, y + height / 2);
-    await page.waitForTimeout(wait);
-  }
-}
+import { button, livePrice, tapTwice } from '../support/shopper';
 
 test('two quick taps on Configure, Save design, Save or Add to order are one action', async ({ page }) => {
   await page.goto('/doors/neva-1');
-  await tapTwice(page, button(page, 'Configure'));
+  await tapTwice(page, button(page, 'Configure'), 150);
   await expect(livePrice(page)).toBeVisible();
-  await tapTwice(page, button(page, 'Save design'));
-  await tapTwice(page, button(page, 'Save'));
+  await tapTwice(page, button(page, 'Save design'), 150);
+  await tapTwice(page, button(page, 'Save'), 150);
   await expect(page.getByText('Design saved')).toBeVisible();
-  await tapTwice(page, button(page, 'Add to order'));
+  await tapTwice(page, button(page, 'Add to order'), 150);
 
   await page.goto('/saved');
   await expect(page.getByRole('tab', { name: 'Basket, 1' })).toBeVisible();

@@ -11,5 +11,9 @@ export function FadeIn({ style, children }: Pick<ViewProps, 'style' | 'children'
     fade.start();
     return () => fade.stop();
   }, [opacity]);
-  return <Animated.View style={[style, { opacity }]}>{children}</Animated.View>;
+  return (
+    <Animated.View testID="fade-in" style={[style, { opacity }]}>
+      {children}
+    </Animated.View>
+  );
 }

@@ -24,9 +24,13 @@ afterEach(() => {
   jest.useRealTimers();
 });
 
-const wait = (ms: number) => act(() => jest.advanceTimersByTime(ms));
+let timestamp = 0;
+function wait(ms: number) {
+  timestamp += ms;
+  act(() => jest.advanceTimersByTime(ms));
+}
 const tapAt = (name: string, pageX: number, role = 'button') =>
-  fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: { pageX, pageY: 700 } });
+  fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: { pageX, pageY: 700, timestamp } });
 
 describe('a double tap', () => {
   afterEach(() => wait(400));
@@ -58,6 +62,15 @@ describe('a double tap', () => {
     expect(screen.queryByTestId('tap-shield')).toBeNull();
     tapAt('Beneath', 104);
     expect(pressed).toEqual(['First', 'Beneath']);
+  });
+
+  test('is one action on a phone so busy that it hears of the second tap late', () => {
+    const pressed = showButtons();
+    tapAt('First', 100);
+    act(() => jest.advanceTimersByTime(2000));
+    wait(200);
+    tapAt('Beneath', 100);
+    expect(pressed).toEqual(['First']);
   });
 
   test('is not a tap elsewhere, on a stepper or on a choice', () => {

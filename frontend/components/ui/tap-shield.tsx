@@ -6,30 +6,39 @@ const DOUBLE_TAP_MS = 400;
 /** How far apart the two taps of one finger land. */
 const REACH = 24;
 
-/** Where a press landed. One from a keyboard or a screen reader has no place. */
+/** A press's native event. One from a keyboard or a screen reader has no place. */
 interface Tap {
   pageX?: number;
   pageY?: number;
+  /** When the finger lifted, as phones and as browsers name it. A busy app hears of a tap much later. */
+  timestamp?: number;
+  timeStamp?: number;
 }
 
-const useShield = create<{ at: { x: number; y: number; since: number } | null }>(() => ({ at: null }));
+interface Spot {
+  x: number;
+  y: number;
+  time: number;
+}
 
-let lastTap: Tap & { time: number } = { time: 0 };
+const useShield = create<{ at: Spot | null }>(() => ({ at: null }));
+
+let last = { x: 0, y: 0, time: 0, heardAt: 0, shielded: false };
 
 /** Notes a tap, and says whether it is the second of a pair that came before the shield was drawn. */
-export function isSecondTap({ pageX, pageY }: Tap): boolean {
-  const { at } = useShield.getState();
-  const time = Date.now();
-  const isNear = at && pageX && pageY && Math.max(Math.abs(pageX - at.x), Math.abs(pageY - at.y)) < REACH;
-  if (isNear && time - at.since < DOUBLE_TAP_MS) return true;
-  lastTap = { pageX, pageY, time };
+export function isSecondTap({ pageX: x = 0, pageY: y = 0, timestamp, timeStamp }: Tap): boolean {
+  const time = timestamp ?? timeStamp ?? Date.now();
+  const isNear = Math.max(Math.abs(x - last.x), Math.abs(y - last.y)) < REACH;
+  if (last.shielded && isNear && time - last.time < DOUBLE_TAP_MS) return true;
+  last = { x, y, time, heardAt: Date.now(), shielded: false };
   return false;
 }
 
 /** Covers the place of the tap that was just made. */
 export function shieldLastTap(): void {
-  const { pageX: x, pageY: y, time } = lastTap;
-  if (x && y && Date.now() - time < DOUBLE_TAP_MS) useShield.setState({ at: { x, y, since: time } });
+  if (last.y === 0 || Date.now() - last.heardAt > DOUBLE_TAP_MS) return;
+  last = { ...last, shielded: true };
+  useShield.setState({ at: last });
 }
 
 const styles = StyleSheet.create({ shield: { position: 'absolute', zIndex: 10, width: 2 * REACH, height: 2 * REACH } });
