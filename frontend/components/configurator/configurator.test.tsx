@@ -114,12 +114,14 @@ test('in the room that a keyboard leaves, the door and every action stay', async
     expect(screen.getByRole('button', { name })).toBeVisible();
 });
 
-test('editing a basket line replaces it, and stops at 50', async () => {
+test('editing a basket line asks before Back, replaces it, and stops at 50', async () => {
   await addToBasket(doorItem(), 50);
   const { currentRoute } = await open({ modelId: 'neva', lineId: currentShopper().basket[0].id });
   await press('Increase quantity');
   expect(screen.getByText('Quantity must be 1–50')).toBeVisible();
   await choose('Oak');
+  await press('Back');
+  await press('Keep editing');
   await press('Update order');
   expect(currentShopper().basket).toMatchObject([{ quantity: 50, item: { unitPrice: 13_500 } }]);
   expect(currentRoute().name).toBe('Tabs');

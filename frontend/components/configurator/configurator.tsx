@@ -1,5 +1,5 @@
 import { doorParams, type DoorItem, type DoorModel } from '@doors/domain';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useIsWide } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import type { StackRoutes } from '@/config/routes';
@@ -37,6 +37,11 @@ export function Configurator({ offer, params, onModel }: ConfiguratorProps) {
   const [designId, setDesignId] = useState(params.designId);
   const [saving, setSaving] = useState<DoorItem | null>(null);
   const [enlarged, setEnlarged] = useState<DoorItem | null>(null);
+  // It leaves only after the render that lifts the guard.
+  const [isDone, setIsDone] = useState(false);
+  useEffect(() => {
+    if (isDone) stack.goBack();
+  }, [isDone, stack]);
 
   /** The door to act on. Null, after showing the field that is wrong, if there is none yet. */
   const checkedDoor = () => {
@@ -49,7 +54,7 @@ export function Configurator({ offer, params, onModel }: ConfiguratorProps) {
   const add = async () => {
     const item = checkedDoor();
     const added = item && (await addToOrder(item, draft.now().quantity, line?.id));
-    if (added && (line || params.another)) stack.goBack();
+    if (added && (line || params.another)) setIsDone(true);
   };
   const changeModel = (model: DoorModel) => {
     draft.choose(draft.wantedOf(model));
@@ -85,7 +90,7 @@ export function Configurator({ offer, params, onModel }: ConfiguratorProps) {
       />
       {saving && <SaveSheet item={saving} designId={designId} onSaved={setDesignId} onClose={() => setSaving(null)} />}
       {enlarged && <ZoomView item={enlarged} onClose={() => setEnlarged(null)} />}
-      {designId && <UnsavedGuard draft={draft} designId={designId} />}
+      {!isDone && <UnsavedGuard draft={draft} line={line} designId={designId} />}
     </Page>
   );
 }

@@ -4,6 +4,7 @@ import { SavedRoute } from '@/app/screens/saved';
 import { showCatalog } from '@/stores/catalog';
 import { saveDesign } from '@/stores/designs';
 import { currentShopper, useShopperStore } from '@/stores/shopper';
+import { responseOf } from '@/testing/http-fetch';
 import { phoneStorage } from '@/testing/phone-storage';
 import { renderScreen } from '@/testing/render';
 import { doorItem, resetState } from '@/testing/state';
@@ -72,4 +73,13 @@ test('a design whose model is gone keeps its description and cannot be ordered',
   act(() => showCatalog({ ...smallCatalog(), models: [] }));
   expect(screen.getByTestId('design')).toHaveTextContent(/Neva 1 · Oak.*No longer available/);
   expect(screen.getByRole('button', { name: 'Add to order' })).toBeDisabled();
+});
+
+test("opening the list fetches today's prices", async () => {
+  const catalog = smallCatalog();
+  catalog.models[0].basePrice = 15_000;
+  jest.mocked(fetch).mockResolvedValueOnce(responseOf(200, JSON.stringify({ ...catalog, full: true, deleted: {} })));
+  await listOfOne();
+  expect(await screen.findByText(/16,500/)).toBeOnTheScreen();
+  expect(screen.getByText(/was 13,500/)).toBeOnTheScreen();
 });
