@@ -28,19 +28,16 @@ import {
   swatch,
   upload,
 } from '../support/staff';
+import { addOption } from '../support/stocking';
 
 test.use(DESKTOP);
 
 const inDays = (days: number) => moscowDate(new Date(Date.now() + days * 86_400_000));
 
-async function addOption(page: Page, kind: string, name: string, price: string, color: string) {
-  await follow(page, 'Add an option');
-  await pick(page, 'Kind', kind);
-  await fillIn(page, { Name: name, 'Added to the price': price });
-  await upload(page, 'Layer', await aPicture(color));
-  await expect(button(page, 'Replace: Swatch')).toBeVisible();
-  await saveTo(page, 'Options');
-}
+const addLayer = (page: Page, kind: string, name: string, price: string, color: string) =>
+  addOption(page, kind, { Name: name, 'Added to the price': price }, async () =>
+    upload(page, 'Layer', await aPicture(color)),
+  );
 
 async function addModel(page: Page) {
   await openSection(page, 'Door models');
@@ -112,9 +109,9 @@ test('staff stock an empty shop, a shopper orders, and each later change reaches
   const shop = await ownShop({ SAMPLE_MODELS: '0' });
   await signIn(page, shop, 'options');
   await expect(page.getByText('Nothing here yet')).toBeVisible();
-  await addOption(page, 'Color', 'White', '0', '#f4f4f0');
-  await addOption(page, 'Color', 'Oak', '1 500 ₽', '#b98a4e');
-  await addOption(page, 'Casing', 'Flat', '0', '#00000020');
+  await addLayer(page, 'Color', 'White', '0', '#f4f4f0');
+  await addLayer(page, 'Color', 'Oak', '1 500 ₽', '#b98a4e');
+  await addLayer(page, 'Casing', 'Flat', '0', '#00000020');
   await addModel(page);
   await addSystem(page);
 
@@ -141,7 +138,7 @@ test('staff stock an empty shop, a shopper orders, and each later change reaches
   await expect(orderCards(app)).toContainText('Submitted');
 
   await openSection(page, 'Orders');
-  await field(page, 'Number, name or phone').fill(number);
+  await field(page, 'Number, name, phone or e-mail').fill(number);
   await follow(page, number);
   await expect(page.getByRole('region', { name: 'What was ordered' })).toContainText('Color: Oak1,500 ₽');
   await press(page, 'Confirm the order');

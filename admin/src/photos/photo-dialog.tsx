@@ -61,7 +61,7 @@ export function PhotoDialog({ imageUrl, art, onDone, onClose }: PhotoDialogProps
       </DialogContent>
       <DialogActions disableSpacing>
         <Button onClick={onClose}>{common.cancel}</Button>
-        <Button variant="contained" disabled={!isCurrent} onClick={() => door.data && onDone(door.data)}>
+        <Button variant="contained" disabled={!isCurrent || !door.data} onClick={() => door.data && onDone(door.data)}>
           {words.useDoor}
         </Button>
       </DialogActions>
