@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { expect } from './shop';
 import { button } from './shopper';
-import { fillIn, follow, pick, press, saveTo } from './staff';
+import { fillIn, follow, heading, pick, press, saveTo } from './staff';
 
 export const jpegFile = (name: string, buffer: Buffer) => ({ name, mimeType: 'image/jpeg', buffer });
 
@@ -22,7 +22,6 @@ export async function dragOver(element: Locator, from: number[], to: number[]) {
   await mouse.up();
 }
 
-/** A new shop draws its stock art when it is first asked for. */
 export const fromStock = (page: Page, name: string) => () =>
   page.getByRole('radio', { name: new RegExp(`^${name}`) }).check();
 
@@ -34,6 +33,7 @@ export async function addOption(
   giveLayer: () => Promise<void>,
 ) {
   await follow(page, 'Add an option');
+  await expect(heading(page)).toHaveText('New option');
   await pick(page, 'Kind', kind);
   await fillIn(page, fields);
   await giveLayer();

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Hint } from '../parts/page';
 import { isReady, type BatchPhoto, type Placement } from './batch';
 import { useBatchWords } from './batch-words';
+import { ClearList } from './clear-list';
 import { PhotoCard } from './photo-card';
 import { PhotoDialog } from './photo-dialog';
 import { usePhotoBatch } from './use-photo-batch';
@@ -45,9 +46,7 @@ export function PhotoGrid({ models, plainGlassIds }: { models: DoorModel[]; plai
             <Tab key={tab} value={tab} label={`${words.tab[tab as TabName]} (${placements.filter(isShown).length})`} />
           ))}
         </Tabs>
-        {view.tab === 'approved' ? (
-          <Button onClick={() => batch.remove((photo) => photo.approved)}>{words.clearApproved}</Button>
-        ) : (
+        {view.tab !== 'approved' && (
           <>
             <FormControlLabel
               label={words.putOnSale}
@@ -64,7 +63,7 @@ export function PhotoGrid({ models, plainGlassIds }: { models: DoorModel[]; plai
         )}
       </Stack>
       {listed.length === 0 && <Hint>{words.emptyTab[view.tab]}</Hint>}
-      <Box display="grid" gap={2} gridTemplateColumns="repeat(auto-fill, minmax(min(330px, 100%), 1fr))">
+      <Box display="grid" gap={2} gridTemplateColumns="repeat(auto-fill, minmax(min(440px, 100%), 1fr))">
         {listed.slice((page - 1) * PER_PAGE, page * PER_PAGE).map((placement) => (
           <PhotoCard
             key={placement.photo.id}
@@ -74,7 +73,7 @@ export function PhotoGrid({ models, plainGlassIds }: { models: DoorModel[]; plai
             onEdit={(change) => batch.edit(placement.photo.id, change)}
             onCorrect={() => setCorrecting(placement.photo)}
             onApprove={approvalOf(placement)}
-            onRemove={() => batch.remove(({ id }) => id === placement.photo.id)}
+            onRemove={() => batch.remove([placement.photo.id])}
           />
         ))}
       </Box>
@@ -86,6 +85,12 @@ export function PhotoGrid({ models, plainGlassIds }: { models: DoorModel[]; plai
             setView({ ...view, page: next });
             scrollTo(0, 0);
           }}
+        />
+      )}
+      {listed.length > 0 && (
+        <ClearList
+          unsaved={view.tab === 'approved' ? 0 : listed.length}
+          onClear={() => batch.remove(listed.map(({ photo }) => photo.id))}
         />
       )}
       {correcting?.imageUrl && (

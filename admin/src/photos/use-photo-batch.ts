@@ -89,7 +89,7 @@ export function usePhotoBatch() {
     progress: isWorking ? progress : undefined,
     edit,
     approve,
-    remove: (isGone: (photo: BatchPhoto) => unknown) => update((all) => all.filter((photo) => !isGone(photo))),
+    remove: (ids: string[]) => update((all) => all.filter(({ id }) => !ids.includes(id))),
     addFiles: (files: File[]) => runInTurn({ step: 'reading', tasks: files.map((file) => () => add(file)) }),
     approveInTurn: (tasks: (() => Promise<void>)[]) => runInTurn({ step: 'approving', tasks }),
   };

@@ -8,8 +8,9 @@ import { Plane } from './plane';
 
 const { width, height } = LAYER_PX;
 
-/** Glass is never this close to a leaf's sides, so the finish is read there. */
+/** The finish is read on the stiles. Glass seldom reaches into them, and never into the rim. */
 const STILE = 40;
+const RIM = 18;
 const STILE_COLUMNS = [...steps(12, STILE, 3), ...steps(width - STILE, width - 12, 3)];
 
 const SMALLEST_PIXELS = 600;
@@ -46,7 +47,7 @@ function unlikeFinish({ light, redness, yellowness }: Photo): Plane {
   const tintLimit = Math.max(3 * usualOnStiles(tintGap), 0.45 * saturation + 5 / (median(ownLight) + 30));
   const lightLimit = Math.max(75, 5 * usualOnStiles(lightGap));
   return new Plane(LAYER_PX, (x, y) =>
-    x < STILE || x >= width - STILE ? 0 : (tintGap(x, y) / tintLimit) ** 2 + (lightGap(x, y) / lightLimit) ** 2,
+    x < RIM || x >= width - RIM ? 0 : (tintGap(x, y) / tintLimit) ** 2 + (lightGap(x, y) / lightLimit) ** 2,
   );
 }
 

@@ -5,7 +5,7 @@ import type { Plane } from './plane';
 
 /** Opacities: what a door's stronger edges are brought to, whatever its photo's contrast, and the most that any gets. */
 const BLACK = { usual: 0.42, most: 0.6, gains: [0.7, 2] } as const;
-const WHITE = { usual: 0.17, most: 0.35, gains: [0.3, 4] } as const;
+const WHITE = { usual: 0.19, most: 0.35, gains: [0.3, 4] } as const;
 
 /** The gap around the leaf, pixel by pixel from its edge, and the line where glass meets wood. */
 const GAP_SHADOW = [0.5, 0.36, 0.14, 0.07, 0.03];
@@ -26,14 +26,14 @@ function gainFor(shade: Plane, sign: 1 | -1, { usual, gains: [least, most] }: ty
     .sample()
     .filter((value) => sign * value > 0.004)
     .map(Math.abs);
-  return clamp(usual / quantile(depths, 0.94), least, most);
+  return clamp(usual / quantile(depths, 0.92), least, most);
 }
 
 /** White's opacity over 0, and black's under it. */
 function opacityOf(photographed: Plane, panes: Plane): Plane {
-  // Sharpening puts shade beside every highlight and light beside every groove, so both show on white and on black.
-  const soft = photographed.blur(3);
-  const shade = photographed.map((value, x, y) => 1.5 * value - 0.6 * soft.at(x, y));
+  // Every groove gets a lit lip and every highlight a shadow, so that both show on white and on black.
+  const soft = photographed.blur(1);
+  const shade = photographed.map((value, x, y) => 0.7 * (value + soft.at(x, y)) - 0.45 * soft.at(x - 3, y - 3));
   const [darken, lighten] = [gainFor(shade, -1, BLACK), gainFor(shade, 1, WHITE)];
   const nearPanes = panes.blur(2);
   return shade.map((value, x, y) => {
