@@ -46,7 +46,7 @@ function Selection({ list, onApplied }: { list: ListName; onApplied: (applied: C
   // "All" is sent as the filter, however many rows pass it, and ends when a tick or the filter changes.
   const [allAt, setAllAt] = useState('');
   const isAll = allAt === JSON.stringify([selectedIds, filterValues]);
-  const selectAll = () => {
+  const extendToFilter = () => {
     const ids = data.map(({ id }) => id);
     onSelect(ids);
     setAllAt(JSON.stringify([ids, filterValues]));
@@ -58,7 +58,8 @@ function Selection({ list, onApplied }: { list: ListName; onApplied: (applied: C
       <BulkActionsToolbar
         label={words.selected(count(isAll ? total : selectedIds.length))}
         selectAllButton={
-          !isAll && total > selectedIds.length && <Button onClick={selectAll}>{words.selectAll(count(total))}</Button>
+          !isAll &&
+          total > selectedIds.length && <Button onClick={extendToFilter}>{words.selectAll(count(total))}</Button>
         }
       >
         {(Object.keys(DIALOGS) as Action[])

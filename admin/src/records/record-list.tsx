@@ -12,6 +12,7 @@ import { BulkBar } from '../range/bulk-bar';
 import { useRangeWords } from '../range/words';
 import type { SectionName } from '../shell/words';
 import { useCommonWords } from '../words/common';
+import { LabelledCheckboxes } from './labelled-checkboxes';
 import { ListFilters, type ListFilter, type ListFiltersProps } from './list-filters';
 
 interface RecordListProps extends ListFiltersProps {
@@ -94,7 +95,9 @@ export function RecordList(props: RecordListProps) {
       <Page section={section} actions={add ?? props.action}>
         {props.notice}
         <ListFilters {...props} filters={list ? [...filters, byVisibility] : filters} />
-        <Rows {...props} />
+        <LabelledCheckboxes>
+          <Rows {...props} />
+        </LabelledCheckboxes>
         {list && <BulkBar list={list} />}
       </Page>
     </ListBase>

@@ -62,6 +62,12 @@ test.each([
   ],
   ['a quotation mark that never closes', 'Модель;Цена\n"Ладога;5\nНева;6', ['2: quote_unclosed']],
   ['exponents', 'Name,Price\nA 1,1.2900E+04\nA 2,1.29E+04', ['A 1|12900', '3: price_unreadable']],
+  ['numbered columns and a note with no title', '№;Модель;Цена\n1;2;3\n1;А 1;5;новинка', ['А 1|5']],
+  [
+    'a second table whose columns differ',
+    'Модель;Опт;Розница\nА 1;5;7\nМодель;Розница;Опт',
+    ['А 1|7', '3: price_unreadable'],
+  ],
   ['a comma inside an unquoted price', 'Name,Price\nA 1,12,900', ['2: cells_shifted']],
   [
     'articles as Excel keeps and spoils them',
@@ -123,7 +129,7 @@ describe('a workbook', () => {
 
   test('is read as it looks: merged cells, padded numbers and error values', async () => {
     const bytes = await workbook({
-      Обложка: [['Фабрика']],
+      Обложка: [['Скидка дилерам', 15]],
       Двери: [
         ...Array(8).fill([null]),
         header,

@@ -31,7 +31,7 @@ const NOT_DOORS =
   /фурнитур|погонаж|ручк|комплектующ|доставк|услуг|монтаж|архив|стар(ы|ая)|hardware|fittings|delivery|services|archive|\bold\b/;
 
 function guessContent({ name, hidden }: Sheet, header: Header, isOnlyTable: boolean): SheetLayout['content'] {
-  if (!isUsable(header)) return 'ignore';
+  if (!isUsable(header) || header.headerRow === 0) return 'ignore';
   const isNamed = (list: (typeof PRICED_LISTS)[number]) =>
     Object.values(EXPORT_WORDS).some((words) => foldText(words[list].sheet) === foldText(name));
   const ownList = (!isOnlyTable || header.columns.id !== undefined) && PRICED_LISTS.find(isNamed);
@@ -66,8 +66,9 @@ export async function readPriceList(
     return { sheet, chosen: correction?.content, header: correctedHeader(sheet, correction) };
   });
   const tables = opened.filter(({ header }) => isUsable(header));
-  const guesses = opened.map(({ sheet, header }) => guessContent(sheet, header, tables.length === 1));
-  // Where no sheet looks right, the longest is tried, so that a fault says what it lacks.
+  const isOnlyTable = tables.filter(({ header }) => header.headerRow > 0).length === 1;
+  const guesses = opened.map(({ sheet, header }) => guessContent(sheet, header, isOnlyTable));
+  // Where no sheet is clearly a price list, the longest is tried: it is read, or a fault says what it lacks.
   const [longest] = (tables.length > 0 ? tables : [...opened]).sort(
     (a, b) => b.sheet.rows.length - a.sheet.rows.length,
   );

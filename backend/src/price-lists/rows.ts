@@ -27,11 +27,18 @@ const COLLECTION_HEADING = /^(?:коллекция|серия|collection|series)
 /** What a spreadsheet makes of a long article that it takes for a number: 4,6E+12. */
 const ROUNDED_ARTICLE = /^\d([.,]\d+)?e\+\d+$/i;
 
+const repeatsHeader = (texts: string[], headerRows: string[][]) =>
+  texts.every(
+    (text, column) => !text || headerRows.some((titles) => foldText(titles[column] ?? '') === foldText(text)),
+  );
+
+/** Official forms number their columns in a row under the header. */
+const numbersColumns = (filled: string[]) => filled.length > 2 && filled.every((text, at) => text === String(at + 1));
+
 /** Reads the rows under the header. Headings, totals and repeats of the header are no goods, and are passed over. */
 export function readRows({ name: sheet, rows }: Sheet, layout: SheetLayout, skipped: Set<number>): SheetRows {
   const { headerRow, columns, content } = layout;
   const headerRows = rows.slice(Math.max(headerRow - 2, 0), headerRow);
-  const titles = new Set(headerRows.flat().map(foldText));
   const width = rows[headerRow - 1]?.length ?? Infinity;
   const result: SheetRows = { priced: [], faults: [], unpriced: 0 };
   let collection = '';
@@ -46,11 +53,12 @@ export function readRows({ name: sheet, rows }: Sheet, layout: SheetLayout, skip
     const fault = (cause: ChangeFault['cause'], value: string) =>
       result.faults.push({ sheet, row, cause, name: name || article, value });
 
-    if (filled.every((text) => titles.has(foldText(text))) || TOTAL.test(name || (filled[0] ?? ''))) return;
+    if (repeatsHeader(texts, headerRows) || numbersColumns(filled) || TOTAL.test(name || (filled[0] ?? ''))) return;
     if (filled.length === 1) collection = COLLECTION_HEADING.exec(filled.join())?.[1] ?? collection;
     if (!priceText || (filled.length === 1 && amount === null)) return result.unpriced++;
 
-    if (cells.slice(width).some(cleanText)) return fault('cells_shifted', filled.join(' | '));
+    const figureFollows = /^\d/.test(texts[(columns.price ?? 0) + 1] ?? '');
+    if (figureFollows && texts.slice(width).some(Boolean)) return fault('cells_shifted', filled.join(' | '));
     if (!name && !article) return fault('name_missing', priceText);
     if (ROUNDED_ARTICLE.test(article)) return fault('article_mangled', article);
     if (amount === null) return fault('price_unreadable', priceText);
