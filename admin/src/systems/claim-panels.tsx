@@ -68,7 +68,7 @@ export function PatentsPanel() {
             name={`${path}.registerUrl`}
             label={words.registerUrl}
             hint={isSample ? words.noRegister : words.registerHint}
-            disabled={isSample}
+            slotProps={{ input: { readOnly: isSample } }}
           />
           <DocumentBox name={`${path}.documentUrl`} optional />
         </>
