@@ -1,6 +1,7 @@
 import { median, quantile, ramp, steps } from './numbers';
 import { maskOf, patchesOf } from './patches';
 import { Plane } from './plane';
+import { smoothAlongEdges } from './smooth-along-edges';
 
 /** Shade under this is the noise of the photo's compression. */
 const DEAD_ZONE = 0.006;
@@ -25,26 +26,6 @@ export function grainOf(shade: Plane, glass: Plane): number {
   const even = shade.blur(5);
   const roughness = shade.map((value, x, y) => value - even.at(x, y));
   return 2 * quantile(strayOf(roughness, glass), 0.4);
-}
-
-/** Averages each pixel along the edge that it lies on, which leaves mouldings crisp and wipes the grain across them. */
-function smoothAlongEdges(shade: Plane, where: Plane, reach: number): Plane {
-  const [across, down] = [shade.slope(1, 0), shade.slope(0, 1)];
-  // Twice the slope's angle, so that the two sides of a groove add up and do not cancel out.
-  const cosine = across.map((value, x, y) => value ** 2 - down.at(x, y) ** 2).blur(5);
-  const sine = across.map((value, x, y) => 2 * value * down.at(x, y)).blur(5);
-  const energy = across.map((value, x, y) => value ** 2 + down.at(x, y) ** 2).blur(5);
-  return shade.map((value, x, y) => {
-    if (where.at(x, y) < 0.01) return value;
-    const angle = Math.atan2(sine.at(x, y), cosine.at(x, y)) / 2;
-    const [dx, dy] = [-Math.sin(angle), Math.cos(angle)];
-    const straightness = Math.sqrt(sine.at(x, y) ** 2 + cosine.at(x, y) ** 2) / (energy.at(x, y) + 1e-6);
-    const length = Math.round(reach * ramp(straightness, 0.3, 0.95));
-    let total = 0;
-    for (let step = -length; step <= length; step++)
-      total += shade.at(Math.round(x + step * dx), Math.round(y + step * dy));
-    return total / (2 * length + 1);
-  });
 }
 
 /** 1 on and beside the edges of the design. Grain runs one way, so each direction is held against its own usual slope. */

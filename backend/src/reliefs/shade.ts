@@ -1,10 +1,10 @@
 import { median } from './numbers';
 import { Plane } from './plane';
 
-/** The finish's own brightness is a median over 124 px, taken every 24 px from every sixth pixel. */
+/** The finish's own brightness is a median over 124 px, taken every 24 px from every eighth pixel. */
 const REACH = 62;
 const CELL = 24;
-const SAMPLE_STEP = 6;
+const SAMPLE_STEP = 8;
 
 /** The frame's shadow falls on the rim, and would make the leaf beside it glow. */
 const RIM = 20;
