@@ -34,7 +34,7 @@ export function LeafPanel({ index }: { index: OptionIndex }) {
     for (const [name, value] of Object.entries(fields)) setValue(name as keyof DoorModel, value, { shouldDirty: true });
   }
 
-  function takeDoor(door: PhotoDoor) {
+  function applyDoor(door: PhotoDoor) {
     const { imageUrl } = door.art.reliefSource;
     if (imageUrl !== reliefSource?.imageUrl) change({ images: [...new Set([imageUrl, ...getValues('images')])] });
     change(door.art);
@@ -43,8 +43,8 @@ export function LeafPanel({ index }: { index: OptionIndex }) {
     setByHand(false);
   }
 
-  const takePhoto = (imageUrl: string) =>
-    doorFromPhoto({ imageUrl }).then(takeDoor, (error: unknown) => {
+  const drawFromPhoto = (imageUrl: string) =>
+    doorFromPhoto({ imageUrl }).then(applyDoor, (error: unknown) => {
       if (asRequestError(error).code !== 'door_not_found') throw error;
       setCorrecting({ imageUrl, art: undefined });
     });
@@ -65,7 +65,7 @@ export function LeafPanel({ index }: { index: OptionIndex }) {
           variant={isFlat ? 'contained' : 'outlined'}
           caption={reliefSource ? words.anotherPhoto : words.fromPhoto}
           purpose="picture"
-          onUploaded={takePhoto}
+          onUploaded={drawFromPhoto}
         />
         <Button variant="outlined" onClick={() => setChoosing(true)}>
           {words.choose}
@@ -81,7 +81,7 @@ export function LeafPanel({ index }: { index: OptionIndex }) {
         </Alert>
       )}
       {fault && <FormHelperText error>{fault}</FormHelperText>}
-      {correcting && <PhotoDialog {...correcting} onDone={takeDoor} onClose={() => setCorrecting(undefined)} />}
+      {correcting && <PhotoDialog {...correcting} onDone={applyDoor} onClose={() => setCorrecting(undefined)} />}
       {choosing && (
         <LeafChooser
           onClose={() => setChoosing(false)}

@@ -20,7 +20,11 @@ export function OwnLeaf({ look, onChange }: { look: DoorLook; onChange: (art: Pa
   const flip = useMutation({
     ...UPLOADING,
     mutationFn: () => makeArt('flippedLayers', { layerUrl: look.reliefUrl }),
-    onSuccess: ({ url }) => onChange({ ...mirrorMarks(look), reliefUrl: url, reliefSource: null }),
+    onSuccess({ url }) {
+      const { panes, handleAt } = mirrorMarks(look);
+      const onLeft = handleAt && handleAt.x < 0.5 ? handleAt : look.handleAt;
+      onChange({ reliefUrl: url, reliefSource: null, panes, handleAt: onLeft });
+    },
   });
   return (
     <Stack direction={{ sm: 'row' }} gap={3}>

@@ -75,9 +75,11 @@ export function usePhotoBatch() {
     const { id: modelId } = placement.model;
     const path = recordPath('models', modelId);
     try {
-      const model = withPhoto(await send<DoorModel>('GET', path), placement, plainGlassIds);
-      const hidden = model.hidden && !(putOnSale && placement.isSource);
-      await send('PUT', path, { ...model, hidden }, SLOW_REPLY_WITHIN_MS);
+      const stored = await send<DoorModel>('GET', path);
+      // One that already has its pictures was hidden on purpose.
+      const isNew = !stored.reliefUrl || stored.images.length === 0;
+      const hidden = stored.hidden && !(putOnSale && isNew && placement.isSource);
+      await send('PUT', path, { ...withPhoto(stored, placement, plainGlassIds), hidden }, SLOW_REPLY_WITHIN_MS);
       edit(placement.photo.id, { modelId, approved: true, failure: undefined, fault: undefined });
     } catch (error) {
       edit(placement.photo.id, failureOf(error));

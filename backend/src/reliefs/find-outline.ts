@@ -1,5 +1,5 @@
 import type { Region } from 'sharp';
-import { maxBy, quantile, steps, sum } from './numbers';
+import { quantile, steps, sum } from './numbers';
 import type { Photo } from './photo';
 import type { Plane } from './plane';
 
