@@ -48,7 +48,7 @@ export function ChoiceList({ draft, actions, startAt, ref }: ChoiceListProps) {
   const links = [...offeredKinds(draft.model, draft.index), ...lastLinks];
   const list = useRef<ScrollView>(null);
   const height = room - small - STRIP_HEIGHT;
-  const { shrink, isSmall, current, show, reveal, follow, sectionProps } = useSectionScroll(list, {
+  const { shrink, isSmall, current, show, reveal, follow, holdProps, sectionProps } = useSectionScroll(list, {
     links,
     height,
     travel,
@@ -71,6 +71,7 @@ export function ChoiceList({ draft, actions, startAt, ref }: ChoiceListProps) {
         scrollEventThrottle={16}
         style={frame}
         contentContainerStyle={[styles.choices, { paddingTop: travel }]}
+        {...holdProps}
         onScroll={(event) => follow(event.nativeEvent)}
       >
         {(isWhole ? OPTION_KINDS : FIRST_ROWS).map((kind) => (

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'rea
 import { Animated, type NativeScrollEvent, type ScrollView, type ViewProps } from 'react-native';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { FIELD_SECTIONS, isFieldSection, type LinkedSection, type Section } from './sections';
+import { useScrollRest } from './use-scroll-rest';
 
 const SECTIONS: Section[] = [...OPTION_KINDS, ...FIELD_SECTIONS];
 /** A section is the current one from when its title is this near the strip. */
@@ -35,6 +36,7 @@ export function useSectionScroll(
   { links, height, travel, startAt }: SectionScrollOptions,
 ) {
   const reducedMotion = useReducedMotion();
+  const { atRest, holdProps } = useScrollRest();
   const [shrink] = useState(() => new Animated.Value(0));
   const [isSmall, setIsSmall] = useState(false);
   const [current, setCurrent] = useState<LinkedSection>('color');
@@ -78,7 +80,13 @@ export function useSectionScroll(
     const shrunk = travel && pushed / travel;
     const line = y - pushed;
     const atEnd = y > 0 && y + layoutMeasurement.height >= contentSize.height - 1;
-    if (shrunk !== place.current.shrunk) shrink.setValue(shrunk);
+    if (shrunk !== place.current.shrunk) {
+      shrink.setValue(shrunk);
+      // A picture left halfway goes on to the size that it was heading for.
+      const end = line + (shrunk > place.current.shrunk ? travel : 0);
+      const isHalfway = pushed > 1 && pushed < travel - 1;
+      atRest(isHalfway ? () => list.current?.scrollTo({ y: end, animated: !reducedMotion }) : undefined);
+    }
     Object.assign(place.current, { line, shrunk });
     setIsSmall(shrunk > SMALL_FROM);
     setCurrent(links.findLast((link) => atEnd || topOf(link) <= line + NEAR) ?? 'color');
@@ -94,7 +102,7 @@ export function useSectionScroll(
     },
   });
 
-  return { shrink, isSmall: isSmall || travel === 0, current, show, reveal, follow, sectionProps };
+  return { shrink, isSmall: isSmall || travel === 0, current, show, reveal, follow, holdProps, sectionProps };
 }
 
 export type SectionScroll = ReturnType<typeof useSectionScroll>;
