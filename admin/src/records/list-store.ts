@@ -2,7 +2,7 @@ import { localStorageStore, memoryStore, type Store } from 'react-admin';
 
 const [lasting, perVisit] = [localStorageStore(), memoryStore()];
 
-const storeFor = (key: string) => (key === 'locale' || key === 'theme' ? lasting : perVisit);
+const storeFor = (key: string) => (/\.(listParams|selectedIds|scrollPosition)/.test(key) ? perVisit : lasting);
 
 /** A list keeps its search and selection while the page is open. A search may be a shopper's name, so it is not saved. */
 export const staffStore: Store = {
