@@ -1,12 +1,4 @@
-import {
-  agreedCatalog,
-  compareNames,
-  itemPrice,
-  lineSheet,
-  type CatalogIndex,
-  type PricedItem,
-  type PricedLine,
-} from '@doors/domain';
+import { agreedCatalog, compareNames, type CatalogIndex, type PricedItem, type PricedLine } from '@doors/domain';
 import {
   Alert,
   Box,
@@ -22,40 +14,17 @@ import { useMemo } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FigureBox } from '../fields/figure-box';
 import { TextBox } from '../fields/text-fields';
-import { AmountRow } from '../inbox/order-line';
 import { Columns } from '../parts/page';
-import { DoorPicture, Thumb } from '../parts/pictures';
 import { useCommonWords } from '../words/common';
 import { useFaultText } from '../words/faults';
-import { useFormats } from '../words/wording';
+import { DirectionField } from './direction-field';
 import { FinishFields, FittingFields, ModelField } from './door-fields';
+import { LinePreview } from './line-preview';
 import { RecordPicker, type Choice } from './record-picker';
 import type { ShopCatalog } from './shop-catalog';
-import { DirectionField, OpeningFields, SizeFields } from './size-fields';
+import { OpeningFields, SizeFields } from './size-fields';
 import { useLineForm } from './use-line-form';
 import { useRevisionWords } from './words';
-
-function Preview({ item }: { item: PricedItem }) {
-  const words = useRevisionWords();
-  const { language, price } = useFormats();
-  if (!item.door) return <Thumb url={item.product?.imageUrl} size={200} />;
-  const { parts, fittings } = lineSheet(item, language);
-  return (
-    <Stack gap={0.5} fontSize={14}>
-      <DoorPicture look={item.door.look} height={300} label={item.name} />
-      <Box role="status" fontSize={18} fontWeight={700} mt={1}>
-        <AmountRow label={words.oneDoor}>{price(itemPrice(item))}</AmountRow>
-      </Box>
-      <Stack gap={0.5} display={{ xs: 'none', md: 'flex' }}>
-        {[...parts, ...fittings].map(({ label, amount }, at) => (
-          <AmountRow key={at} label={label}>
-            {price(amount)}
-          </AmountRow>
-        ))}
-      </Stack>
-    </Stack>
-  );
-}
 
 /** Today's products, and the agreed one at its agreed price. */
 function productChoices(index: CatalogIndex, agreed: PricedItem | undefined): Choice[] {
@@ -108,7 +77,7 @@ export function LineDialog({ title, line, agreed, catalog, onDone, onClose }: Li
       <DialogContent dividers>
         <Stack direction={{ md: 'row' }} gap={3} alignItems={{ md: 'flex-start' }}>
           <Box width={{ md: 250 }} flexShrink={0} position={{ md: 'sticky' }} top={0}>
-            {quote.ok ? <Preview item={quote.item} /> : <Alert severity="error">{faultText(quote.fault)}</Alert>}
+            {quote.ok ? <LinePreview item={quote.item} /> : <Alert severity="error">{faultText(quote.fault)}</Alert>}
           </Box>
           <Stack gap={2.5} flex={1} minWidth={0} pt={1}>
             <FormProvider {...form}>

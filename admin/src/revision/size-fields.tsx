@@ -1,8 +1,5 @@
 import {
   adviseSize,
-  DIRECTIONS,
-  directionPlan,
-  directionText,
   formatSize,
   misfitText,
   nearestCustomSize,
@@ -15,9 +12,8 @@ import {
   takesCustomSize,
   type Allowances,
 } from '@doors/domain';
-import { Alert, Box, Button, FormControlLabel, MenuItem, Switch, TextField, ToggleButton } from '@mui/material';
+import { Alert, Box, Button, FormControlLabel, MenuItem, Switch, TextField } from '@mui/material';
 import { FigureBox } from '../fields/figure-box';
-import { DiagramPicture } from '../parts/diagram-picture';
 import { Columns } from '../parts/page';
 import { useLanguage } from '../words/wording';
 import type { DoorFieldProps } from './door-fields';
@@ -90,46 +86,5 @@ export function SizeFields({ choice, index, onChange }: DoorFieldProps) {
           <FigureBox key={side} name={`designSnapshot.${side}`} label={words.leafSide[side]} kind="mm" />
         ))}
     </Columns>
-  );
-}
-
-export function DirectionField({ choice, onChange }: DoorFieldProps) {
-  const words = useRevisionWords();
-  const language = useLanguage();
-  const { leaves } = choice;
-  return (
-    <Box
-      role="group"
-      aria-label={words.door.caption.direction}
-      display="grid"
-      gap={1}
-      gridTemplateColumns="repeat(auto-fit, minmax(100px, 1fr))"
-    >
-      {[...DIRECTIONS, null].map((direction, at) => {
-        const { hinges, swing } = direction ?? { hinges: null, swing: null };
-        return (
-          <ToggleButton
-            key={at}
-            value={at}
-            color="primary"
-            selected={choice.hinges === hinges && choice.swing === swing}
-            onChange={() => onChange({ hinges, swing })}
-            sx={{
-              flexDirection: 'column',
-              justifyContent: direction ? 'flex-start' : 'center',
-              gap: 1,
-              p: 1,
-              fontSize: 12,
-              lineHeight: 1.3,
-              color: 'text.primary',
-              '&.Mui-selected': { boxShadow: 'inset 0 0 0 2px' },
-            }}
-          >
-            {direction && <DiagramPicture diagram={directionPlan(direction, leaves)} width={64} />}
-            {directionText({ hinges, swing, leaves }, language) || words.directionUnknown}
-          </ToggleButton>
-        );
-      })}
-    </Box>
   );
 }
