@@ -21,7 +21,7 @@ export const AmountRow = ({
   <Stack direction="row" justifyContent="space-between" gap={2}>
     <span>
       {label}
-      {detail && ' '}
+      {detail && ', '}
       {detail && (
         <Box component="span" display="inline-block" color="text.secondary">
           {detail}
