@@ -1,5 +1,5 @@
 import type { MailEntry } from '@doors/domain';
-import { Alert, Button, Chip } from '@mui/material';
+import { Alert, Button } from '@mui/material';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { DataTable } from 'react-admin';
@@ -8,12 +8,11 @@ import { recordPath, send } from '../api/request';
 import { Failure } from '../parts/failure';
 import { RecordList } from '../records/record-list';
 import { useFormats } from '../words/wording';
-import { MailActions, MailAnswer, MailSubject } from './mail-row';
+import { MailActions, MailAnswer, MailState, MailSubject } from './mail-row';
 import { useMailWords } from './mail-words';
 
 const Column = DataTable.Col<MailEntry>;
 
-const STATE_COLORS = { waiting: 'default', failed: 'warning', sent: 'success' } as const;
 const FOLLOW_MS = 1500;
 
 export function SmtpNotice() {
@@ -66,11 +65,7 @@ export function MailList() {
     >
       <Column label={words.about} render={(mail) => <MailSubject mail={mail} />} />
       <Column source="createdAt" label={words.queued} render={(mail) => moment(mail.createdAt)} />
-      <Column
-        label={words.state}
-        render={({ state }) => <Chip color={STATE_COLORS[state]} label={words.states[state]} />}
-      />
-      <Column label={words.attempts} align="right" render={(mail) => String(mail.attempts)} />
+      <Column label={words.state} render={(mail) => <MailState mail={mail} />} />
       <Column label={words.lastError} render={(mail) => <MailAnswer mail={mail} />} />
       <Column label={words.actions} render={actions} />
     </RecordList>

@@ -1,5 +1,5 @@
 import type { MailEntry } from '@doors/domain';
-import { Box, Button, Link, Stack, Typography } from '@mui/material';
+import { Box, Button, Chip, Link, Stack, Typography } from '@mui/material';
 import { useState } from 'react';
 import { Link as RouterLink } from 'react-router-dom';
 import { useWrite } from '../api/queries';
@@ -9,6 +9,8 @@ import { Hint } from '../parts/page';
 import { Question } from '../parts/question';
 import { useMailWords } from './mail-words';
 
+const STATE_COLORS = { waiting: 'default', failed: 'warning', sent: 'success' } as const;
+
 interface MailProps {
   mail: MailEntry;
 }
@@ -17,9 +19,19 @@ export function MailSubject({ mail: { kind, recordId, label } }: MailProps) {
   const words = useMailWords();
   const to = `/${recordPath(kind === 'feedback' ? 'feedback' : 'orders', recordId)}`;
   return (
-    <Link component={RouterLink} to={to} display="block" minWidth={140} sx={{ overflowWrap: 'anywhere' }}>
+    <Link component={RouterLink} to={to} display="block" minWidth={160} sx={{ overflowWrap: 'anywhere' }}>
       {words.subjects[kind](label)}
     </Link>
+  );
+}
+
+export function MailState({ mail: { state, attempts } }: MailProps) {
+  const words = useMailWords();
+  return (
+    <Box whiteSpace="nowrap">
+      <Chip color={STATE_COLORS[state]} label={words.states[state]} />
+      {attempts > 0 && <Hint>{words.attempts(attempts)}</Hint>}
+    </Box>
   );
 }
 
@@ -38,7 +50,7 @@ export function MailActions({ mail, onRetry }: MailProps & { onRetry: () => void
   const [asking, setAsking] = useState(false);
   const remove = useWrite(() => send('DELETE', recordPath('mail', mail.id)));
   return (
-    <Stack direction="row" gap={1}>
+    <Stack direction={{ xs: 'column', lg: 'row' }} alignItems="flex-start" ml={-2}>
       <Button onClick={onRetry}>{words.retry}</Button>
       {mail.lastError && <Button onClick={() => setAsking(true)}>{words.remove}</Button>}
       {asking && (
