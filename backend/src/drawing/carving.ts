@@ -1,4 +1,4 @@
-import { clamp } from '@doors/domain';
+import { clamp } from '@doors/domain/src/clamp';
 import type { Sharp } from 'sharp';
 import { fromPixels, type PixelSize } from '../pictures/pixels';
 import type { Profile } from './profiles';

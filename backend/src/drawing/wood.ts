@@ -1,4 +1,4 @@
-import { clamp } from '@doors/domain';
+import { clamp } from '@doors/domain/src/clamp';
 import type { Sharp } from 'sharp';
 import { fromPixels, fromSvg, toPixels } from '../pictures/pixels';
 import { LAYER_PX } from './layer';

@@ -7,7 +7,7 @@ import { times } from '../../drawing/svg';
 import { STOCK_LEAVES } from '../../stock/leaves';
 import { FRAMED, type LeafDesign } from './leaf-design';
 
-const { raised, smallRaised, bolection, applied, glazingBead, glazingBar, glazingEdge, shaker } = PROFILES;
+const { smallRaised, bolection, applied, glazingBead, glazingBar, glazingEdge, shaker } = PROFILES;
 
 /** Panes of the given widths and heights, with bars between them. */
 function unevenPanes(x: number, y: number, widths: number[], heights: number[], barMm: number): Outline[] {
