@@ -1,5 +1,6 @@
 import { formatCount, type ChangePreview } from '@doors/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useWrite } from '../api/queries';
 import { asRequestError, send, SLOW_REPLY_WITHIN_MS, withQuery } from '../api/request';
 import { useLanguage } from '../words/wording';
@@ -25,6 +26,20 @@ export function useChange<Preview extends ChangePreview>(request: ChangeRequest 
     gcTime: 0,
   });
   const write = useWrite(() => post({ apply: true, fingerprint: preview.data?.fingerprint }));
+  // The second half of a double click can come before the button is disabled.
+  const isSending = useRef(false);
+  function apply(onSuccess: (applied: Preview) => void) {
+    if (isSending.current) return;
+    isSending.current = true;
+    write.mutate(undefined, {
+      onSuccess,
+      onError(error) {
+        isSending.current = false;
+        if (asRequestError(error).code !== 'unreachable') void preview.refetch();
+      },
+    });
+  }
+
   const shown = request && !preview.error ? preview.data : undefined;
   const isSound = shown?.faults.length === 0 && shown.changes.length > 0;
   return {
@@ -33,11 +48,7 @@ export function useChange<Preview extends ChangePreview>(request: ChangeRequest 
     error: asRequestError(write.error).code === 'invalid' ? null : write.error,
     isApplying: write.isPending,
     canApply: isSound && !preview.isFetching,
-    apply: (onSuccess: (applied: Preview) => void) =>
-      write.mutate(undefined, {
-        onSuccess,
-        onError: (error) => asRequestError(error).code !== 'unreachable' && preview.refetch(),
-      }),
+    apply,
   };
 }
 

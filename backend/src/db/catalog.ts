@@ -31,6 +31,8 @@ export interface RecordKey {
 export interface ListedRecord {
   list: ListName;
   record: RecordOf<ListName>;
+  /** Its `unstampedJson`. Made ahead for thousands of records, it keeps their transaction short. */
+  json?: Buffer;
 }
 
 export interface CatalogWrite {
@@ -41,6 +43,10 @@ export interface CatalogWrite {
 }
 
 const HEAD_KEY = 'catalog';
+
+/** A record's JSON without its time and closing brace, which are added as it is saved. */
+export const unstampedJson = ({ updatedAt: _, ...fields }: RecordOf<ListName>) =>
+  Buffer.from(JSON.stringify(fields).slice(0, -1));
 
 /** Fills in fields that are newer than the record. A value that only a newer rule refuses stays as it was stored. */
 function withDefaults<Schema extends z.ZodObject>(schema: Schema, stored: Record<string, unknown>): z.output<Schema> {
@@ -58,7 +64,7 @@ export function catalogTables(db: Connection) {
   const meta = metaTable(db);
   // An edit keeps the row, and with it the record's place in its list.
   const upsert = sqlite.prepare(
-    `INSERT INTO catalog_records (list, id, body, created_at) VALUES (?, ?, ?, ?)
+    `INSERT INTO catalog_records (list, id, body, created_at) VALUES (?, ?, CAST(? AS TEXT) || ?, ?)
      ON CONFLICT (list, id) DO UPDATE SET body = excluded.body`,
   );
   const drop = sqlite.prepare('DELETE FROM catalog_records WHERE list = ? AND id = ?');
@@ -93,8 +99,8 @@ export function catalogTables(db: Connection) {
         drop.run(list, id);
         noteDeletion.run(list, id, deletedAt);
       }
-      for (const { list, record, createdAt } of records) {
-        upsert.run(list, record.id, JSON.stringify(record), createdAt);
+      for (const { list, record, json = unstampedJson(record), createdAt } of records) {
+        upsert.run(list, record.id, json, `,"updatedAt":"${record.updatedAt}"}`, createdAt);
         forgetDeletion.run(list, record.id);
       }
       meta.set(HEAD_KEY, JSON.stringify(head));

@@ -9,7 +9,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import { catalogTables, type CatalogHead, type CatalogWrite } from '../../db/catalog';
 import type { Connection } from '../../db/connection';
-import { newsToToggle, systemsWithStaleClaims } from './by-date';
+import { newsToToggle, systemsWithChangedClaims } from './by-date';
 import { isShown, shopperIndex, shopperReply } from './shopper-view';
 import { CatalogState } from './state';
 import { checkChange, firstWrite, NO_CHANGE, stampChange, type CatalogChange, type CheckedChange } from './writes';
@@ -126,7 +126,7 @@ export class CatalogService {
     const day = moscowDate();
     if (day === this.reviewedDay) return;
     this.reviewedDay = day;
-    const records = systemsWithStaleClaims(this.state).map((record) => ({ list: 'doorSystems' as const, record }));
+    const records = systemsWithChangedClaims(this.state);
     if (records.length === 0 && newsToToggle(this.state, day).length === 0) return;
     try {
       this.commit({ records, removals: [] });

@@ -10,7 +10,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { CatalogWrite, ListedRecord, RecordKey } from '../../db/catalog';
 import { parseOrThrow } from '../../http-error';
-import { claimFlags, newsToToggle } from './by-date';
+import { newsToToggle, withTodaysClaims } from './by-date';
 import type { CatalogState } from './state';
 
 export interface CatalogChange {
@@ -32,7 +32,10 @@ export function checkChange({ put, remove, settings }: CatalogChange): CheckedCh
   const updatedAt = new Date().toISOString();
   return {
     records: LIST_NAMES.flatMap((list) =>
-      (put?.[list] ?? []).map((draft) => ({ list, record: parseOrThrow(LIST_SCHEMAS[list], { ...draft, updatedAt }) })),
+      (put?.[list] ?? []).map((draft) => ({
+        list,
+        record: withTodaysClaims(parseOrThrow(LIST_SCHEMAS[list], { ...draft, updatedAt })),
+      })),
     ),
     removals: LIST_NAMES.flatMap((list) => (remove?.[list] ?? []).map((id) => ({ list, id }))),
     settings: settings && parseOrThrow(shopSettingsSchema, settings),
@@ -79,11 +82,7 @@ export function stampChange(state: CatalogState, { records, removals, settings }
       updatedAt,
       written: true,
     },
-    records: records.map(({ list, record }) => ({
-      list,
-      record: { ...record, ...('patents' in record && claimFlags(record)), updatedAt },
-      createdAt: updatedAt,
-    })),
+    records: records.map((listed) => ({ ...listed, record: { ...listed.record, updatedAt }, createdAt: updatedAt })),
     deletions: deletions.map((key) => ({ ...key, deletedAt: updatedAt })),
   };
 }

@@ -1,9 +1,12 @@
 import { z, type ChangePreview, type ChangeSource } from '@doors/domain';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
+import { unstampedJson } from '../../db/catalog';
 import { changeTable } from '../../db/catalog-changes';
 import { HttpError, parseOrThrow } from '../../http-error';
 import { found } from '../admin/checks';
 import { flag, listQuerySchema, pageOf } from '../admin/list-query';
+import type { CheckedChange } from '../catalog/writes';
+import { inSlices } from '../in-slices';
 import type { Services } from '../index';
 import type { Step } from './plan';
 import { previewOf, type Proposal } from './preview';
@@ -17,16 +20,26 @@ const ATTEMPTS = 5;
 /** Gives what to do within the change's transaction, which in turn gives the change's id. */
 type Recorder = (steps: Step[]) => Promise<(stamp: string) => number>;
 
+/** After the transaction, the requests that waited for it go ahead of this one's long reply. */
+const REPLY_DELAY_MS = 20;
+
+async function changeOf(steps: Step[]): Promise<CheckedChange> {
+  const change: CheckedChange = { records: [], removals: [] };
+  await inSlices(steps, ({ change: { list, id }, now }) => {
+    if (now) change.records.push({ list, record: now, json: unstampedJson(now) });
+    else change.removals.push({ list, id });
+  });
+  return change;
+}
+
 export type ChangeService = ReturnType<typeof changeService>;
 
 /** Changes to many records: shown first, written in one transaction, and kept so that they can be taken back. */
 export function changeService({ catalog, db, log }: Services) {
   const table = changeTable(db);
 
-  function commit(steps: Step[], record: (stamp: string) => number): number {
+  function commit({ records, removals }: CheckedChange, record: (stamp: string) => number): number {
     let changeId = 0;
-    const records = steps.flatMap(({ change: { list }, now }) => (now ? { list, record: now } : []));
-    const removals = steps.flatMap(({ change: { list, id }, now }) => (now ? [] : { list, id }));
     catalog.commit({ records, removals }, (stamp) => (changeId = record(stamp)));
     log(`Staff wrote ${records.length} records and deleted ${removals.length} at once (change ${changeId})`);
     return changeId;
@@ -41,11 +54,10 @@ export function changeService({ catalog, db, log }: Services) {
       if (preview.faults.length > 0) throw new HttpError(422, 'invalid', { faults: 'invalid' }, preview);
       if (fingerprint && fingerprint !== preview.fingerprint) throw new HttpError(409, 'preview_stale');
       if (steps.length === 0) return preview;
-      const record = await recorder(steps);
+      const [change, record] = [await changeOf(steps), await recorder(steps)];
       if (catalog.revision !== revision) continue;
-      const changeId = commit(steps, record);
-      // Requests that waited for the transaction go ahead of this one's long reply.
-      await nextTurn();
+      const changeId = commit(change, record);
+      await pause(REPLY_DELAY_MS);
       return { ...preview, changeId };
     }
     throw new HttpError(409, 'preview_stale');
