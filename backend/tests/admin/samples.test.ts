@@ -62,7 +62,7 @@ describe('claims', () => {
   test('figures that cannot be a door are refused', async () => {
     const { body } = await addSystem({
       mechanism: 'pivot',
-      figures: { leafHeightMm: { min: 190, max: 230 }, pivotOffsetMm: 400 },
+      figures: { leafHeightMm: { min: 190, max: 230 }, leafWidthMm: { min: 600, max: 900 }, pivotOffsetMm: 400 },
     });
     expect(body.fields).toEqual({ 'figures.leafHeightMm.min': 'centimetres', 'figures.pivotOffsetMm': 'too_big' });
   });
