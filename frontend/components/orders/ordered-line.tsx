@@ -38,6 +38,8 @@ export function OrderedLine({ line, state, changes = [], fault, withBreakdown }:
   const { item, quantity } = line;
   const title = roomOrName(item);
   const removed = state === 'removed';
+  // A changed finish marks only the parts that differ, so it is still given whole.
+  const marked = changes.filter(({ field }) => field !== 'finish').map(({ now }) => now);
   const count = item.door?.fittings.length ?? 0;
   const fittings = count > 0 && t('basket.withFittings', { count });
   const notes = [quantity > 1 && `${quantity} × ${money(itemPrice(item))}`, !withBreakdown && fittings].filter(Boolean);
@@ -56,7 +58,7 @@ export function OrderedLine({ line, state, changes = [], fault, withBreakdown }:
             </Txt>
           </Row>
           {(removed || state === 'added') && <Tag tone="notice" label={t(`orders.line.${state}`)} />}
-          <ItemDetails item={item} shown={[title, ...changes.map(({ now }) => now)]} />
+          <ItemDetails item={item} shown={[title, ...marked]} />
           {changes.map((change) => (
             <LineChange key={change.field} change={change} />
           ))}

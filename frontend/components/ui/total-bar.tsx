@@ -10,7 +10,7 @@ import { Txt } from './txt';
 const styles = StyleSheet.create({
   bar: { flexWrap: 'wrap', columnGap: SPACE.m },
   total: { flexGrow: 1, maxWidth: '100%' },
-  action: { flexGrow: 3, minWidth: 140, maxWidth: '100%' },
+  action: { flexGrow: 3, minWidth: 120, maxWidth: '100%' },
 });
 
 interface TotalBarProps {
