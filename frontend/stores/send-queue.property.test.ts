@@ -40,6 +40,8 @@ const anyStep = fc.oneof(
 
 let server;
 beforeAll(async () => {
+  // Thousands of failures are caused on purpose, and the app logs each.
+  for (const level of ['warn', 'error'] as const) jest.spyOn(console, level).mockImplementation();
   server = await startStandIn();
   fakeAppTimers();
 });

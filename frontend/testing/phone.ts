@@ -8,6 +8,7 @@ const never = () => new Promise<never>(() => undefined);
 // Libraries hold none of the app's state, so every launch shares them instead of loading them again.
 const LIBRARIES = [
   '@doors/domain',
+  '@doors/domain/src/catalog/highlights',
   '@tanstack/react-query',
   'expo-crypto',
   'expo-file-system',
