@@ -30,7 +30,7 @@ const runExpo = (tool: string, ...args: string[]) =>
   });
 
 beforeAll(() => {
-  for (const name of ['app.config.ts', 'metro.config.js', 'index.ts', 'package.json', 'assets']) {
+  for (const name of ['app.config.ts', 'metro.config.js', 'metro.trim.js', 'index.ts', 'package.json', 'assets']) {
     cpSync(path.join(__dirname, name), path.join(copy, name), { recursive: true });
   }
   symlinkSync(MODULES, path.join(copy, 'node_modules'), 'junction');

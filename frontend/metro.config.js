@@ -1,6 +1,5 @@
-const { buildSync } = require('esbuild');
 const { getDefaultConfig } = require('expo/metro-config');
-const path = require('node:path');
+const { trimmedResolver } = require('./metro.trim');
 
 const config = getDefaultConfig(__dirname);
 
@@ -15,14 +14,6 @@ config.transformer.getTransformOptions = async (_entries, { dev }) => {
   return { transform: { experimentalImportSupport: true, inlineRequires: true } };
 };
 
-// Metro takes a library whole, and most of zod is translations that the app never shows. esbuild keeps what is used.
-const zod = require.resolve('@doors/domain/src/zod.ts');
-const usedZod = path.join(__dirname, '.expo', 'zod.js');
-buildSync({ entryPoints: [zod], outfile: usedZod, bundle: true, format: 'esm' });
-
-config.resolver.resolveRequest = (context, name, platform) => {
-  const found = context.resolveRequest(context, name, platform);
-  return found.filePath === zod ? { ...found, filePath: usedZod } : found;
-};
+config.resolver.resolveRequest = trimmedResolver();
 
 module.exports = config;

@@ -1,4 +1,4 @@
-// The parts of zod that the project uses. The app's bundle holds only these: see frontend/metro.config.js.
+// The parts of zod that the project uses. The app's bundle holds only these: see frontend/metro.trim.js.
 export {
   array,
   boolean,
