@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StatusBar, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { haptics } from '@/services/device/haptics';
@@ -35,46 +35,51 @@ export function Select<Value extends string>({ value, choices, onChange, disable
   const styles = useStyles();
   const colors = usePalette();
   const list = useRef<IDropdownRef>(null);
+  // The library is mounted by the first tap, so that a form does not wait for its code.
+  const [openings, setOpenings] = useState(0);
+  useEffect(() => list.current?.open(), [openings]);
   const shown = choices.find((choice) => choice.value === value)?.label ?? '';
   // The library adds Android's status bar to what it measures, which in an edge-to-edge window counts it twice.
   const statusBar = StatusBar.currentHeight ?? 0;
   const open = () => {
     Keyboard.dismiss();
-    list.current?.open();
+    setOpenings(openings + 1);
   };
   return (
     <Captioned {...captions}>
       <View>
         <View aria-hidden testID="select-anchor" style={[ANCHOR, { top: -statusBar, bottom: statusBar }]}>
-          <Dropdown
-            ref={list}
-            accessibilityLabel={captions.label}
-            flatListProps={{ role: 'radiogroup', accessibilityLabel: captions.label }}
-            style={StyleSheet.absoluteFill}
-            containerStyle={StyleSheet.flatten(styles.list)}
-            activeColor={colors.wash}
-            autoScroll={false}
-            inverted={false}
-            data={choices}
-            labelField="label"
-            valueField="value"
-            value={value}
-            onChange={(choice: (typeof choices)[number]) => {
-              haptics.choice();
-              onChange(choice.value);
-            }}
-            renderItem={(choice: (typeof choices)[number], chosen) => (
-              <View
-                ref={(node) => nameDialogAround(node, captions.label)}
-                role="radio"
-                aria-checked={Boolean(chosen)}
-                style={styles.item}
-              >
-                <Txt style={styles.grow}>{choice.label}</Txt>
-                {chosen && <Icon name="checkmark" size={20} color="onWash" />}
-              </View>
-            )}
-          />
+          {openings > 0 && (
+            <Dropdown
+              ref={list}
+              accessibilityLabel={captions.label}
+              flatListProps={{ role: 'radiogroup', accessibilityLabel: captions.label }}
+              style={StyleSheet.absoluteFill}
+              containerStyle={StyleSheet.flatten(styles.list)}
+              activeColor={colors.wash}
+              autoScroll={false}
+              inverted={false}
+              data={choices}
+              labelField="label"
+              valueField="value"
+              value={value}
+              onChange={(choice: (typeof choices)[number]) => {
+                haptics.choice();
+                onChange(choice.value);
+              }}
+              renderItem={(choice: (typeof choices)[number], chosen) => (
+                <View
+                  ref={(node) => nameDialogAround(node, captions.label)}
+                  role="radio"
+                  aria-checked={Boolean(chosen)}
+                  style={styles.item}
+                >
+                  <Txt style={styles.grow}>{choice.label}</Txt>
+                  {chosen && <Icon name="checkmark" size={20} color="onWash" />}
+                </View>
+              )}
+            />
+          )}
         </View>
         <Press
           aria-label={`${captions.label}: ${shown}`}
