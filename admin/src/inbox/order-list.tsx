@@ -3,7 +3,8 @@ import FileDownloadOutlined from '@mui/icons-material/FileDownloadOutlined';
 import { Button, TextField } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { DataTable, useListContext } from 'react-admin';
+import { DataTable, parseQueryFromLocation, useListContext } from 'react-admin';
+import { parsePath } from 'react-router-dom';
 import { download } from '../api/download';
 import { withQuery } from '../api/request';
 import { Failure } from '../parts/failure';
@@ -31,7 +32,9 @@ function DayFilter({ name }: { name: 'from' | 'to' }) {
       value={typed ?? filterValues[name] ?? ''}
       onChange={({ target }) => {
         setTyped(target.value);
-        setFilters({ ...filterValues, [name]: target.value });
+        // A search that was typed a moment ago is in the address before it is in `filterValues`.
+        const { filter = filterValues } = parseQueryFromLocation({ search: parsePath(location.hash.slice(1)).search });
+        setFilters({ ...filter, [name]: target.value });
       }}
       onBlur={() => setTyped(null)}
       error={isReversed}
