@@ -131,6 +131,7 @@ test('a note, corrected contacts and a step taken back, and a print without the 
 });
 
 test('orders are filtered by day and exported, and an erased one is gone from Back', async ({ page, shop }) => {
+  await place(shop);
   const order = await place(shop, { customerName: 'Ирина Стёртая' });
   await signIn(page, shop, 'orders');
   await field(page, 'Number, name, phone or e-mail').fill(`Заказ ${order.number}`);
