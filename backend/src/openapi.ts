@@ -3,10 +3,15 @@ import {
   errorReplySchema,
   feedbackReceiptSchema,
   MAX_LINES,
+  mediaUrl,
+  newsItemSchema,
   orderLineSchema,
   orderReceiptSchema,
+  recordId,
+  socialLinkSchema,
   trackingReplySchema,
   z,
+  type Highlights,
 } from '@doors/domain';
 import { feedbackRequestSchema, orderRequestSchema } from '@doors/domain/src/forms';
 import { toJSONSchema } from 'zod';
@@ -22,6 +27,11 @@ const REQUESTS = {
 
 const REPLIES = {
   Catalog: catalogReplySchema,
+  Highlights: z.object({
+    door: z.object({ id: recordId, imageUrl: mediaUrl.optional() }).nullable(),
+    news: z.array(newsItemSchema.pick({ id: true, title: true, date: true, coverUrl: true })),
+    socialLinks: z.array(socialLinkSchema.pick({ id: true, network: true, url: true })),
+  }) satisfies z.ZodType<Highlights>,
   OrderReceipt: orderReceiptSchema,
   DeviceOrders: trackingReplySchema,
   FeedbackReceipt: feedbackReceiptSchema,
@@ -91,6 +101,9 @@ export const describeApi = () => ({
         parameters: queryOf(catalogQuerySchema),
         responses: { 200: answer('Everything if `full` is true, and otherwise the changes.', 'Catalog'), ...INVALID },
       },
+    },
+    '/highlights': {
+      get: { summary: 'What Home shows of the catalog', responses: { 200: answer('About a kilobyte.', 'Highlights') } },
     },
     '/orders': {
       get: {
