@@ -68,9 +68,12 @@ test('a maker’s list is corrected, imported and taken back; the export and pas
   expect(await hidden()).toEqual([]);
 });
 
-test('all filtered rows are repriced, and ticked ones hidden and brought back', async ({ page, ownShop }) => {
+test('all filtered rows are repriced, and ticked ones given a color, hidden and brought back', async ({
+  page,
+  ownShop,
+}) => {
   const shop = await ownShop();
-  const before = (await shop.catalog()).models;
+  const { models: before, options } = await shop.catalog();
   const classic = before.filter(({ style }) => style === 'classic').length;
   const dialog = page.getByRole('dialog');
   await signIn(page, shop, 'models');
@@ -90,6 +93,16 @@ test('all filtered rows are repriced, and ticked ones hidden and brought back', 
       style === 'classic' ? Math.round((basePrice * 107) / 10_000) * 100 : basePrice,
     ),
   );
+
+  const color = options.find(({ id, kind }) => kind === 'color' && !before[0].colorIds.includes(id));
+  await rowOf(page, before[0].name).getByRole('checkbox').check();
+  await press(page, 'Add an option');
+  await dialog.getByRole('combobox').fill(color.name);
+  await page.getByRole('option', { name: color.article }).click();
+  await expect(rowOf(page, before[0].name)).toContainText(`${before[0].colorIds.length + 1} (${color.name})`);
+  await press(dialog, 'Apply');
+  await expect(page.getByText('Records changed: 1')).toBeVisible();
+  expect((await shop.catalog()).models[0].colorIds).toEqual([...before[0].colorIds, color.id]);
 
   for (const name of ['Neva 1', 'Verona 2']) await rowOf(page, name).getByRole('checkbox').check();
   await press(page, 'Hide');

@@ -51,7 +51,10 @@ export function ChangeDialog({ title, action, request, onLeaveOut, onApplied, on
       fullScreen={isNarrow}
       maxWidth="md"
       onClose={isApplying ? undefined : onClose}
-      slotProps={{ container: { sx: { alignItems: 'flex-start' } } }}
+      slotProps={{
+        container: { sx: { alignItems: 'flex-start' } },
+        paper: { sx: isNarrow ? { borderRadius: 0 } : {} },
+      }}
     >
       <DialogTitle fontWeight={700}>{title}</DialogTitle>
       <DialogContent tabIndex={0}>

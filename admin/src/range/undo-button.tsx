@@ -11,7 +11,8 @@ export function UndoButton({ changeId, onUndone }: { changeId: number | undefine
   const [asking, setAsking] = useState(false);
   const finish = () => {
     setAsking(false);
-    notify(words.undone, { messageArgs: { _: words.undone } });
+    // At the foot of the page it would cover the floating bar.
+    notify(words.undone, { messageArgs: { _: words.undone }, anchorOrigin: { vertical: 'top', horizontal: 'center' } });
     onUndone?.();
   };
   return (
