@@ -54,3 +54,6 @@ export async function runJob<Name extends keyof Jobs>(
     if (--unfinished === 0 && workers) idleTimer = setTimeout(stopJobs, IDLE_MS);
   }
 }
+
+/** Gives later jobs a new process, once those before them are done. The exit itself always counts as a failed job. */
+export const renewJobProcess = (): Promise<void> => runJob('exit').catch(() => undefined);

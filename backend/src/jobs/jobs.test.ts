@@ -1,4 +1,4 @@
-import { runJob, stopJobs } from '.';
+import { renewJobProcess, runJob, stopJobs } from '.';
 import { scratchFolder } from '../../tests/support/teardown';
 import { HttpError } from '../http-error';
 
@@ -17,4 +17,10 @@ test('a refusal keeps its class and holds up no other job, and work starts again
   await stopJobs();
   await cutShort;
   expect(done).toMatchObject({ value: await runJob('finishFromColor', '#336699') });
+});
+
+test('renewing the process loses no job on either side of it', async () => {
+  const draw = () => runJob('finishFromColor', '#336699');
+  const [before, , after] = await Promise.all([draw(), renewJobProcess(), draw()]);
+  expect(after).toEqual(before);
 });

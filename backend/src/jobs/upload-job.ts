@@ -1,10 +1,26 @@
-import type { UploadPurpose } from '@doors/domain';
+import { UPLOAD_LIMITS, type UploadPurpose } from '@doors/domain';
 import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
 import { HttpError } from '../http-error';
 import { checkPdf, recodePicture } from '../pictures/decoding';
 import { isOpaque } from '../pictures/opacity';
 import { handleLayer } from '../reliefs/handle-layer';
 import { mediaStore } from '../services/media';
+
+const MEMORY_BYTES = 410e6;
+/** A progressive JPEG or an interlaced PNG is decoded whole. */
+const BYTES_A_PIXEL = 6;
+
+/** Whether decoding a picture would take too much memory on top of what earlier jobs have left in this process. */
+export async function lacksMemoryFor(file: string): Promise<boolean> {
+  const pixels = await sharp(file)
+    .metadata()
+    .then(
+      ({ width, height }) => width * height,
+      () => 0,
+    );
+  return pixels <= UPLOAD_LIMITS.pixels && process.memoryUsage.rss() + pixels * BYTES_A_PIXEL > MEMORY_BYTES;
+}
 
 async function pictureFor(purpose: UploadPurpose, bytes: Buffer): Promise<Buffer> {
   const picture = await recodePicture(bytes, purpose);

@@ -1,9 +1,11 @@
 import { OPTION_KINDS, UPLOAD_LIMITS } from '@doors/domain';
 import { PDFDocument } from 'pdf-lib';
 import sharp from 'sharp';
-import { plainPicture, staffForEachTest } from './staff';
+import { plainPicture, startStaff, type Staff } from './staff';
 
-const staff = staffForEachTest();
+let staff: Staff;
+beforeAll(async () => void (staff = await startStaff()));
+afterAll(() => staff.close());
 
 async function stored(bytes: Buffer, purpose?: string, filename?: string) {
   const { url } = (await staff.upload(bytes, purpose, filename).expect(201)).body;

@@ -2,7 +2,7 @@ import { UPLOAD_PURPOSES, z, type UploadReply } from '@doors/domain';
 import type { RequestHandler } from 'express';
 import { rm } from 'node:fs/promises';
 import { HttpError, parseOrThrow } from '../../http-error';
-import { runJob } from '../../jobs';
+import { renewJobProcess, runJob } from '../../jobs';
 
 const querySchema = z.object({ purpose: z.enum(UPLOAD_PURPOSES).default('picture') });
 
@@ -14,6 +14,7 @@ export const uploadController =
     try {
       const { purpose } = parseOrThrow(querySchema, query);
       if (!file?.size) throw new HttpError(422, 'upload_missing', { file: 'required' });
+      if (await runJob('lacksMemoryFor', file.path)) await renewJobProcess();
       reply = { url: await runJob('saveUpload', file.path, purpose, dataFolder) };
     } finally {
       if (file) await rm(file.path, { force: true });
