@@ -13,10 +13,17 @@ import { startStores } from '@/stores/start';
 import { Navigator } from './navigator';
 import { useLaunch } from './use-launch';
 
+/** Checking what is stored would otherwise hold up Home's first frame. */
+function startStoresNextFrame(): () => void {
+  let stop = () => cancelAnimationFrame(frame);
+  const frame = requestAnimationFrame(() => (stop = startStores()));
+  return () => stop();
+}
+
 export function Root() {
   const { scheme } = useScheme();
   const ready = useLaunch(scheme);
-  useEffect(() => (API_URL ? startStores() : undefined), []);
+  useEffect(() => (API_URL ? startStoresNextFrame() : undefined), []);
   return (
     <QueryClientProvider client={queryClient}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
