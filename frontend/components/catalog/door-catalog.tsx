@@ -1,5 +1,5 @@
-import { filterModels, NO_FILTER, searchModels } from '@doors/domain';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { filterModels, NO_FILTER, searchByName, searchModels } from '@doors/domain';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -9,6 +9,7 @@ import { SearchBox } from '@/components/ui/search-box';
 import { GUTTER, SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
+import { inTurns } from '@/services/in-turns';
 import type { LoadedCatalog } from '@/stores/catalog';
 import { FilterChips } from './filter-chips';
 import { ModelGrid } from './model-grid';
@@ -44,6 +45,8 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
     () => searchModels(listed, shownSearch, shownFilter.sort),
     [listed, shownSearch, shownFilter.sort],
   );
+  // The search remembers each model that it has read, so this spares the first keystroke reading thousands.
+  useEffect(() => void inTurns(range, (models) => searchByName(models, 'a')), [range]);
 
   const askUs = () => stack.navigate('Feedback', { topic: 'custom_project' });
   const empty =

@@ -7,8 +7,8 @@ import { useContentWidth, useIsWide } from '@/components/ui/layout';
 import { Photo } from '@/components/ui/photo';
 import { Slides } from '@/components/ui/slides';
 
-/** What the thumbnails and margins take of the window's height, with the title and the price bar on a phone. */
-const AROUND_PICTURE = { phone: 260, wide: 100 };
+/** The height left for the thumbnails, and on a phone for the title, the price bar and a glimpse of the colors. */
+const AROUND_PICTURE = { phone: 330, wide: 100 };
 const LEAST_HEIGHT = 200;
 
 interface ModelGalleryProps {
