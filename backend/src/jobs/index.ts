@@ -12,6 +12,8 @@ const EXTENSION = path.extname(__filename);
 let workers: Pool | undefined;
 let idleTimer: NodeJS.Timeout | undefined;
 let unfinished = 0;
+let stops = 0;
+let lastTurn: Promise<unknown> = Promise.resolve();
 
 /** A process, since threads would share the pool that reads shoppers' files. Only one, which bounds the memory. */
 const startWorkers = () =>
@@ -25,12 +27,27 @@ const startWorkers = () =>
     },
   });
 
-/** Ends the child process. The next job starts another. */
-export async function stopJobs(): Promise<void> {
+/** workerpool's own queue stalls when its process dies, so it is given one job at a time. */
+function inTurn<Result>(work: () => PromiseLike<Result>): Promise<Result> {
+  const turn = lastTurn.then(work);
+  lastTurn = turn.catch(() => undefined);
+  return turn;
+}
+
+async function endProcess(): Promise<void> {
   clearTimeout(idleTimer);
-  const stopping = workers;
+  const ending = workers;
   workers = undefined;
-  await stopping?.terminate(true);
+  await ending?.terminate(true);
+}
+
+/** Gives later jobs a new process, once those before them are done. */
+export const renewJobProcess = () => inTurn(endProcess);
+
+/** Ends the child process and fails the unfinished jobs. The next job starts another. */
+export function stopJobs(): Promise<void> {
+  stops++;
+  return endProcess();
 }
 
 /** An error loses its class on the way between processes. */
@@ -46,14 +63,15 @@ export async function runJob<Name extends keyof Jobs>(
 ): Promise<Awaited<ReturnType<Jobs[Name]>>> {
   clearTimeout(idleTimer);
   unfinished++;
+  const stopsBefore = stops;
   try {
-    return await (workers ??= startWorkers()).exec(name, args).timeout(TIME_LIMIT_MS);
+    return await inTurn(async () => {
+      if (stops !== stopsBefore) throw new Error('The job was terminated before it began.');
+      return (workers ??= startWorkers()).exec(name, args).timeout(TIME_LIMIT_MS);
+    });
   } catch (error) {
     throw restoreError(error);
   } finally {
-    if (--unfinished === 0 && workers) idleTimer = setTimeout(stopJobs, IDLE_MS);
+    if (--unfinished === 0 && workers) idleTimer = setTimeout(endProcess, IDLE_MS);
   }
 }
-
-/** Gives later jobs a new process, once those before them are done. The exit itself always counts as a failed job. */
-export const renewJobProcess = (): Promise<void> => runJob('exit').catch(() => undefined);

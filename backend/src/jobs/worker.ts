@@ -10,7 +10,7 @@ import { stockJobs } from './stock-jobs';
 // No picture is decoded twice, so a cache would only hold memory.
 sharp.cache(false);
 
-const jobs = { ...pictureJobs, ...stockJobs, ...priceListJobs, ...orderJobs, exit: () => process.exit() };
+const jobs = { ...pictureJobs, ...stockJobs, ...priceListJobs, ...orderJobs };
 export type Jobs = typeof jobs;
 
 /** workerpool drops what is nested in an error, such as a refusal's fields, unless the error has `toJSON`. */

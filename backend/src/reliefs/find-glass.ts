@@ -16,7 +16,7 @@ const STILE_COLUMNS = [...steps(12, STILE, 3), ...steps(width - STILE, width - 1
 const SMALLEST_PIXELS = 600;
 
 /** A patch this narrow may be a moulding's shadow or patina, so it must stand out far more. */
-const STRIP = { width: 36, unlike: 3.5 };
+const STRIP = { width: 36, unlike: 4.5 };
 
 type Reading = (x: number, y: number) => number;
 
