@@ -16,7 +16,7 @@ const STILE_COLUMNS = [...steps(12, STILE, 3), ...steps(width - STILE, width - 1
 const SMALLEST_PIXELS = 600;
 
 /** A patch this narrow may be a moulding's shadow or patina, so it must stand out far more. */
-const STRIP = { width: 36, unlike: 4.5 };
+const STRIP = { width: 36, unlike: 3.5, lightGap: 70 };
 
 type Reading = (x: number, y: number) => number;
 
@@ -59,6 +59,7 @@ const isHandle = (box: Region, { x, y }: Point) =>
 /** What may be glass. Engraved lines are closed over, and thin shadows are opened away. */
 export function findGlass(leaf: Photo, handleAt: Point | null): Patch[] {
   const unlike = unlikeFinish(leaf);
+  const finish = usualOnStiles((x, y) => leaf.light.at(x, y));
   // Compression bleeds the glass's tint into the bars, so the border is drawn halfway to the glass's own.
   const ofGlass = quantile(
     unlike.sample().filter((value) => value > 1),
@@ -74,7 +75,8 @@ export function findGlass(leaf: Photo, handleAt: Point | null): Patch[] {
     .filter(({ pixels, ...box }) => {
       if (handleAt && isHandle(box, handleAt)) return false;
       const isStrip = pixels.length / Math.max(box.width, box.height) < STRIP.width;
-      const standsOut = () => median(pixels.map((pixel) => unlike.values[pixel] ?? 0)) > STRIP.unlike;
+      const usualIn = (plane: Plane) => median(pixels.map((pixel) => plane.values[pixel] ?? 0));
+      const standsOut = () => usualIn(unlike) > STRIP.unlike && Math.abs(usualIn(leaf.light) - finish) > STRIP.lightGap;
       return pixels.length > SMALLEST_PIXELS && (!isStrip || standsOut());
     });
 }
