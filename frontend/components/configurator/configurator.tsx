@@ -1,12 +1,12 @@
 import { doorParams, type DoorItem, type DoorModel } from '@doors/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useIsWide } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import type { StackRoutes } from '@/config/routes';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
 import { useDoorDraft } from '@/hooks/use-door-draft';
 import { useRememberDoor } from '@/hooks/use-remember-door';
-import { useStack } from '@/hooks/use-routing';
+import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { haptics } from '@/services/device/haptics';
 import { useBasketLine } from '@/stores/basket';
 import type { DraftOffer } from '@/stores/door-draft-state';
@@ -27,6 +27,7 @@ interface ConfiguratorProps {
 
 export function Configurator({ offer, params, onModel }: ConfiguratorProps) {
   const stack = useStack();
+  const openTab = useOpenTab();
   const isWide = useIsWide();
   const addToOrder = useAddToOrder({ fromBasket: Boolean(params.another) });
   const line = useBasketLine(params.lineId);
@@ -39,9 +40,10 @@ export function Configurator({ offer, params, onModel }: ConfiguratorProps) {
   const [enlarged, setEnlarged] = useState<DoorItem | null>(null);
   // It leaves only after the render that lifts the guard.
   const [isDone, setIsDone] = useState(false);
+  const leave = useEffectEvent(() => openTab('Basket'));
   useEffect(() => {
-    if (isDone) stack.goBack();
-  }, [isDone, stack]);
+    if (isDone) leave();
+  }, [isDone]);
 
   /** The door to act on. Null, after showing the field that is wrong, if there is none yet. */
   const checkedDoor = () => {

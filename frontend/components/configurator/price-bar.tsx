@@ -14,7 +14,8 @@ import { useLocale } from '@/hooks/use-locale';
 import { PriceSheet, usePriceCovers } from './price-sheet';
 
 const styles = StyleSheet.create({
-  price: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
+  // Half of the bar, and more for a long caption on a narrow phone.
+  price: { minWidth: '48%', maxWidth: '60%', minHeight: TARGET, justifyContent: 'center' },
   details: { gap: 2 },
   covers: { flexShrink: 1 },
   add: { flex: 1, paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },

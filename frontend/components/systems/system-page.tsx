@@ -6,6 +6,7 @@ import { GonePage } from '@/components/shell/gone-page';
 import { Gallery } from '@/components/ui/gallery';
 import { useContentWidth, useIsWide } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
+import { LoadingRows } from '@/components/ui/skeleton';
 import { SPACE } from '@/components/ui/tokens';
 import { useClaims } from '@/hooks/use-claims';
 import { useOpening } from '@/hooks/use-opening';
@@ -50,6 +51,7 @@ function OfferedSystem({ system, loaded }: { system: DoorSystem; loaded: LoadedC
       {!inPanes && gallery}
       <Overview system={system} />
       {!inPanes && motion}
+      {!isWhole && <LoadingRows rows={1} />}
       {isWhole && (
         <>
           {hardware && appraisal && (

@@ -1,11 +1,7 @@
 import { fittingAmount, fittingCount, fittingText, suitsWall, type Product, type ProductCategory } from '@doors/domain';
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDrafted, type DoorDraft } from '@/hooks/use-door-draft';
-import { ChoiceGroup } from './choice-group';
-import { Remark } from './remark';
-import type { SwatchEntry } from './swatch';
-import { SwatchRow } from './swatch-row';
+import { ChoiceRow, type ChoiceEntry } from './choice-row';
 
 interface FittingRowProps {
   draft: DoorDraft;
@@ -16,37 +12,33 @@ interface FittingRowProps {
 /** One category of fittings, each with the count and the amount for this door. */
 export function FittingRow({ draft, category, products }: FittingRowProps) {
   const { t } = useTranslation();
-  const { chosen, leaves, wallMm } = useDrafted(draft, ({ choice }) => ({
-    chosen: products.find(({ id }) => choice.fittingIds.includes(id)),
-    leaves: choice.leaves,
-    wallMm: choice.opening?.wallMm ?? null,
-  }));
-  const choose = useCallback((id: string | null) => draft.chooseFitting(category.id, id), [draft, category.id]);
+  const leaves = useDrafted(draft, ({ choice }) => choice.leaves);
+  const wallMm = useDrafted(draft, ({ choice }) => choice.opening?.wallMm ?? null);
 
-  const none = { id: null, name: t('configurator.none') };
-  const entryOf = (product: Product): SwatchEntry => {
+  const entryOf = (product: Product): ChoiceEntry => {
     const pieces = fittingCount(product, leaves);
+    const suits = suitsWall(product, { wallMm });
+    const misfit = suits === false && product.wallMm && wallMm !== null && { suits: product.wallMm, wallMm };
     return {
       id: product.id,
       name: product.name,
+      detail: fittingText(product, leaves),
       imageUrl: product.images[0] ?? product.layerUrl ?? undefined,
       adds: fittingAmount(product, leaves),
       count: pieces > 1 ? t('configurator.fittings.pieces', { pieces }) : undefined,
-      advice: suitsWall(product, { wallMm }) ? t('configurator.fittings.suits') : undefined,
+      advice: suits ? t('configurator.fittings.suits') : undefined,
+      warning: misfit ? t('configurator.fittings.misfit', misfit) : undefined,
     };
   };
+  const entries = [{ id: null, name: t('configurator.none') }, ...products.map(entryOf)];
   return (
-    <ChoiceGroup title={category.name} detail={chosen ? fittingText(chosen, leaves) : none.name}>
-      <SwatchRow
-        label={category.name}
-        entries={[none, ...products.map(entryOf)]}
-        swatchWidth={100}
-        chosenId={chosen?.id ?? null}
-        onChoose={choose}
-      />
-      {chosen?.wallMm && wallMm !== null && suitsWall(chosen, { wallMm }) === false && (
-        <Remark tone="notice" text={t('configurator.fittings.misfit', { suits: chosen.wallMm, wallMm })} />
-      )}
-    </ChoiceGroup>
+    <ChoiceRow
+      draft={draft}
+      title={category.name}
+      entries={entries}
+      swatchWidth={100}
+      chosenIn={({ fittingIds }) => products.find(({ id }) => fittingIds.includes(id))?.id ?? null}
+      onChoose={(id) => draft.chooseFitting(category.id, id)}
+    />
   );
 }

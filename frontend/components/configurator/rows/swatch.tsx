@@ -1,13 +1,10 @@
-import { formatCount } from '@doors/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Picture } from '@/components/ui/picture';
 import { Press } from '@/components/ui/press';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
-import { useLocale } from '@/hooks/use-locale';
 import { haptics } from '@/services/device/haptics';
 import { CornerTick } from './corner-tick';
 
@@ -24,6 +21,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   chosen: { borderColor: colors.link },
+  name: { maxWidth: '100%' },
   face: {
     flex: 1,
     borderRadius: RADIUS.m - 2,
@@ -40,7 +38,8 @@ export interface SwatchEntry {
   name: string;
   imageUrl?: string;
   /** What it adds to one door. */
-  adds?: number;
+  price?: string;
+  spokenPrice?: string;
   count?: string;
   /** Why this one is worth choosing. */
   advice?: string;
@@ -52,13 +51,9 @@ interface SwatchProps extends SwatchEntry {
   onChoose: (id: string | null) => void;
 }
 
-export const Swatch = memo(function Swatch({ width, chosen, onChoose, ...entry }: SwatchProps) {
-  const { id, name, imageUrl, adds, count, advice } = entry;
+export const Swatch = memo(function Swatch(props: SwatchProps) {
+  const { id, name, imageUrl, price, spokenPrice, count, advice, width, chosen, onChoose } = props;
   const styles = useStyles();
-  const { t } = useTranslation();
-  const { language } = useLocale();
-  const amount = adds ? `${adds > 0 ? '+' : ''}${formatCount(adds, language)}` : '';
-  const price = adds === 0 ? t('common.included') : amount;
   const choose = () => {
     haptics.choice();
     onChoose(id);
@@ -67,7 +62,7 @@ export const Swatch = memo(function Swatch({ width, chosen, onChoose, ...entry }
     <Press
       role="radio"
       aria-checked={chosen}
-      aria-label={[name, count, amount ? `${amount}\u00a0₽` : price, advice].filter(Boolean).join(', ')}
+      aria-label={[name, count, spokenPrice ?? price, advice].filter(Boolean).join(', ')}
       style={[styles.swatch, { width }]}
       onPress={choose}
     >
@@ -81,10 +76,10 @@ export const Swatch = memo(function Swatch({ width, chosen, onChoose, ...entry }
         )}
         {chosen && <CornerTick />}
       </View>
-      <Txt kind="tag" center>
+      <Txt kind="tag" center style={styles.name}>
         {name}
       </Txt>
-      {price !== '' && (
+      {price !== undefined && (
         <Txt kind="caption" color="inkSecond" center>
           {count ? `${count} ${price}` : price}
         </Txt>
