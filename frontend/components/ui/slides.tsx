@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -20,6 +20,8 @@ function takeOnlySidewaysDrags(pan: CarouselPanGesture) {
   pan.config.touchAction = 'pan-y';
 }
 
+const indexesBelow = (count: number) => Array.from({ length: count }, (_, index) => index);
+
 interface SlidesProps {
   count: number;
   renderSlide: (index: number, size: { width: number; height: number }) => ReactElement;
@@ -30,43 +32,51 @@ interface SlidesProps {
   onShow: (index: number) => void;
 }
 
-/** Pictures to swipe through, with thumbnails for those who do not swipe. */
-export function Slides({ count, renderSlide, width, height, label, shown, onShow }: SlidesProps) {
-  const styles = useStyles();
-  const { t } = useTranslation();
+function SwipedSlides({ count, renderSlide, width, height, shown, onShow }: SlidesProps) {
   const carousel = useRef<CarouselRef>(null);
   const [first] = useState(shown);
   useEffect(() => {
     if (carousel.current?.getCurrentIndex() !== shown) carousel.current?.scrollTo({ index: shown, animated: false });
   }, [shown]);
   const size = { width, height };
-  const frame = { accessible: true, role: 'img', 'aria-label': label } as const;
-  if (count < 2)
-    return (
-      <View {...frame} style={[styles.frame, size]}>
-        {renderSlide(0, size)}
-      </View>
-    );
+  return (
+    <GestureHandlerRootView style={size}>
+      <Carousel
+        ref={carousel}
+        data={indexesBelow(count)}
+        defaultIndex={first}
+        loop={false}
+        itemSize={width}
+        style={size}
+        onConfigurePanGesture={takeOnlySidewaysDrags}
+        onSnapToItem={onShow}
+        renderItem={({ item }) => renderSlide(item, size)}
+      />
+    </GestureHandlerRootView>
+  );
+}
+
+/** Pictures to swipe through, with thumbnails for those who do not swipe. */
+export function Slides(props: SlidesProps) {
+  const { count, renderSlide, width, height, label, shown, onShow } = props;
+  const styles = useStyles();
+  const { t } = useTranslation();
+  // The gesture and animation libraries take long to start, so the first frame has a still picture.
+  const swipes = useDeferredValue(count > 1, false);
+  const size = { width, height };
+  const picture = (
+    <View accessible role="img" aria-label={label} style={[styles.frame, size]}>
+      {swipes ? <SwipedSlides {...props} /> : renderSlide(count > 1 ? shown : 0, size)}
+    </View>
+  );
+  if (count < 2) return picture;
 
   const shrink = (TARGET - SPACE.xs) / Math.min(width, height);
-  const indexes = Array.from({ length: count }, (_, index) => index);
   return (
     <View>
-      <GestureHandlerRootView {...frame} style={[styles.frame, size]}>
-        <Carousel
-          ref={carousel}
-          data={indexes}
-          defaultIndex={first}
-          loop={false}
-          itemSize={width}
-          style={size}
-          onConfigurePanGesture={takeOnlySidewaysDrags}
-          onSnapToItem={onShow}
-          renderItem={({ item }) => renderSlide(item, size)}
-        />
-      </GestureHandlerRootView>
+      {picture}
       <ScrollView horizontal role="radiogroup" aria-label={label} contentContainerStyle={styles.thumbnails}>
-        {indexes.map((index) => (
+        {indexesBelow(count).map((index) => (
           <Press
             key={index}
             role="radio"
