@@ -4,7 +4,7 @@ const PIXELS_PER_POINT = 3;
 
 export const mayAddPhotos: typeof Phone.mayAddPhotos = async () => true;
 
-/** The scene is only stretched images, each clipped by its parent, so they are drawn again where they lie. */
+/** The scene is only images and fills, each clipped by its parent, so they are drawn again where they lie. */
 export const savePhotoOf: typeof Phone.savePhotoOf = async (view) => {
   const scene = view as unknown as HTMLElement;
   const frame = scene.getBoundingClientRect();
@@ -21,12 +21,21 @@ export const savePhotoOf: typeof Phone.savePhotoOf = async (view) => {
     const [x, y] = [pixels(left - frame.left), pixels(top - frame.top)];
     return [x, y, pixels(right - frame.left) - x, pixels(bottom - frame.top) - y] as const;
   };
-  for (const image of scene.querySelectorAll('img')) {
+  for (const element of scene.querySelectorAll('*')) {
+    const parent = element.parentElement ?? scene;
+    const [clipX, clipY, clipWidth, clipHeight] = placeOf(parent);
+    const isOval = getComputedStyle(parent).borderRadius === '50%';
+    const [x, y, width, height] = placeOf(element);
+    const { backgroundColor, transform } = getComputedStyle(element);
+    const flip = Math.sign(new DOMMatrix(transform).a);
     pen.save();
     pen.beginPath();
-    pen.rect(...placeOf(image.parentElement ?? scene));
+    pen.roundRect(clipX, clipY, clipWidth, clipHeight, isOval ? { x: clipWidth / 2, y: clipHeight / 2 } : 0);
     pen.clip();
-    pen.drawImage(image, ...placeOf(image));
+    pen.fillStyle = backgroundColor;
+    pen.fillRect(x, y, width, height);
+    pen.scale(flip, 1);
+    if (element instanceof HTMLImageElement) pen.drawImage(element, flip * x, y, flip * width, height);
     pen.restore();
   }
 
