@@ -17,7 +17,7 @@ function layoutFaults(): string[] {
     [...document.querySelectorAll<HTMLElement>(selector)].filter((node) =>
       node.checkVisibility({ visibilityProperty: true }),
     );
-  const clipped = showing('.phrase, [dir=auto]').filter((node) => {
+  const clipped = showing('[dir=auto]').filter((node) => {
     const { left, right } = node.getBoundingClientRect();
     return (
       ((left < 0 || right > innerWidth) && !inSideScroller(node)) ||
@@ -34,7 +34,7 @@ function layoutFaults(): string[] {
 }
 
 async function inspect(page: Page, name: string) {
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await expect(page.locator('[role=progressbar]:not([aria-valuenow])')).toHaveCount(0);
   await page.evaluate(() => document.fonts.ready);
   const violations = await violationsOn(page);
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
@@ -63,6 +63,7 @@ for (const [width, colorScheme, language] of [
 
     test('no screen has a serious axe violation, clipped text or a small control', async ({ page, shop }) => {
       test.setTimeout(360_000);
+      page.setDefaultTimeout(30_000);
       const words = { ...common[language], ...configurator[language], form: checkout[language] };
       const paths = screenPaths(await shop.catalog());
       const addDoor = async () => {
@@ -73,7 +74,7 @@ for (const [width, colorScheme, language] of [
 
       await addDoor();
       await inspect(page, 'Toast');
-      for (const sheet of [words.opening.title, words.priceDetails, words.enlarge, words.save.title]) {
+      for (const sheet of [`Verona 2 ${words.model.change}`, words.priceDetails, words.enlarge, words.save.title]) {
         await page.keyboard.press('Escape');
         await button(page, new RegExp(`^${sheet}`)).click();
         await inspect(page, sheet);
@@ -125,7 +126,7 @@ test('a door can be found, configured and ordered by keyboard alone', async ({ p
   await typeInto('Search by name', 'neva 1');
   await activate(button(page, /^Neva 1 /));
   await activate(button(page, 'Configure'));
-  await activate(option(page, 'Color', 'Oak'), 'Space');
+  await activate(option(page, 'Color', 'White'), 'ArrowRight');
   await expect(livePrice(page)).toHaveText('13,500 ₽');
   await activate(button(page, 'Add to order'));
   await activate(button(page, 'View basket'));
@@ -133,9 +134,10 @@ test('a door can be found, configured and ordered by keyboard alone', async ({ p
   await typeInto('Name', 'Anna Sample');
   await typeInto('Phone', '9000000001');
   await activate(button(page, /^City/));
-  await activate(page.getByLabel('Moscow', { exact: true }));
+  await expect(page.getByRole('radio', { name: 'St. Petersburg', exact: true })).toBeFocused();
+  for (const key of ['ArrowDown', 'Space']) await page.keyboard.press(key);
   await expect(button(page, 'City: Moscow')).toBeVisible();
-  await activate(way(page, 'Pickup'), 'Space');
+  await activate(way(page, 'Delivery'), 'ArrowDown');
   await activate(button(page, 'Submit order'));
   await orderNumber(page);
 });

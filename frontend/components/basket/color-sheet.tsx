@@ -36,8 +36,7 @@ export function ColorSheet({ index, onClose }: { index: CatalogIndex; onClose: (
       <Txt kind="small" color="inkSecond">
         {t(colors.length > 0 ? 'basket.colorsHint' : 'basket.noSharedColor')}
       </Txt>
-      {/* In a radio group an arrow key would already choose, and so recolor the doors and close the sheet. */}
-      <View role="group" aria-label={t('basket.colorForAll')} style={styles.colors}>
+      <View role="radiogroup" aria-label={t('basket.colorForAll')} style={styles.colors}>
         {colors.map(({ color, total }) => (
           <RadioRow
             key={color.id}

@@ -33,7 +33,7 @@ const tapAt = (name: string, pageX: number, role = 'button') =>
   fireEvent.press(screen.getByRole(role, { name }), { nativeEvent: { pageX, pageY: 700, timestamp } });
 
 describe('a double tap', () => {
-  afterEach(() => wait(400));
+  afterEach(() => wait(500));
 
   function showButtons() {
     const pressed: string[] = [];
@@ -58,7 +58,7 @@ describe('a double tap', () => {
     tapAt('First', 104);
     tapAt('Beneath', 104);
     expect(pressed).toEqual(['First']);
-    wait(400);
+    wait(500);
     expect(screen.queryByTestId('tap-shield')).toBeNull();
     tapAt('Beneath', 104);
     expect(pressed).toEqual(['First', 'Beneath']);

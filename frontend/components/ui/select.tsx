@@ -5,6 +5,7 @@ import { haptics } from '@/services/device/haptics';
 import { Captioned, useFieldStyles, type Captions } from './field';
 import { Icon } from './icon';
 import { Press } from './press';
+import { shieldLastTap } from './tap-shield';
 import { RADIUS, SPACE, makeStyles, usePalette } from './tokens';
 import { Txt } from './txt';
 
@@ -17,9 +18,13 @@ const useStyles = makeStyles((colors) => ({
 // The library's own trigger takes no role, so it only anchors the list, out of reach of touch and of the Tab key.
 const ANCHOR = [StyleSheet.absoluteFill, { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle];
 
-/** In a browser the library's list is a dialog, and it takes no name for it. */
-function nameDialogAround(node: View | null, name: string): void {
-  (node as Partial<Element> | null)?.closest?.('[aria-modal]')?.setAttribute('aria-label', name);
+/** In a browser the library's list is a dialog without a name, which leaves the keyboard on its backdrop. */
+function prepareDialogAround(entry: View | null, name: string): void {
+  const dialog = (entry as Partial<Element> | null)?.closest?.('[aria-modal]');
+  if (!dialog || dialog.ariaLabel === name) return;
+  dialog.ariaLabel = name;
+  // After the dialog has noted where the focus must return.
+  requestAnimationFrame(() => dialog.querySelector<HTMLElement>('[aria-checked=true]')?.focus());
 }
 
 interface SelectProps<Value> extends Captions {
@@ -45,6 +50,12 @@ export function Select<Value extends string>({ value, choices, onChange, disable
     Keyboard.dismiss();
     setOpenings(openings + 1);
   };
+  const choose = (choice: { value: Value }) => {
+    haptics.choice();
+    shieldLastTap();
+    list.current?.close();
+    onChange(choice.value);
+  };
   return (
     <Captioned {...captions}>
       <View>
@@ -63,19 +74,13 @@ export function Select<Value extends string>({ value, choices, onChange, disable
               labelField="label"
               valueField="value"
               value={value}
-              onChange={(choice: (typeof choices)[number]) => {
-                haptics.choice();
-                onChange(choice.value);
-              }}
+              onChange={choose}
               renderItem={(choice: (typeof choices)[number], chosen) => (
-                <View
-                  ref={(node) => nameDialogAround(node, captions.label)}
-                  role="radio"
-                  aria-checked={Boolean(chosen)}
-                  style={styles.item}
-                >
-                  <Txt style={styles.grow}>{choice.label}</Txt>
-                  {chosen && <Icon name="checkmark" size={20} color="onWash" />}
+                <View ref={(entry) => prepareDialogAround(entry, captions.label)}>
+                  <Press role="radio" aria-checked={Boolean(chosen)} style={styles.item} onPress={() => choose(choice)}>
+                    <Txt style={styles.grow}>{choice.label}</Txt>
+                    {chosen && <Icon name="checkmark" size={20} color="onWash" />}
+                  </Press>
                 </View>
               )}
             />

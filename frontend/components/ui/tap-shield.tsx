@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
-const DOUBLE_TAP_MS = 400;
+const DOUBLE_TAP_MS = 500;
 /** How far apart the two taps of one finger land. */
 const REACH = 24;
 
