@@ -50,7 +50,7 @@ export function useOpening() {
   return {
     opening: trustedMeasurements(settled),
     isTyping: editing !== null,
-    isDoubtful: doubtful.length > 0,
+    hasError: doubtful.length > 0 || MEASURES.some((measure) => entered[measure] === null && textOf(measure).trim()),
     /** The opening that was meant, if it was typed in centimetres. */
     meant: readAsCentimetres(settled),
     replace: (opening: Measurements) => {

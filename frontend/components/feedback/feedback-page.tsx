@@ -1,7 +1,8 @@
 import { MEASURES } from '@doors/domain';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { LeaveGuard } from '@/components/shell/leave-guard';
 import { FoldingOpening } from '@/components/systems/fit/folding-opening';
 import { ActionButton } from '@/components/ui/buttons';
@@ -10,6 +11,7 @@ import { Page } from '@/components/ui/page';
 import { useOpening } from '@/hooks/use-opening';
 import type { MessageDraft } from '@/stores/message-draft';
 import { currentShopper } from '@/stores/shopper';
+import { toast } from '@/stores/toast';
 import { AttachmentCard } from './attachment-card';
 import { MessageFields } from './message-fields';
 import { isProjectTopic, useAttachment } from './use-attachment';
@@ -41,16 +43,25 @@ export function FeedbackPage(subject: Subject) {
   const sentence = ready ? t(`feedback.ready.${ready}`, { name: attachment.systemName ?? '' }) : '';
   useReadySentence(form, sentence);
   const { sending, unsent, discard, send } = useSending(form, { attachment, sentence });
+
+  const page = useRef<ScrollView>(null);
+  const hasOpening = projectTopic !== undefined && attached;
+  const submit = () => {
+    if (!hasOpening || !openingForm.hasError) return send();
+    page.current?.scrollTo({ y: 0, animated: false });
+    toast({ text: t('feedback.checkOpening'), tone: 'bad' });
+  };
   return (
     <Page
       title={t('feedback.title')}
-      footer={<ActionButton label={t('feedback.send')} busy={sending} onPress={send} />}
+      footer={<ActionButton label={t('feedback.send')} busy={sending} onPress={submit} />}
+      scrollRef={page}
     >
       {start.orderNumber ? (
         <Note tone="accent" icon="receipt-outline" text={t('feedback.aboutOrder', { number: start.orderNumber })} />
       ) : null}
       {start.message !== '' && <Note tone="neutral" icon="create-outline" text={t('feedback.restored')} />}
-      {projectTopic && attached && (
+      {hasOpening && (
         <FoldingOpening
           optional
           form={openingForm}

@@ -165,3 +165,21 @@ describe('typed text', () => {
     expect(screen.getByDisplayValue(MESSAGE)).toBeTruthy();
   });
 });
+
+it('holds a request back while its measurements would be left out', async () => {
+  await setPreference('opening', anOpening({ widthMm: 89, heightMm: 207 }));
+  await open({ topic: 'door_system' });
+  await fill();
+  await press('Send');
+  expect(posted).toEqual([]);
+  expect(toast.mock.calls[0][0].text).toMatch(/Correct or clear your measurements/);
+  await press('Convert centimetres to millimetres');
+  await press('Send');
+  expect(posted).toMatchObject([{ attachment: { measurements: { widthMm: 890, heightMm: 2070 } } }]);
+});
+
+it('offers the phone of the last order as people write it', async () => {
+  await setPreference('draft', { phone: '+79215551234' });
+  await open();
+  expect(screen.getByLabelText('Phone or e-mail')).toHaveDisplayValue('+7 921 555-12-34');
+});

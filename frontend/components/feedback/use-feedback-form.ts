@@ -1,4 +1,4 @@
-import type { FeedbackForm, ProjectAttachment } from '@doors/domain';
+import { formatPhone, type FeedbackForm, type ProjectAttachment } from '@doors/domain';
 import { feedbackFormSchema } from '@doors/domain/src/forms';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
@@ -17,10 +17,10 @@ const DRAFT_EVERY_MS = 400;
 
 /** The form, with the name and the contact that were last typed here or in an order. */
 export function useFeedbackForm({ topic, message, orderNumber }: MessageDraft) {
-  const { customerName = '', phone, email } = currentShopper().draft;
+  const { customerName = '', phone = '', email } = currentShopper().draft;
   return useForm<FeedbackForm>({
     resolver: zodResolver(feedbackFormSchema),
-    defaultValues: { topic, name: customerName, contact: phone || email || '', message, orderNumber },
+    defaultValues: { topic, name: customerName, contact: formatPhone(phone) || email || '', message, orderNumber },
   });
 }
 

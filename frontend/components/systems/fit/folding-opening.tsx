@@ -59,7 +59,7 @@ export function FoldingOpening({ form, measures = MEASURES, optional }: FoldingO
   const { t } = useTranslation();
   const { language } = useLocale();
   const { size } = useFigures();
-  const { opening, isTyping, isDoubtful } = form;
+  const { opening, isTyping, hasError } = form;
   const hasSize = opening.widthMm !== null && opening.heightMm !== null;
   const isFull = measures.every((measure) => opening[measure] !== null);
   // A form that is being filled folds after its last field. One that was reopened when full waits for Done.
@@ -67,12 +67,12 @@ export function FoldingOpening({ form, measures = MEASURES, optional }: FoldingO
   if (mode === 'untouched' && isTyping) setMode('filling');
   const folded = { untouched: hasSize || optional, filling: isFull && !isTyping, changing: false, folded: true }[mode];
 
-  if (!folded || isDoubtful) {
+  if (!folded || hasError) {
     return (
       <Section title={t('systems.compare.opening')}>
         <OpeningFields form={form} measures={measures} />
         <RoomField />
-        {!isDoubtful && (
+        {!hasError && (
           <ActionButton compact look="soft" label={t('systems.compare.done')} onPress={() => setMode('folded')} />
         )}
       </Section>
