@@ -12,7 +12,7 @@ export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: nul
 
 export const hideToast = () => useToastStore.setState({ toast: null });
 
-/** Clears the way for an error that has appeared on the screen. */
+/** Clears the way for a field that is being typed in, or for its error. */
 export function hideGoodNews(): void {
   if (useToastStore.getState().toast?.tone !== 'bad') hideToast();
 }

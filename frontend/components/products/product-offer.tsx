@@ -15,7 +15,7 @@ import { Txt } from '@/components/ui/txt';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
 import { useKeptPictures } from '@/hooks/use-kept-pictures';
 import { useLocale } from '@/hooks/use-locale';
-import { useParams, useStack } from '@/hooks/use-routing';
+import { useOpenTab, useParams } from '@/hooks/use-routing';
 import { useBasketLine } from '@/stores/basket';
 import type { LoadedCatalog } from '@/stores/catalog';
 
@@ -28,7 +28,7 @@ export function ProductOffer({ product, catalog }: { product: Product } & Loaded
   const { t } = useTranslation();
   const { money } = useLocale();
   const addToOrder = useAddToOrder();
-  const stack = useStack();
+  const openTab = useOpenTab();
   const line = useBasketLine(useParams<'ProductDetail'>().lineId);
   const [chosenQuantity, setQuantity] = useState<number>();
   const quantity = chosenQuantity ?? line?.quantity ?? QUANTITY.min;
@@ -38,7 +38,7 @@ export function ProductOffer({ product, catalog }: { product: Product } & Loaded
   useKeptPictures(product.images);
 
   const add = async () => {
-    if ((await addToOrder(itemOfProduct(product), quantity, line?.id)) && line) stack.goBack();
+    if ((await addToOrder(itemOfProduct(product), quantity, line?.id)) && line) openTab('Basket');
   };
   const footer = (
     <>

@@ -32,7 +32,10 @@ export function RenameSheet({ design, onClose }: DesignSheetProps) {
         error={error}
         maxLength={DESIGN_NAME_MAX}
         returnKeyType="done"
-        onChangeText={setName}
+        onChangeText={(text) => {
+          setName(text);
+          setError(undefined);
+        }}
         onSubmitEditing={() => void save()}
       />
       <ActionButton label={t('saved.save')} onPress={() => void save()} />

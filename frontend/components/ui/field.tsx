@@ -108,6 +108,7 @@ export function InputBox({ label, wrong, before, after, onFocus, onBlur, ...inpu
         placeholderTextColor={colors.inkFaint}
         // iOS scrolls the page to the caret only if the field does not scroll itself.
         scrollEnabled={!input.multiline}
+        onChange={hideGoodNews}
         {...input}
         style={[styles.input, input.multiline && styles.tall]}
         {...focusProps}

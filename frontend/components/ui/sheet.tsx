@@ -1,4 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -38,6 +39,9 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
   const isWide = useIsWide();
   // Whatever closed it, a second tap must not reach the page beneath.
   useEffect(() => shieldLastTap, []);
+  // A browser's Back or a link can change the screen beneath it.
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose]);
   return (
     <Modal
       transparent
@@ -53,7 +57,7 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
       >
         <View style={[styles.card, isWide && styles.dialog]}>
           <Row style={styles.header}>
-            <Txt kind="title" role="heading" style={styles.title}>
+            <Txt kind="title" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
               {title}
             </Txt>
             <RoundButton icon="close" label={t('common.close')} style={styles.close} onPress={onClose} />
