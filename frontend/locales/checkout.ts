@@ -13,7 +13,7 @@ export const checkout = pair(
     city: 'City',
     townOptional: 'Town (optional)',
     store: 'Pickup store',
-    anyStore: 'Agree with the manager',
+    anyStore: 'Decide with the manager',
     way: 'How to receive it',
     wayNeeded: 'Choose how to receive the order',
     ways: {

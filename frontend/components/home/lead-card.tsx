@@ -12,20 +12,20 @@ import { Txt } from '@/components/ui/txt';
 import { useCatalog } from '@/hooks/use-catalog';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
 
-export const LEAD_HEIGHT = { phone: 135, wide: 250 };
+export const LEAD_HEIGHT = { phone: 151, wide: 251 };
 
 const useStyles = makeStyles((colors) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.m,
-    paddingRight: SPACE.m,
-    overflow: 'hidden',
+    padding: SPACE.s,
     borderRadius: RADIUS.l,
     backgroundColor: colors.card,
   },
   wide: { gap: SPACE.xl, paddingRight: SPACE.xl },
-  words: { flex: 1, gap: 2, paddingVertical: SPACE.m },
+  picture: { overflow: 'hidden', borderRadius: RADIUS.m },
+  words: { flex: 1, gap: 2, marginRight: -SPACE.s },
 }));
 
 /** Stands in for the photo, once the catalog is there to draw from. */
@@ -42,14 +42,14 @@ export function LeadCard({ door }: { door: Highlights['door'] | undefined }) {
   const stack = useStack();
   const openTab = useOpenTab();
   const isWide = useIsWide();
-  const height = isWide ? LEAD_HEIGHT.wide : LEAD_HEIGHT.phone;
+  const height = LEAD_HEIGHT[isWide ? 'wide' : 'phone'] - 2 * SPACE.s;
   const size = { width: height * ROOM_ASPECT, height };
   return (
     <Press
       style={[styles.card, isWide && styles.wide]}
       onPress={() => (door ? stack.navigate('Configurator', { modelId: door.id }) : openTab('Doors'))}
     >
-      <View aria-hidden>
+      <View aria-hidden style={styles.picture}>
         <Photo
           ofDoor
           url={door?.imageUrl}
@@ -58,8 +58,10 @@ export function LeadCard({ door }: { door: Highlights['door'] | undefined }) {
         />
       </View>
       <View style={styles.words}>
-        <Txt kind={isWide ? 'headline' : 'heading'}>{t('home.lead')}</Txt>
-        <Txt kind={isWide ? 'body' : 'small'} color="inkSecond">
+        <Txt kind={isWide ? 'headline' : 'heading'} maxFontSizeMultiplier={1.4}>
+          {t('home.lead')}
+        </Txt>
+        <Txt kind={isWide ? 'body' : 'small'} color="inkSecond" maxFontSizeMultiplier={1.4}>
           {t('home.leadHint')}
         </Txt>
       </View>

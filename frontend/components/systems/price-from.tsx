@@ -9,12 +9,12 @@ export function PriceFrom({ system: { priceFrom, isSample }, large }: { system: 
   const { money } = useLocale();
   const { words } = useFigures();
   if (priceFrom === null) return null;
-  const notes = [(large || !isSample) && t('systems.plusDoor'), isSample && t('systems.samplePrice')];
+  const text = t('systems.plusDoor');
   return (
     <Txt kind={large ? 'title' : 'label'} color={large ? 'link' : 'ink'}>
       {`${words.from}\u00a0${money(priceFrom)} `}
       <Txt kind={large ? 'small' : 'caption'} color="inkSecond">
-        {notes.filter(Boolean).join(', ')}
+        {isSample ? t('systems.asSample', { text }) : text}
       </Txt>
     </Txt>
   );
