@@ -1,1 +1,4 @@
-export const clamp = (value: number, min: number, max: number) => Math.min(Math.max(value, min), max);
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}

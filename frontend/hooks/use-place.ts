@@ -1,6 +1,7 @@
 import type { Place } from '@doors/domain';
 import { useEffect, useState } from 'react';
 import { findPlace, locationAccess } from '@/services/device/location';
+import { logger } from '@/services/logger';
 import { useAccess } from './use-access';
 
 const PATIENCE_MS = 10_000;
@@ -18,7 +19,10 @@ export function usePlace() {
     const giveUp = () => setFailedAttempt((latest) => Math.max(latest ?? 0, attempt));
     const timer = setTimeout(giveUp, PATIENCE_MS);
     void findPlace()
-      .then(setFound, giveUp)
+      .then(setFound, (cause) => {
+        logger.warn('Could not find the position', cause);
+        giveUp();
+      })
       .finally(() => clearTimeout(timer));
     return () => clearTimeout(timer);
   }, [granted, attempt]);

@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Span } from '../fields';
 import { drawDoor, type Box, type DoorLook } from './layers';
 
@@ -45,13 +46,13 @@ export function zoomedBy(pose: DoorPose, factor: number): DoorPose {
   'worklet';
   // Two fingers on one point give no usable factor.
   if (!Number.isFinite(factor)) return pose;
-  return { ...pose, zoom: Math.min(Math.max(pose.zoom * factor, OVERLAY_ZOOM.min), OVERLAY_ZOOM.max) };
+  return { ...pose, zoom: clamp(pose.zoom * factor, OVERLAY_ZOOM.min, OVERLAY_ZOOM.max) };
 }
 
 /** The door's middle stays in view, so that it cannot be lost off an edge. */
 export function draggedBy(pose: DoorPose, by: ScreenPoint, box: Box, view: Extent): DoorPose {
   'worklet';
-  const keep = (shift: number, middle: number, length: number) => Math.min(Math.max(shift, -middle), length - middle);
+  const keep = (shift: number, middle: number, length: number) => clamp(shift, -middle, length - middle);
   return {
     x: keep(pose.x + by.x, box.x + box.width / 2, view.width),
     y: keep(pose.y + by.y, box.y + box.height / 2, view.height),

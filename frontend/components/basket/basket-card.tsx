@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton, RoundButton } from '@/components/ui/buttons';
 import { Card } from '@/components/ui/card';
 import { useCardStyles } from '@/components/ui/card-styles';
-import { ItemDetails, ItemPicture, ItemStanding } from '@/components/ui/item-row';
+import { ItemDetails, ItemPicture, ItemPrice } from '@/components/ui/item-row';
 import { LineAmounts } from '@/components/ui/line-amounts';
 import { Press } from '@/components/ui/press';
 import { Row } from '@/components/ui/row';
@@ -59,11 +59,11 @@ export function BasketCard({ line, locked, onRemove }: BasketCardProps) {
         </Opener>
         <View style={styles.column}>
           <Opener accessibilityHint={t('basket.editHint')} style={styles.text} onPress={edit}>
-            <Txt kind="heading" numberOfLines={3} style={styles.title}>
+            <Txt kind="heading" numberOfLines={3} maxFontSizeMultiplier={1.6} style={styles.title}>
               {title}
             </Txt>
             <ItemDetails item={item} shown={[title]} />
-            {(fault !== null || wasPrice !== null || line.quantity > 1) && <ItemStanding reviewed={reviewed} each />}
+            {(fault !== null || wasPrice !== null || line.quantity > 1) && <ItemPrice reviewed={reviewed} each />}
           </Opener>
           {editable && !fault && door && !(door.choice.hinges && door.choice.swing) && (
             <ActionButton

@@ -11,7 +11,7 @@ import { Txt } from '@/components/ui/txt';
 import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { haptics } from '@/services/device/haptics';
 import { OrderContact } from './order-contact';
-import { OrderRemedy } from './order-remedy';
+import { OrderProblem } from './order-problem';
 import { OrderTotals } from './order-totals';
 import { OrderedLine } from './ordered-line';
 import { StatusTag } from './status-tag';
@@ -67,7 +67,7 @@ export function Confirmation({ order }: { order: PlacedOrder }) {
         ) : (
           <StatusTag status={statusOf(order)} />
         )}
-        <OrderRemedy order={order} />
+        <OrderProblem order={order} />
         <Divider />
         <OrderTotals order={order} />
       </Card>

@@ -22,7 +22,7 @@ import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
 import { useStack } from '@/hooks/use-routing';
 import { longDate } from '@/locales/dates';
-import { OrderRemedy } from './order-remedy';
+import { OrderProblem } from './order-problem';
 import { StatusTag } from './status-tag';
 
 const styles = StyleSheet.create({
@@ -73,7 +73,7 @@ export function OrderCard({ order }: { order: PlacedOrder }) {
         </View>
         <Icon name="chevron-forward" size={18} color="inkFaint" />
       </Press>
-      <OrderRemedy order={order} />
+      <OrderProblem order={order} />
     </Card>
   );
 }

@@ -18,7 +18,7 @@ import { useOrderTitle } from './order-card';
 import { OrderContact } from './order-contact';
 import { OrderLines } from './order-lines';
 import { OrderProgress } from './order-progress';
-import { OrderRemedy } from './order-remedy';
+import { OrderProblem } from './order-problem';
 import { RevisionNote } from './revision-note';
 import { StatusTag } from './status-tag';
 
@@ -52,7 +52,7 @@ export function OrderDetails({ order }: { order: PlacedOrder }) {
             ) : (
               <StatusTag status={statusOf(order)} />
             )}
-            <OrderRemedy order={order} />
+            <OrderProblem order={order} />
           </Card>
           {tracked?.revision && <RevisionNote revision={tracked.revision} />}
           <OrderLines order={order} />

@@ -12,7 +12,7 @@ const ONE_ROW_WIDTH = 375;
 const useStyles = makeStyles((colors) => ({
   steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, rowGap: SPACE.m },
   step: { flexGrow: 1, gap: 6 },
-  half: { minWidth: '45%' },
+  half: { flexBasis: '45%' },
   track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.line },
   passed: { backgroundColor: colors.link },
 }));

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionButton, RoundButton } from '@/components/ui/buttons';
 import { Card } from '@/components/ui/card';
 import { useCardStyles } from '@/components/ui/card-styles';
-import { ItemRow, ItemStanding } from '@/components/ui/item-row';
+import { ItemRow, ItemPrice } from '@/components/ui/item-row';
 import { Row } from '@/components/ui/row';
 import { useAddToOrder } from '@/hooks/use-add-to-order';
 import { useReviewedItem } from '@/hooks/use-reviewed';
@@ -44,7 +44,7 @@ export function DesignCard({ design, onAsk }: { design: SavedDesign; onAsk: (que
           faded={Boolean(fault)}
           open={gone ? undefined : { hint: t('basket.editHint'), onPress: reopen }}
         >
-          <ItemStanding reviewed={reviewed} />
+          <ItemPrice reviewed={reviewed} />
         </ItemRow>
         <Row style={styles.controls}>
           <ActionButton

@@ -9,6 +9,7 @@ import { GUTTER, RADIUS, SchemeContext, SPACE, makeStyles } from '@/components/u
 import { mapboxToken } from '@/config/map';
 import { useCatalogStatus } from '@/hooks/use-catalog';
 import { startMapbox } from '@/services/device/mapbox';
+import { logger } from '@/services/logger';
 
 const SHARE_OF_SCREEN = 0.32;
 
@@ -52,7 +53,10 @@ function PinnedMap({ stores, place, onOpen }: StoreMapProps) {
   useEffect(() => {
     startMapbox(mapboxToken()).then(
       () => setPhase('loading'),
-      () => setPhase('failed'),
+      (cause) => {
+        logger.error('The map did not start', cause);
+        setPhase('failed');
+      },
     );
   }, []);
 

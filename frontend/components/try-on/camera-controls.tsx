@@ -109,8 +109,14 @@ export function ShutterBar({ ready, busy, onShoot, onMarkAgain, onZoom }: Shutte
         <View style={styles.disc}>{busy && <ActivityIndicator aria-hidden color={colors.fill} />}</View>
       </Press>
       <Row style={styles.side}>
-        <GlassButton icon="remove" label={t('tryOn.smaller')} disabled={busy} onPress={() => onZoom(1 / ZOOM_STEP)} />
-        <GlassButton icon="add" label={t('tryOn.larger')} disabled={busy} onPress={() => onZoom(ZOOM_STEP)} />
+        <GlassButton
+          repeats
+          icon="remove"
+          label={t('tryOn.smaller')}
+          disabled={busy}
+          onPress={() => onZoom(1 / ZOOM_STEP)}
+        />
+        <GlassButton repeats icon="add" label={t('tryOn.larger')} disabled={busy} onPress={() => onZoom(ZOOM_STEP)} />
       </Row>
     </Row>
   );

@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Page } from '@/components/ui/page';
 import { useAccess } from '@/hooks/use-access';
 import { cameraAccess } from '@/services/device/camera';
-import { FittingRoom } from './fitting-room';
+import { TryOnCamera } from './try-on-camera';
 
 /** The try-on once the camera may be used and works; until then, why not. */
 export function CameraGate({ door }: { door: ReconciledDoor }) {
@@ -14,7 +14,7 @@ export function CameraGate({ door }: { door: ReconciledDoor }) {
   const { access, ask } = useAccess(cameraAccess);
   const { openSettings, directions } = useOpenSettings(ask);
   const [failed, setFailed] = useState(false);
-  if (access === 'granted' && !failed) return <FittingRoom door={door} onCameraFail={() => setFailed(true)} />;
+  if (access === 'granted' && !failed) return <TryOnCamera door={door} onCameraFail={() => setFailed(true)} />;
 
   const retry = () => {
     setFailed(false);

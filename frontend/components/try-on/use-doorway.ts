@@ -19,8 +19,8 @@ export type Marking =
 /** How far a finger may slip and still mark a corner, in points. */
 const TAP_SLIP = 20;
 
-/** Two taps mark the doorway; after that, touches move and scale the door unless it is `held` still for a photo. */
-export function useDoorway(look: DoorLook, view: Extent, held: boolean) {
+/** Two taps mark the doorway; after that, touches move and scale the door unless it is `frozen` for a photo. */
+export function useDoorway(look: DoorLook, view: Extent, frozen: boolean) {
   const [marking, setMarking] = useState<Marking>({ step: 'first' });
   const pose = useSharedValue(AS_FITTED);
   const box = marking.step === 'adjust' ? marking.box : null;
@@ -46,7 +46,7 @@ export function useDoorway(look: DoorLook, view: Extent, held: boolean) {
     });
   const drag = Gesture.Pan()
     .withTestId('drag')
-    .enabled(box !== null && !held)
+    .enabled(box !== null && !frozen)
     .minDistance(1)
     .averageTouches(true)
     .onChange(({ changeX, changeY }) => {
@@ -55,7 +55,7 @@ export function useDoorway(look: DoorLook, view: Extent, held: boolean) {
     });
   const pinch = Gesture.Pinch()
     .withTestId('pinch')
-    .enabled(box !== null && !held)
+    .enabled(box !== null && !frozen)
     .onChange(({ scaleChange }) => {
       'worklet';
       pose.set(zoomedBy(pose.get(), scaleChange));

@@ -5,6 +5,7 @@ import type { BitmapProps } from '@/components/ui/bitmap';
 import { useBusy } from '@/hooks/use-busy';
 import type { Lens } from '@/services/device/camera';
 import { mayAddPhotos, savePhotoOf } from '@/services/device/photos';
+import { logger } from '@/services/logger';
 import { toast } from '@/stores/toast';
 
 type Still = Pick<BitmapProps, 'uri' | 'onLoad' | 'onError'>;
@@ -32,7 +33,10 @@ export function usePhoto(lens: RefObject<Lens | null>, scene: RefObject<View | n
 
   const shoot = () =>
     run(async () => {
-      await makePhoto().catch(() => toast({ text: t('tryOn.photoFailed'), tone: 'bad' }));
+      await makePhoto().catch((cause) => {
+        logger.error('Could not save the photo', cause);
+        toast({ text: t('tryOn.photoFailed'), tone: 'bad' });
+      });
       setStill(null);
     });
 

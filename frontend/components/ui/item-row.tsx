@@ -14,6 +14,7 @@ import { Txt } from './txt';
 const styles = StyleSheet.create({
   row: { gap: SPACE.m },
   text: { flex: 1, gap: SPACE.xs },
+  picture: { alignSelf: 'flex-start' },
   faded: { opacity: 0.45 },
   details: { gap: 2 },
   prices: { flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0 },
@@ -36,7 +37,7 @@ export function ItemDetails({ item, shown }: { item: PricedItem; shown: string[]
 }
 
 export const ItemPicture = ({ item, faded, width = 72 }: { item: PricedItem; faded?: boolean; width?: number }) => (
-  <View style={faded && styles.faded}>
+  <View style={[styles.picture, faded && styles.faded]}>
     <ItemThumbnail item={item} width={width} />
   </View>
 );
@@ -84,7 +85,7 @@ export function ItemRow({ item, title = roomOrName(item), faded, open, children 
 }
 
 /** Today's price beside the earlier one, or why the item cannot be ordered. */
-export function ItemStanding({ reviewed, each }: { reviewed: ReviewedItem; each?: boolean }) {
+export function ItemPrice({ reviewed, each }: { reviewed: ReviewedItem; each?: boolean }) {
   const { t } = useTranslation();
   const { money, fault } = useLocale();
   if (reviewed.fault) {

@@ -56,7 +56,7 @@ function Refusal({ order }: { order: PlacedOrder }) {
 }
 
 /** What is wrong with an order and what the shopper can do about it. Nothing for one that is on its way. */
-export function OrderRemedy({ order }: { order: PlacedOrder }) {
+export function OrderProblem({ order }: { order: PlacedOrder }) {
   const { t } = useTranslation();
   const stack = useStack();
   const wentThrough = useRefusalToast();

@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
 });
 
 /** From the bottom: the live camera, the scene that a photo saves (a still and the door), touches, then controls. */
-export function FittingRoom({ door, onCameraFail }: { door: ReconciledDoor; onCameraFail: () => void }) {
+export function TryOnCamera({ door, onCameraFail }: { door: ReconciledDoor; onCameraFail: () => void }) {
   const { t } = useTranslation();
   const stack = useStack();
   const insets = useSafeAreaInsets();
