@@ -65,8 +65,13 @@ test.each([
   ['numbered columns and a note with no title', '№;Модель;Цена\n1;2;3\n1;А 1;5;новинка', ['А 1|5']],
   [
     'a second table whose columns differ',
-    'Модель;Опт;Розница\nА 1;5;7\nМодель;Розница;Опт',
-    ['А 1|7', '3: price_unreadable'],
+    'Модель;Опт;Розница\nА 1;5;7\nМодель;Розница;Опт\nА 2;9;6\nМодель;Опт;Розница\nА 3;7;8',
+    ['А 1|7', 'А 2|9', 'А 3|8'],
+  ],
+  [
+    'cells that were merged downwards',
+    'Модель;Размер;Цена\nА 1;600*2000;5\n;700*2000;\n;900*2000;6\n;;\n;800*2000;5',
+    ['А 1|5', 'А 1|5', 'А 1|6', '6: name_missing'],
   ],
   ['a comma inside an unquoted price', 'Name,Price\nA 1,12,900', ['2: cells_shifted']],
   [
@@ -172,3 +177,13 @@ test('20,000 rows are read, and one more is refused', async () => {
   expect(await read(listOf(20_000))).toHaveLength(20_000);
   await expect(read(listOf(20_001))).rejects.toThrow('list_too_long');
 });
+
+test.each(['windows-1251', 'utf-8'])(
+  'a few Cyrillic letters in %s are read, however late they come',
+  async (encoding) => {
+    for (const latinRows of [0, 12_000]) {
+      const text = `Name;Price\n${'A model with a long name;5\n'.repeat(latinRows)}Porta 22 ПГ;7`;
+      expect((await read(iconv.encode(text, encoding))).at(-1)).toBe('Porta 22 ПГ|7');
+    }
+  },
+);

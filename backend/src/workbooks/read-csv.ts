@@ -1,9 +1,10 @@
 import iconv from 'iconv-lite';
-import { detect } from 'jschardet';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { HEADING_ROWS, requireRowsWithin, unreadable, type Sheet } from './sheet';
 
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1251', 'windows-1252', 'cp866'];
+/** What Russian Excel writes. With Windows-1252 among them, a few Cyrillic letters pass for accented Latin ones. */
+const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1251', 'cp866'];
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** Excel's own bounds. What goes beyond them did not come from a spreadsheet. */
 const SPREADSHEET = { rows: 1_048_576, columns: 16_384, characters: 32_767 };
@@ -22,7 +23,7 @@ function withPlainQuotes(text: string, delimiter: string): string {
  * the first that gives rows which `isTable` accepts.
  */
 export function readCsv(bytes: Buffer, isTable: (rows: string[][]) => boolean): Sheet {
-  const { encoding } = detect(bytes, { detectEncodings: ENCODINGS });
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
   if (!encoding) throw unreadable();
   const text = iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
 
