@@ -51,6 +51,8 @@ export type Catalog = z.infer<typeof catalogSchema>;
 export const catalogReplySchema = catalogSchema.extend({
   full: z.boolean(),
   deleted: z.record(z.string(), z.array(recordId)),
+  /** Where each record of a refresh stands in its list, so that one that is shown again gets its old place. */
+  places: z.record(z.string(), z.record(z.string(), z.int().min(0))).optional(),
 });
 export type CatalogReply = z.infer<typeof catalogReplySchema>;
 

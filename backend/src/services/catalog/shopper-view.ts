@@ -1,6 +1,7 @@
 import {
   indexById,
   isDue,
+  LIST_NAMES,
   OPTION_KINDS,
   optionIdsOf,
   type CatalogIndex,
@@ -50,6 +51,15 @@ function withoutHiddenOptions(state: CatalogState, models: DoorModel[]): DoorMod
   });
 }
 
+function placesOf(state: CatalogState, sent: CatalogLists): CatalogReply['places'] {
+  const places = LIST_NAMES.filter((list) => sent[list].length > 0).map((list) => {
+    const records = new Set<RecordOf<ListName>>(sent[list]);
+    const shown = state.list(list).filter((record) => isShown(state, record));
+    return [list, Object.fromEntries(shown.flatMap((record, at) => (records.has(record) ? [[record.id, at]] : [])))];
+  });
+  return places.length > 0 ? Object.fromEntries(places) : undefined;
+}
+
 /** What changed for shoppers after `since`, or with null everything that they may see. */
 export function shopperReply(state: CatalogState, since: string | null): CatalogReply {
   const isChanged = since === null ? () => true : changedSince(state, since);
@@ -63,5 +73,6 @@ export function shopperReply(state: CatalogState, since: string | null): Catalog
   const { catalogId, updatedAt } = state.head;
   const { minAppVersion, updatedAt: _, ...settings } = state.head.settings;
   const models = withoutHiddenOptions(state, lists.models);
-  return { catalogId, updatedAt, full: since === null, minAppVersion, settings, ...lists, models, deleted };
+  const places = since === null ? undefined : placesOf(state, lists);
+  return { catalogId, updatedAt, full: since === null, minAppVersion, settings, ...lists, models, deleted, places };
 }
