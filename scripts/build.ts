@@ -13,7 +13,8 @@ const TARGETS: Record<string, { source: string; make: () => Promise<unknown> }> 
     make: () =>
       build({
         absWorkingDir: ROOT,
-        entryPoints: { cli: 'backend/src/cli.ts', worker: 'backend/src/jobs/worker.ts' },
+        entryPoints: ['backend/src/cli.ts', 'backend/src/jobs/*-worker.ts'],
+        entryNames: '[name]',
         outdir: 'dist/server',
         bundle: true,
         platform: 'node',

@@ -6,6 +6,7 @@ type NewFeedbackRow = Omit<FeedbackRow, 'handled_at'>;
 
 export const staffFeedbackOf = (row: Pick<FeedbackRow, 'body' | 'handled_at'>): InboxFeedback => ({
   ...(JSON.parse(row.body) as StaffFeedback),
+  handled: row.handled_at !== null,
   handledAt: row.handled_at,
 });
 

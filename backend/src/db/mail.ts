@@ -11,7 +11,7 @@ export interface QueuedMail extends MailRow {
   next_attempt_at: string;
 }
 
-export const mailEntryOf = (row: MailRow): MailEntry => ({
+const mailEntryOf = (row: MailRow): MailEntry => ({
   id: String(row.id),
   kind: row.kind,
   recordId: row.record_id,

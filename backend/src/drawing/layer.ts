@@ -5,7 +5,7 @@ import { fromPixels, toPixels } from '../pictures/pixels';
 /** The leaf in millimetres, which all leaf art is drawn in. */
 export const LEAF_MM = { width: ART_LEAF.widthMm, height: ART_LEAF.heightMm };
 export const LAYER_PX = { width: 480, height: 1200 };
-export const MAX_LAYER_BYTES = 25_000;
+const MAX_LAYER_BYTES = 25_000;
 
 /** Lossy WebP bands and blurs fine translucent lines. A palette, stored losslessly, is sharper and smaller. */
 async function encodeTransparent(picture: Sharp, quality: number): Promise<Buffer> {

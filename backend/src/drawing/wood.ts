@@ -8,7 +8,7 @@ import { ramp, rect } from './svg';
 const { abs, floor, sqrt } = Math;
 
 /** How a veneer was cut from the log. Each figure is a weight on one part of the grain. */
-export const FIGURES = {
+const FIGURES = {
   /** Across the rings, which gives tall nested arches. */
   crown: { leaves: 3, arch: 1, rings: 0.2, wander: 1, streaks: 0.2, bands: 0.2, pores: 0.2 },
   /** Along the radius: straight and calm. */

@@ -1,13 +1,14 @@
 import { GRAINY_FROM, WHOLE_AREA } from '@doors/domain';
 import sharp from 'sharp';
 import { doorJpeg, doorPhoto, HANDLE_AT, type PhotoPlan } from '../../tests/support/door-photos';
-import { runJob, stopJobs } from '../jobs';
+import { runPictureJob, stopJobs } from '../jobs';
 import { recodePicture } from '../pictures/decoding';
 
 afterAll(stopJobs);
 
 // In Jest's own sandbox every use of `Math` is slow, and a relief would take a minute.
-const reliefOf = async (file: Buffer, marks = {}) => runJob('makeRelief', await recodePicture(file, 'picture'), marks);
+const reliefOf = async (file: Buffer, marks = {}) =>
+  runPictureJob('makeRelief', await recodePicture(file, 'picture'), marks);
 
 function expectNear(found: object | null | undefined, truth: object, within: number) {
   for (const [name, value] of Object.entries(truth)) {

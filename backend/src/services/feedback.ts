@@ -21,7 +21,7 @@ export type FeedbackService = ReturnType<typeof feedbackService>;
 
 type Receipt = Pick<StaffFeedback, 'id' | 'status'>;
 
-const updateSchema = z.object({ handled: z.boolean() });
+const updateSchema = z.object({ handled: z.boolean().optional() });
 
 export function feedbackService(db: Connection, catalog: CatalogService, onMail: () => void) {
   const feedback = feedbackTable(db);
@@ -70,10 +70,10 @@ export function feedbackService(db: Connection, catalog: CatalogService, onMail:
     update: (id: string, body: unknown) =>
       db.commit((): InboxFeedback => {
         const message = found(find(id));
-        const { handled } = parseOrThrow(updateSchema, body);
+        const { handled = message.handled } = parseOrThrow(updateSchema, body);
         const handledAt = handled ? (message.handledAt ?? new Date().toISOString()) : null;
         feedback.setHandledAt(id, handledAt);
-        return { ...message, handledAt };
+        return { ...message, handled, handledAt };
       }),
 
     countUnhandled: feedback.countUnhandled,

@@ -2,7 +2,7 @@ import type { StockArt } from '@doors/domain';
 import { version } from '../../package.json';
 import { STORED_MEDIA_URL } from '../db/media-urls';
 import type { Meta } from '../db/meta';
-import { runJob } from '../jobs';
+import { runPictureJob } from '../jobs';
 import { mediaStore } from './media';
 
 const KEY = 'stock';
@@ -22,7 +22,7 @@ export function stockService(meta: Meta, dataFolder: string) {
 
   async function draw(): Promise<StockArt> {
     try {
-      const art = await runJob('drawStockArt', dataFolder);
+      const art = await runPictureJob('drawStockArt', dataFolder);
       meta.set(KEY, JSON.stringify({ version, art }));
       return art;
     } finally {
@@ -33,6 +33,6 @@ export function stockService(meta: Meta, dataFolder: string) {
   return {
     art: async () => stored() ?? (drawing ??= draw()),
     /** Does not wait for the rest to be drawn. */
-    handleUrl: async () => stored()?.handleUrl ?? runJob('drawStockHandle', dataFolder),
+    handleUrl: async () => stored()?.handleUrl ?? runPictureJob('drawStockHandle', dataFolder),
   };
 }

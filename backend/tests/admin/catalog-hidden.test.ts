@@ -98,11 +98,22 @@ test('through any hiding, repricing and deleting, a phone holds what a new one g
       if (refreshes) refresh();
     }
     const index = indexCatalog(refresh());
-    expect(index).toEqual(indexCatalog(new CatalogService(staff.services.db).reply()));
+    expect(phone).toEqual(mergeCatalog(null, new CatalogService(staff.services.db).reply()));
     for (const model of phone.models) {
       expect(reconcileDoor(model, index)).not.toBeNull();
       expect(fromPrice(model, index)).toBeGreaterThanOrEqual(1);
     }
   });
   await fc.assert(holds, { seed: 7, numRuns: 12 });
+});
+
+test('a stored model that breaks a newer rule saves unchanged, and must be mended with any edit', async () => {
+  staff.catalog.put('models', {
+    ...staff.catalog.get('models', 'neva')!,
+    standardSizes: [{ widthMm: 2100, heightMm: 850 }],
+  });
+  expect((await staff.edit('models/neva', {})).status).toBe(200);
+  expect((await staff.edit('models/neva', { name: 'Neva 9' })).body.fields).toEqual({
+    'standardSizes.0.widthMm': 'wider_than_high',
+  });
 });

@@ -112,6 +112,7 @@ test('feedback is searched, counts as new until handled, is erased, and is never
   for (const handled of [false, true, false]) {
     const { body } = await staff.call('put', `feedback/${id}`).send({ handled, message: 'Rewritten' }).expect(200);
     expect([body.message, body.handledAt !== null]).toEqual([message, handled]);
+    for (const same of [body, {}]) await staff.call('put', `feedback/${id}`).send(same).expect(200, body);
     const unhandled = handled ? 0 : 1;
     expect((await staff.read('feedback?handled=false')).total).toBe(unhandled);
     expect(staff.services.feedback.countUnhandled()).toEqual({ total: unhandled, complaints: unhandled });

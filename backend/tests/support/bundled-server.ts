@@ -17,7 +17,8 @@ beforeAll(() => {
   folder = mkdtempSync(path.join(ROOT, '.cache', 'server-under-test-'));
   buildSync({
     absWorkingDir: ROOT,
-    entryPoints: { cli: 'backend/src/cli.ts', worker: 'backend/src/jobs/worker.ts' },
+    entryPoints: ['backend/src/cli.ts', 'backend/src/jobs/*-worker.ts'],
+    entryNames: '[name]',
     outdir: path.join(folder, 'server'),
     bundle: true,
     platform: 'node',

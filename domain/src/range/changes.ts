@@ -44,3 +44,6 @@ export interface PastChange {
   madeAt: string;
   undoneAt: string | null;
 }
+
+/** What staff know a catalog record by. */
+export const recordName = (record: Record<string, unknown>) => String(record.name ?? record.title ?? record.network);

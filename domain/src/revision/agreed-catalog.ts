@@ -3,7 +3,7 @@ import type { Product, ProductCategory } from '../catalog/content-records';
 import { NONE_ID, OPTION_KINDS, type DoorModel, type DoorOption, type OptionKind } from '../catalog/door-records';
 import type { PricedFitting } from '../door/fittings';
 import { isOptionPart } from '../door/price';
-import type { Size } from '../fields';
+import { distinctSizes } from '../fields';
 import type { PricedItem } from '../order/lines';
 
 export type PricedDoor = NonNullable<PricedItem['door']>;
@@ -12,10 +12,6 @@ const WITHDRAWN = { isSample: false, hidden: false, updatedAt: '', images: [], d
 
 /** The trade's usual leaves. */
 const USUAL_SIZES = [600, 700, 800, 900].map((widthMm) => ({ widthMm, heightMm: 2000 }));
-
-const distinctSizes = (sizes: Size[]) => [
-  ...new Map(sizes.map(({ widthMm, heightMm }) => [`${widthMm}x${heightMm}`, { widthMm, heightMm }])).values(),
-];
 
 /** What a removed model offered is no longer known, so it takes the finishes and standard sizes of the whole range. */
 function withdrawnModel({ choice, look }: PricedDoor, index: CatalogIndex) {
@@ -39,6 +35,7 @@ function withdrawnModel({ choice, look }: PricedDoor, index: CatalogIndex) {
 
 function agreedModel({ name, article }: PricedItem, door: PricedDoor, index: CatalogIndex): DoorModel {
   const { collection, choice, parts, look } = door;
+  const { widthMm, heightMm } = choice;
   const today = index.models.get(choice.modelId) ?? withdrawnModel(door, index);
   const lists = OPTION_KINDS.map((kind) => [`${kind}Ids`, [...today[`${kind}Ids`], choice[`${kind}Id`] ?? NONE_ID]]);
   return {
@@ -51,7 +48,9 @@ function agreedModel({ name, article }: PricedItem, door: PricedDoor, index: Cat
     basePrice: parts.find((part) => part.kind === 'base')?.amount ?? 0,
     allowsCustomSize: today.allowsCustomSize || choice.isCustomSize,
     allowsDouble: today.allowsDouble || choice.leaves === 2,
-    standardSizes: distinctSizes(choice.isCustomSize ? today.standardSizes : [...today.standardSizes, choice]),
+    standardSizes: distinctSizes(
+      choice.isCustomSize ? today.standardSizes : [...today.standardSizes, { widthMm, heightMm }],
+    ),
     reliefUrl: look.reliefUrl,
     panes: look.panes,
     handleAt: look.handleAt,

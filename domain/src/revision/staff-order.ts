@@ -45,7 +45,7 @@ export interface StaffOrder extends OrderContacts, OrderTerms, Omit<TrackedOrder
 }
 
 /** Feedback counts as new until staff mark it as handled. */
-export type InboxFeedback = StaffFeedback & { handledAt: string | null };
+export type InboxFeedback = StaffFeedback & { handled: boolean; handledAt: string | null };
 
 /** The terms of an order that no manager has revised. */
 export const termsAsSent = (lines: PricedLine[]): OrderTerms => ({

@@ -2,7 +2,7 @@ import { UPLOAD_PURPOSES, z, type UploadReply } from '@doors/domain';
 import type { RequestHandler } from 'express';
 import { rm } from 'node:fs/promises';
 import { HttpError, parseOrThrow } from '../../http-error';
-import { renewJobProcess, runJob } from '../../jobs';
+import { renewPictureProcess, runPictureJob } from '../../jobs';
 
 const querySchema = z.object({ purpose: z.enum(UPLOAD_PURPOSES).default('picture') });
 
@@ -14,8 +14,8 @@ export const uploadController =
     try {
       const { purpose } = parseOrThrow(querySchema, query);
       if (!file?.size) throw new HttpError(422, 'upload_missing', { file: 'required' });
-      if (await runJob('lacksMemoryFor', file.path)) await renewJobProcess();
-      reply = { url: await runJob('saveUpload', file.path, purpose, dataFolder) };
+      if (await runPictureJob('lacksMemoryFor', file.path)) await renewPictureProcess();
+      reply = { url: await runPictureJob('saveUpload', file.path, purpose, dataFolder) };
     } finally {
       if (file) await rm(file.path, { force: true });
     }

@@ -65,6 +65,8 @@ export function catalogEdits({ catalog, media, stock }: Services) {
       if ((fields.id ?? id) !== id) throwIfFaults({ id: 'invalid' });
       const stored = found(catalog.get(list, id));
       requireCurrent(stored, fields.updatedAt);
+      // What an older release stored may break a newer rule, which is no reason to refuse leaving it as it is.
+      if (JSON.stringify(LIST_SCHEMAS[list].safeParse(fields).data) === JSON.stringify(stored)) return stored;
       const record = checked(list, { ...fields, id }, stored);
       if (isDeepStrictEqual({ ...record, isSample: stored.isSample }, { ...stored })) return stored;
       releaseFiles(media, stored, record);

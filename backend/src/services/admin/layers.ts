@@ -8,7 +8,7 @@ import {
   type UploadReply,
 } from '@doors/domain';
 import { HttpError, parseOrThrow } from '../../http-error';
-import { runJob } from '../../jobs';
+import { runPictureJob } from '../../jobs';
 import type { MediaStore } from '../media';
 import { throwIfFaults } from './checks';
 import { fileFaults } from './record-files';
@@ -27,25 +27,26 @@ export function layerMaker(media: MediaStore) {
   return {
     async relief(body: unknown): Promise<ReliefReply> {
       const { imageUrl, ...marks } = parseOrThrow(reliefRequestSchema, body);
-      const { layer, ...found } = await runJob('makeRelief', await read('imageUrl', imageUrl), marks);
+      const { layer, ...found } = await runPictureJob('makeRelief', await read('imageUrl', imageUrl), marks);
       return { reliefUrl: (await store(layer)).url, ...found };
     },
 
     async finish(body: unknown) {
       const { color, imageUrl, patch, turned } = parseOrThrow(finishRequestSchema, body);
-      if (imageUrl) return store(await runJob('finishFromPatch', await read('imageUrl', imageUrl), patch, turned));
-      if (color) return store(await runJob('finishFromColor', color));
+      if (imageUrl)
+        return store(await runPictureJob('finishFromPatch', await read('imageUrl', imageUrl), patch, turned));
+      if (color) return store(await runPictureJob('finishFromColor', color));
       throw new HttpError(422, 'invalid', { color: 'required' });
     },
 
     async swatch(body: unknown) {
       const { layerUrl, kind } = parseOrThrow(swatchRequestSchema, body);
-      return store(await runJob('makeSwatch', await read('layerUrl', layerUrl), kind));
+      return store(await runPictureJob('makeSwatch', await read('layerUrl', layerUrl), kind));
     },
 
     async flipped(body: unknown) {
       const { layerUrl } = parseOrThrow(flipRequestSchema, body);
-      return store(await runJob('flipLayer', await read('layerUrl', layerUrl)));
+      return store(await runPictureJob('flipLayer', await read('layerUrl', layerUrl)));
     },
   };
 }

@@ -4,7 +4,7 @@ type Fields = Record<string, unknown>;
 type Owner = ListName | 'settings';
 
 /** Added after release 1.0.0. A program written for it does not send them, and must not reset them. */
-export const NEWER_FIELDS: Record<Owner, string[]> = {
+const NEWER_FIELDS: Record<Owner, string[]> = {
   models: ['hidden', 'article', 'allowsDouble', 'handleAt', 'handleUrl', 'reliefSource'],
   options: ['hidden', 'article'],
   products: ['hidden', 'article', 'perDoor', 'perLeaf', 'wallMm', 'layerUrl'],

@@ -1,5 +1,5 @@
 import type { ListName, OverlayKind } from '@doors/domain';
-import { runJob } from '../../jobs';
+import { runPictureJob } from '../../jobs';
 import type { MediaStore } from '../media';
 import { throwIfFaults } from './checks';
 
@@ -25,5 +25,5 @@ export async function refuseOpaqueLayer(media: MediaStore, list: ListName, body:
   const held = overlayOf(list, stored);
   const isPicture = typeof url === 'string' && media.hasMedia(url) && !url.endsWith('.pdf');
   if (!isPicture || (held?.url === url && held.kind === kind)) return;
-  if (await runJob('isOpaque', await media.readMedia(url), kind)) throwIfFaults({ [field]: `opaque_${kind}` });
+  if (await runPictureJob('isOpaque', await media.readMedia(url), kind)) throwIfFaults({ [field]: `opaque_${kind}` });
 }

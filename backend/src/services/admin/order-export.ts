@@ -2,7 +2,7 @@ import { LANGUAGES, MAX_EXPORTED_ORDERS, moscowDate, z } from '@doors/domain';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { inboxTables } from '../../db/admin/inbox';
 import { HttpError, parseOrThrow } from '../../http-error';
-import { runJob } from '../../jobs';
+import { runWorkbookJob } from '../../jobs';
 import type { Services } from '../index';
 import { readInboxQuery } from './inbox-query';
 
@@ -23,5 +23,5 @@ export async function exportOrders({ db, config }: Services, rawQuery: unknown) 
     rows.push(...(await tables.orderRows(keys.slice(done, done + BATCH))));
     await nextTurn();
   }
-  return { fileName: `orders-${moscowDate()}.xlsx`, bytes: await runJob('writeOrders', rows, language) };
+  return { fileName: `orders-${moscowDate()}.xlsx`, bytes: await runWorkbookJob('writeOrders', rows, language) };
 }

@@ -1,4 +1,12 @@
-import { collectionsOf, expiresSoon, inventedParts, LIST_NAMES, moscowDate, type StaffOverview } from '@doors/domain';
+import {
+  collectionsOf,
+  expiresSoon,
+  inventedParts,
+  LIST_NAMES,
+  moscowDate,
+  recordName,
+  type StaffOverview,
+} from '@doors/domain';
 import { inboxTables } from '../../db/admin/inbox';
 import type { Services } from '../index';
 import { planSampleRemoval } from './samples';
@@ -11,8 +19,7 @@ export async function overviewOf({ config, catalog, feedback, mail, db }: Servic
     const removable = new Set(remove[list]);
     return catalog.list(list).flatMap((record) => {
       const parts = record.hidden || removable.has(record.id) ? [] : inventedParts(record);
-      const name = 'name' in record ? record.name : 'title' in record ? record.title : record.network;
-      return parts.length > 0 ? [{ list, id: record.id, name, parts }] : [];
+      return parts.length > 0 ? [{ list, id: record.id, name: recordName(record), parts }] : [];
     });
   });
   return {

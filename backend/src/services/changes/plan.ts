@@ -1,6 +1,7 @@
 import {
   checkWith,
   LIST_SCHEMAS,
+  recordName,
   type ChangeFault,
   type ListName,
   type RecordChange,
@@ -29,8 +30,6 @@ export interface Step {
   now?: AnyRecord;
 }
 
-export const nameOf = (record: Fields) => String(record.name ?? record.title ?? record.network);
-
 export const faultsOf = ({ sheet, row, id, name }: RecordChange, fields: StaffFaults): ChangeFault[] =>
   Object.entries(fields).map(([field, cause]) => ({ sheet, row, id, name, field, cause }));
 
@@ -48,7 +47,7 @@ export function planEdit(catalog: CatalogService, { list, id, fields, inherited,
   const named: Fields = was ?? after;
   const action = !fields ? 'remove' : was ? 'update' : 'add';
   const article = (named.article ?? null) as string | null;
-  const change: RecordChange = { ...place, action, list, id, name: nameOf(named), article, before, after };
+  const change: RecordChange = { ...place, action, list, id, name: recordName(named), article, before, after };
 
   if (!fields) return { change, was };
   if (differing.length === 0) return [];

@@ -1,8 +1,8 @@
-import type { PastChange } from '@doors/domain';
+import { recordName, type PastChange } from '@doors/domain';
 import type { changeTable } from '../../db/catalog-changes';
 import type { CatalogService } from '../catalog';
 import { inSlices } from '../in-slices';
-import { nameOf, type Edit, type Step } from './plan';
+import type { Edit, Step } from './plan';
 import type { Proposal } from './preview';
 
 /** The edit that takes one step back, with the record's name and the time that it had before. */
@@ -40,7 +40,7 @@ export async function undoProposal(catalog: CatalogService, table: ReturnType<ty
     if (record && lastEditOf(key, record.updatedAt) === change.madeAt) proposal.edits.push(step);
     // What the change added and staff have since deleted is already as it was before.
     else if (record || step.fields)
-      proposal.faults.push({ id: step.id, name: record ? nameOf(record) : step.name, cause: 'edited_since' });
+      proposal.faults.push({ id: step.id, name: record ? recordName(record) : step.name, cause: 'edited_since' });
   });
   return proposal;
 }

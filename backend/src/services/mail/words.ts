@@ -4,7 +4,6 @@ const en = {
   ...TERMS.en.caption,
   ...STAFF_TERMS.en,
   locale: 'en-GB',
-  doorGone: (name: string, size: string) => `${name}, ${size} (no longer in the catalog as configured)`,
   shownTotal: (total: string) =>
     `The shopper saw a total of ${total}, which differs from the catalog’s current prices.`,
   changedSince: 'This is the order as it was sent. Staff have changed it since.',
@@ -19,7 +18,6 @@ const ru: typeof en = {
   ...TERMS.ru.caption,
   ...STAFF_TERMS.ru,
   locale: 'ru-RU',
-  doorGone: (name, size) => `${name}, ${size} (в таком исполнении больше нет в каталоге)`,
   shownTotal: (total) => `Покупатель видел сумму ${total}: она расходится с текущими ценами каталога.`,
   changedSince: 'Это заказ в исходном виде. С тех пор сотрудники его изменили.',
   open: 'Открыть в панели управления',

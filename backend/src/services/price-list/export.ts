@@ -1,6 +1,6 @@
 import { LANGUAGES, moscowDate, PRICED_LISTS, TERMS, z, type PricedList, type RecordOf } from '@doors/domain';
 import { parseOrThrow } from '../../http-error';
-import { runJob } from '../../jobs';
+import { runWorkbookJob } from '../../jobs';
 import { sizesText } from '../../price-lists/cells';
 import { EXPORT_WORDS } from '../../price-lists/export-words';
 import type { WorkbookCell, WorkbookSheet } from '../../workbooks/write';
@@ -32,6 +32,6 @@ export async function exportPriceList(catalog: CatalogService, rawQuery: unknown
   });
   return {
     fileName: `price-list-${moscowDate()}.xlsx`,
-    bytes: await runJob('writeWorkbook', PRICED_LISTS.map(sheetOf)),
+    bytes: await runWorkbookJob('writeWorkbook', PRICED_LISTS.map(sheetOf)),
   };
 }

@@ -7,7 +7,7 @@ import {
   type PriceListPreview,
 } from '@doors/domain';
 import { HttpError, parseOrThrow } from '../../http-error';
-import { runJob } from '../../jobs';
+import { runWorkbookJob } from '../../jobs';
 import { flag } from '../admin/list-query';
 import type { CatalogService } from '../catalog';
 import type { ChangeService } from '../changes';
@@ -48,7 +48,7 @@ interface Upload {
 export async function importPriceList(catalog: CatalogService, changes: ChangeService, { file, body, query }: Upload) {
   const { patternId, label, ...asked } = parseOrThrow(importFieldsSchema, { ...(body as object) });
   if (!file?.length) throw new HttpError(422, 'upload_missing', { file: 'required' });
-  const list = await runJob('readPriceList', file, asked.sheets, asked.skip);
+  const list = await runWorkbookJob('readPriceList', file, asked.sheets, asked.skip);
   // A maker's names are for its warehouse, while a name changed in the shop's own export is meant.
   const details = asked.details ?? list.sheets.some(({ columns }) => columns.id !== undefined);
 
