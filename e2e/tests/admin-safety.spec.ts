@@ -1,3 +1,4 @@
+import { aMessage } from '../../backend/tests/support/requests';
 import { spawnCommand } from '../../backend/tests/support/server-process';
 import { orderMaker } from '../bench/support/stocked-shop';
 import { expect, test } from '../support/shop';
@@ -111,6 +112,7 @@ test('signing out in one tab hides the order in another', async ({ page, context
   await other.goto('/admin');
   await press(other, 'Sign out');
   await expect(name).toBeHidden();
+  await expect(page).toHaveTitle('Sign in · Door Catalog');
   await enterPassword(other);
   await expect(name).toBeVisible();
 });
@@ -128,4 +130,25 @@ test('the overview lists what is still invented once the samples are removed', a
     'Stores, Our showroom: an invented phone number',
     'Door systems, Our system: invented patents, invented test reports',
   ]);
+});
+
+test('a double click is one action', async ({ page, shop }) => {
+  const system = (await shop.catalog()).doorSystems.find(({ images }) => images.length > 2);
+  await signIn(page, shop, `doorSystems/${system.id}`);
+  const removers = page.getByRole('button', { name: /^Remove: Picture/ });
+  await removers.first().dblclick();
+  await expect(removers).toHaveCount(system.images.length - 1);
+  await page.getByRole('button', { name: 'Delete' }).dblclick();
+  await expect(page.getByRole('dialog')).toBeVisible();
+});
+
+test('many messages are marked as handled at once, on a phone too', async ({ page, request, shop }) => {
+  for (const name of ['Backlog one', 'Backlog two']) await request.post('/feedback', { data: aMessage({ name }) });
+  await page.setViewportSize({ width: 390, height: 844 });
+  await signIn(page, shop, `feedback?filter=${JSON.stringify({ q: 'Backlog' })}`);
+  await page.getByRole('checkbox').first().check();
+  await press(page, 'Mark as handled');
+  await expect(page.getByRole('cell', { name: 'Handled' })).toHaveCount(2);
+  await expect(page.getByRole('cell').last()).toBeInViewport({ ratio: 1 });
+  expect((await shop.admin('GET', 'feedback?q=Backlog&handled=false')).total).toBe(0);
 });

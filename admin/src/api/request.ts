@@ -22,6 +22,11 @@ export class RequestError extends Error {
 export const asRequestError = (error: unknown) =>
   error instanceof RequestError ? error : new RequestError('server_error');
 
+/** Passes on any failure except that the record has been deleted already. */
+export function unlessGone(error: unknown): void {
+  if (asRequestError(error).code !== 'not_found') throw error;
+}
+
 type Method = 'GET' | 'POST' | 'PUT' | 'DELETE';
 
 const REPLY_WITHIN_MS = 20_000;
@@ -68,3 +73,6 @@ export async function uploadFile(file: File, purpose: UploadPurpose): Promise<st
   form.set('file', file);
   return (await send<UploadReply>('POST', withQuery('uploads', { purpose }), form)).url;
 }
+
+/** The address of a list's page with these filters set. */
+export const filteredList = (list: string, filter: object) => withQuery(`/${list}`, { filter: JSON.stringify(filter) });

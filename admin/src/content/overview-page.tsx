@@ -3,7 +3,7 @@ import { Alert, Button, Card, CardActionArea, Link, Typography } from '@mui/mate
 import { useState } from 'react';
 import { Link as RouterLink } from 'react-router-dom';
 import { useOverview, useWrite } from '../api/queries';
-import { recordPath, send, withQuery } from '../api/request';
+import { filteredList, recordPath, send } from '../api/request';
 import { SmtpNotice } from '../inbox/mail-list';
 import { Failure, Waiting } from '../parts/failure';
 import { Columns, Hint, Page, Panel } from '../parts/page';
@@ -14,8 +14,8 @@ import { InventedContent } from './invented-content';
 import { useOverviewWords } from './overview-words';
 
 const Tally = ({ to, caption, count }: { to: string; caption: string; count: number }) => (
-  <Card>
-    <CardActionArea component={RouterLink} to={to} sx={{ p: 3 }}>
+  <Card sx={{ height: '100%' }}>
+    <CardActionArea component={RouterLink} to={to} sx={{ p: { xs: 2, sm: 3 }, height: '100%' }}>
       <Typography fontSize={34} fontWeight={700} color={count ? 'primary' : 'text.secondary'}>
         {count}
       </Typography>
@@ -53,10 +53,8 @@ function Samples({ count }: { count: number }) {
   );
 }
 
-const filtered = (path: string, filter: object) => withQuery(path, { filter: JSON.stringify(filter) });
-
-const NEW_ORDERS = filtered('/orders', { status: 'submitted' });
-const NEW_FEEDBACK = filtered('/feedback', { handled: 'false' });
+const NEW_ORDERS = filteredList('orders', { status: 'submitted' });
+const NEW_FEEDBACK = filteredList('feedback', { handled: 'false' });
 
 export function OverviewPage() {
   const words = useOverviewWords();
@@ -72,7 +70,7 @@ export function OverviewPage() {
         <Alert severity="error">
           <Link
             component={RouterLink}
-            to={filtered('/feedback', { handled: 'false', topic: 'complaint' })}
+            to={filteredList('feedback', { handled: 'false', topic: 'complaint' })}
             color="inherit"
             underline="always"
           >
@@ -80,7 +78,7 @@ export function OverviewPage() {
           </Link>
         </Alert>
       )}
-      <Columns>
+      <Columns min={135}>
         <Tally to={NEW_ORDERS} caption={words.newOrders} count={overview.newOrders} />
         <Tally to={NEW_FEEDBACK} caption={words.newFeedback} count={overview.newFeedback.total} />
         <Tally to="/mail" caption={words.unsentMail} count={overview.unsentMail} />

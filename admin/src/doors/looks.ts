@@ -12,7 +12,7 @@ import { useStockArt } from '../api/art';
 import type { OptionIndex } from '../api/queries';
 import type { LeafArt } from '../photos/photo-door';
 
-export const BARE_LOOK: DoorLook = {
+const BARE_LOOK: DoorLook = {
   ...ART_LEAF,
   casingMm: DEFAULT_CASING_MM,
   panes: [],

@@ -1,7 +1,8 @@
 import { OPTION_KINDS, type DoorOption } from '@doors/domain';
 import { DataTable } from 'react-admin';
 import { Thumb } from '../parts/pictures';
-import { RecordList, RowTitle } from '../records/record-list';
+import { RecordList } from '../records/record-list';
+import { RowTitle } from '../records/row-title';
 import { useCommonWords } from '../words/common';
 import { useFormats, useTerms } from '../words/wording';
 import { useOptionWords } from './option-words';

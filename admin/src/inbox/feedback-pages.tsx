@@ -3,12 +3,14 @@ import { Box, Button, Chip, Link, Stack } from '@mui/material';
 import { DataTable } from 'react-admin';
 import { Link as RouterLink } from 'react-router-dom';
 import { useWrite } from '../api/queries';
-import { recordPath, send, withQuery } from '../api/request';
+import { filteredList, recordPath, send } from '../api/request';
 import { Failure } from '../parts/failure';
 import { Facts, Panel } from '../parts/page';
-import { RecordList, RowTitle } from '../records/record-list';
+import { RecordList } from '../records/record-list';
+import { RowTitle } from '../records/row-title';
 import { ProjectDetails } from '../systems/project-details';
 import { useFormats, useTerms } from '../words/wording';
+import { HandleMany } from './handle-many';
 import { OrderLine } from './order-line';
 import { ContactLink, Quoted } from './parts';
 import { ReceivedPage } from './received-page';
@@ -37,6 +39,7 @@ export function FeedbackList() {
       received
       search={words.feedbackSearch}
       emptyHint={words.noFeedback}
+      bulkActions={<HandleMany />}
       filters={[
         { name: 'topic', label: words.topic, choices: FEEDBACK_TOPICS.map((topic) => [topic, topics[topic]]) },
         { name: 'handled', label: words.status, choices: Object.entries({ false: words.isNew, true: words.handled }) },
@@ -60,7 +63,7 @@ function FeedbackDetails({ feedback }: { feedback: InboxFeedback }) {
   const { moment } = useFormats();
   const { attachment, doorItem, orderNumber, handledAt } = feedback;
   const orderLink = orderNumber && (
-    <Link component={RouterLink} to={withQuery('/orders', { filter: JSON.stringify({ q: orderNumber }) })}>
+    <Link component={RouterLink} to={filteredList('orders', { q: orderNumber })}>
       {orderNumber}
     </Link>
   );
@@ -91,14 +94,14 @@ function FeedbackDetails({ feedback }: { feedback: InboxFeedback }) {
 
 export function FeedbackPage() {
   const words = useInboxWords();
-  const toggle = useWrite(({ id, handledAt }: InboxFeedback) =>
-    send('PUT', recordPath('feedback', id), { handled: handledAt === null }),
+  const toggle = useWrite(({ id, handled }: InboxFeedback) =>
+    send('PUT', recordPath('feedback', id), { handled: !handled }),
   );
   const actionsOf = (feedback: InboxFeedback) => (
     <Button
       variant={feedback.handledAt ? 'text' : 'contained'}
       loading={toggle.isPending}
-      onClick={(event) => event.detail < 2 && toggle.mutate(feedback)}
+      onClick={() => toggle.mutate(feedback)}
     >
       {feedback.handledAt ? words.markNew : words.markHandled}
     </Button>

@@ -1,4 +1,4 @@
-import { formatPhone, SERVER_STATUSES, type StaffOrder } from '@doors/domain';
+import { cityText, formatPhone, SERVER_STATUSES, type StaffOrder } from '@doors/domain';
 import FileDownloadOutlined from '@mui/icons-material/FileDownloadOutlined';
 import { Button, TextField } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
@@ -8,7 +8,8 @@ import { parsePath } from 'react-router-dom';
 import { download } from '../api/download';
 import { withQuery } from '../api/request';
 import { Failure } from '../parts/failure';
-import { RecordList, RowTitle } from '../records/record-list';
+import { RecordList } from '../records/record-list';
+import { RowTitle } from '../records/row-title';
 import { useFaultText } from '../words/faults';
 import { useFormats, useTerms } from '../words/wording';
 import { StatusChip } from './parts';
@@ -66,7 +67,7 @@ export function OrderList() {
   const workbook = useMutation({ mutationFn: (path: string) => download(path) });
   const words = useInboxWords();
   const terms = useTerms();
-  const { price, moment } = useFormats();
+  const { language, price, moment } = useFormats();
   return (
     <RecordList
       section="orders"
@@ -93,7 +94,7 @@ export function OrderList() {
       <Column source="createdAt" label={words.received} render={(order) => moment(order.createdAt)} />
       <Column label={words.name} render={(order) => order.customerName} />
       <Column label={words.phone} render={(order) => formatPhone(order.phone)} />
-      <Column label={words.city} render={(order) => terms.city[order.city]} />
+      <Column label={words.city} render={(order) => cityText(order, language)} />
       <Column label={words.total} align="right" render={(order) => price(order.total)} />
       <Column label={words.status} render={(order) => <StatusChip status={order.status} />} />
     </RecordList>

@@ -2,6 +2,7 @@ import ChevronLeft from '@mui/icons-material/ChevronLeft';
 import { Box, Card, IconButton, Stack, Typography } from '@mui/material';
 import { useEffect, useId, type ReactNode } from 'react';
 import { Link } from 'react-router-dom';
+import { useSessionState } from '../api/session';
 import { useShellWords, type SectionName } from '../shell/words';
 
 interface PageProps {
@@ -15,9 +16,11 @@ interface PageProps {
 export function Page({ section, title, actions, children }: PageProps) {
   const words = useShellWords();
   const heading = title ?? words.section[section];
+  // A heading may be a shopper's name, which must not stay on the tab of someone who has signed out.
+  const tabTitle = useSessionState() === 'signed_in' ? heading : words.signIn;
   useEffect(() => {
-    document.title = `${heading} · ${words.product}`;
-  }, [heading, words]);
+    document.title = `${tabTitle} · ${words.product}`;
+  }, [tabTitle, words]);
   useEffect(() => void window.scrollTo(0, 0), []);
   return (
     <Stack gap={2}>

@@ -1,5 +1,5 @@
 import { Button, Dialog, DialogActions, DialogContent, DialogTitle, Stack } from '@mui/material';
-import type { MouseEvent, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useCommonWords } from '../words/common';
 
 interface QuestionProps {
@@ -16,8 +16,6 @@ interface QuestionProps {
 /** Asks before something that cannot be undone. */
 export function Question({ title, action, harmless, busy, onConfirm, onClose, children }: QuestionProps) {
   const words = useCommonWords();
-  // The first click can bring up a second question, which the rest of a double click must not answer.
-  const confirmOnce = (event: MouseEvent) => event.detail < 2 && onConfirm();
   return (
     <Dialog open fullWidth onClose={onClose}>
       <DialogTitle fontWeight={700} sx={{ overflowWrap: 'anywhere' }}>
@@ -29,7 +27,7 @@ export function Question({ title, action, harmless, busy, onConfirm, onClose, ch
       <DialogActions disableSpacing>
         <Button onClick={onClose}>{words.close}</Button>
         {action && (
-          <Button variant="contained" color={harmless ? 'primary' : 'error'} disabled={busy} onClick={confirmOnce}>
+          <Button variant="contained" color={harmless ? 'primary' : 'error'} disabled={busy} onClick={onConfirm}>
             {action}
           </Button>
         )}

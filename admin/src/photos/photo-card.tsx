@@ -3,7 +3,6 @@ import Check from '@mui/icons-material/Check';
 import Close from '@mui/icons-material/Close';
 import { Alert, Button, Card, Checkbox, Chip, FormControlLabel, IconButton, Stack, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
-import type { MouseEvent } from 'react';
 import { Link } from 'react-router-dom';
 import { RequestError } from '../api/request';
 import { useCommonWords } from '../words/common';
@@ -13,9 +12,6 @@ import { useBatchWords } from './batch-words';
 import { ModelSelect } from './model-select';
 import { ThreeFinishes } from './three-finishes';
 import { usePhotoWords } from './words';
-
-/** The next card takes this one's place, and the rest of a double click must not hit it. */
-const firstClick = (act: () => void) => (event: MouseEvent) => event.detail < 2 && act();
 
 function Tick({ label, checked, onChange }: { label: string; checked: boolean; onChange: (on: boolean) => void }) {
   const caption = <Typography variant="body2">{label}</Typography>;
@@ -57,7 +53,7 @@ export function PhotoCard({
           <Typography variant="h3" component="h2" flex={1} sx={{ overflowWrap: 'anywhere' }}>
             {fileName}
           </Typography>
-          <IconButton aria-label={`${words.remove}: ${fileName}`} onClick={firstClick(onRemove)}>
+          <IconButton aria-label={`${words.remove}: ${fileName}`} onClick={onRemove}>
             <Close fontSize="small" />
           </IconButton>
         </Stack>
@@ -93,12 +89,7 @@ export function PhotoCard({
           {approved && <Chip color="success" icon={<Check />} label={words.approvedTag} />}
           {imageUrl && !approved && (
             <>
-              <Button
-                variant="contained"
-                disabled={!model}
-                loading={approval.isPending}
-                onClick={firstClick(approval.mutate)}
-              >
+              <Button variant="contained" disabled={!model} loading={approval.isPending} onClick={approval.mutate}>
                 {isSource || !model ? words.approve : words.toGallery}
               </Button>
               <Button variant="outlined" onClick={onCorrect}>

@@ -2,8 +2,9 @@ import { suitsList, type ChangePreview, type ListName } from '@doors/domain';
 import Close from '@mui/icons-material/Close';
 import { Button, IconButton, Stack, Typography } from '@mui/material';
 import { useState } from 'react';
-import { BulkActionsToolbar, BulkActionsToolbarClasses, useListContext } from 'react-admin';
+import { useListContext } from 'react-admin';
 import { FloatingBar } from '../parts/floating-bar';
+import { SelectionBar } from '../records/selection-bar';
 import { useCommonWords } from '../words/common';
 import { BulkDialog } from './bulk-dialog';
 import { OptionDialog } from './option-dialog';
@@ -21,23 +22,6 @@ const DIALOGS = {
 };
 type Action = keyof typeof DIALOGS;
 
-const { toolbar, title, topToolbar, icon } = BulkActionsToolbarClasses;
-
-/** The stock toolbar lies over the filters. This one floats under the rows, so that ticking one moves nothing. */
-const TOOLBAR = {
-  [`&& .${toolbar}`]: {
-    position: 'static',
-    transform: 'none',
-    height: 'auto',
-    flexWrap: 'wrap',
-    background: 'none',
-    py: 0.5,
-  },
-  [`&& .${title}`]: { flex: '0 1 auto', gap: 0.5 },
-  [`&& .${topToolbar}`]: { flex: '0 1 auto', justifyContent: 'flex-start', gap: 0.5, overflowX: 'auto' },
-  [`& .${icon}`]: { width: 44, height: 44 },
-} as const;
-
 function Selection({ list, onApplied }: { list: ListName; onApplied: (applied: ChangePreview) => void }) {
   const words = useRangeWords();
   const count = useCount();
@@ -54,8 +38,8 @@ function Selection({ list, onApplied }: { list: ListName; onApplied: (applied: C
   const target = isAll ? { list, filter: filterValues } : { list, ids: selectedIds };
   const Dialog = action && DIALOGS[action];
   return (
-    <FloatingBar sx={TOOLBAR}>
-      <BulkActionsToolbar
+    <>
+      <SelectionBar
         label={words.selected(count(isAll ? total : selectedIds.length))}
         selectAllButton={
           !isAll &&
@@ -69,9 +53,9 @@ function Selection({ list, onApplied }: { list: ListName; onApplied: (applied: C
               {words.action[type]}
             </Button>
           ))}
-      </BulkActionsToolbar>
+      </SelectionBar>
       {Dialog && <Dialog type={action} target={target} onApplied={onApplied} onClose={() => setAction(null)} />}
-    </FloatingBar>
+    </>
   );
 }
 

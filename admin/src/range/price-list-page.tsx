@@ -5,7 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link } from 'react-router-dom';
 import { download } from '../api/download';
-import { withQuery } from '../api/request';
+import { filteredList, withQuery } from '../api/request';
 import { Failure } from '../parts/failure';
 import { Page, Panel } from '../parts/page';
 import { useLanguage } from '../words/wording';
@@ -16,7 +16,7 @@ import { UndoButton } from './undo-button';
 import { useCount } from './use-change';
 import { countOf } from './use-import';
 
-const HIDDEN_MODELS = withQuery('/models', { filter: JSON.stringify({ hidden: 'true' }) });
+const HIDDEN_MODELS = filteredList('models', { hidden: 'true' });
 
 function Imported({ applied: { changes, changeId }, onUndone }: { applied: PriceListPreview; onUndone: () => void }) {
   const words = usePriceListWords();

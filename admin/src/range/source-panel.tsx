@@ -2,8 +2,8 @@ import { UPLOAD_LIMITS } from '@doors/domain';
 import TableView from '@mui/icons-material/TableViewOutlined';
 import { Button, Stack, TextField, Typography } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { RequestError } from '../api/request';
+import { ChooseFiles } from '../fields/choose-files';
 import { Failure } from '../parts/failure';
 import { Panel } from '../parts/page';
 import { usePriceListWords } from './price-list-words';
@@ -16,7 +16,6 @@ interface SourcePanelProps {
 
 export function SourcePanel({ cells, onCells, onChosen }: SourcePanelProps) {
   const words = usePriceListWords();
-  const input = useRef<HTMLInputElement>(null);
   const reading = useMutation({
     // The file is sent again with each correction, and a browser will not send one that Excel has saved since.
     mutationFn: async (file: File) => {
@@ -25,7 +24,7 @@ export function SourcePanel({ cells, onCells, onChosen }: SourcePanelProps) {
     },
     onSuccess: (copy) => onChosen(copy),
   });
-  const take = (files: FileList | null) => files?.[0] && reading.mutate(files[0]);
+  const take = ([file]: FileList | File[]) => file && reading.mutate(file);
   return (
     <Panel title={words.import} hint={words.importHint}>
       <Stack
@@ -41,16 +40,9 @@ export function SourcePanel({ cells, onCells, onChosen }: SourcePanelProps) {
       >
         <TableView color="primary" fontSize="large" />
         <Typography color="text.secondary">{words.drop}</Typography>
-        <Button variant="contained" onClick={() => input.current?.click()}>
+        <ChooseFiles variant="contained" accept=".xlsx,.xlsm,.xls,.csv,.tsv,.txt" onChosen={take}>
           {words.choose}
-        </Button>
-        <input
-          ref={input}
-          hidden
-          type="file"
-          accept=".xlsx,.xlsm,.xls,.csv,.tsv,.txt"
-          onChange={({ target }) => take(target.files)}
-        />
+        </ChooseFiles>
       </Stack>
       <Failure error={reading.error} />
       <TextField

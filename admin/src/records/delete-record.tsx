@@ -3,7 +3,7 @@ import { Button, Typography } from '@mui/material';
 import { useState } from 'react';
 import { useNotify } from 'react-admin';
 import { useWrite } from '../api/queries';
-import { asRequestError, recordPath, send, withQuery } from '../api/request';
+import { asRequestError, recordPath, send, unlessGone, withQuery } from '../api/request';
 import { Failure } from '../parts/failure';
 import { Question } from '../parts/question';
 import { useCommonWords } from '../words/common';
@@ -22,7 +22,9 @@ export function DeleteRecord({ list, id, name, note, onDeleted }: DeleteRecordPr
   const words = useCommonWords();
   const notify = useNotify();
   const [asking, setAsking] = useState(false);
-  const removal = useWrite((detach: boolean) => send('DELETE', withQuery(recordPath(list, id), { detach })));
+  const removal = useWrite((detach: boolean) =>
+    send('DELETE', withQuery(recordPath(list, id), { detach })).catch(unlessGone),
+  );
   const { usedBy, neededBy } = asRequestError(removal.error).detail;
   const confirm = () =>
     removal.mutate(Boolean(usedBy), {

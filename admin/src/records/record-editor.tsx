@@ -1,4 +1,4 @@
-import { LIST_SCHEMAS, type ListName } from '@doors/domain';
+import { LIST_SCHEMAS, recordName, type ListName } from '@doors/domain';
 import ContentCopy from '@mui/icons-material/ContentCopy';
 import { Alert, Button } from '@mui/material';
 import { useState } from 'react';
@@ -21,8 +21,6 @@ interface RecordEditorProps extends Omit<RecordFormProps, 'schema'> {
   canDuplicate?: boolean;
   deleteNote?: string;
 }
-
-export const captionOf = (record: FieldValues): string => record.name ?? record.title ?? record.network;
 
 function Editor({ list, newTitle, blank, canDuplicate, deleteNote, children, ...form }: RecordEditorProps) {
   const words = useCommonWords();
@@ -53,7 +51,7 @@ function Editor({ list, newTitle, blank, canDuplicate, deleteNote, children, ...
     hidden: true,
     updatedAt: null,
     images: [],
-    name: words.copyOf(captionOf(source.data)),
+    name: words.copyOf(recordName(source.data)),
   };
   const actions = stored && (
     <>
@@ -62,11 +60,11 @@ function Editor({ list, newTitle, blank, canDuplicate, deleteNote, children, ...
           {words.duplicate}
         </Button>
       )}
-      <DeleteRecord list={list} id={stored.id} name={captionOf(stored)} note={deleteNote} onDeleted={finish} />
+      <DeleteRecord list={list} id={stored.id} name={recordName(stored)} note={deleteNote} onDeleted={finish} />
     </>
   );
   return (
-    <Page section={list} title={stored ? captionOf(stored) : newTitle} actions={actions}>
+    <Page section={list} title={stored ? recordName(stored) : newTitle} actions={actions}>
       {stored?.isSample && <Alert severity="warning">{words.sampleNote}</Alert>}
       {(stored ?? copy)?.hidden && <Alert severity="info">{words.hiddenNote}</Alert>}
       <RecordForm

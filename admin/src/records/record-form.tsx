@@ -1,5 +1,5 @@
 import type { z } from '@doors/domain';
-import { Alert, Box, Button, Card, Stack } from '@mui/material';
+import { Alert, Box, Button, Stack } from '@mui/material';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, type KeyboardEvent, type ReactNode } from 'react';
 import { Form, useEvent, useNotify } from 'react-admin';
@@ -7,6 +7,7 @@ import { useFormContext, useFormState, type FieldValues } from 'react-hook-form'
 import { asRequestError, RequestError, send } from '../api/request';
 import { useIsUploading } from '../fields/upload-button';
 import { Failure } from '../parts/failure';
+import { FloatingBar } from '../parts/floating-bar';
 import { ASIDE_WIDTH, WithAside } from '../parts/page';
 import { useCommonWords } from '../words/common';
 import { mergeEdits, resolverFor, type MoreFaults } from './checking';
@@ -58,7 +59,7 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
   const { code, detail } = asRequestError(error);
   const failure = hasFaults ? new RequestError('invalid', detail) : code !== 'invalid' && error;
   return (
-    <Card sx={{ p: 1.5, border: 1, borderColor: 'divider', boxShadow: '0 0 16px rgba(0, 0, 0, 0.12)' }}>
+    <FloatingBar sx={{ p: 1.5 }}>
       <Stack direction={{ sm: 'row' }} gap={1.5} alignItems={{ sm: 'center' }}>
         <Button type="submit" variant="contained" disabled={isSubmitting || uploading} sx={{ px: 5, flexShrink: 0 }}>
           {words.save}
@@ -79,7 +80,7 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
         </Failure>
         {!failure && catchUp.isSuccess && catchUp.variables && <Alert severity="info">{words.merged}</Alert>}
       </Stack>
-    </Card>
+    </FloatingBar>
   );
 }
 

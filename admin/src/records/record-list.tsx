@@ -1,9 +1,8 @@
 import { LIST_NAMES } from '@doors/domain';
 import Add from '@mui/icons-material/Add';
-import VisibilityOff from '@mui/icons-material/VisibilityOffOutlined';
-import { Box, Button, Card, Chip, Link, Stack, Typography } from '@mui/material';
+import { Box, Button, Card, Typography, type Theme } from '@mui/material';
 import type { ReactNode } from 'react';
-import { DataTable, ListBase, Pagination, useListContext, useResourceContext, type SortPayload } from 'react-admin';
+import { DataTable, ListBase, Pagination, useListContext, type SortPayload } from 'react-admin';
 import { Link as RouterLink } from 'react-router-dom';
 import { recordPath } from '../api/request';
 import { Waiting } from '../parts/failure';
@@ -25,6 +24,8 @@ interface RecordListProps extends ListFiltersProps {
   emptyHint: string;
   action?: ReactNode;
   notice?: ReactNode;
+  /** For the ticked rows. A catalog list has its own. */
+  bulkActions?: ReactNode;
   /** False where the rows have no page of their own. */
   opensRows?: boolean;
   children: ReactNode;
@@ -35,9 +36,29 @@ const REFRESH_MS = 10_000;
 /** No edit changes this order, so rows keep their places while staff work through them. */
 const NEWEST_FIRST: SortPayload = { field: 'createdAt', order: 'DESC' };
 
-const catalogListOf = (section: SectionName) => LIST_NAMES.find((list) => list === section);
+/** On a phone a row's cells wrap under its title, so that none is off the screen. The header keeps what sorts. */
+const wrapRows = ({ breakpoints, palette }: Theme) => ({
+  [breakpoints.down('sm')]: {
+    '& table, & thead, & tbody': { display: 'block' },
+    '& tr': {
+      display: 'flex',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: '4px 12px',
+      position: 'relative',
+      minHeight: 52,
+      padding: '10px 16px',
+      borderBottom: `1px solid ${palette.divider}`,
+    },
+    '& tr:has(input)': { paddingLeft: '52px' },
+    '&& th, && td': { position: 'static', padding: 0, border: 0, maxWidth: '100%', overflowWrap: 'anywhere' },
+    '& td:has(a)': { width: '100%' },
+    '&& .MuiTableCell-paddingCheckbox': { position: 'absolute', left: 14 },
+    '& th:not(:has(.MuiButtonBase-root))': { display: 'none' },
+  },
+});
 
-function Rows({ section, emptyHint, opensRows = true, children }: RecordListProps) {
+function Rows({ section, emptyHint, opensRows = true, bulkActions, children }: RecordListProps) {
   const words = useCommonWords();
   const list = useListContext();
   if (list.isPending || list.error) return <Waiting query={list} />;
@@ -56,9 +77,9 @@ function Rows({ section, emptyHint, opensRows = true, children }: RecordListProp
   }
   return (
     <Card>
-      <Box overflow="auto">
+      <Box overflow="auto" sx={wrapRows}>
         <DataTable
-          bulkActionButtons={Boolean(catalogListOf(section))}
+          bulkActionButtons={Boolean(bulkActions)}
           bulkActionsToolbar={false}
           rowClick={opensRows && ((id) => `/${recordPath(section, id)}`)}
         >
@@ -74,7 +95,8 @@ export function RecordList(props: RecordListProps) {
   const { section, received, addCaption, filters = [], sort = NEWEST_FIRST } = props;
   const words = useRangeWords();
   const { visibility } = useCommonWords();
-  const list = catalogListOf(section);
+  const list = LIST_NAMES.find((name) => name === section);
+  const bulkActions = list ? <BulkBar list={list} /> : props.bulkActions;
   const byVisibility: ListFilter = {
     name: 'hidden',
     label: visibility,
@@ -96,45 +118,10 @@ export function RecordList(props: RecordListProps) {
         {props.notice}
         <ListFilters {...props} filters={list ? [...filters, byVisibility] : filters} />
         <LabelledCheckboxes>
-          <Rows {...props} />
+          <Rows {...props} bulkActions={bulkActions} />
         </LabelledCheckboxes>
-        {list && <BulkBar list={list} />}
+        {bulkActions}
       </Page>
     </ListBase>
-  );
-}
-
-interface RowTitleProps {
-  record: { id: string; isSample?: boolean; hidden?: boolean; article?: string | null };
-  title: string;
-  picture?: ReactNode;
-  detail?: string;
-}
-
-/** A row's first cell. Its link is the keyboard's way into the record. */
-export function RowTitle({ record, title, picture, detail }: RowTitleProps) {
-  const words = useCommonWords();
-  const { articleOf } = useRangeWords();
-  const to = `/${recordPath(useResourceContext() ?? '', record.id)}`;
-  return (
-    <Stack direction="row" gap={1.5} alignItems="center">
-      {picture}
-      <Box minWidth={110} sx={{ overflowWrap: 'anywhere' }}>
-        <Link
-          component={RouterLink}
-          to={to}
-          color="inherit"
-          fontWeight={600}
-          mr={1}
-          onClick={(event) => event.stopPropagation()}
-        >
-          {title}
-        </Link>
-        {record.isSample && <Chip color="warning" label={words.sample} sx={{ mr: 0.5 }} />}
-        {record.hidden && <Chip icon={<VisibilityOff />} label={words.hidden} />}
-        {record.article && <Hint>{articleOf(record.article)}</Hint>}
-        {detail && <Hint>{detail}</Hint>}
-      </Box>
-    </Stack>
   );
 }

@@ -59,8 +59,7 @@ export function LinesPanel({ agreed, draft: { lines, faults }, catalog, onChange
           <Button
             color="error"
             startIcon={<DeleteOutline />}
-            // The next line's button moves under the pointer, where the rest of a double click would press it.
-            onClick={(event) => event.detail < 2 && onChange(lines.filter(({ id }) => id !== line.id))}
+            onClick={() => onChange(lines.filter(({ id }) => id !== line.id))}
           >
             {common.remove}
           </Button>

@@ -55,8 +55,7 @@ function RevisionForm({ opened, catalog, onSaved }: { opened: StaffOrder; catalo
         variant="contained"
         loading={save.isPending}
         disabled={priced.lines.length === 0 || priced.faults.size > 0}
-        // The second half of a double click must not accept what the first one asks to be checked.
-        onClick={(event) => event.detail < 2 && void submit()}
+        onClick={() => void submit()}
       >
         {words.save}
       </Button>

@@ -43,7 +43,7 @@ export function SideMenu({ onChoose }: { onChoose?: () => void }) {
   };
   const signOut = useMutation({ mutationFn: () => send('DELETE', 'session'), onSuccess: () => location.reload() });
   return (
-    <Stack component="nav" aria-label={words.sections} gap={1.5} p={2} width={248} minHeight="100%">
+    <Stack component="nav" aria-label={words.sections} gap={1.5} p={2} pb={0} width={248} minHeight="100%">
       <Brand />
       {GROUPS.map((group, at) => (
         <div key={at}>
@@ -56,7 +56,7 @@ export function SideMenu({ onChoose }: { onChoose?: () => void }) {
           ))}
         </div>
       ))}
-      <Box mt="auto">
+      <Box mt="auto" position="sticky" bottom={0} py={1} bgcolor="background.paper" borderTop={1} borderColor="divider">
         <ListItemButton onClick={() => signOut.mutate()} sx={ROW}>
           <Logout fontSize="small" />
           {words.signOut}
