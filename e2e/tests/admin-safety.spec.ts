@@ -128,7 +128,7 @@ test('the overview lists what is still invented once the samples are removed', a
   await signIn(page, shop);
   await expect(page.getByRole('region', { name: /^Invented content/ }).getByRole('listitem')).toHaveText([
     'Stores, Our showroom: an invented phone number',
-    'Door systems, Our system: invented patents, invented test reports',
+    'Door systems, Our system: invented patents, invented test reports, invented documents',
   ]);
 });
 
@@ -151,4 +151,29 @@ test('many messages are marked as handled at once, on a phone too', async ({ pag
   await expect(page.getByRole('cell', { name: 'Handled' })).toHaveCount(2);
   await expect(page.getByRole('cell').last()).toBeInViewport({ ratio: 1 });
   expect((await shop.admin('GET', 'feedback?q=Backlog&handled=false')).total).toBe(0);
+});
+
+test('a revision loses neither a line’s open edits to Back, nor a half-typed date to Save', async ({
+  page,
+  request,
+  shop,
+}) => {
+  const order = orderMaker(await shop.catalog())(0);
+  await request.post('/orders', { data: order });
+  await signIn(page, shop, `orders/${order.id}`);
+  await page.getByRole('link', { name: 'Revise' }).click();
+  await press(page, 'Add a door');
+  await field(page, 'Room').fill('Study');
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss());
+  await page.evaluate('history.back()');
+  await asked;
+  await expect(field(page, 'Room')).toHaveValue('Study');
+
+  await press(page, 'Done');
+  await field(page, 'Ready by').pressSequentially('0204');
+  await press(page, 'Save the revision');
+  await expect(field(page, 'Ready by')).toHaveAttribute('aria-invalid', 'true');
+  await field(page, 'Ready by').fill('2030-02-04');
+  await press(page, 'Save the revision');
+  await expect(page.getByText('4 February 2030')).toBeVisible();
 });

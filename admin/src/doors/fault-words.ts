@@ -19,7 +19,8 @@ export const artFaults: Record<Language, Record<ArtFieldCode | ArtErrorCode, str
     upload_heic: 'HEIC photos cannot be read. Export the photo as JPEG.',
     upload_damaged: 'The picture is damaged or incomplete.',
     upload_bad_pdf: 'The PDF is damaged or protected by a password.',
-    upload_too_many_pixels: 'The picture has more than 50 megapixels. Save a smaller copy.',
+    upload_too_many_pixels:
+      'The picture has more than 50 megapixels, or 16 for an AVIF or a 16-bit interlaced PNG. Save a smaller copy as JPEG.',
   },
   ru: {
     file_unknown: 'На сервере нет этого файла. Загрузите его снова.',
@@ -37,6 +38,7 @@ export const artFaults: Record<Language, Record<ArtFieldCode | ArtErrorCode, str
     upload_heic: 'Фотографии HEIC не читаются. Сохраните фото как JPEG.',
     upload_damaged: 'Изображение повреждено или загружено не полностью.',
     upload_bad_pdf: 'PDF повреждён или защищён паролем.',
-    upload_too_many_pixels: 'В изображении больше 50 мегапикселей. Сохраните уменьшенную копию.',
+    upload_too_many_pixels:
+      'В изображении больше 50 мегапикселей (для AVIF и чересстрочного 16-битного PNG — больше 16). Сохраните уменьшенную копию в JPEG.',
   },
 };

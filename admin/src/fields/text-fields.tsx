@@ -7,6 +7,7 @@ import {
   TextField,
   type TextFieldProps,
 } from '@mui/material';
+import type { SyntheticEvent } from 'react';
 import { useCommonWords } from '../words/common';
 import { useField, type FieldProps } from './use-field';
 
@@ -32,9 +33,29 @@ export function TextBox({ name, label, hint, onChanged, ...look }: TextBoxProps)
 
 export const LongTextBox = (props: FieldProps) => <TextBox {...props} multiline minRows={3} />;
 
-export const DateBox = (props: FieldProps) => (
-  <TextBox {...props} type="date" slotProps={{ inputLabel: { shrink: true } }} />
-);
+/** A browser gives a half-typed date as an empty one. The form holds this instead, which no schema accepts. */
+const HALF_TYPED = 'half-typed';
+
+export function DateBox({ name, label, hint }: FieldProps) {
+  const { value, set, control, fault } = useField<string | null>(name);
+  function read({ target }: SyntheticEvent) {
+    const input = target as HTMLInputElement;
+    set(input.validity.badInput ? HALF_TYPED : input.value || null);
+  }
+  return (
+    <TextField
+      {...control}
+      type="date"
+      label={label}
+      value={value === HALF_TYPED ? '' : (value ?? '')}
+      onChange={read}
+      onKeyUp={read}
+      error={Boolean(fault)}
+      helperText={fault ?? hint}
+      slotProps={{ inputLabel: { shrink: true } }}
+    />
+  );
+}
 
 export const ChoiceBox = ({ choices, ...props }: TextBoxProps & { choices: [value: string, caption: string][] }) => (
   <TextBox {...props} select>

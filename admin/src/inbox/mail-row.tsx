@@ -50,7 +50,7 @@ export function MailActions({ mail, onRetry }: MailProps & { onRetry: () => void
   const [asking, setAsking] = useState(false);
   const remove = useWrite(() => send('DELETE', recordPath('mail', mail.id)));
   return (
-    <Stack direction={{ xs: 'column', lg: 'row' }} alignItems="flex-start" ml={-2}>
+    <Stack direction={{ xs: 'row', sm: 'column', lg: 'row' }} alignItems="flex-start" ml={-2}>
       <Button onClick={onRetry}>{words.retry}</Button>
       {mail.lastError && <Button onClick={() => setAsking(true)}>{words.remove}</Button>}
       {asking && (

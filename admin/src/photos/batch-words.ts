@@ -9,6 +9,7 @@ export const useBatchWords = wording(
     progress: 'Progress',
     reading: (place: number, total: number) =>
       `Making door ${place} of ${total}. You can check the first ones already.`,
+    approving: (place: number, total: number) => `Saving ${place} of ${total}`,
     noModels: 'There are no models yet. Import your price list, and the photos will find theirs.',
     withoutPhoto: (count: number) => `Models that are still drawn as a flat leaf: ${count}`,
     tab: { waiting: 'To check', troubled: 'Need attention', approved: 'Approved' },
@@ -44,6 +45,7 @@ export const useBatchWords = wording(
     orDrop: 'или перетащите их сюда',
     progress: 'Ход работы',
     reading: (place, total) => `Обрабатываем фото ${place} из ${total}. Первые уже можно проверять.`,
+    approving: (place, total) => `Сохраняем ${place} из ${total}`,
     noModels: 'Моделей пока нет. Загрузите прайс-лист, и фото найдут свои модели.',
     withoutPhoto: (count) => `Моделей, у которых пока гладкое полотно: ${count}`,
     tab: { waiting: 'На проверку', troubled: 'Требуют внимания', approved: 'Утверждены' },

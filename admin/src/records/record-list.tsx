@@ -53,7 +53,7 @@ const wrapRows = ({ breakpoints, palette }: Theme) => ({
     '& tr:has(input)': { paddingLeft: '52px' },
     '&& th, && td': { position: 'static', padding: 0, border: 0, maxWidth: '100%', overflowWrap: 'anywhere' },
     '& td:has(a)': { width: '100%' },
-    '&& .MuiTableCell-paddingCheckbox': { position: 'absolute', left: 14 },
+    '&& .MuiTableCell-paddingCheckbox': { position: 'absolute', top: 'auto', left: 14 },
     '& th:not(:has(.MuiButtonBase-root))': { display: 'none' },
   },
 });

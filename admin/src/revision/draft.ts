@@ -17,6 +17,8 @@ import {
 export interface Draft extends Omit<OrderTerms, 'message'> {
   message: string | null;
   emailShopper: boolean;
+  /** The open line dialog has changes, so leaving the page must ask first. */
+  hasOpenEdits: boolean;
 }
 
 export const draftOf = ({ lines, adjustments, readyOn, message }: OrderTerms, emailShopper = false): Draft => ({
@@ -25,6 +27,7 @@ export const draftOf = ({ lines, adjustments, readyOn, message }: OrderTerms, em
   readyOn,
   message: message || null,
   emailShopper,
+  hasOpenEdits: false,
 });
 
 /** The typed fields. Lines are checked by pricing them. */

@@ -10,8 +10,10 @@ import {
   type PricedLine,
   type WantedLine,
 } from '@doors/domain';
-import { useForm, useWatch, type FieldValues } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, useFormContext, useWatch, type FieldValues } from 'react-hook-form';
 import { resolverFor, type MoreFaults } from '../records/checking';
+import type { Draft } from './draft';
 
 const UNMEASURED = { widthMm: null, heightMm: null, wallMm: null };
 
@@ -35,6 +37,13 @@ export function useLineForm(line: PricedLine, agreed: PricedLine | undefined, in
     },
     resolver: resolverFor(wantedLineSchema, figureFaults),
   });
+  const { isDirty } = form.formState;
+  const { setValue: setInDraft } = useFormContext<Draft>();
+  useEffect(() => {
+    setInDraft('hasOpenEdits', isDirty, { shouldDirty: true });
+    return () => setInDraft('hasOpenEdits', false, { shouldDirty: true });
+  }, [isDirty, setInDraft]);
+
   const wanted = useWatch({ control: form.control }) as WantedLine;
   const door = wanted.designSnapshot;
   // A custom size that is half typed has the price of any other, so the picture and the price stay meanwhile.

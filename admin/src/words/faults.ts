@@ -15,7 +15,7 @@ const fieldFaults = {
   whole_number: 'Enter a whole number',
   phone_invalid: 'Enter a Russian number, such as +7 812 000-00-00',
   url_invalid: 'Enter an address that starts with https:// or http://',
-  date_invalid: 'Enter a date',
+  date_invalid: 'Enter the day, month and year',
   option_unknown: 'One of the chosen options has been deleted. Choose again.',
   range_reversed: 'The end comes before the start',
 } satisfies Partial<Record<StaffFieldCode, string>>;
@@ -29,7 +29,7 @@ const useFieldFaults = wording(fieldFaults, {
   whole_number: 'Введите целое число',
   phone_invalid: 'Введите российский номер, например +7 812 000-00-00',
   url_invalid: 'Введите адрес, который начинается с https:// или http://',
-  date_invalid: 'Введите дату',
+  date_invalid: 'Введите день, месяц и год',
   option_unknown: 'Одна из выбранных опций удалена. Выберите заново.',
   range_reversed: 'Конец раньше начала',
 });

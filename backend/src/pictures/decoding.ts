@@ -14,14 +14,15 @@ function refuse(code: ErrorCode): never {
 
 /** The picture as upright sRGB WebP, with its transparency and none of its metadata. */
 export async function recodePicture(bytes: Buffer, purpose: UploadPurpose): Promise<Buffer> {
-  const { format, compression, width, height } = await sharp(bytes, { limitInputPixels: false })
+  const { format, compression, depth, isProgressive, width, height } = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch((error: unknown) =>
       refuse(/unsupported image format/.test(messageOf(error)) ? 'upload_not_image' : 'upload_damaged'),
     );
   if (!FORMATS.includes(format)) refuse('upload_not_image');
   if (compression === 'hevc') refuse('upload_heic');
-  if (width * height > UPLOAD_LIMITS.pixels) refuse('upload_too_many_pixels');
+  const isHeavy = format === 'heif' || (isProgressive && depth === 'ushort');
+  if (width * height > UPLOAD_LIMITS[isHeavy ? 'heavyPixels' : 'pixels']) refuse('upload_too_many_pixels');
 
   const side = LONGEST_SIDE[purpose === 'document' ? purpose : 'picture'];
   // Some phones write JPEGs that decode whole but with warnings, which sharp refuses by default.

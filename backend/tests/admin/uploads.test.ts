@@ -108,6 +108,17 @@ test.each<[string, string, string, () => Buffer | Promise<Buffer>]>([
     'upload_too_many_pixels',
     () => plainPicture(8500, 6000).jpeg({ optimiseCoding: false }).toBuffer(),
   ],
+  [
+    'a 16-bit interlaced PNG of 17 megapixels',
+    'picture',
+    'upload_too_many_pixels',
+    () =>
+      plainPicture(4200, 4000)
+        .removeAlpha()
+        .toColourspace('grey16')
+        .png({ progressive: true, compressionLevel: 1 })
+        .toBuffer(),
+  ],
   ['over 20 MB', 'picture', 'too_large', () => Buffer.alloc(UPLOAD_LIMITS.bytes + 1)],
 ])('%s as a %s is refused with %s', async (_, purpose, error, make) => {
   const { status, body } = await staff.upload(await make(), purpose);

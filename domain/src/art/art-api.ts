@@ -2,7 +2,8 @@ import { areaSchema, type Area, type Pane, type Point } from '../catalog/door-re
 import { mediaUrl } from '../fields';
 import { z } from '../validation';
 
-export const UPLOAD_LIMITS = { bytes: 20 * 1024 * 1024, pixels: 50_000_000 };
+/** `heavyPixels` is for AVIF and 16-bit interlaced PNG, which take several times the memory to read. */
+export const UPLOAD_LIMITS = { bytes: 20 * 1024 * 1024, pixels: 50_000_000, heavyPixels: 16_000_000 };
 
 /** The layers that are drawn over the finish, and so must be mostly transparent. */
 export const OVERLAY_KINDS = ['relief', 'casing', 'decor', 'handle'] as const;
