@@ -89,7 +89,12 @@ export function PhotoCard({
           {approved && <Chip color="success" icon={<Check />} label={words.approvedTag} />}
           {imageUrl && !approved && (
             <>
-              <Button variant="contained" disabled={!model} loading={approval.isPending} onClick={approval.mutate}>
+              <Button
+                variant="contained"
+                disabled={!model}
+                loading={approval.isPending}
+                onClick={() => approval.mutate()}
+              >
                 {isSource || !model ? words.approve : words.toGallery}
               </Button>
               <Button variant="outlined" onClick={onCorrect}>

@@ -60,6 +60,11 @@ test.each([
     'Модель;Цена\n"Ладога" ПГ;5\nДверь "Нева";6\n"А; ""Б""";7',
     ['"Ладога" ПГ|5', 'Дверь "Нева"|6', 'А; "Б"|7'],
   ],
+  [
+    'quoted cells before each kind of line end',
+    'Цена;Модель\r\n5;"А 1"\r\n6;"Б" 2\r\n7;"В\r\n3"\r8;Г 4\n',
+    ['А 1|5', '"Б" 2|6', 'В 3|7', 'Г 4|8'],
+  ],
   ['a quotation mark that never closes', 'Модель;Цена\n"Ладога;5\nНева;6', ['2: quote_unclosed']],
   ['exponents', 'Name,Price\nA 1,1.2900E+04\nA 2,1.29E+04', ['A 1|12900', '3: price_unreadable']],
   ['numbered columns and a note with no title', '№;Модель;Цена\n1;2;3\n1;А 1;5;новинка', ['А 1|5']],

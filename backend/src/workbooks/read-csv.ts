@@ -12,7 +12,10 @@ const SPREADSHEET = { rows: 1_048_576, columns: 16_384, characters: 32_767 };
 /** A quoted cell may follow a space. One that only starts with a quoted word, as `"Ladoga" 2` does, is plain text. */
 function withPlainQuotes(text: string, delimiter: string): string {
   const inCell = `[^"\\n${delimiter}]`;
-  const startsQuoted = new RegExp(`(?<=^|[${delimiter}])"${inCell}+" *[^ "\\n${delimiter}][^\\n${delimiter}]*`, 'gm');
+  const startsQuoted = new RegExp(
+    `(?<=^|[${delimiter}])"${inCell}+" *[^ "\\r\\n${delimiter}][^\\n${delimiter}]*`,
+    'gm',
+  );
   return text
     .replace(new RegExp(`([${delimiter}]) +"(?!")`, 'g'), '$1"')
     .replace(startsQuoted, (cell) => `"${cell.replaceAll('"', '""')}"`);
@@ -25,7 +28,7 @@ function withPlainQuotes(text: string, delimiter: string): string {
 export function readCsv(bytes: Buffer, isTable: (rows: string[][]) => boolean): Sheet {
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
   if (!encoding) throw unreadable();
-  const text = iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r\n?/g, '\n');
+  const text = iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r(?!\n)/g, '\n');
 
   const start = text.slice(0, 100_000);
   const firstRows = (delimiter: string) =>
@@ -44,7 +47,7 @@ export function readCsv(bytes: Buffer, isTable: (rows: string[][]) => boolean): 
       if (sheet.rows.length > SPREADSHEET.rows || data.length > SPREADSHEET.columns) throw unreadable();
       if (!data.some((cell) => cell.trim())) return sheet.rows.push([]);
       requireRowsWithin(++filledRows);
-      sheet.rows.push(data.map((cell) => cell.slice(0, SPREADSHEET.characters)));
+      sheet.rows.push(data.map((cell) => cell.slice(0, SPREADSHEET.characters).replaceAll('\r', '')));
       const swallowsCells = errors.length > 0 && data.some((cell) => cell.includes('\n') || cell.includes(delimiter));
       if (swallowsCells) sheet.unclosedQuoteRow ??= sheet.rows.length;
     },
