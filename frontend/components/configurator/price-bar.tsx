@@ -14,8 +14,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { PriceSheet, usePriceCovers } from './price-sheet';
 
 const styles = StyleSheet.create({
-  // Half of the bar, and more for a long caption on a narrow phone.
-  price: { minWidth: '48%', maxWidth: '60%', minHeight: TARGET, justifyContent: 'center' },
+  price: { width: '53%', minHeight: TARGET, justifyContent: 'center' },
   details: { gap: 2 },
   covers: { flexShrink: 1 },
   add: { flex: 1, paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },
