@@ -4,6 +4,7 @@ export * from './door-terms';
 export * from './fittings';
 export * from './layers';
 export * from './link';
+export * from './look';
 export * from './offer';
 export * from './opening';
 export * from './overlay';

@@ -1,6 +1,5 @@
-import { DEFAULT_CASING_MM, paneSchema, pointSchema, type Pane } from '../catalog/door-records';
-import { z } from '../validation';
-import type { ResolvedDoor } from './resolve';
+import type { Pane } from '../catalog/door-records';
+import type { DoorLook } from './look';
 
 /** The leaf that art is drawn for. A casing's image frames this leaf with the casing's own width. */
 export const ART_LEAF = { widthMm: 800, heightMm: 2000 };
@@ -16,41 +15,6 @@ export const SEAM_COLOR = 'rgba(0, 0, 0, 0.45)';
 
 /** Where glass shows on a model that offers some but marks no pane. */
 const PLAIN_PANE: Pane = { x: 0.2, y: 0.08, width: 0.6, height: 0.55 };
-
-/** All that it takes to draw a door. An order keeps this, so its picture outlives the catalog. */
-export const doorLookSchema = z.object({
-  widthMm: z.int(),
-  heightMm: z.int(),
-  casingMm: z.int(),
-  panes: z.array(paneSchema),
-  colorUrl: z.string().nullable(),
-  glassUrl: z.string().nullable(),
-  decorUrl: z.string().nullable(),
-  reliefUrl: z.string().nullable(),
-  casingUrl: z.string().nullable(),
-  handleUrl: z.string().nullable().default(null),
-  handleAt: pointSchema.nullable().default(null),
-  leaves: z.literal([1, 2]).default(1),
-  /** Art has its handle on the left, so a single door with its hinges there is drawn mirrored. */
-  mirrored: z.boolean().default(false),
-});
-export type DoorLook = z.infer<typeof doorLookSchema>;
-
-export const lookOf = ({ model, options, choice, fittings }: ResolvedDoor): DoorLook => ({
-  widthMm: choice.widthMm,
-  heightMm: choice.heightMm,
-  casingMm: options.casing?.widthMm ?? DEFAULT_CASING_MM,
-  panes: model.panes,
-  colorUrl: options.color?.layerUrl ?? null,
-  glassUrl: options.glass?.layerUrl ?? null,
-  decorUrl: options.decor?.layerUrl ?? null,
-  reliefUrl: model.reliefUrl,
-  casingUrl: options.casing?.layerUrl ?? null,
-  handleUrl: fittings.find(({ product }) => product.layerUrl)?.product.layerUrl ?? model.handleUrl,
-  handleAt: model.handleAt,
-  leaves: choice.leaves,
-  mirrored: choice.hinges === 'left',
-});
 
 export interface Box {
   x: number;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { SEEDED } from '../../testing/arbitraries';
 import { plainDoor, smallIndex } from '../../testing/shop';
 import { resolveDoor } from './resolve';
-import { lookOf } from './layers';
+import { lookOf } from './look';
 import { AS_FITTED, draggedBy, fitToDoorway, SMALLEST_DOORWAY, zoomedBy } from './overlay';
 
 const LOOK = lookOf(resolveDoor(plainDoor(), smallIndex()));

@@ -1,6 +1,7 @@
 import { clamp } from '../clamp';
 import type { Span } from '../fields';
-import { drawDoor, type Box, type DoorLook } from './layers';
+import { drawDoor, type Box } from './layers';
+import type { DoorLook } from './look';
 
 export type ScreenPoint = Pick<Box, 'x' | 'y'>;
 export type Extent = Pick<Box, 'width' | 'height'>;

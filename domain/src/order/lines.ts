@@ -2,7 +2,7 @@ import type { CatalogIndex } from '../catalog/catalog';
 import type { Product } from '../catalog/content-records';
 import { choiceOf, designSchema, doorChoiceSchema } from '../door/choice';
 import { fittingAmount, pricedFittingSchema, priceFitting } from '../door/fittings';
-import { doorLookSchema, lookOf } from '../door/layers';
+import { doorLookSchema, lookOf } from '../door/look';
 import { priceDoor, pricePartSchema } from '../door/price';
 import { resolveDoor, type ResolvedDoor } from '../door/resolve';
 import { recordId, type Span } from '../fields';

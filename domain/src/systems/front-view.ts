@@ -1,4 +1,4 @@
-import type { DoorLook } from '../door/layers';
+import type { DoorLook } from '../door/look';
 import type { Size } from '../fields';
 import { drawnOverlapMm, leafAt, slides, type LeafSegment, type Linkage, type Movement } from './geometry';
 
