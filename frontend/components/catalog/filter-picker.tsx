@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Swatch } from '@/components/configurator/rows/swatch';
-import { useTextScale } from '@/components/configurator/rows/swatch-row';
+import { useSwatchWidth } from '@/components/configurator/rows/swatch-row';
 import { Chip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/row';
 import { Sheet } from '@/components/ui/sheet';
@@ -36,7 +36,8 @@ function Choices<Value extends string>({
   onPick,
 }: FilterPickerProps<Value>) {
   const all: Choice<Value | null>[] = [{ value: null }, ...choices()];
-  const width = SWATCH_WIDTH * useTextScale();
+  const names = all.map(({ value }) => value ?? '');
+  const width = useSwatchWidth(names, SWATCH_WIDTH);
   const pictured = all.some(({ swatchUrl }) => swatchUrl);
   return (
     <Row role="radiogroup" aria-label={title} style={styles.choices}>

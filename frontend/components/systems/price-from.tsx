@@ -14,7 +14,7 @@ export function PriceFrom({ system: { priceFrom, isSample }, large }: { system: 
     <Txt kind={large ? 'title' : 'label'} color={large ? 'link' : 'ink'}>
       {`${words.from}\u00a0${money(priceFrom)} `}
       <Txt kind={large ? 'small' : 'caption'} color="inkSecond">
-        {isSample ? t('systems.asSample', { text }) : text}
+        {isSample && large ? t('systems.asSample', { text }) : text}
       </Txt>
     </Txt>
   );

@@ -8,6 +8,7 @@ import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
 import { ClaimBadges } from './claim-badges';
 import { PriceFrom } from './price-from';
+import { SystemName } from './system-name';
 import { useFigures } from './use-figures';
 import { VerdictLine } from './verdict-line';
 
@@ -31,7 +32,7 @@ export function SystemCard({ system, appraisal }: AppraisedSystem) {
       <Press style={styles.opener} onPress={() => stack.navigate('SystemDetail', { systemId: system.id })}>
         {system.images[0] && <Picture url={system.images[0]} style={styles.picture} />}
         <View style={[styles.words, { flexBasis: NARROWEST_WORDS * fontScale }]}>
-          <Txt kind="heading">{system.name}</Txt>
+          <SystemName kind="heading" system={system} />
           {percent > 0 && (
             <Txt kind="tag" color="link">
               {saved(percent)}

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/row';
 import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
+import { SystemName } from '../system-name';
 import { useFigures } from '../use-figures';
 import { VerdictLine } from '../verdict-line';
 
@@ -82,14 +83,7 @@ export function SystemRow({ system, appraisal, largestM2 }: AppraisedSystem & { 
     >
       <Picture url={system.images[0]} style={[styles.thumbnail, styles.picture]} />
       <View style={styles.words}>
-        <Row style={styles.line}>
-          <Txt kind="label">{system.name}</Txt>
-          {system.isSample && (
-            <Txt kind="caption" color="onNotice">
-              {t('common.sample')}
-            </Txt>
-          )}
-        </Row>
+        <SystemName kind="label" system={system} />
         {appraisal ? (
           <Findings appraisal={appraisal} largestM2={largestM2} />
         ) : (
