@@ -7,8 +7,11 @@ import { indexCatalog, quoteItem, type Catalog, type DoorChoice, type PricedItem
 import { plainDoor, smallCatalog } from '@doors/domain/testing/shop';
 import { phoneStorage } from './phone-storage';
 
-// A queued order's retry timer would outlive its test.
-afterEach(stopSending);
+// A retry of an order or of the catalog would outlive its test.
+afterEach(() => {
+  stopSending();
+  queryClient.clear();
+});
 
 /** A fresh install that has loaded `catalog`, or none. Storage works, and the network is down. */
 export function resetState(catalog: Catalog | null = smallCatalog()): void {
