@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StatusBar, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { enterDialog, rememberFocus } from '@/services/device/dialog-focus';
 import { haptics } from '@/services/device/haptics';
 import { Captioned, useFieldStyles, type Captions } from './field';
 import { Icon } from './icon';
@@ -17,15 +18,6 @@ const useStyles = makeStyles((colors) => ({
 
 // The library's own trigger takes no role, so it only anchors the list, out of reach of touch and of the Tab key.
 const ANCHOR = [StyleSheet.absoluteFill, { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle];
-
-/** In a browser the library's list is a dialog without a name, which leaves the keyboard on its backdrop. */
-function prepareDialogAround(entry: View | null, name: string): void {
-  const dialog = (entry as Partial<Element> | null)?.closest?.('[aria-modal]');
-  if (!dialog || dialog.ariaLabel === name) return;
-  dialog.ariaLabel = name;
-  // After the dialog has noted where the focus must return.
-  requestAnimationFrame(() => dialog.querySelector<HTMLElement>('[aria-checked=true]')?.focus());
-}
 
 interface SelectProps<Value> extends Captions {
   value: Value;
@@ -46,7 +38,9 @@ export function Select<Value extends string>({ value, choices, onChange, disable
   const shown = choices.find((choice) => choice.value === value)?.label ?? '';
   // The library adds Android's status bar to what it measures, which in an edge-to-edge window counts it twice.
   const statusBar = StatusBar.currentHeight ?? 0;
+  const restoreFocus = useRef<() => void>(null);
   const open = () => {
+    restoreFocus.current = rememberFocus();
     Keyboard.dismiss();
     setOpenings(openings + 1);
   };
@@ -75,8 +69,9 @@ export function Select<Value extends string>({ value, choices, onChange, disable
               valueField="value"
               value={value}
               onChange={choose}
+              onBlur={() => restoreFocus.current?.()}
               renderItem={(choice: (typeof choices)[number], chosen) => (
-                <View ref={(entry) => prepareDialogAround(entry, captions.label)}>
+                <View ref={(entry) => enterDialog(entry, captions.label)}>
                   <Press role="radio" aria-checked={Boolean(chosen)} style={styles.item} onPress={() => choose(choice)}>
                     <Txt style={styles.grow}>{choice.label}</Txt>
                     {chosen && <Icon name="checkmark" size={20} color="onWash" />}

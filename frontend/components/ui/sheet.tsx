@@ -1,9 +1,10 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
+import { rememberFocus } from '@/services/device/dialog-focus';
 import { RoundButton } from './buttons';
 import { FormScrollView } from './form-scroll-view';
 import { useIsWide } from './layout';
@@ -39,6 +40,8 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
   const isWide = useIsWide();
   // Whatever closed it, a second tap must not reach the page beneath.
   useEffect(() => shieldLastTap, []);
+  const [restoreFocus] = useState(rememberFocus);
+  useEffect(() => restoreFocus, [restoreFocus]);
   // A browser's Back or a link can change the screen beneath it.
   const screen = useContext(NavigationContext);
   useEffect(() => screen?.addListener('blur', () => onClose()), [screen, onClose]);
