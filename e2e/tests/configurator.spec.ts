@@ -62,7 +62,8 @@ test('while a new layer is on its way, the old door stays painted', async ({ pag
   const held = new Promise((resolve) => (release = resolve));
   await page.route(`**${layerUrl}`, (route) => held.then(() => route.continue()));
   await openConfigurator(page, 'neva-1');
-  const door = () => preview(page).locator('img').first().screenshot({ animations: 'disabled' });
+  const style = '[data-testid=door-loading] { display: none !important }';
+  const door = () => preview(page).locator('img').first().screenshot({ animations: 'disabled', style });
   await page.waitForFunction(() =>
     [...document.querySelectorAll('[data-testid=door-preview] img')].every((img: any) => img.complete),
   );

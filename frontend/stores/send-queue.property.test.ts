@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { Platform } from 'react-native';
-import { Platform } from 'react-native';
 import { smallCatalog } from '@doors/domain/testing/shop';
 import { httpFetch, responseOf } from '@/testing/http-fetch';
 import { FORM, measured } from '@/testing/orders';

@@ -75,8 +75,10 @@ describe('a double tap', () => {
 
   test('is not a tap elsewhere, on a stepper or on a choice', () => {
     const pressed = showButtons();
-    for (const _ of [1, 2]) tapAt('More', 200);
-    for (const _ of [1, 2]) tapAt('Oak', 300, 'radio');
+    tapAt('More', 200);
+    tapAt('More', 200);
+    tapAt('Oak', 300, 'radio');
+    tapAt('Oak', 300, 'radio');
     tapAt('First', 100);
     tapAt('Beneath', 150);
     expect(pressed).toEqual(['More', 'More', 'Oak', 'Oak', 'First', 'Beneath']);
