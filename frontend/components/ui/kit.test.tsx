@@ -73,6 +73,13 @@ describe('a double tap', () => {
     expect(pressed).toEqual(['First']);
   });
 
+  test('is also Enter twice on one button', () => {
+    const pressed = showButtons();
+    for (const name of ['First', 'First', 'Beneath'])
+      fireEvent.press(screen.getByRole('button', { name }), { nativeEvent: { target: name, timestamp } });
+    expect(pressed).toEqual(['First', 'Beneath']);
+  });
+
   test('is not a tap elsewhere, on a stepper or on a choice', () => {
     const pressed = showButtons();
     tapAt('More', 200);

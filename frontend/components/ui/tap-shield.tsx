@@ -10,6 +10,7 @@ const REACH = 24;
 interface Tap {
   pageX?: number;
   pageY?: number;
+  target?: unknown;
   /** When the finger lifted, as phones and as browsers name it. A busy app hears of a tap much later. */
   timestamp?: number;
   timeStamp?: number;
@@ -23,22 +24,23 @@ interface Spot {
 
 const useShield = create<{ at: Spot | null }>(() => ({ at: null }));
 
-let last = { x: 0, y: 0, time: 0, heardAt: 0, shielded: false };
+let last = { x: 0, y: 0, time: 0, heardAt: 0, shielded: false, target: undefined as unknown };
 
 /** Notes a tap, and says whether it is the second of a pair that came before the shield was drawn. */
-export function isSecondTap({ pageX: x = 0, pageY: y = 0, timestamp, timeStamp }: Tap): boolean {
+export function isSecondTap({ pageX: x = 0, pageY: y = 0, target, timestamp, timeStamp }: Tap): boolean {
   const time = timestamp ?? timeStamp ?? Date.now();
   const isNear = Math.max(Math.abs(x - last.x), Math.abs(y - last.y)) < REACH;
-  if (last.shielded && isNear && time - last.time < DOUBLE_TAP_MS) return true;
-  last = { x, y, time, heardAt: Date.now(), shielded: false };
+  const isSame = y === 0 ? target !== undefined && target === last.target : isNear;
+  if (last.shielded && isSame && time - last.time < DOUBLE_TAP_MS) return true;
+  last = { x, y, target, time, heardAt: Date.now(), shielded: false };
   return false;
 }
 
 /** Covers the place of the tap that was just made. */
 export function shieldLastTap(): void {
-  if (last.y === 0 || Date.now() - last.heardAt > DOUBLE_TAP_MS) return;
+  if (Date.now() - last.heardAt > DOUBLE_TAP_MS) return;
   last = { ...last, shielded: true };
-  useShield.setState({ at: last });
+  if (last.y !== 0) useShield.setState({ at: last });
 }
 
 const styles = StyleSheet.create({ shield: { position: 'absolute', zIndex: 10, width: 2 * REACH, height: 2 * REACH } });
