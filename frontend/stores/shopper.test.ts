@@ -42,6 +42,23 @@ test('what the first release stored opens whole, and its queue is sent', async (
   expect([server.orders().map(({ id }) => id), [...bodies]]).toEqual([[queued.id], [queued.body]]);
 });
 
+test('what release 1.1.0 stored opens whole, and its queue is sent', async () => {
+  const text = readFileSync(path.join(__dirname, '../testing/stored-by-1.1.0.json'), 'utf8');
+  const { phone, server } = scene;
+  phone.storage.rows.set(ROW, text);
+  server.setMode({ offline: true });
+  const app = await reopened();
+  expect(health(app)).toBe('sound');
+  expect(app.currentShopper()).toMatchObject(JSON.parse(text));
+
+  server.setMode();
+  await eventually(() => {
+    app.reconnect();
+    expect(server.orders()).toMatchObject([{ cityName: 'Tver', total: 24_000 }]);
+    expect(server.feedback()).toMatchObject([{ attachment: { room: 'Hall' } }]);
+  });
+});
+
 test('two orders that the first release was correcting in one basket are parted, and its bad phone still shows', async () => {
   const stored = JSON.parse(RELEASE_1);
   const [last, earlier] = stored.orders;
