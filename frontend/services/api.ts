@@ -43,8 +43,8 @@ const readJson = async (response: Response) => ({
   body: parseJson(await response.text()),
 });
 
-export const postJson = (path: string, body: string): Promise<HttpAnswer> =>
-  callServer(path, { method: 'POST', headers: { 'Content-Type': 'application/json' }, body }, readJson);
+export const postJson = (path: string, body: string, timeoutMs?: number): Promise<HttpAnswer> =>
+  callServer(path, { method: 'POST', headers: { 'Content-Type': 'application/json' }, body }, readJson, timeoutMs);
 
 /** The body of a 200 reply. Anything else throws, without the query, which may hold the device id. */
 export async function askServer(path: string, query: Record<string, string>, timeoutMs?: number): Promise<unknown> {

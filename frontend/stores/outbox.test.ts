@@ -68,6 +68,24 @@ test('killed mid-send: one order after the relaunch, with the same id', async ()
   expect(app.currentShopper()).toMatchObject({ basket: [], orders: [{ id, tracked: { number, total: 24_000 } }] });
 });
 
+test('the price check and the order together wait 15 s for a server that hangs', async () => {
+  scene.phone.network = () => new Promise(() => {});
+  const app = scene.phone.launch();
+  await app.addToBasket(doorItem(), 1);
+  const { basket } = app.currentShopper();
+  const checked = jest.fn();
+  void require('./prices').pricesStillHold(basket).then(checked);
+  await jest.advanceTimersByTimeAsync(2499);
+  expect(checked).not.toHaveBeenCalled();
+  await jest.advanceTimersByTimeAsync(1);
+  expect(checked).toHaveBeenCalledWith(true);
+
+  void app.placeOrder(FORM, basket, { waitedMs: 2500 });
+  await eventually(() => expect(posts()).toBe(1));
+  await jest.advanceTimersByTimeAsync(12_500);
+  await eventually(() => expect(stages(app)).toEqual(['unanswered']));
+});
+
 test('after 15 s an order fails, and a refresh finds that the server took it', async () => {
   const mend = swallowReplies();
   const app = scene.phone.launch();

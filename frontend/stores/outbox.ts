@@ -6,6 +6,7 @@ import {
   putCorrectionAside,
   queueOrder,
   reopenOrder,
+  REPLY_TIMEOUT_MS,
   requeueOrder,
   type BasketLine,
   type FeedbackForm,
@@ -42,7 +43,7 @@ export const noteRevisionSeen = (id: string, at: string) =>
 export async function placeOrder(
   form: OrderForm,
   lines: BasketLine[],
-  about: { storeName?: string; language?: Language } = {},
+  { waitedMs = 0, ...about }: { storeName?: string; language?: Language; waitedMs?: number } = {},
 ): Promise<CheckoutResult> {
   const createdAt = new Date().toISOString();
   const checkout = { ...about, form, lines, createdAt, freshOrderId: newId(), freshDeviceId: newId() };
@@ -50,7 +51,8 @@ export async function placeOrder(
   if (id === null) return { outcome: 'basket_changed' };
   if (id === 'not_stored') return { outcome: id };
 
-  await send(id);
+  // What the shopper has already waited counts towards the time limit.
+  await send(id, REPLY_TIMEOUT_MS - waitedMs);
   const order = orderById(currentShopper(), id);
   if (order?.stage !== 'refused') return { outcome: 'placed', id };
   // A tab opened during the wait takes the order for abandoned, and empties the basket.

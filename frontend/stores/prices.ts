@@ -3,7 +3,7 @@ import { refreshCatalog, useCatalogStore } from './catalog';
 import { currentShopper, updateShopper } from './shopper';
 
 /** On a slower network the order goes ahead, and its confirmation shows any difference. */
-const PRICE_CHECK_MS = 2_500;
+export const PRICE_CHECK_MS = 2_500;
 
 /** Asks for today's prices, and says whether `lines` can still be ordered for what the shopper saw. */
 export async function pricesStillHold(lines: BasketLine[]): Promise<boolean> {

@@ -47,9 +47,9 @@ function sendAfter(id: string, delayMs: number): void {
   );
 }
 
-async function attempt(entry: PlacedOrder | QueuedMessage): Promise<Attempt> {
+async function attempt(entry: PlacedOrder | QueuedMessage, timeoutMs?: number): Promise<Attempt> {
   const { id } = entry;
-  const result = await ('stage' in entry ? postOrder(entry) : postMessage(entry));
+  const result = await ('stage' in entry ? postOrder(entry, timeoutMs) : postMessage(entry));
   running.delete(id);
   if ('stage' in entry && result.kind === 'conflict') void refreshOrders();
   // Still waiting also if the answer could not be stored. The repeat is harmless, and gets the same answer.
@@ -62,11 +62,11 @@ async function attempt(entry: PlacedOrder | QueuedMessage): Promise<Attempt> {
 }
 
 /** Sends one waiting order or message now, or joins the attempt that is under way. Null if it is not waiting. */
-export async function send(id: string): Promise<Attempt | null> {
+export async function send(id: string, timeoutMs?: number): Promise<Attempt | null> {
   clearTimeout(timers.get(id));
   timers.delete(id);
   const entry = waitingEntry(id);
-  if (entry && !running.has(id)) running.set(id, attempt(entry));
+  if (entry && !running.has(id)) running.set(id, attempt(entry, timeoutMs));
   return running.get(id) ?? null;
 }
 

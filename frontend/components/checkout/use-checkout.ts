@@ -9,7 +9,7 @@ import { useOpenTab, useStack } from '@/hooks/use-routing';
 import { haptics } from '@/services/device/haptics';
 import { refreshCatalog, useCatalogStore } from '@/stores/catalog';
 import { placeOrder, type CheckoutResult } from '@/stores/outbox';
-import { pricesStillHold } from '@/stores/prices';
+import { PRICE_CHECK_MS, pricesStillHold } from '@/stores/prices';
 import { currentShopper } from '@/stores/shopper';
 import { toast } from '@/stores/toast';
 import { FORM_FIELDS, useOrderForm } from './use-order-form';
@@ -31,10 +31,12 @@ export function useCheckout() {
 
   const place = async (values: OrderForm): Promise<Result> => {
     const lines = basket.lines.map(({ id, item, quantity }) => ({ id, item, quantity }));
+    const started = Date.now();
     if (!(await pricesStillHold(lines))) return { outcome: 'repriced' };
+    const waitedMs = Math.min(Date.now() - started, PRICE_CHECK_MS);
     const store = useCatalogStore.getState().loaded?.catalog.stores.find(({ id }) => id === values.storeId);
     const storeName = store && [store.name, store.address || store.city].join(', ');
-    return placeOrder({ ...values, storeId: store?.id ?? null }, lines, { storeName, language });
+    return placeOrder({ ...values, storeId: store?.id ?? null }, lines, { storeName, language, waitedMs });
   };
 
   /** An order that failed has been announced already, as any other is. */
