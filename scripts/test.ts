@@ -14,12 +14,19 @@ const STEPS: Record<string, () => Promise<void>> = {
   },
 };
 
+/** The steps of one stage run side by side, since each of those keeps only one core busy for most of its time. */
+const STAGES = [['lint', 'types', 'export'], ['unit'], ['browser']];
+
 main(async () => {
   const named = process.argv.slice(2);
-  for (const name of named.length > 0 ? named : Object.keys(STEPS)) {
-    const step = STEPS[name];
-    if (!step) throw new Error(`Unknown step "${name}". Choose from: ${Object.keys(STEPS).join(', ')}.`);
-    console.log(`\n== ${name}`);
-    await step();
+  const unknown = named.find((name) => !STEPS[name]);
+  if (unknown) throw new Error(`Unknown step "${unknown}". Choose from: ${Object.keys(STEPS).join(', ')}.`);
+  for (const stage of STAGES) {
+    const steps = stage.filter((name) => named.length === 0 || named.includes(name));
+    if (steps.length > 0)
+      console.log(`
+== ${steps.join(', ')}`);
+    const results = await Promise.allSettled(steps.map((name) => STEPS[name]?.()));
+    for (const result of results) if (result.status === 'rejected') throw result.reason;
   }
 });
