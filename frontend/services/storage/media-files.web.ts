@@ -3,7 +3,17 @@ import type { MediaFile } from './media-files';
 
 const table = createStore('doors-media', 'files');
 
-const fileOf = (name: string, blob: Blob): MediaFile => ({ name, uri: URL.createObjectURL(blob), bytes: blob.size });
+/** Making an address is slow enough to hold up a launch with thousands of files, so each waits until it is needed. */
+function fileOf(name: string, blob: Blob): MediaFile {
+  let uri: string | undefined;
+  return {
+    name,
+    bytes: blob.size,
+    get uri() {
+      return (uri ??= URL.createObjectURL(blob));
+    },
+  };
+}
 
 export async function listMediaFiles(): Promise<MediaFile[]> {
   return (await entries<string, Blob>(table)).map(([name, blob]) => fileOf(name, blob));
