@@ -183,6 +183,10 @@ test('20,000 rows are read, and one more is refused', async () => {
   await expect(read(listOf(20_001))).rejects.toThrow('list_too_long');
 });
 
+test.each(['', ' '])('a list of over 2 MB is read whole, wherever its letters fall', async (shift) => {
+  expect(await read(`Модель;Цена${shift}\n${`${'Я'.repeat(150)};50\n`.repeat(7000)}`)).toHaveLength(7000);
+});
+
 test.each(['windows-1251', 'utf-8'])(
   'a few Cyrillic letters in %s are read, however late they come',
   async (encoding) => {

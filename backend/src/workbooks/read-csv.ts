@@ -6,6 +6,7 @@ import { HEADING_ROWS, requireRowsWithin, unreadable, type Sheet } from './sheet
 /** What Russian Excel writes. With Windows-1252 among them, a few Cyrillic letters pass for accented Latin ones. */
 const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1251', 'cp866'];
 const DELIMITERS = ['\t', ';', ',', '|'];
+const START_BYTES = 2_000_000;
 /** Excel's own bounds. What goes beyond them did not come from a spreadsheet. */
 const SPREADSHEET = { rows: 1_048_576, columns: 16_384, characters: 32_767 };
 
@@ -26,6 +27,9 @@ function withPlainQuotes(text: string, delimiter: string): string {
  * the first that gives rows which `isTable` accepts.
  */
 export function readCsv(bytes: Buffer, isTable: (rows: string[][]) => boolean): Sheet {
+  // Far too many rows show at the start of a file, which so is refused without decoding the rest.
+  if (bytes.length > START_BYTES) readCsv(bytes.subarray(0, START_BYTES), isTable);
+
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
   if (!encoding) throw unreadable();
   const text = iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r(?!\n)/g, '\n');
