@@ -23,7 +23,6 @@ const onPhone = (platform) => ({
 
 module.exports = {
   testTimeout: 60_000,
-  // Also makes Jest use a worker on a two-core machine, so that a timer left by a screen cannot hold the run open.
   workerIdleMemoryLimit: '2GB',
   projects: [onNode('domain'), onNode('backend'), onPhone('ios'), onPhone('android')],
 };

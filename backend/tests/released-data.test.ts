@@ -27,8 +27,8 @@ test.each(readdirSync(FIXTURES))('the data of %s opens whole', async (release) =
         doorItem,
       ]);
     }
-    const { id, email } = held.orders.find((order) => order.email);
-    expect((await staffInbox(services).listOrders({ q: email })).data).toMatchObject([{ id, note: '', storeId: null }]);
+    const { id, email, note = '' } = held.orders.find((order) => order.email);
+    expect((await staffInbox(services).listOrders({ q: email })).data).toMatchObject([{ id, note, storeId: null }]);
     expect(mail.unsent()).toBe(held.unsentMail.length);
   });
 

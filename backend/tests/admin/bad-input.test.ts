@@ -53,11 +53,11 @@ const awkward = fc.oneof(
 test('random bodies are refused on every route', async () => {
   for (const { method, path } of bodyRoutes()) {
     for (const body of fc.sample(awkward, { seed: 1, numRuns: 12 })) {
-      // An order's PUT takes any part of it, so an object with no known field is the order as it was.
-      const order = method === 'put' && path.startsWith('orders/') && (await staff.read(path));
+      // The PUT of an order or a message takes any part of it, so an object with no known field leaves it as it was.
+      const unchanged = method === 'put' && /^(orders|feedback)\//.test(path) && (await staff.read(path));
       const response = await sendJson(method, path, JSON.stringify(body));
       expectNoFault(response, [method, path, body]);
-      if (response.status < 400) expect([path, response.body]).toEqual([path, order]);
+      if (response.status < 400) expect([path, response.body]).toEqual([path, unchanged]);
     }
   }
 });
