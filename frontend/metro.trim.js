@@ -7,11 +7,11 @@ const generated = (name) => path.join(__dirname, '.expo', name);
 
 /**
  * Metro takes a library whole. Most of zod is translations that the app never shows, and most of libphonenumber is
- * other countries' numbering plans, so this gives Metro a copy of each with only what the app uses.
+ * parsers and other countries' numbering plans, so this gives Metro a copy of each with only what the app uses.
  */
 exports.trimmedResolver = () => {
-  const zod = require.resolve('@doors/domain/src/zod.ts');
-  buildSync({ entryPoints: [zod], outfile: generated('zod.js'), bundle: true, format: 'esm' });
+  const exportLists = ['zod', 'libphonenumber'].map((name) => require.resolve(`@doors/domain/src/${name}.ts`));
+  buildSync({ entryPoints: exportLists, outdir: generated(''), bundle: true, format: 'esm' });
 
   const { version, countries } = phonePlans;
   const russia = { version, country_calling_codes: { 7: ['RU'] }, countries: { RU: countries.RU }, nonGeographic: {} };
@@ -20,6 +20,7 @@ exports.trimmedResolver = () => {
   return (context, name, platform) => {
     const found = context.resolveRequest(context, name, platform);
     if (name === 'libphonenumber-js/max/metadata') return { ...found, filePath: generated('phone-plan.json') };
-    return found.filePath === zod ? { ...found, filePath: generated('zod.js') } : found;
+    if (!exportLists.includes(found.filePath)) return found;
+    return { ...found, filePath: generated(`${path.basename(found.filePath, '.ts')}.js`) };
   };
 };

@@ -1,5 +1,5 @@
-import { PhoneNumber } from 'libphonenumber-js/core';
 import metadata from 'libphonenumber-js/max/metadata';
+import { PhoneNumber } from '../libphonenumber';
 import { z } from '../validation';
 import { isEmail, normalisePhone } from './contact';
 
