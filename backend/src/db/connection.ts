@@ -24,8 +24,8 @@ export function connect(file: string): Connection {
     sqlite.pragma('journal_mode = WAL');
     // Under WAL the default is NORMAL, which can lose an acknowledged order to a power cut.
     sqlite.pragma('synchronous = FULL');
-    // The system caches the file too, so the driver's 16 MB would only hold the same pages twice.
-    sqlite.pragma('cache_size = -4000');
+    // Every order rewrites the same few index pages, and a checkpoint copies each only once however long the log is.
+    sqlite.pragma('wal_autocheckpoint = 4000');
     // A shopper's details that staff erase must not linger in free pages.
     sqlite.pragma('secure_delete = ON');
     migrate(sqlite);

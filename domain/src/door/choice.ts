@@ -61,8 +61,11 @@ export type Design = z.infer<typeof designSchema>;
 export const CHOICE_FIELDS = doorChoiceSchema.keyof().options;
 
 /** The bare choice within a design or another larger record. */
-export const choiceOf = (door: DoorChoice): DoorChoice =>
-  Object.fromEntries(CHOICE_FIELDS.map((field) => [field, door[field]])) as DoorChoice;
+export function choiceOf(door: DoorChoice): DoorChoice {
+  const choice: Record<string, unknown> = {};
+  for (const field of CHOICE_FIELDS) choice[field] = door[field];
+  return choice as DoorChoice;
+}
 
 function comparable(door: DoorChoice): string {
   const { opening, fittingIds } = door;
