@@ -1,5 +1,5 @@
 // Schemas that read what they can of damaged state, and note what they could not.
-import { basketLineSchema, doorLookSchema, placedOrderSchema, pricedItemSchema, z } from '@doors/domain';
+import { BARE_LOOK, basketLineSchema, doorLookSchema, placedOrderSchema, pricedItemSchema, z } from '@doors/domain';
 
 export const STORED_PARTS = ['everything', 'orders', 'messages', 'basket', 'designs', 'pictures', 'settings'] as const;
 export type StoredPart = (typeof STORED_PARTS)[number];
@@ -26,24 +26,12 @@ const look = doorLookSchema.shape;
 const picture = <Schema extends z.ZodType>(schema: Schema, fallback: z.output<Schema>) =>
   orElse('pictures', schema, fallback);
 
-const PLAIN_LOOK = doorLookSchema.parse({
-  widthMm: 800,
-  heightMm: 2000,
-  casingMm: 70,
-  panes: [],
-  colorUrl: null,
-  glassUrl: null,
-  decorUrl: null,
-  reliefUrl: null,
-  casingUrl: null,
-});
-
 /** A damaged field of a picture costs that layer alone. */
 const storedLook = picture(
   z
-    .object(Object.fromEntries(doorLookSchema.keyof().options.map((key) => [key, picture(look[key], PLAIN_LOOK[key])])))
-    .transform((fields) => ({ ...PLAIN_LOOK, ...fields })),
-  PLAIN_LOOK,
+    .object(Object.fromEntries(doorLookSchema.keyof().options.map((key) => [key, picture(look[key], BARE_LOOK[key])])))
+    .transform((fields) => ({ ...BARE_LOOK, ...fields })),
+  BARE_LOOK,
 );
 
 const { door, product } = pricedItemSchema.shape;

@@ -1,5 +1,5 @@
 import {
-  ART_LEAF,
+  BARE_LOOK,
   DEFAULT_CASING_MM,
   lookOf,
   reconcileDoor,
@@ -11,21 +11,6 @@ import { useWatch } from 'react-hook-form';
 import { useStockArt } from '../api/art';
 import type { OptionIndex } from '../api/queries';
 import type { LeafArt } from '../photos/photo-door';
-
-const BARE_LOOK: DoorLook = {
-  ...ART_LEAF,
-  casingMm: DEFAULT_CASING_MM,
-  panes: [],
-  colorUrl: null,
-  glassUrl: null,
-  decorUrl: null,
-  reliefUrl: null,
-  casingUrl: null,
-  handleUrl: null,
-  handleAt: null,
-  leaves: 1,
-  mirrored: false,
-};
 
 /** The model's default door, or its unpainted leaf while it cannot be ordered. */
 export function defaultLook(model: DoorModel, index: OptionIndex | undefined): DoorLook {

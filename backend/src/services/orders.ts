@@ -12,6 +12,7 @@ import { searchTextOf, storeNameOf } from './order-contacts';
 import { planRevision, planUpdate } from './order-edits';
 import { newOrderNumber } from './order-number';
 import { findRepeated, type Accepted } from './repeats';
+import { stampAfter } from './stamp-after';
 
 export type OrderService = ReturnType<typeof orderService>;
 
@@ -60,7 +61,7 @@ export function orderService(db: Connection, catalog: CatalogService, onMail: ()
   const edit = (id: string, plan: (order: StaffOrder, at: string) => OrderChange) =>
     db.commit(() => {
       const order = found(orders.find(id));
-      const at = new Date(Math.max(Date.now(), Date.parse(order.updatedAt) + 1)).toISOString();
+      const at = stampAfter(order.updatedAt);
       const change = plan(order, at);
       if (Object.keys(change).length === 0) return order;
       orders.update(id, at, change);

@@ -1,5 +1,6 @@
 import { DEFAULT_CASING_MM, paneSchema, pointSchema } from '../catalog/door-records';
 import { z } from '../validation';
+import { ART_LEAF } from './layers';
 import type { ResolvedDoor } from './resolve';
 
 /** All that it takes to draw a door. An order keeps this, so its picture outlives the catalog. */
@@ -20,6 +21,22 @@ export const doorLookSchema = z.object({
   mirrored: z.boolean().default(false),
 });
 export type DoorLook = z.infer<typeof doorLookSchema>;
+
+/** A usual leaf with no art at all. */
+export const BARE_LOOK: DoorLook = {
+  ...ART_LEAF,
+  casingMm: DEFAULT_CASING_MM,
+  panes: [],
+  colorUrl: null,
+  glassUrl: null,
+  decorUrl: null,
+  reliefUrl: null,
+  casingUrl: null,
+  handleUrl: null,
+  handleAt: null,
+  leaves: 1,
+  mirrored: false,
+};
 
 export const lookOf = ({ model, options, choice, fittings }: ResolvedDoor): DoorLook => ({
   widthMm: choice.widthMm,

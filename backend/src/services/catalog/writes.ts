@@ -10,6 +10,7 @@ import {
 import { randomUUID } from 'node:crypto';
 import type { CatalogWrite, ListedRecord, RecordKey } from '../../db/catalog';
 import { parseOrThrow } from '../../http-error';
+import { stampAfter } from '../stamp-after';
 import { newsToToggle, withTodaysClaims } from './by-date';
 import type { CatalogState } from './state';
 
@@ -61,9 +62,9 @@ function togglesOf(state: CatalogState, records: ListedRecord[], day: string): s
   ];
 }
 
-/** The change as it is stored: stamped now, or just after the last write if the clock has not passed that. */
+/** The change as it is stored, at a time later than the last write's. */
 export function stampChange(state: CatalogState, { records, removals, settings }: CheckedChange): CatalogWrite {
-  const updatedAt = new Date(Math.max(Date.now(), Date.parse(state.head.updatedAt) + 1)).toISOString();
+  const updatedAt = stampAfter(state.head.updatedAt);
   const day = moscowDate();
   const deletions = removals.filter(({ list, id }) => state.records[list].has(id));
   const removed = new Set(deletions.map(({ list, id }) => state.records[list].get(id)));
