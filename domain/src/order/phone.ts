@@ -1,10 +1,9 @@
-import metadata from 'libphonenumber-js/max/metadata';
 import { PhoneNumber } from '../libphonenumber';
+import { RUSSIAN_PLAN } from '../phone-plan';
 import { z } from '../validation';
 import { isEmail, normalisePhone } from './contact';
 
-// With no country given, +7 is checked against Russia's plan alone, at a third of the cost of parsing.
-const isInUse = (phone: string) => new PhoneNumber(phone, metadata).isValid();
+const isInUse = (phone: string) => new PhoneNumber(phone, RUSSIAN_PLAN).isValid();
 
 /** True for a whole Russian number whose code is in use. */
 export function isCallable(typed: string): boolean {
