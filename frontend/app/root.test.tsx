@@ -9,7 +9,8 @@ import { BLOCKED } from '@/testing/device';
 import { resetState } from '@/testing/state';
 import { Root } from './root';
 
-jest.mock('@/stores/start', () => ({ startStores: () => () => {} }));
+const mockStart = jest.fn();
+jest.mock('@/stores/start', () => ({ startStores: () => (mockStart(), () => {}) }));
 
 let mockApiUrl: string;
 jest.mock('@/config/api', () => ({
@@ -47,6 +48,13 @@ test('the app starts on Home, and its lead card leads to a priced door and the b
   await tap(screen.findByRole('button', { name: 'View basket' }));
   expect(await screen.findByRole('button', { name: 'Checkout' })).toBeVisible();
   expect(screen.getByLabelText('Basket, 1')).toBeVisible();
+});
+
+test('the stores start once, after Home is on screen', async () => {
+  mockStart.mockReset().mockImplementation(() => screen.queryByText('Design your door') !== null);
+  render(<Root />);
+  await waitFor(() => expect(mockStart).toHaveBeenCalled());
+  expect(mockStart.mock.results).toEqual([{ type: 'return', value: true }]);
 });
 
 test('Home speaks Russian', async () => {

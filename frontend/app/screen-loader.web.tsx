@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Page } from '@/components/ui/page';
 import { LoadingRows } from '@/components/ui/skeleton';
+import { afterPaint } from '@/services/after-paint';
 import { logger } from '@/services/logger';
 import type { LATER_SCREENS, LaterRoute } from './later-screens';
 
@@ -21,7 +22,7 @@ function fetchChunk(): void {
 }
 
 /** Fetches the other screens as soon as Home is painted, so that they are there if the connection then drops. */
-export const useScreensAhead = () => useEffect(() => void requestAnimationFrame(() => setTimeout(fetchChunk)), []);
+export const useScreensAhead = () => useEffect(() => afterPaint(fetchChunk), []);
 
 function LaterScreen({ name }: { name: LaterRoute }) {
   const { t } = useTranslation();

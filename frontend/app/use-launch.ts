@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { Appearance } from 'react-native';
 import { logger } from '@/services/logger';
 import { usePreference } from '@/stores/preferences';
-import { useShopperLoaded } from '@/stores/shopper';
+import { loadShopper, useShopperLoaded } from '@/stores/shopper';
 import { FONT_FILES } from './fonts';
 
 void preventAutoHideAsync();
@@ -14,6 +14,7 @@ void preventAutoHideAsync();
 /** True once screens may show. A phone measures text once, so the splash stays for the fonts, and for the stored theme. */
 export function useLaunch(scheme: Scheme): boolean {
   const [loaded, failure] = useFonts(FONT_FILES);
+  useEffect(() => void loadShopper(), []);
   const themeKnown = useShopperLoaded();
   const ready = themeKnown && (loaded || failure !== null);
   useEffect(() => {

@@ -1,10 +1,8 @@
 import '@/locales';
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { act, render } from '@testing-library/react-native';
 import { STACK_PATHS } from '@/config/routes';
-import { queryClient } from '@/services/query-client';
 import { hideToast } from '@/stores/toast';
 
 const Stack = createNativeStackNavigator();
@@ -15,15 +13,13 @@ export async function renderScreen(name, component, params?) {
   const navigation = createNavigationContainerRef();
   hideToast();
   render(
-    <QueryClientProvider client={queryClient}>
-      <NavigationContainer ref={navigation} initialState={{ index: 1, routes: [{ name: 'Tabs' }, { name, params }] }}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          {[...new Set(['Tabs', ...Object.keys(STACK_PATHS), name])].map((route) => (
-            <Stack.Screen key={route} name={route} component={route === name ? component : Elsewhere} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
-    </QueryClientProvider>,
+    <NavigationContainer ref={navigation} initialState={{ index: 1, routes: [{ name: 'Tabs' }, { name, params }] }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {[...new Set(['Tabs', ...Object.keys(STACK_PATHS), name])].map((route) => (
+          <Stack.Screen key={route} name={route} component={route === name ? component : Elsewhere} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>,
   );
   await act(async () => undefined);
   return { currentRoute: () => navigation.getCurrentRoute() };
