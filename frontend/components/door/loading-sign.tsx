@@ -20,16 +20,18 @@ const useStyles = makeStyles((colors) => ({
 
 /** Says that a door is still waiting for a layer, or for the connection to fetch it with. */
 export function LoadingSign({ failed }: { failed: boolean }) {
-  const styles = useStyles();
-  const colors = usePalette();
-  const { t } = useTranslation();
   const [slow, setSlow] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
     return () => clearTimeout(timer);
   }, []);
+  return slow || failed ? <Disc failed={failed} /> : null;
+}
 
-  if (!slow && !failed) return null;
+function Disc({ failed }: { failed: boolean }) {
+  const styles = useStyles();
+  const colors = usePalette();
+  const { t } = useTranslation();
   return (
     <View
       testID="door-loading"
