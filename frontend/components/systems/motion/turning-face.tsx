@@ -8,7 +8,8 @@ const PERSPECTIVE_MM = 2400;
 
 const styles = StyleSheet.create({
   face: { position: 'absolute', top: 0 },
-  turned: { flex: 1, overflow: 'hidden' },
+  turned: { flex: 1 },
+  clip: { overflow: 'hidden' },
   pull: { position: 'absolute', borderRadius: 4, backgroundColor: FLUSH_PULL.color },
   shade: { backgroundColor: 'black' },
 });
@@ -26,38 +27,59 @@ export function faceTransforms({ centreX, scale, across, depth }: Face, pointsPe
   };
 }
 
-interface TurningFaceProps {
+interface FaceProps {
   faces: SharedValue<Face[]>;
   at: number;
   closed: Face;
-  artOffsetMm: number;
   look: DoorLook;
   scale: number;
-  hasPull: boolean;
 }
 
-function TurningFace({ faces, at, closed, artOffsetMm, look, scale, hasPull }: TurningFaceProps) {
+function boxOf({ closed, look, scale }: FaceProps) {
+  const width = closed.widthMm * scale;
+  return { left: (look.widthMm * scale - width) / 2, width, height: Math.round(look.heightMm * scale) };
+}
+
+function Shade({ faces, at, closed }: FaceProps) {
+  const dimmed = useAnimatedStyle(() => ({ opacity: (faces.get()[at] ?? closed).shade }));
+  return <Animated.View style={[StyleSheet.absoluteFill, styles.shade, dimmed]} />;
+}
+
+/** The leaf's edge is too narrow to show a taper, so it is only moved and stretched. */
+function Edge(props: FaceProps) {
+  const { faces, at, closed, look, scale } = props;
+  const moved = useAnimatedStyle(() => ({
+    transform: faceTransforms({ ...(faces.get()[at] ?? closed), depth: 0 }, scale).outer,
+  }));
+  const bareFinish = { ...look, glassUrl: null, decorUrl: null, reliefUrl: null, handleUrl: null };
+  return (
+    <Animated.View style={[styles.face, styles.clip, boxOf(props), moved]}>
+      <DoorArt look={bareFinish} scale={scale} part="leaf" />
+      <Shade {...props} />
+    </Animated.View>
+  );
+}
+
+function Panel({ artOffsetMm, hasPull, ...props }: FaceProps & { artOffsetMm: number; hasPull: boolean }) {
+  const { faces, at, closed, look, scale } = props;
   const outer = useAnimatedStyle(() => ({ transform: faceTransforms(faces.get()[at] ?? closed, scale).outer }));
   const inner = useAnimatedStyle(() => ({ transform: faceTransforms(faces.get()[at] ?? closed, scale).inner }));
-  const dimmed = useAnimatedStyle(() => ({ opacity: (faces.get()[at] ?? closed).shade }));
-  const width = closed.widthMm * scale;
-  const box = { left: (look.widthMm * scale - width) / 2, width, height: Math.round(look.heightMm * scale) };
   const { leftMm, bottomMm, widthMm, heightMm } = FLUSH_PULL;
   const pull = { left: leftMm * scale, bottom: bottomMm * scale, width: widthMm * scale, height: heightMm * scale };
   return (
-    <Animated.View style={[styles.face, box, outer]}>
-      <Animated.View style={[styles.turned, inner]}>
+    <Animated.View style={[styles.face, boxOf(props), outer]}>
+      <Animated.View style={[styles.turned, styles.clip, inner]}>
         <View style={[styles.face, { left: -artOffsetMm * scale }]}>
           <DoorArt look={look} scale={scale} part="leaf" />
         </View>
         {hasPull && <View style={[styles.pull, pull]} />}
-        <Animated.View style={[StyleSheet.absoluteFill, styles.shade, dimmed]} />
+        <Shade {...props} />
       </Animated.View>
     </Animated.View>
   );
 }
 
-interface TurningLeafProps extends Pick<TurningFaceProps, 'look' | 'scale'> {
+interface TurningLeafProps extends Pick<FaceProps, 'look' | 'scale'> {
   linkage: Linkage;
   open: SharedValue<number>;
 }
@@ -66,17 +88,9 @@ interface TurningLeafProps extends Pick<TurningFaceProps, 'look' | 'scale'> {
 export function TurningLeaf({ linkage, open, look, scale }: TurningLeafProps) {
   const faces = useDerivedValue(() => facesAt(linkage, open.get()));
   const atRest = facesAt(linkage, 0);
-  const bareFinish = { ...look, glassUrl: null, decorUrl: null, reliefUrl: null, handleUrl: null };
-  return atRest.map((closed, at) => (
-    <TurningFace
-      key={at}
-      faces={faces}
-      at={at}
-      closed={closed}
-      artOffsetMm={artOffsetOf(atRest, at)}
-      look={at === 0 ? bareFinish : look}
-      scale={scale}
-      hasPull={at > 0 && slides(linkage.movement)}
-    />
-  ));
+  return atRest.map((closed, at) => {
+    const face = { faces, at, closed, look, scale };
+    if (at === 0) return <Edge key={at} {...face} />;
+    return <Panel key={at} {...face} artOffsetMm={artOffsetOf(atRest, at)} hasPull={slides(linkage.movement)} />;
+  });
 }
