@@ -80,6 +80,15 @@ test('centimetres are pointed out, and are never ordered as millimetres', async 
   expect(orderedDoors()).toMatchObject([{ opening: { widthMm: 890, heightMm: 2070, wallMm: null } }]);
 });
 
+test('converting takes the figure that is still being typed too', async () => {
+  await open({ modelId: 'neva' });
+  measure('90', '208');
+  type('Wall thickness', '12');
+  await press('Convert to millimetres');
+  await press('Add to order');
+  expect(orderedDoors()).toMatchObject([{ opening: { widthMm: 900, heightMm: 2080, wallMm: 120 } }]);
+});
+
 test('an opening that nothing fits leads to a custom project', async () => {
   const { currentRoute } = await open({ modelId: 'line' });
   measure('1490', '2070');

@@ -36,7 +36,7 @@ export function OpeningFields({ draft, autoFocus, onType }: OpeningFieldsProps) 
 
   const faultOf = (side: OpeningSide) => (side === unfinished ? undefined : readOpeningSide(side, typed[side]).fault);
   const wrong = OPENING_SIDES.filter(faultOf);
-  const inCentimetres = wrong.filter((side) => faultOf(side) === 'centimetres');
+  const inCentimetres = OPENING_SIDES.filter((side) => readOpeningSide(side, typed[side]).fault === 'centimetres');
   const asMillimetres = (side: OpeningSide) => (readMillimetres(typed[side]) ?? 0) * 10;
   const explain = (side: OpeningSide, fault: OpeningReading['fault']) => {
     if (fault === 'centimetres') return t('common.centimetres', { mm: asMillimetres(side) });
@@ -60,14 +60,8 @@ export function OpeningFields({ draft, autoFocus, onType }: OpeningFieldsProps) 
           </View>
         ))}
       </Row>
-      {wrong.map((side) => (
-        <Remark
-          key={side}
-          tone="bad"
-          text={`${t(`configurator.opening.short.${side}`)}: ${explain(side, faultOf(side))}`}
-        />
-      ))}
-      {inCentimetres.length > 0 && (
+      {/* Above the faults, since one more may appear while it is being pressed. */}
+      {inCentimetres.some(faultOf) && (
         <ActionButton
           look="soft"
           compact
@@ -76,6 +70,13 @@ export function OpeningFields({ draft, autoFocus, onType }: OpeningFieldsProps) 
           onPress={() => inCentimetres.forEach((side) => draft.typeOpening(side, String(asMillimetres(side))))}
         />
       )}
+      {wrong.map((side) => (
+        <Remark
+          key={side}
+          tone="bad"
+          text={`${t(`configurator.opening.short.${side}`)}: ${explain(side, faultOf(side))}`}
+        />
+      ))}
       {wrong.length === 0 && <OpeningVerdict draft={draft} />}
     </ChoiceGroup>
   );
