@@ -1,9 +1,8 @@
 import { drawDoor, ROOM_COLORS, SEAM_COLOR, type DoorLayer, type DoorLook } from '@doors/domain';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Layer, placeIn } from './door-layer';
 import { LoadingSign } from './loading-sign';
-import { useLayerLoading } from './use-layer-loading';
 
 const styles = StyleSheet.create({
   art: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center', backgroundColor: ROOM_COLORS.wallShade },
@@ -23,12 +22,19 @@ interface DoorArtProps {
 
 /** A door from its layers, with nothing around it. */
 export function DoorArt({ look, scale, part, onReady }: DoorArtProps) {
+  const [settled, setSettled] = useState<Record<string, { url: string; loaded: boolean }>>({});
+  const onSettled = useCallback(
+    (key: string, url: string, loaded: boolean) => setSettled((all) => ({ ...all, [key]: { url, loaded } })),
+    [],
+  );
   const drawing = drawDoor(look);
   const origin = part === 'leaf' ? drawing.leaf : { x: 0, y: 0, width: drawing.width, height: drawing.height };
   const { width, height } = placeIn(origin, origin, scale);
   const layers = drawing.layers.filter((layer) => !part || layer.part === part);
 
-  const { ready, failed, onSettled } = useLayerLoading(layers);
+  const loaded = layers.map(({ key, url }) => (settled[key]?.url === url ? settled[key].loaded : undefined));
+  const ready = loaded.every(Boolean);
+  const failed = loaded.includes(false);
   useEffect(() => {
     if (ready) onReady?.();
   }, [ready, onReady]);
