@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { anOrder, doorLine, fittedCatalog, plainDoor, smallCatalog } from '../../domain/testing/shop';
+import { anOpening, aSlidingSystem } from '../../domain/testing/systems';
 import { aMessage, post } from './support/requests';
 import { openMailbox, standIn, startMail } from './support/teardown';
 
@@ -116,6 +117,24 @@ test('a project request gives the system, what was measured and the door', async
   for (const said of [...facts, `/admin#/feedback/${message.id}`]) expect(spaced(text)).toContain(said);
   expect(text).not.toContain('Wall thickness');
   expect(spaced((await mailbox.waitFor('Old door')).text)).toContain('800 × 2000 mm');
+});
+
+test('a door that a manager must price has its picture and article, and no amount', async () => {
+  const { shop, mailbox } = await mailingShop();
+  await addPictures(shop);
+  shop.catalog.put('models', { ...shop.catalog.get('models', 'neva'), article: '00101' });
+  shop.catalog.put('doorSystems', aSlidingSystem());
+  const door = { name: 'Hall door', choice: plainDoor({ colorId: 'oak' }), price: 13_500 };
+  const attachment = { systemId: 'rail', systemName: 'Rail', measurements: anOpening({ widthMm: 780 }), door };
+  await post(shop, '/feedback', aMessage({ topic: 'door_system', attachment }));
+
+  const { text, html, attachments } = await mailbox.waitFor('Hall door');
+  const sheet = ['Article: 00101', 'Size: 880 × 2100 mm', 'Color: Oak', 'Priced by a manager'];
+  for (const part of [text, html]) {
+    for (const said of [...sheet, 'The shopper saw other figures']) expect(spaced(part)).toContain(said);
+    expect(part).not.toContain('₽');
+  }
+  expect(attachments.map(({ filename }) => filename)).toEqual(['drawing.png', 'item-1.jpg']);
 });
 
 test('a question about an order names it', async () => {

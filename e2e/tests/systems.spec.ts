@@ -99,11 +99,13 @@ for (const offline of [false, true]) {
     const { subject, text, attachments } = await shop.mailbox.waitFor('a project and a price for Wall Slide');
     expect(subject).toContain('Door system · Wall Slide');
     expect(text).toMatch(figures);
-    expect(attachments.map(({ filename }) => filename)).toContain('drawing.png');
+    expect(attachments.map(({ filename }) => filename)).toEqual(['drawing.png', 'item-1.jpg']);
     const { data } = await shop.admin('GET', 'feedback');
     await signIn(page, shop, `feedback/${data[0].id}`);
     await expect(page.getByRole('main')).toContainText(figures);
     await expect(page.getByRole('img', { name: 'Drawing to scale: Wall Slide' })).toContainText(drawn);
+    await expect(page.getByRole('article')).toContainText(/Article: \S+.*880\s×\s2100.*Priced by a manager$/);
+    await expect(page.getByRole('note')).toHaveText(/^This system is no longer on offer[^\n]*$/);
   });
 }
 

@@ -1,4 +1,4 @@
-import { FEEDBACK_TOPICS, formatPhone, type InboxFeedback } from '@doors/domain';
+import { FEEDBACK_TOPICS, formatPhone, isPricedByManager, projectNotes, type InboxFeedback } from '@doors/domain';
 import { Box, Button, Chip, Link, Stack } from '@mui/material';
 import { DataTable } from 'react-admin';
 import { Link as RouterLink } from 'react-router-dom';
@@ -11,7 +11,7 @@ import { RowTitle } from '../records/row-title';
 import { ProjectDetails } from '../systems/project-details';
 import { useFormats, useTerms } from '../words/wording';
 import { HandleMany } from './handle-many';
-import { OrderLine } from './order-line';
+import { Notes, OrderLine } from './order-line';
 import { ContactLink, Quoted } from './parts';
 import { ReceivedPage } from './received-page';
 import { useInboxWords } from './words';
@@ -60,7 +60,7 @@ export function FeedbackList() {
 function FeedbackDetails({ feedback }: { feedback: InboxFeedback }) {
   const words = useInboxWords();
   const terms = useTerms();
-  const { moment } = useFormats();
+  const { language, moment } = useFormats();
   const { attachment, doorItem, orderNumber, handledAt } = feedback;
   const orderLink = orderNumber && (
     <Link component={RouterLink} to={filteredList('orders', { q: orderNumber })}>
@@ -84,8 +84,9 @@ function FeedbackDetails({ feedback }: { feedback: InboxFeedback }) {
       </Panel>
       {attachment && (
         <Panel title={words.project}>
+          <Notes severity="warning" notes={projectNotes(feedback, language)} />
           <ProjectDetails attachment={attachment} />
-          {doorItem && <OrderLine line={{ ...doorItem, quantity: 1 }} />}
+          {doorItem && <OrderLine line={{ ...doorItem, quantity: 1 }} unpriced={isPricedByManager(feedback)} />}
         </Panel>
       )}
     </>

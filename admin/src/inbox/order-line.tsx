@@ -1,4 +1,12 @@
-import { describeItem, itemPrice, lineSheet, lineTotal, type PricedItem } from '@doors/domain';
+import {
+  describeItem,
+  itemPrice,
+  lineSheet,
+  lineTotal,
+  SYSTEM_TERMS,
+  unpricedSheet,
+  type PricedItem,
+} from '@doors/domain';
 import { Alert, Box, Stack, Typography } from '@mui/material';
 import type { ReactNode } from 'react';
 import { DiagramPicture } from '../parts/diagram-picture';
@@ -47,14 +55,17 @@ interface OrderLineProps {
   place?: number;
   /** Given for a door that is to be made, which also says what is still unknown. */
   warnings?: string[];
+  /** For a door that only a manager can price. */
+  unpriced?: boolean;
   children?: ReactNode;
 }
 
 /** A door or a product, with all that the factory needs to know of it. */
-export function OrderLine({ line, place, warnings, children }: OrderLineProps) {
+export function OrderLine({ line, place, warnings, unpriced, children }: OrderLineProps) {
   const words = useInboxWords();
   const { language, price } = useFormats();
-  const { title, facts, parts, fittings, plan, unknown } = lineSheet(line, language);
+  const { title, facts, parts, fittings, plan, unknown } = (unpriced ? unpricedSheet : lineSheet)(line, language);
+  const { caption, pricedByManager } = SYSTEM_TERMS[language];
   return (
     <Stack component="article" aria-label={title} direction={{ sm: 'row' }} gap={2} sx={{ overflowWrap: 'anywhere' }}>
       <Stack direction={{ xs: 'row', sm: 'column' }} gap={1} alignItems="center">
@@ -88,7 +99,11 @@ export function OrderLine({ line, place, warnings, children }: OrderLineProps) {
               </AmountRow>
             ))}
             <Box fontWeight={700} mt={0.5}>
-              <AmountRow label={`${line.quantity} × ${price(itemPrice(line))}`}>{price(lineTotal(line))}</AmountRow>
+              {unpriced ? (
+                <AmountRow label={caption.doorPrice}>{pricedByManager}</AmountRow>
+              ) : (
+                <AmountRow label={`${line.quantity} × ${price(itemPrice(line))}`}>{price(lineTotal(line))}</AmountRow>
+              )}
             </Box>
           </div>
         </Columns>

@@ -4,7 +4,7 @@ import { DiagramPicture } from '../parts/diagram-picture';
 import { Facts } from '../parts/page';
 import { useLanguage } from '../words/wording';
 
-/** What came with a request for a project: its figures and its drawing, as the shopper saw them. */
+/** What came with a request for a project: its figures and its drawing. */
 export function ProjectDetails({ attachment }: { attachment: ProjectAttachment }) {
   const language = useLanguage();
   const { title, diagram } = projectDrawing(attachment, language) ?? {};

@@ -1,12 +1,4 @@
-import {
-  foldText,
-  quoteItem,
-  z,
-  type FeedbackRequest,
-  type InboxFeedback,
-  type PricedItem,
-  type StaffFeedback,
-} from '@doors/domain';
+import { foldText, receiveProject, z, type InboxFeedback, type StaffFeedback } from '@doors/domain';
 import { feedbackRequestSchema } from '@doors/domain/src/forms';
 import type { Connection } from '../db/connection';
 import { feedbackTable, staffFeedbackOf } from '../db/feedback';
@@ -27,20 +19,15 @@ export function feedbackService(db: Connection, catalog: CatalogService, onMail:
   const feedback = feedbackTable(db);
   const mail = mailTable(db);
 
-  /** A door that has left the catalog is no reason to refuse a message. */
-  function attachedDoor({ attachment }: FeedbackRequest): PricedItem | null {
-    if (!attachment?.door) return null;
-    const quote = quoteItem({ type: 'door', designSnapshot: attachment.door.choice, productId: null }, catalog.index);
-    return quote.ok ? quote.item : null;
-  }
-
   function store(body: unknown): Accepted<Receipt> {
     const earlier = findRepeated(body, feedback.find, feedbackFingerprint);
     if (earlier) return { receipt: { id: earlier.id, status: 'sent' }, isNew: false };
     const request = parseOrThrow(feedbackRequestSchema, body);
     const { id, topic, name, contact, orderNumber } = request;
     const at = new Date().toISOString();
-    const stored: StaffFeedback = { ...request, createdAt: at, status: 'sent', doorItem: attachedDoor(request) };
+    const doorSystems = catalog.list('doorSystems').filter(({ hidden }) => !hidden);
+    const project = receiveProject(request.attachment, { doorSystems, settings: catalog.settings }, catalog.index);
+    const stored: StaffFeedback = { ...request, ...project, createdAt: at, status: 'sent' };
     feedback.insert({
       id,
       fingerprint: feedbackFingerprint(body),

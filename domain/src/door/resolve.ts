@@ -48,6 +48,13 @@ export function resolveDoor(choice: DoorChoice, index: CatalogIndex): Resolution
   return fault ? { ok: false, fault } : { ok: true, choice, model, options, fittings };
 }
 
+/** The same for a door that is made to order, in a size that its model need not offer. */
+export function resolveAtAnySize(choice: DoorChoice, index: CatalogIndex): ResolvedDoor | null {
+  const size = index.models.get(choice.modelId)?.standardSizes[0];
+  const resolved = resolveDoor({ ...choice, ...size, isCustomSize: false }, index);
+  return resolved.ok ? { ...resolved, choice } : null;
+}
+
 export interface ReconciledDoor extends ResolvedDoor {
   /** The parts that were wanted but are not on offer, and so fell back to their defaults. */
   replaced: (OptionKind | 'size' | 'leaves' | 'fittings')[];

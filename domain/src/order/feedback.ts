@@ -1,7 +1,7 @@
 import { uuid } from '../fields';
+import type { ReceivedProject } from '../systems/received-project';
 import { z } from '../validation';
 import type { FeedbackRequest } from './feedback-request';
-import type { PricedItem } from './lines';
 
 export type { FeedbackForm, FeedbackRequest } from './feedback-request';
 
@@ -13,8 +13,7 @@ export const askedOrderNumber = z.string().regex(/^[\w-]{1,40}$/);
 
 export const feedbackReceiptSchema = z.object({ id: uuid, status: z.literal('sent') });
 
-/** Feedback as staff see it. `doorItem` is the attached door as the catalog priced it on arrival, if it could. */
-export interface StaffFeedback extends FeedbackRequest {
+/** Feedback as staff see it. */
+export interface StaffFeedback extends FeedbackRequest, ReceivedProject {
   status: 'sent';
-  doorItem: PricedItem | null;
 }

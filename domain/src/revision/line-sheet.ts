@@ -4,7 +4,7 @@ import { directionOf, directionPlan, handOf } from '../door/direction';
 import { DOOR_TERMS } from '../door/door-terms';
 import { fittingAmount, suitsWall, type PricedFitting } from '../door/fittings';
 import { openingMisfits, SIZE_SIDES, type Allowances } from '../door/opening';
-import { pricePartLabel } from '../door/price';
+import { isOptionPart, pricePartLabel } from '../door/price';
 import { describeItem, fittingText } from '../door/summary';
 import type { Span } from '../fields';
 import { formatMm, type Language } from '../format';
@@ -115,4 +115,21 @@ export function lineSheet(item: PricedItem, language: Language): LineSheet {
     plan: direction && directionPlan(direction, choice.leaves),
     unknown: unknown && `${words.stillUnknown}: ${unknown}`,
   };
+}
+
+/** The sheet of a door that only a manager can price. Its options and fittings keep their articles, and have no amounts. */
+export function unpricedSheet(item: PricedItem, language: Language): LineSheet {
+  const sheet = lineSheet(item, language);
+  if (!item.door) return sheet;
+  const { choice, parts, fittings } = item.door;
+  const named = (label: string, name: string, article?: string | null) => ({
+    label,
+    value: article ? `${name}, ${STAFF_TERMS[language].shortArticle(article)}` : name,
+  });
+  const facts = [
+    ...sheet.facts,
+    ...parts.filter(isOptionPart).map((part) => named(TERMS[language].optionKind[part.kind], part.name, part.article)),
+    ...fittings.map((fitting) => named(fitting.categoryName, fittingText(fitting, choice.leaves), fitting.article)),
+  ];
+  return { ...sheet, facts, parts: [], fittings: [] };
 }

@@ -17,7 +17,7 @@ const size = z.object({ widthMm: length.min(1), heightMm: length.min(1) });
 const area = z.number().min(0).max(100);
 const percent = z.int().min(0).max(100);
 
-/** How one system does in one opening. It travels with a request, so that staff see what the shopper saw. */
+/** How one system does in one opening. It travels with a request, and the server works it out again. */
 export const appraisalSchema = z.object({
   movement: z.enum(MOVEMENTS),
   /** What is measured can rule a system out, but it fits only once nothing is `missing`. */

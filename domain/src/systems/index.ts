@@ -9,6 +9,7 @@ export * from './front-view';
 export * from './geometry';
 export * from './measurements';
 export * from './project';
+export * from './received-project';
 export * from './system-faults';
 export * from './system-record';
 export * from './system-terms';

@@ -1,9 +1,10 @@
 import type { CatalogIndex } from '../catalog/catalog';
 import { doorChoiceSchema, ROOM_MAX, type DoorChoice } from '../door/choice';
 import { isStandardSize } from '../door/offer';
+import { resolveAtAnySize, resolveDoor } from '../door/resolve';
 import { describeItem } from '../door/summary';
 import { recordId, roubles, shortText } from '../fields';
-import { itemPrice, quoteItem } from '../order/lines';
+import { itemOfDoor, itemPrice } from '../order/lines';
 import { z } from '../validation';
 import { appraisalSchema, isExample, type Appraisal } from './appraisal';
 import { compareSystems, type SystemsOnOffer } from './comparison';
@@ -16,14 +17,15 @@ const projectDoorSchema = z.object({
   choice: doorChoiceSchema,
   /** The names of its model, options and fittings. */
   details: z.string().max(12_000).optional(),
-  /** What the shopper was shown. Null for a size that only a manager can price. */
+  /** Null for a size that only a manager can price. */
   price: z.int().nullable().optional(),
 });
 export type ProjectDoor = z.infer<typeof projectDoorSchema>;
+type WantedDoor = Omit<ProjectDoor, 'price'>;
 
 /**
- * What a request for a project brings along. Names and figures travel with the ids, so that it reads the same after
- * the catalog has changed. Release 1.0.0 sends none of the optional fields.
+ * What a request for a project brings along. Names and figures travel with the ids, so that it still reads once its
+ * system or door has left the catalog. Release 1.0.0 sends none of the optional fields.
  */
 export const projectAttachmentSchema = z.object({
   systemId: recordId.nullable().default(null),
@@ -45,40 +47,34 @@ export type ProjectAttachment = z.infer<typeof projectAttachmentSchema>;
 function asLeafOf(appraisal: Appraisal, choice: DoorChoice, index: CatalogIndex): DoorChoice {
   const bare: DoorChoice = { ...choice, hinges: null, swing: null, leaves: 1, fittingIds: [] };
   const model = index.models.get(choice.modelId);
-  if (isExample(appraisal) || !model) return bare;
+  if (isExample(appraisal)) return bare;
   const size = appraisal.missing.includes('heightMm')
     ? { ...appraisal.leaf, heightMm: choice.heightMm }
     : appraisal.leaf;
-  return { ...bare, ...size, isCustomSize: !isStandardSize(model, size) };
+  return { ...bare, ...size, isCustomSize: model ? !isStandardSize(model, size) : choice.isCustomSize };
 }
 
 /** A door as a request gives it: at the system's leaf, if there is a system, and priced if the model allows that size. */
 export function projectDoor(
-  door: Pick<ProjectDoor, 'name' | 'choice'>,
+  door: WantedDoor,
   appraisal: Appraisal | null | undefined,
   index: CatalogIndex,
 ): ProjectDoor {
-  const itemOf = (designSnapshot: DoorChoice) => {
-    const quote = quoteItem({ type: 'door', designSnapshot, productId: null }, index);
-    return quote.ok ? quote.item : null;
-  };
   // The request has an opening and a room of its own, which may no longer be the door's.
   const choice = { ...(appraisal ? asLeafOf(appraisal, door.choice, index) : door.choice), opening: null, room: '' };
-  const priced = itemOf(choice);
-  const named = priced ?? itemOf(door.choice);
-  const details = [
-    named && named.name !== door.name && named.name,
-    named && describeItem(named, 'en').finish,
-    priced && describeItem(priced, 'en').fittings,
-  ];
-  return { name: door.name, choice, details: details.filter(Boolean).join(' · '), price: priced && itemPrice(priced) };
+  const resolved = resolveAtAnySize(choice, index);
+  if (!resolved) return { name: door.name, choice, details: door.details, price: null };
+  const item = itemOfDoor(resolved);
+  const { finish, fittings } = describeItem(item, 'en');
+  const details = [item.name !== door.name && item.name, finish, fittings].filter(Boolean).join(' · ');
+  return { name: door.name, choice, details, price: resolveDoor(choice, index).ok ? itemPrice(item) : null };
 }
 
 export interface ProjectWanted {
   systemId?: string;
   opening: Measurements;
   room: string;
-  door: Pick<ProjectDoor, 'name' | 'choice'> | null;
+  door: WantedDoor | null;
 }
 
 /** The attachment for a request, or null if there is nothing to attach. Offer no systems for a custom door. */

@@ -18,6 +18,13 @@ const en = {
   centimetres: 'probably centimetres',
   pricedByManager: 'Priced by a manager',
   noneFits: 'None fits this opening',
+  caveat: {
+    system_gone:
+      'This system is no longer on offer. Its sizes and price are as the shopper’s app had them, so check them.',
+    door_gone: 'This door, or one of its options, is no longer on offer.',
+    differs: 'The shopper saw other figures or prices. These are from the catalog as it was when the request arrived.',
+    unchecked: 'These figures are as the shopper’s app sent them, and were not checked against the catalog.',
+  },
   caption: {
     verdict: 'Fit check',
     leaf: 'Leaf',
@@ -63,6 +70,12 @@ const ru: typeof en = {
   centimetres: 'вероятно, сантиметры',
   pricedByManager: 'Рассчитает менеджер',
   noneFits: 'К этому проёму не подходит ни одна',
+  caveat: {
+    system_gone: 'Этой системы больше нет в продаже. Её размеры и цена взяты из приложения покупателя, проверьте их.',
+    door_gone: 'Этой двери или одной из её опций больше нет в продаже.',
+    differs: 'Покупатель видел другие размеры или цены. Здесь они рассчитаны по каталогу на момент получения заявки.',
+    unchecked: 'Эти цифры пришли из приложения покупателя и не сверялись с каталогом.',
+  },
   caption: {
     verdict: 'Проверка проёма',
     leaf: 'Полотно',

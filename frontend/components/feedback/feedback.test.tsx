@@ -94,6 +94,17 @@ it.each([true, false])(
   },
 );
 
+it('follows what staff change while the form is open, since the server will', async () => {
+  await setPreference('opening', anOpening());
+  await open({ topic: 'door_system', systemId: 'roto' });
+  const attached = () => screen.getByLabelText('Attached to your message');
+  expect(attached()).toHaveTextContent(/Clear passage720 mm/);
+  act(() => showCatalog({ ...smallCatalog(), doorSystems: [aSystem({ figures: { passageLostMm: 100 } })] }));
+  expect(attached()).toHaveTextContent(/Clear passage700 mm/);
+  act(() => showCatalog(smallCatalog()));
+  expect(attached()).toHaveTextContent(/Roto.*Clear passage700 mm/);
+});
+
 it('shares the name and the contact with the order form, and sends the number of the order', async () => {
   await setPreference('draft', { customerName: 'Anna', phone: '8 900 000-00-01', address: 'Nevsky 1' });
   await open({ topic: 'question', orderNumber: '270109-4827' });

@@ -38,7 +38,7 @@ function pageOf(letter: PicturedLetter, items: Piece): string {
   const rows = [
     markup`<tr><td style="padding:8px 4px 16px"><h1 style="margin:0;font-size:26px">${heading}</h1>
 <div style="color:${COLOR.inkFaint}">${date}</div></td></tr>`,
-    card(table(facts.map(factRow))),
+    card([table(facts.map(factRow)), letter.total ? null : noteStrip(letter.notes)]),
     drawingCard(letter),
     items,
     planKey && markup`<tr><td style="padding:0 16px 12px;font-size:13px;color:${COLOR.inkFaint}">${planKey}</td></tr>`,

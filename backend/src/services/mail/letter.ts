@@ -43,6 +43,7 @@ export interface Letter {
   items: LetterItem[];
   adjustments: Fact[];
   total: Fact | null;
+  /** They go under the total, or under the facts if there is none. */
   notes: string[];
   link: { label: string; href: string } | null;
 }
