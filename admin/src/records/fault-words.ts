@@ -14,6 +14,8 @@ export const rangeFaults: Record<Language, Record<RangeFieldCode | RangeErrorCod
       'Nothing was written: the records have changed since the preview, or this is applied already. Check the values again.',
     list_old_excel: 'This is an old .xls file, or it has a password. Save it as .xlsx without one, or paste its cells.',
     list_unreadable: 'This file is damaged, or is no price list. Use .xlsx or CSV, or paste the cells.',
+    list_encoding_unclear:
+      'Some letters in this file could be either Western or Cyrillic. Save it as .xlsx or “CSV UTF-8”, or paste its cells.',
     list_too_large: 'This workbook is too large: it may unpack to 100 MB. Copy the table alone to a new file.',
     list_too_long: 'A list may have up to 20,000 rows. Split it into parts.',
     in_use: 'Other records use this one.',
@@ -32,6 +34,8 @@ export const rangeFaults: Record<Language, Record<RangeFieldCode | RangeErrorCod
     list_old_excel:
       'Это файл старого формата .xls или файл с паролем. Сохраните его как .xlsx без пароля или вставьте ячейки.',
     list_unreadable: 'Файл повреждён, или это не прайс-лист. Нужен .xlsx или CSV; можно также вставить ячейки.',
+    list_encoding_unclear:
+      'По файлу не понять, латиница в нём или кириллица. Сохраните его как .xlsx или «CSV UTF-8» либо вставьте ячейки.',
     list_too_large:
       'Книга слишком велика: после распаковки допустимо до 100 МБ. Скопируйте в новый файл только таблицу.',
     list_too_long: 'В прайс-листе может быть до 20 000 строк. Разделите его на части.',

@@ -196,3 +196,28 @@ test.each(['windows-1251', 'utf-8'])(
     }
   },
 );
+
+describe('a list from a Western Excel', () => {
+  const saved = (names: string[], encoding: string) =>
+    iconv.encode(['Name;Price', ...names.map((name) => `${name};500`)].join('\r\n'), encoding);
+
+  test.each([[['Café']], [['Córdoba', 'Añil', 'Málaga']], [['Größe “Süd”', 'Conceição']], [['Plain 600×2000']]])(
+    'keeps the letters of %j',
+    async (names) => expect(await read(saved(names, 'windows-1252'))).toEqual(names.map((name) => `${name}|500`)),
+  );
+
+  test('is not confused with a Russian one that has stray Cyrillic letters', async () => {
+    for (const names of [
+      ['Pоrta', 'Portaж ПО'],
+      ['Porta Б', 'Porta 600х2000'],
+    ]) {
+      expect(await read(saved(names, 'windows-1251'))).toEqual(names.map((name) => `${name}|500`));
+    }
+  });
+
+  test('is refused where the same bytes could be either', async () => {
+    const bytes = saved(['Añil'], 'windows-1252');
+    expect(bytes).toEqual(saved(['Aсil'], 'windows-1251'));
+    await expect(read(bytes)).rejects.toThrow('list_encoding_unclear');
+  });
+});

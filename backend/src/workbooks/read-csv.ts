@@ -1,10 +1,8 @@
-import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import Papa from 'papaparse';
+import { HttpError } from '../http-error';
+import { decodeCsv } from './decode-csv';
 import { HEADING_ROWS, requireRowsWithin, unreadable, type Sheet } from './sheet';
 
-/** What Russian Excel writes. With Windows-1252 among them, a few Cyrillic letters pass for accented Latin ones. */
-const ENCODINGS = ['utf-8', 'utf-8-sig', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1251', 'cp866'];
 const DELIMITERS = ['\t', ';', ',', '|'];
 const START_BYTES = 2_000_000;
 /** Excel's own bounds. What goes beyond them did not come from a spreadsheet. */
@@ -22,18 +20,11 @@ function withPlainQuotes(text: string, delimiter: string): string {
     .replace(startsQuoted, (cell) => `"${cell.replaceAll('"', '""')}"`);
 }
 
-/**
- * Reads a CSV file or pasted cells. Titles and decimal commas mislead a count of separators, so the one to use is
- * the first that gives rows which `isTable` accepts.
- */
-export function readCsv(bytes: Buffer, isTable: (rows: string[][]) => boolean): Sheet {
-  // Far too many rows show at the start of a file, which so is refused without decoding the rest.
-  if (bytes.length > START_BYTES) readCsv(bytes.subarray(0, START_BYTES), isTable);
+type TableTest = (rows: string[][]) => boolean;
 
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: bytes.length });
-  if (!encoding) throw unreadable();
-  const text = iconv.decode(bytes, encoding.replace(/-sig$/i, '')).replace(/\r(?!\n)/g, '\n');
-
+/** Titles and decimal commas mislead a count of separators, so the one to use is the first whose rows `isTable` accepts. */
+function sheetOf(decoded: string, isTable: TableTest): Sheet {
+  const text = decoded.replace(/\r(?!\n)/g, '\n');
   const start = text.slice(0, 100_000);
   const firstRows = (delimiter: string) =>
     Papa.parse<string[]>(withPlainQuotes(start, delimiter), { delimiter, preview: HEADING_ROWS }).data;
@@ -56,5 +47,16 @@ export function readCsv(bytes: Buffer, isTable: (rows: string[][]) => boolean): 
       if (swallowsCells) sheet.unclosedQuoteRow ??= sheet.rows.length;
     },
   });
+  return sheet;
+}
+
+/** Reads a CSV file or pasted cells. */
+export function readCsv(bytes: Buffer, isTable: TableTest): Sheet {
+  // Far too many rows show at the start of a file, which so is refused without decoding the rest.
+  if (bytes.length > START_BYTES) sheetOf(decodeCsv(bytes.subarray(0, START_BYTES)).text, isTable);
+
+  const { text, certain } = decodeCsv(bytes);
+  const sheet = sheetOf(text, isTable);
+  if (!certain) throw new HttpError(422, 'list_encoding_unclear', { file: 'invalid' });
   return sheet;
 }

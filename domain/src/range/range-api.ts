@@ -9,7 +9,13 @@ export type RangeFieldCode =
   | 'price_too_low';
 
 export type RangeErrorCode =
-  'in_use' | 'preview_stale' | 'list_old_excel' | 'list_unreadable' | 'list_too_large' | 'list_too_long';
+  | 'in_use'
+  | 'preview_stale'
+  | 'list_old_excel'
+  | 'list_unreadable'
+  | 'list_encoding_unclear'
+  | 'list_too_large'
+  | 'list_too_long';
 
 export interface SampleRemoval {
   removed: number;
