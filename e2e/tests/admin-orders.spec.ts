@@ -95,6 +95,28 @@ test('a manager revises an order, sees each difference first, and overwrites nob
   await expectAccessible(page);
 });
 
+test('a manager at the keyboard hears of centimetres and of a past date at once, and Enter ends a line', async ({
+  page,
+  shop,
+}) => {
+  const order = await place(shop, {});
+  await signIn(page, shop, `${order.path}/revise`);
+  const dialog = page.getByRole('dialog');
+  await press(page.getByRole('article').first(), 'Change');
+  await field(dialog, 'Opening width').fill('88');
+  await page.keyboard.press('Tab');
+  await expect(dialog).toContainText('This looks like centimetres');
+  await field(dialog, 'Opening width').fill('880');
+  await page.keyboard.press('Enter');
+  await expect(dialog).toBeHidden();
+  await expect(page.getByRole('article').first()).toContainText('Opening: 880 × 2070 mm');
+
+  await field(page, 'Ready by').fill('2020-02-04');
+  await expect(field(page, 'Ready by')).toHaveAccessibleDescription('This date has passed.');
+  await field(page, 'Ready by').fill('2099-02-04');
+  await expect(field(page, 'Ready by')).toHaveAccessibleDescription('');
+});
+
 test('a note, corrected contacts and a step taken back, and a print without the note', async ({ page, shop }) => {
   const order = await place(shop);
   await signIn(page, shop, order.path);

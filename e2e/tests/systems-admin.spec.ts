@@ -96,3 +96,11 @@ test('a new wall-sliding system starts from figures that suit it, and must cover
     maxLeafWeightKg: 55,
   });
 });
+
+test('Enter in a figure saves the record', async ({ page, ownShop }) => {
+  const shop = await ownShop();
+  await signIn(page, shop, 'doorSystems/roto');
+  await field(page, 'Passage lost').fill('95');
+  await page.keyboard.press('Enter');
+  await expect.poll(async () => (await shop.admin('GET', 'doorSystems/roto')).figures.passageLostMm).toBe(95);
+});

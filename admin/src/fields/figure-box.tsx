@@ -25,14 +25,17 @@ export function FigureBox({
   const message = misread ? unreadable : fault;
   return (
     <TextField
-      inputRef={control.inputRef}
+      {...control}
       label={label}
       value={typed !== null && read(typed) === value ? typed : (value ?? '')}
       onChange={(event) => {
         setTyped(event.target.value);
         set(read(event.target.value));
       }}
-      onBlur={() => setTyped(null)}
+      onBlur={() => {
+        setTyped(null);
+        control.onBlur();
+      }}
       error={Boolean(message)}
       helperText={message ?? hint}
       slotProps={{

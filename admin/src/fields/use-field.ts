@@ -1,3 +1,4 @@
+import type { KeyboardEvent } from 'react';
 import { get, useController, useFormState } from 'react-hook-form';
 import { useFaultText } from '../words/faults';
 
@@ -29,4 +30,10 @@ export function useField<Value>(name: string) {
     code: code?.split(':')[0],
     fault: code && faultText(code),
   };
+}
+
+/** Where Enter was pressed: in one of a form's own fields, or in another input, such as a search box. */
+export function enterPressedIn({ key, target }: KeyboardEvent): 'field' | 'other' | null {
+  if (key !== 'Enter' || !(target instanceof HTMLInputElement)) return null;
+  return target.closest('[data-field]') ? 'field' : 'other';
 }

@@ -6,6 +6,7 @@ import { Form, useEvent, useNotify } from 'react-admin';
 import { useFormContext, useFormState, type FieldValues } from 'react-hook-form';
 import { asRequestError, RequestError, send } from '../api/request';
 import { useIsUploading } from '../fields/upload-button';
+import { enterPressedIn } from '../fields/use-field';
 import { Failure } from '../parts/failure';
 import { FloatingBar } from '../parts/floating-bar';
 import { ASIDE_WIDTH, WithAside } from '../parts/page';
@@ -86,8 +87,7 @@ function SaveBar({ path, initial, onSaved, error, forgetError }: SaveBarProps) {
 
 /** Enter saves from one of the record's own fields, and from nothing else in the form, such as a search box. */
 function keepStrayEnter(event: KeyboardEvent) {
-  const { key, target } = event;
-  if (key === 'Enter' && target instanceof HTMLInputElement && !target.closest('[data-field]')) event.preventDefault();
+  if (enterPressedIn(event) === 'other') event.preventDefault();
 }
 
 /** A form that keeps what was typed through every refusal. */

@@ -10,10 +10,11 @@ import {
   Stack,
   useMediaQuery,
 } from '@mui/material';
-import { useMemo } from 'react';
+import { useMemo, type KeyboardEvent } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { FigureBox } from '../fields/figure-box';
 import { TextBox } from '../fields/text-fields';
+import { enterPressedIn } from '../fields/use-field';
 import { Columns } from '../parts/page';
 import { useCommonWords } from '../words/common';
 import { useFaultText } from '../words/faults';
@@ -63,6 +64,12 @@ export function LineDialog({ title, line, agreed, catalog, onDone, onClose }: Li
     onDone(changed);
     onClose();
   });
+  const finishOnEnter = (event: KeyboardEvent) => {
+    if (enterPressedIn(event) !== 'field') return;
+    // The key would otherwise go on to press the button that gets the focus back.
+    event.preventDefault();
+    void finish();
+  };
   const quantity = <FigureBox name="quantity" label={words.door.caption.quantity} kind="count" />;
   return (
     <Dialog
@@ -74,7 +81,7 @@ export function LineDialog({ title, line, agreed, catalog, onDone, onClose }: Li
       slotProps={{ paper: { sx: isNarrow ? { borderRadius: 0 } : {} } }}
     >
       <DialogTitle fontWeight={700}>{title}</DialogTitle>
-      <DialogContent dividers>
+      <DialogContent dividers onKeyDown={finishOnEnter}>
         <Stack direction={{ md: 'row' }} gap={3} alignItems={{ md: 'flex-start' }}>
           <Box width={{ md: 250 }} flexShrink={0} position={{ md: 'sticky' }} top={0}>
             {quote.ok ? <LinePreview item={quote.item} /> : <Alert severity="error">{faultText(quote.fault)}</Alert>}

@@ -1,4 +1,4 @@
-import { MAX_ADJUSTMENTS, type StaffOrder } from '@doors/domain';
+import { calendarDate, MAX_ADJUSTMENTS, moscowDate, type StaffOrder } from '@doors/domain';
 import Add from '@mui/icons-material/Add';
 import DeleteOutline from '@mui/icons-material/DeleteOutline';
 import { Box, Button, IconButton, Stack } from '@mui/material';
@@ -58,14 +58,15 @@ export function ShopperPanel({ order, opened }: { order: StaffOrder; opened: Sta
   const faultText = useFaultText();
   const { day } = useFormats();
   const { email, language, readyOn, message } = order;
+  const typedDay = calendarDate.safeParse(useWatch({ name: 'readyOn' })).data;
+  const dateHints = [
+    typedDay && typedDay < moscowDate() && words.datePassed,
+    readyOn && readyOn !== opened.readyOn && words.savedValue(day(readyOn)),
+  ];
   return (
     <Panel title={words.forShopper} hint={words.forShopperHint}>
       <Box maxWidth={280}>
-        <DateBox
-          name="readyOn"
-          label={words.readyOn}
-          hint={readyOn && readyOn !== opened.readyOn ? words.savedValue(day(readyOn)) : undefined}
-        />
+        <DateBox name="readyOn" label={words.readyOn} hint={dateHints.filter(Boolean).join(' ')} />
       </Box>
       <LongTextBox
         name="message"
