@@ -41,6 +41,8 @@ export function useOpening() {
   const unfinished = editing !== null && (entered[editing] ?? 0) < SMALLEST_MEASURE_MM[editing];
   const settled = unfinished ? { ...entered, [editing]: null } : entered;
   const doubtful = doubtfulMeasures(settled);
+  const meant = readAsCentimetres(settled);
+  const isUnreadable = MEASURES.some((measure) => entered[measure] === null && textOf(measure).trim());
   const store = (opening: Measurements) => void setPreference('opening', opening).then(wentThrough);
 
   const errorOf = (measure: Measure) => {
@@ -50,9 +52,14 @@ export function useOpening() {
   return {
     opening: trustedMeasurements(settled),
     isTyping: editing !== null,
-    hasError: doubtful.length > 0 || MEASURES.some((measure) => entered[measure] === null && textOf(measure).trim()),
+    hasError: doubtful.length > 0 || isUnreadable,
+    /** Takes the figure that is being typed as finished, and tells whether all can be sent. */
+    finish: () => {
+      setEditing(null);
+      return doubtfulMeasures(entered).length === 0 && !isUnreadable;
+    },
     /** The opening that was meant, if it was typed in centimetres. */
-    meant: readAsCentimetres(settled),
+    meant: meant && (readAsCentimetres(entered) ?? { ...meant, ...(unfinished && { [editing]: entered[editing] }) }),
     replace: (opening: Measurements) => {
       setTyped({});
       store(opening);

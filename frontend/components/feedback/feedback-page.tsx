@@ -47,7 +47,7 @@ export function FeedbackPage(subject: Subject) {
   const page = useRef<ScrollView>(null);
   const hasOpening = projectTopic !== undefined && attached;
   const submit = () => {
-    if (!hasOpening || !openingForm.hasError) return send();
+    if (!hasOpening || openingForm.finish()) return send();
     page.current?.scrollTo({ y: 0, animated: false });
     toast({ text: t('feedback.checkOpening'), tone: 'bad' });
   };

@@ -189,6 +189,22 @@ it('holds a request back while its measurements would be left out', async () => 
   expect(posted).toMatchObject([{ attachment: { measurements: { widthMm: 890, heightMm: 2070 } } }]);
 });
 
+it.each(['Send', 'Convert centimetres to millimetres'])(
+  'loses no figure when %s is pressed straight after typing it',
+  async (first) => {
+    await setPreference('opening', anOpening({ widthMm: first === 'Send' ? 890 : 89, heightMm: null }));
+    await open({ topic: 'door_system' });
+    await fill();
+    if (first === 'Send') await press(/Change$/);
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Opening height'), '207'));
+    await press(first);
+    expect(posted).toEqual([]);
+    if (first === 'Send') await press('Convert centimetres to millimetres');
+    await press('Send');
+    expect(posted).toMatchObject([{ attachment: { measurements: { widthMm: 890, heightMm: 2070 } } }]);
+  },
+);
+
 it('offers the phone of the last order as people write it', async () => {
   await setPreference('draft', { phone: '+79215551234' });
   await open();
