@@ -101,7 +101,7 @@ test('a pickup names its store, nearest city first, and another city its town', 
   await submit();
   expect(sent).toMatchObject([{ storeId: 'p', cityName: 'Выборг', address: null }]);
   expect(currentShopper()).toMatchObject({
-    orders: [{ storeName: 'Store p, 3 Sample Quay' }],
+    orders: [{ storeName: 'Store p, Санкт-Петербург, 3 Sample Quay' }],
     draft: { customerName: 'Анна', phone: '+79000000001' },
   });
 });

@@ -1,4 +1,4 @@
-import type { OrderForm } from '@doors/domain';
+import { storeLabel, type OrderForm } from '@doors/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -35,7 +35,7 @@ export function useCheckout() {
     if (!(await pricesStillHold(lines))) return { outcome: 'repriced' };
     const waitedMs = Math.min(Date.now() - started, PRICE_CHECK_MS);
     const store = useCatalogStore.getState().loaded?.catalog.stores.find(({ id }) => id === values.storeId);
-    const storeName = store && [store.name, store.address || store.city].join(', ');
+    const storeName = store && storeLabel(store);
     return placeOrder({ ...values, storeId: store?.id ?? null }, lines, { storeName, language, waitedMs });
   };
 
