@@ -5,7 +5,7 @@ import type { DoorSystem } from './system-record';
 import { hingedDoorFor } from './yardstick';
 
 /** All that a comparison or a request takes from a system. */
-export type OfferedSystem = Pick<DoorSystem, 'id' | 'name' | 'mechanism' | 'figures' | 'priceFrom'>;
+export type OfferedSystem = Pick<DoorSystem, 'id' | 'name' | 'mechanism' | 'figures' | 'priceFrom' | 'isSample'>;
 
 export interface AppraisedSystem<System = DoorSystem> {
   system: System;

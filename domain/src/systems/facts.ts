@@ -94,8 +94,9 @@ function candidateFacts(candidates: NonNullable<ProjectAttachment['candidates']>
 
 /** A request's attachment in words, as the shopper, the e-mail and the admin page all show it. */
 export function projectFacts(attachment: ProjectAttachment, language: Language): ProjectFact[] {
-  const { systemName, priceFrom, room, measurements, appraisal, candidates, door } = attachment;
-  const { caption, from } = SYSTEM_TERMS[language];
+  const { systemName, priceFrom, isSample, room, measurements, appraisal, candidates, door } = attachment;
+  const { caption, from, sample } = SYSTEM_TERMS[language];
+  const price = priceFrom !== undefined && `${from} ${formatRoubles(priceFrom, language)}`;
   const own = appraisal && !isExample(appraisal) ? appraisal : undefined;
   const hinged = (own ?? candidates?.[0]?.appraisal)?.hinged;
   return [
@@ -107,6 +108,6 @@ export function projectFacts(attachment: ProjectAttachment, language: Language):
     ...(candidates ? candidateFacts(candidates, language) : []),
     ...(hinged ? fact(caption.hinged[hinged.leaves], formatFloorArea(hinged.floorM2, language)) : []),
     ...(door ? doorFacts(door, language) : []),
-    ...fact(caption.priceFrom, priceFrom !== undefined && `${from} ${formatRoubles(priceFrom, language)}`),
+    ...fact(caption.priceFrom, price && isSample ? `${price} (${sample})` : price),
   ];
 }

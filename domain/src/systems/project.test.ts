@@ -50,6 +50,11 @@ it("gives the door at the system's leaf, priced only if the model allows that si
   });
 });
 
+it("marks a sample system's price as invented", () => {
+  const samples = { ...catalog, doorSystems: [aSlidingSystem({ priceFrom: 12_900, isSample: true })] };
+  expect(factsOf(request({ systemId: 'rail' }, samples))['System, without the door']).toBe('from 12,900 ₽ (sample)');
+});
+
 it('lists the systems that fit when none is chosen or the chosen one does not', () => {
   expect(factsOf(request())).toMatchObject({
     'Systems that fit': 'Rail, Roto',

@@ -34,6 +34,8 @@ export const projectAttachmentSchema = z.object({
   door: projectDoorSchema.nullable().default(null),
   room: z.string().trim().max(ROOM_MAX).optional(),
   priceFrom: roubles.optional(),
+  /** The system is a sample, so its price is invented. */
+  isSample: z.boolean().optional(),
   appraisal: appraisalSchema.optional(),
   /** The systems that fit or may fit, when none was chosen or the chosen one does not. */
   candidates: z
@@ -99,6 +101,7 @@ export function attachProject(
     door: wanted.door && projectDoor(wanted.door, chosen?.appraisal, index),
     room: wanted.room,
     priceFrom: chosen?.system.priceFrom ?? undefined,
+    isSample: chosen?.system.isSample || undefined,
     appraisal: chosen?.appraisal ?? undefined,
     candidates: undecided && measurements.widthMm !== null ? candidates.slice(0, MOST_CANDIDATES) : undefined,
   };

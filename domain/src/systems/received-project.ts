@@ -49,7 +49,7 @@ const carriesFigures = ({ appraisal, candidates, priceFrom, door }: ProjectAttac
 
 function readsTheSame(sent: ProjectAttachment, received: ProjectAttachment): boolean {
   const figuresOf = ({ door, ...rest }: ProjectAttachment) => {
-    const unnamed = { ...rest, systemName: null, door: door && { ...door, details: undefined } };
+    const unnamed = { ...rest, systemName: null, isSample: false, door: door && { ...door, details: undefined } };
     return JSON.stringify(projectFacts(unnamed, 'en'));
   };
   return figuresOf(sent) === figuresOf(received);
@@ -65,11 +65,11 @@ export function receiveProject(
   index: CatalogIndex,
 ): ReceivedProject {
   if (!sent) return { attachment: null, doorItem: null };
-  const { systemId, systemName, measurements, room = '', door } = sent;
+  const { systemId, systemName, priceFrom = null, isSample = false, measurements, room = '', door } = sent;
   const id = systemId ?? (systemName === null ? undefined : '');
   const gone =
     id !== undefined && !doorSystems.some((system) => system.id === id)
-      ? [{ id, name: systemName ?? id, priceFrom: sent.priceFrom ?? null, ...impliedSystem(sent.appraisal) }]
+      ? [{ id, name: systemName ?? id, priceFrom, isSample, ...impliedSystem(sent.appraisal) }]
       : [];
   const offer = { settings, doorSystems: id !== undefined || sent.candidates ? [...doorSystems, ...gone] : [] };
   const worked = attachProject({ systemId: id, opening: measurements, room, door }, offer, index);
