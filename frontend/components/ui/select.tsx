@@ -6,18 +6,27 @@ import { haptics } from '@/services/device/haptics';
 import { Captioned, useFieldStyles, type Captions } from './field';
 import { Icon } from './icon';
 import { Press } from './press';
-import { shieldLastTap } from './tap-shield';
+import { DOUBLE_TAP_MS, isShieldUp, shieldLastTap } from './tap-shield';
 import { RADIUS, SPACE, makeStyles, usePalette } from './tokens';
 import { Txt } from './txt';
 
 const useStyles = makeStyles((colors) => ({
   grow: { flex: 1, paddingVertical: SPACE.m },
-  list: { overflow: 'hidden', borderRadius: RADIUS.m, borderColor: colors.inkFaint, backgroundColor: colors.card },
+  list: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.m,
+    borderColor: colors.inkFaint,
+    backgroundColor: colors.card,
+    boxShadow: `0 8px 24px -6px ${colors.scrim}`,
+  },
   item: { flexDirection: 'row', alignItems: 'center', gap: SPACE.s, minHeight: 48, paddingHorizontal: 14 },
 }));
 
 // The library's own trigger takes no role, so it only anchors the list, out of reach of touch and of the Tab key.
-const ANCHOR = [StyleSheet.absoluteFill, { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle];
+const ANCHOR = [
+  StyleSheet.absoluteFill,
+  { marginHorizontal: -2, opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle,
+];
 
 interface SelectProps<Value> extends Captions {
   value: Value;
@@ -39,14 +48,25 @@ export function Select<Value extends string>({ value, choices, onChange, disable
   // The library adds Android's status bar to what it measures, which in an edge-to-edge window counts it twice.
   const statusBar = StatusBar.currentHeight ?? 0;
   const restoreFocus = useRef<() => void>(null);
+  // The library's backdrop can hold no `TapShield`, so a tap that would undo the one before it is caught here.
+  const toggledAt = useRef(0);
+  const undoesLastTap = () => isShieldUp() && Date.now() - toggledAt.current < DOUBLE_TAP_MS;
   const open = () => {
+    if (undoesLastTap()) return;
+    toggledAt.current = Date.now();
     restoreFocus.current = rememberFocus();
     Keyboard.dismiss();
     setOpenings(openings + 1);
   };
+  const closed = () => {
+    if (undoesLastTap()) return list.current?.open();
+    toggledAt.current = Date.now();
+    restoreFocus.current?.();
+  };
   const choose = (choice: { value: Value }) => {
     haptics.choice();
     shieldLastTap();
+    toggledAt.current = 0;
     list.current?.close();
     onChange(choice.value);
   };
@@ -69,7 +89,7 @@ export function Select<Value extends string>({ value, choices, onChange, disable
               valueField="value"
               value={value}
               onChange={choose}
-              onBlur={() => restoreFocus.current?.()}
+              onBlur={closed}
               renderItem={(choice: (typeof choices)[number], chosen) => (
                 <View ref={(entry) => enterDialog(entry, captions.label)}>
                   <Press role="radio" aria-checked={Boolean(chosen)} style={styles.item} onPress={() => choose(choice)}>

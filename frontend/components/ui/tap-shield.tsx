@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 
-const DOUBLE_TAP_MS = 500;
+export const DOUBLE_TAP_MS = 500;
 /** How far apart the two taps of one finger land. */
 const REACH = 24;
 
@@ -42,6 +42,9 @@ export function shieldLastTap(): void {
   last = { ...last, shielded: true };
   if (last.y !== 0) useShield.setState({ at: last });
 }
+
+/** True while a finger's last tap may still become a double one. */
+export const isShieldUp = () => useShield.getState().at !== null;
 
 const styles = StyleSheet.create({ shield: { position: 'absolute', zIndex: 10, width: 2 * REACH, height: 2 * REACH } });
 
