@@ -3,6 +3,7 @@ import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/empty-state';
+import { useContentWidth } from '@/components/ui/layout';
 import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
 import { SearchBox } from '@/components/ui/search-box';
@@ -14,7 +15,15 @@ import type { LoadedCatalog } from '@/stores/catalog';
 import { FilterChips } from './filter-chips';
 import { ModelGrid } from './model-grid';
 
-const styles = StyleSheet.create({ controls: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingBottom: SPACE.s } });
+/** From here the search and every filter fit on one line. */
+const ONE_ROW_WIDTH = 1200;
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingBottom: SPACE.s },
+  inRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  search: { width: 300 },
+  chips: { flex: 1, paddingTop: 2 },
+});
 
 interface DoorCatalogProps {
   title: string;
@@ -25,6 +34,7 @@ interface DoorCatalogProps {
 export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = false }: DoorCatalogProps) {
   const { t } = useTranslation();
   const stack = useStack();
+  const inOneRow = useContentWidth('wide') >= ONE_ROW_WIDTH;
   const [filter, setFilter] = useState(NO_FILTER);
   const [search, setSearch] = useState('');
   const [resets, setResets] = useState(0);
@@ -68,9 +78,13 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
 
   return (
     <Page title={title} wide scroll={false}>
-      <View style={styles.controls}>
-        <SearchBox key={resets} onChange={setSearch} />
-        <FilterChips models={range} index={index} filter={filter} onChange={setFilter} offerPremium={!premiumOnly} />
+      <View style={[styles.controls, inOneRow && styles.inRow]}>
+        <View style={inOneRow && styles.search}>
+          <SearchBox key={resets} onChange={setSearch} />
+        </View>
+        <View style={inOneRow && styles.chips}>
+          <FilterChips models={range} index={index} filter={filter} onChange={setFilter} offerPremium={!premiumOnly} />
+        </View>
       </View>
       <ModelGrid models={found} index={index} query={JSON.stringify([shownFilter, shownSearch])} empty={empty}>
         {premiumOnly && <Note tone="accent" icon="diamond" text={t('doors.premiumNote')} />}

@@ -1,15 +1,23 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Swatch } from '@/components/configurator/rows/swatch';
 import { useSwatchWidth } from '@/components/configurator/rows/swatch-row';
 import { Chip } from '@/components/ui/chip';
+import { RadioRow } from '@/components/ui/radio-row';
 import { Row } from '@/components/ui/row';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet, useSheetWidth } from '@/components/ui/sheet';
+import { SPACE } from '@/components/ui/tokens';
+import { Txt } from '@/components/ui/txt';
 
-/** Four to a row on a phone. */
-const SWATCH_WIDTH = 82;
+const NARROWEST_SWATCH = 80;
+/** More choices than this are chips, which take less room. */
+const MOST_ROWS = 3;
 
-const styles = StyleSheet.create({ choices: { flexWrap: 'wrap', alignItems: 'flex-start' } });
+const styles = StyleSheet.create({
+  choices: { flexWrap: 'wrap', alignItems: 'flex-start' },
+  rows: { gap: SPACE.s },
+  name: { flex: 1 },
+});
 
 interface Choice<Value> {
   value: Value;
@@ -37,12 +45,33 @@ function Choices<Value extends string>({
 }: FilterPickerProps<Value>) {
   const all: Choice<Value | null>[] = [{ value: null }, ...choices()];
   const names = all.map(({ value }) => value ?? '');
-  const width = useSwatchWidth(names, SWATCH_WIDTH);
+  const room = useSheetWidth() + SPACE.s;
+  const columns = Math.max(1, Math.floor(room / (useSwatchWidth(names, NARROWEST_SWATCH) + SPACE.s)));
+  const width = Math.floor(room / columns) - SPACE.s;
   const pictured = all.some(({ swatchUrl }) => swatchUrl);
+  const labelFor = (value: Value | null) => (value === null ? anyLabel : labelOf(value));
+  if (!pictured && all.length <= MOST_ROWS) {
+    return (
+      <View role="radiogroup" aria-label={title} style={styles.rows}>
+        {all.map(({ value }) => (
+          <RadioRow
+            key={value ?? ''}
+            aria-label={labelFor(value)}
+            chosen={value === current}
+            onPress={() => onPick(value)}
+          >
+            <Txt kind="strong" style={styles.name}>
+              {labelFor(value)}
+            </Txt>
+          </RadioRow>
+        ))}
+      </View>
+    );
+  }
   return (
     <Row role="radiogroup" aria-label={title} style={styles.choices}>
       {all.map(({ value, swatchUrl }) => {
-        const label = value === null ? anyLabel : labelOf(value);
+        const label = labelFor(value);
         const chosen = value === current;
         const pick = () => onPick(value);
         return pictured ? (

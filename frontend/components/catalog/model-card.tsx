@@ -9,6 +9,9 @@ import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
 import { useStack } from '@/hooks/use-routing';
 
+/** In a narrower tile, "Premium" has a line of its own. */
+const ONE_LINE_WIDTH = 160;
+
 const useStyles = makeStyles((colors) => ({
   card: { flex: 1, margin: SPACE.m / 2, overflow: 'hidden', borderRadius: RADIUS.l, backgroundColor: colors.card },
   words: { flex: 1, gap: 1, padding: SPACE.m },
@@ -38,7 +41,9 @@ export function ModelCard({ model, colorId, index, width }: ListedModel & { inde
           {model.name}
         </Txt>
         <Txt kind="caption" color="inkSecond">
-          {model.isPremium ? `${model.collection} · ${t('doors.premium')}` : model.collection}
+          {model.isPremium
+            ? `${model.collection}${width < ONE_LINE_WIDTH ? '\n' : ' · '}${t('doors.premium')}`
+            : model.collection}
         </Txt>
         <Txt kind="label" color="link" style={styles.price}>
           {price === null ? t('common.gone') : `${t('doors.from')} ${money(price)}`}

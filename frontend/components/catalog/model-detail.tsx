@@ -1,12 +1,12 @@
 import { fromPrice, offeredOptions, priceDoor, reconcileDoor, type CatalogIndex, type DoorModel } from '@doors/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ChoiceGroup } from '@/components/configurator/rows/choice-group';
 import { SwatchRow } from '@/components/configurator/rows/swatch-row';
 import { PriceParts } from '@/components/door/price-parts';
 import { ActionButton } from '@/components/ui/buttons';
-import { Divider } from '@/components/ui/card';
+import { Card, Divider } from '@/components/ui/card';
 import { Fact } from '@/components/ui/fact';
 import { useIsWide } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
@@ -21,9 +21,10 @@ import { ModelOptions, ModelSizes, ModelTags } from './model-facts';
 import { ModelGallery } from './model-gallery';
 
 const styles = StyleSheet.create({
-  footer: { flexWrap: 'wrap', columnGap: SPACE.l },
+  footer: { flexWrap: 'wrap' },
+  pane: { gap: SPACE.m },
   prices: { flexGrow: 1, flexShrink: 1 },
-  configure: { flexGrow: 1, minWidth: 140 },
+  configure: { flexGrow: 1, minWidth: 112 },
 });
 
 interface ModelDetailProps {
@@ -39,6 +40,7 @@ export function ModelDetail({ model, index, color }: ModelDetailProps) {
   const stack = useStack();
   const { askForProject } = useProjectLinks();
   const isWide = useIsWide();
+  const { width, height } = useWindowDimensions();
   const drawnAt = model.images.length;
   const [wantedColor, setWantedColor] = useState(color);
   const [slide, setSlide] = useState(color ? drawnAt : 0);
@@ -63,6 +65,20 @@ export function ModelDetail({ model, index, color }: ModelDetailProps) {
   const configure = () => stack.navigate('Configurator', { modelId: model.id, ...(wantedColor && { color: colorId }) });
 
   const gallery = <ModelGallery model={model} index={index} colorId={colorId} shown={shown} onShow={setSlide} />;
+  const about = (
+    <Card>
+      <ModelTags model={model} />
+      {model.description !== '' && <Txt>{model.description}</Txt>}
+    </Card>
+  );
+  // An upright tablet has room beneath the picture.
+  const isAboutBeside = isWide && height > width;
+  const leftPane = isWide && (
+    <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} contentContainerStyle={styles.pane}>
+      {gallery}
+      {isAboutBeside && about}
+    </ScrollView>
+  );
   const footer = (
     <Row style={styles.footer}>
       <View accessible aria-live="polite" testID="model-prices" style={styles.prices}>
@@ -74,7 +90,7 @@ export function ModelDetail({ model, index, color }: ModelDetailProps) {
   );
 
   return (
-    <Page title={model.name} footer={footer} leftPane={isWide && gallery}>
+    <Page title={model.name} footer={footer} leftPane={leftPane}>
       {!isWide && gallery}
       <ChoiceGroup title={terms.optionKind.color} detail={isTicked ? colorName : ''}>
         <SwatchRow
@@ -85,8 +101,7 @@ export function ModelDetail({ model, index, color }: ModelDetailProps) {
           onChoose={chooseColor}
         />
       </ChoiceGroup>
-      <ModelTags model={model} />
-      {model.description !== '' && <Txt>{model.description}</Txt>}
+      {!isAboutBeside && about}
       <Section title={t('doors.price')}>
         <PriceParts parts={parts} />
         <Divider />

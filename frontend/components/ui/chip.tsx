@@ -11,7 +11,7 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.xs,
-    paddingHorizontal: SPACE.l,
+    paddingHorizontal: 14,
     borderRadius: TARGET / 2,
     borderWidth: 1,
     borderColor: colors.line,

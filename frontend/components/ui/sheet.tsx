@@ -1,7 +1,7 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReducedMotion } from '@/hooks/use-reduced-motion';
 import { rememberFocus } from '@/services/device/dialog-focus';
@@ -14,6 +14,8 @@ import { FailureSlot } from './toast';
 import { GUTTER, RADIUS, SPACE, makeStyles } from './tokens';
 import { Txt } from './txt';
 
+const DIALOG_WIDTH = 560;
+
 const useStyles = makeStyles((colors) => ({
   scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
   card: {
@@ -25,12 +27,24 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   centred: { justifyContent: 'center' },
-  dialog: { maxWidth: 560, marginBottom: SPACE.huge, borderRadius: RADIUS.xl, overflow: 'hidden' },
+  dialog: {
+    maxWidth: DIALOG_WIDTH,
+    marginBottom: SPACE.huge,
+    borderRadius: RADIUS.xl,
+    overflow: 'hidden',
+    boxShadow: `0 0 0 1px ${colors.line}`,
+  },
   header: { padding: GUTTER, paddingBottom: SPACE.s },
   title: { flex: 1 },
   close: { backgroundColor: colors.inset },
   content: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingTop: SPACE.xs },
 }));
+
+/** The width between a sheet's gutters. */
+export function useSheetWidth(): number {
+  const { width } = useWindowDimensions();
+  return (useIsWide() ? DIALOG_WIDTH : width) - 2 * GUTTER;
+}
 
 /** A bottom sheet, or a dialog on a wide screen. Render it only while it is open. */
 export function Sheet({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
