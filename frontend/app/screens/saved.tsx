@@ -5,6 +5,7 @@ import { DesignCard, type DesignQuestion } from '@/components/saved/design-card'
 import { DeleteSheet, RenameSheet } from '@/components/saved/design-sheets';
 import { CardList } from '@/components/ui/card-list';
 import { EmptyState } from '@/components/ui/empty-state';
+import { useCardColumns } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { useOpenTab } from '@/hooks/use-routing';
 import { refreshCatalog } from '@/stores/catalog';
@@ -15,14 +16,16 @@ const refreshPrices = () => void refreshCatalog();
 export function SavedRoute() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const columns = useCardColumns();
   const designs = useDesigns();
   const [question, setQuestion] = useState<DesignQuestion | null>(null);
   useFocusEffect(refreshPrices);
   const close = () => setQuestion(null);
   return (
-    <Page title={t('saved.title')} scroll={false}>
+    <Page wide title={t('saved.title')} scroll={false}>
       <CardList
         entries={designs}
+        columns={columns}
         card={(design) => <DesignCard design={design} onAsk={setQuestion} />}
         empty={
           <EmptyState

@@ -5,13 +5,15 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useRefusalReasons } from '@/components/orders/use-refusal-reasons';
 import { PrivacyLine } from '@/components/shell/privacy-line';
 import { ActionButton } from '@/components/ui/buttons';
+import { Card } from '@/components/ui/card';
 import { EmptyBasket } from '@/components/ui/empty-basket';
 import { FormField } from '@/components/ui/form-field';
+import { FormScrollView } from '@/components/ui/form-scroll-view';
 import { useIsWide } from '@/components/ui/layout';
 import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
 import { Section } from '@/components/ui/section';
-import { SPACE } from '@/components/ui/tokens';
+import { GUTTER, RADIUS, SPACE } from '@/components/ui/tokens';
 import { TotalBar } from '@/components/ui/total-bar';
 import { Txt } from '@/components/ui/txt';
 import { useOpenTab } from '@/hooks/use-routing';
@@ -26,6 +28,11 @@ const REASONS_SHOWN = 2;
 
 const styles = StyleSheet.create({
   form: { gap: SPACE.m },
+  panes: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  main: { paddingHorizontal: GUTTER, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+  aside: { width: '45%', gap: SPACE.m, paddingTop: SPACE.xs, paddingRight: GUTTER, paddingBottom: GUTTER },
+  summary: { flexGrow: 0, borderRadius: RADIUS.l },
   waiting: { opacity: 0.6, pointerEvents: 'none' },
 });
 
@@ -81,31 +88,46 @@ export function OrderFormPage() {
     </>
   );
   const summary = <OrderSummary lines={lines} />;
+  const questions = (
+    <View ref={fields} style={[styles.form, sending && styles.waiting]}>
+      {repriced && <Note text={t('basket.notes.repriced')} />}
+      <Section title={t('checkout.contact')}>
+        <ContactFields control={form.control} focus={form.setFocus} />
+        <PrivacyLine />
+      </Section>
+      <Section title={t('checkout.receiving')}>
+        <FulfilmentChoice control={form.control} scrollTo={scrollTo} />
+        <FormField
+          multiline
+          control={form.control}
+          name="comment"
+          label={t('checkout.commentOptional')}
+          placeholder={t('checkout.commentExample')}
+        />
+      </Section>
+      {!isWide && summary}
+    </View>
+  );
 
+  if (!isWide) {
+    return (
+      <Page title={t('checkout.title')} footer={footer} scrollRef={page}>
+        {questions}
+      </Page>
+    );
+  }
   return (
-    <Page
-      title={t('checkout.title')}
-      leftPane={isWide && <ScrollView tabIndex={0}>{summary}</ScrollView>}
-      footer={footer}
-      scrollRef={page}
-    >
-      <View ref={fields} style={[styles.form, sending && styles.waiting]}>
-        {repriced && <Note text={t('basket.notes.repriced')} />}
-        <Section title={t('checkout.contact')}>
-          <ContactFields control={form.control} focus={form.setFocus} />
-          <PrivacyLine />
-        </Section>
-        <Section title={t('checkout.receiving')}>
-          <FulfilmentChoice control={form.control} scrollTo={scrollTo} />
-          <FormField
-            multiline
-            control={form.control}
-            name="comment"
-            label={t('checkout.commentOptional')}
-            placeholder={t('checkout.commentExample')}
-          />
-        </Section>
-        {!isWide && summary}
+    <Page wide title={t('checkout.title')} scroll={false}>
+      <View style={styles.panes}>
+        <FormScrollView ref={page} style={styles.fill} contentContainerStyle={styles.main}>
+          {questions}
+        </FormScrollView>
+        <View style={styles.aside}>
+          <ScrollView tabIndex={0} style={styles.summary}>
+            {summary}
+          </ScrollView>
+          <Card>{footer}</Card>
+        </View>
       </View>
     </Page>
   );

@@ -26,8 +26,11 @@ import { OrderProblem } from './order-problem';
 import { StatusTag } from './status-tag';
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
-  text: { flex: 1, gap: SPACE.xs },
+  opener: { flexGrow: 1, gap: SPACE.m },
+  top: { flexGrow: 1, alignItems: 'flex-start', gap: SPACE.m },
+  text: { flex: 1, gap: 2 },
+  title: { flex: 1 },
+  total: { flexGrow: 1, alignItems: 'flex-end' },
 });
 
 export function useOrderTitle({ tracked }: PlacedOrder): string {
@@ -46,32 +49,40 @@ export function OrderCard({ order }: { order: PlacedOrder }) {
   const names = lines.map(({ item, quantity }) => withCount(roomOrName(item), quantity));
   return (
     <Card testID="order" style={cardStyles.card}>
-      <Press style={styles.row} onPress={() => stack.navigate('OrderDetail', { orderId: order.id })}>
-        {first && <ItemThumbnail item={first.item} width={72} />}
-        <View style={styles.text}>
-          <Txt kind="strong">{title}</Txt>
-          <View>
+      <Press style={styles.opener} onPress={() => stack.navigate('OrderDetail', { orderId: order.id })}>
+        <Row style={styles.top}>
+          {first && <ItemThumbnail item={first.item} width={60} />}
+          <View style={styles.text}>
+            <Row>
+              <Txt kind="strong" style={styles.title}>
+                {title}
+              </Txt>
+              <Icon name="chevron-forward" size={18} color="inkFaint" />
+            </Row>
             <Txt kind="caption" color="inkSecond">
               {longDate(order.createdAt, language)}
             </Txt>
-            <Txt kind="caption" color="inkSecond" numberOfLines={1}>
-              {names.join(', ')}
+            <Txt kind="caption" color="inkSecond" numberOfLines={2}>
+              {names.join(' · ')}
             </Txt>
           </View>
-          <Row style={cardStyles.controls}>
+        </Row>
+        {hasUnseenRevision(order) && <Tag tone="notice" icon="chatbubble-ellipses" label={t('orders.revised')} />}
+        <Row style={cardStyles.controls}>
+          <View>
             <StatusTag status={statusOf(order)} />
+          </View>
+          <View style={styles.total}>
             <Txt kind="heading" color="link">
               {money(currentTotal(order))}
             </Txt>
-          </Row>
-          {!isTotalConfirmed(order) && (
-            <Txt kind="caption" color="inkFaint">
-              {t('basket.estimate')}
-            </Txt>
-          )}
-          {hasUnseenRevision(order) && <Tag tone="notice" icon="chatbubble-ellipses" label={t('orders.revised')} />}
-        </View>
-        <Icon name="chevron-forward" size={18} color="inkFaint" />
+            {!isTotalConfirmed(order) && (
+              <Txt kind="caption" color="inkFaint">
+                {t('orders.unconfirmed')}
+              </Txt>
+            )}
+          </View>
+        </Row>
       </Press>
       <OrderProblem order={order} />
     </Card>

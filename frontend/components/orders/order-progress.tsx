@@ -6,13 +6,13 @@ import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
 
 const STEPS: ServerStatus[] = SERVER_STATUSES.filter((status) => status !== 'cancelled');
-/** On a narrower screen, or with larger text, the four steps take two rows. */
-const ONE_ROW_WIDTH = 375;
+/** On a narrower screen, or with larger text, only the step that is reached is named. */
+const ALL_NAMES_WIDTH = 375;
 
 const useStyles = makeStyles((colors) => ({
-  steps: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs, rowGap: SPACE.m },
+  progress: { gap: 6 },
+  steps: { flexDirection: 'row', gap: SPACE.xs },
   step: { flexGrow: 1, gap: 6 },
-  half: { flexBasis: '45%' },
   track: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.line },
   passed: { backgroundColor: colors.link },
 }));
@@ -23,6 +23,7 @@ export function OrderProgress({ status }: { status: ServerStatus }) {
   const { t } = useTranslation();
   const names = { ...useLocale().terms.orderStatus, in_production: t('orders.production') };
   const { width, fontScale } = useWindowDimensions();
+  const namesAll = width / fontScale >= ALL_NAMES_WIDTH;
   const reached = STEPS.indexOf(status);
   return (
     <View
@@ -33,16 +34,23 @@ export function OrderProgress({ status }: { status: ServerStatus }) {
       aria-valuemax={STEPS.length}
       aria-valuenow={reached + 1}
       aria-valuetext={names[status]}
-      style={styles.steps}
+      style={styles.progress}
     >
-      {STEPS.map((step, at) => (
-        <View key={step} style={[styles.step, width / fontScale < ONE_ROW_WIDTH && styles.half]}>
-          <View style={[styles.track, at <= reached && styles.passed]} />
-          <Txt kind={at <= reached ? 'tag' : 'caption'} color={at <= reached ? 'ink' : 'inkFaint'}>
-            {names[step]}
-          </Txt>
-        </View>
-      ))}
+      <View style={styles.steps}>
+        {STEPS.map((step, at) => (
+          <View key={step} style={styles.step}>
+            <View style={[styles.track, at <= reached && styles.passed]} />
+            {namesAll && (
+              <Txt kind={at <= reached ? 'tag' : 'caption'} color={at <= reached ? 'ink' : 'inkFaint'}>
+                {names[step]}
+              </Txt>
+            )}
+          </View>
+        ))}
+      </View>
+      {!namesAll && (
+        <Txt kind="tag">{t('orders.step', { at: reached + 1, total: STEPS.length, name: names[status] })}</Txt>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { basketTotal, currentTotal, formatCount, isTotalConfirmed, priceGap, type PlacedOrder } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Fact } from '@/components/ui/fact';
 import { AmountRow } from '@/components/ui/line-amounts';
 import { Note } from '@/components/ui/note';
@@ -9,11 +9,15 @@ import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { useLocale } from '@/hooks/use-locale';
 
+/** Holds the caption's longest word. With less room than this, the total drops beneath it. */
+const NARROWEST_CAPTION = 140;
+
 const styles = StyleSheet.create({
   totals: { gap: SPACE.s },
   total: { flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0 },
-  label: { flexShrink: 1 },
-  amounts: { flexGrow: 1, justifyContent: 'flex-end', maxWidth: '100%' },
+  bar: { flexWrap: 'wrap', rowGap: 0 },
+  label: { flexGrow: 1, flexShrink: 1 },
+  amounts: { marginLeft: 'auto', justifyContent: 'flex-end', maxWidth: '100%' },
   was: { textDecorationLine: 'line-through' },
 });
 
@@ -21,6 +25,7 @@ const styles = StyleSheet.create({
 export function OrderTotals({ order }: { order: PlacedOrder }) {
   const { t } = useTranslation();
   const { money, language } = useLocale();
+  const { fontScale } = useWindowDimensions();
   const revision = order.tracked?.revision;
   const shown = order.shownTotal ?? basketTotal(order.lines);
   const total = currentTotal(order);
@@ -34,8 +39,8 @@ export function OrderTotals({ order }: { order: PlacedOrder }) {
       {revision?.adjustments.map((adjustment, at) => (
         <AmountRow signed key={at} {...adjustment} />
       ))}
-      <Row accessible testID="order-total" style={styles.total}>
-        <Txt kind="strong" style={styles.label}>
+      <Row accessible testID="order-total" style={styles.bar}>
+        <Txt kind="strong" style={[styles.label, { flexBasis: NARROWEST_CAPTION * fontScale }]}>
           {t(confirmed ? 'orders.confirmedTotal' : 'orders.estimate')}
         </Txt>
         <Row style={[styles.total, styles.amounts]}>

@@ -84,7 +84,7 @@ test("a manager's revision is marked until opened, and shows just what changed",
   };
   await updateShopper((shopper) => applyTracking(shopper, [{ ...tracked, total: 25_000, revision }], [id]));
   await renderScreen('MyOrders', MyOrdersRoute);
-  expect(screen.getByTestId('order')).toHaveTextContent(/25,000 ₽.*Updated by your manager/);
+  expect(screen.getByTestId('order')).toHaveTextContent(/Updated by your manager.*25,000 ₽/);
   await act(async () => screen.unmount());
 
   const { currentRoute } = await renderScreen('OrderDetail', OrderDetailRoute, { orderId: id });

@@ -40,7 +40,7 @@ export function ProductOffer({ product, catalog }: { product: Product } & Loaded
   const add = async () => {
     if ((await addToOrder(itemOfProduct(product), quantity, line?.id)) && line) openTab('Basket');
   };
-  const footer = (
+  const ordering = (
     <>
       <Row style={styles.apart}>
         <Txt kind="title" testID="product-total" aria-live="polite">
@@ -55,7 +55,7 @@ export function ProductOffer({ product, catalog }: { product: Product } & Loaded
   const category = catalog.categories.find(({ id }) => id === product.categoryId);
   const gallery = <Gallery urls={product.images} width={width} aspect={aspect} label={product.name} />;
   return (
-    <Page title={category?.name ?? t('products.title')} leftPane={isWide && gallery} footer={footer}>
+    <Page title={category?.name ?? t('products.title')} leftPane={isWide && gallery} footer={!isWide && ordering}>
       {!isWide && gallery}
       <Card>
         <Txt kind="title" role="heading" aria-level={2}>
@@ -70,6 +70,7 @@ export function ProductOffer({ product, catalog }: { product: Product } & Loaded
         {product.article ? <Fact label={t('products.article')} value={product.article} /> : null}
         {product.description ? <Txt color="inkSecond">{product.description}</Txt> : null}
       </Card>
+      {isWide && <Card>{ordering}</Card>}
     </Page>
   );
 }

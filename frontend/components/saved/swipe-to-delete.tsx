@@ -8,7 +8,7 @@ import { RADIUS, SPACE, makeStyles } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 
 const useStyles = makeStyles((colors) => ({
-  frame: { borderRadius: RADIUS.l },
+  frame: { flexGrow: 1, borderRadius: RADIUS.l },
   behind: {
     minWidth: 96,
     marginLeft: SPACE.s,
@@ -39,6 +39,7 @@ export function SwipeToDelete({ onAsk, onSwiping, children }: SwipeProps) {
       <Swipeable
         ref={swipeable}
         containerStyle={styles.frame}
+        childrenContainerStyle={styles.frame}
         rightThreshold={64}
         overshootFriction={6}
         onSwipeableOpenStartDrag={() => onSwiping(true)}

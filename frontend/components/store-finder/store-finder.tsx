@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ListPage } from '@/components/shell/list-page';
 import { GridRow, inRowsOf } from '@/components/ui/grid-row';
-import { useIsWide } from '@/components/ui/layout';
+import { useCardColumns } from '@/components/ui/layout';
 import { SPACE } from '@/components/ui/tokens';
 import { Txt } from '@/components/ui/txt';
 import { usePlace } from '@/hooks/use-place';
@@ -34,7 +34,7 @@ export function StoreFinder({ stores }: { stores: Store[] }) {
   const listed = storesInOrder(stores, location.place);
   const open = stores.find(({ id }) => id === openId);
 
-  const columns = useIsWide() ? 2 : 1;
+  const columns = useCardColumns();
   const rows = groupsOf(listed).flatMap(({ city, stores }) =>
     inRowsOf(columns, stores).map((cells, at) => ({ heading: at === 0 ? city : null, cells })),
   );

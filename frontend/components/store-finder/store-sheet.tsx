@@ -13,7 +13,7 @@ import { routeUrl } from '@/services/device/map-link';
 import { fullAddress } from './store-row';
 
 const styles = StyleSheet.create({
-  actions: { flexWrap: 'wrap', gap: SPACE.m, marginTop: SPACE.xs },
+  actions: { flexWrap: 'wrap', marginTop: SPACE.xs },
   action: { flexGrow: 1 },
 });
 

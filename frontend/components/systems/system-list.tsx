@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GridRow, inRowsOf } from '@/components/ui/grid-row';
 import { IconTile } from '@/components/ui/icon';
-import { useContentWidth } from '@/components/ui/layout';
+import { useCardColumns } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Page } from '@/components/ui/page';
 import { useStack } from '@/hooks/use-routing';
@@ -15,8 +15,6 @@ import { SystemCard } from './system-card';
 import { useFigures } from './use-figures';
 import { useSectionPictures } from './use-section-pictures';
 
-const NARROWEST_CARD = 360;
-
 const styles = StyleSheet.create({
   request: { width: '100%', maxWidth: 420, alignSelf: 'center' },
 });
@@ -26,7 +24,7 @@ export function SystemList({ loaded }: { loaded: LoadedCatalog }) {
   const { size } = useFigures();
   const stack = useStack();
   const opening = trustedMeasurements(usePreference('opening'));
-  const columns = Math.max(1, Math.floor(useContentWidth('wide') / NARROWEST_CARD));
+  const columns = useCardColumns();
   const { doorSystems, settings } = loaded.catalog;
   useSectionPictures(loaded);
 

@@ -2,6 +2,7 @@ import { PALETTES, type ScreenPoint } from '@doors/domain';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { RoundButton } from '@/components/ui/buttons';
+import { useIsWide } from '@/components/ui/layout';
 import { Press } from '@/components/ui/press';
 import { Row } from '@/components/ui/row';
 import { RADIUS, SPACE, TARGET, makeStyles, usePalette } from '@/components/ui/tokens';
@@ -9,6 +10,7 @@ import { Txt } from '@/components/ui/txt';
 import { useStack } from '@/hooks/use-routing';
 
 const SHUTTER = 80;
+const WIDEST_BAR = 440;
 const MARK = 24;
 const ZOOM_STEP = 1.1;
 
@@ -26,6 +28,7 @@ const useStyles = makeStyles((colors) => ({
   // Taps go through the hint, since a corner of the doorway may lie under it.
   hint: {
     flex: 1,
+    maxWidth: WIDEST_BAR,
     minHeight: TARGET,
     justifyContent: 'center',
     paddingHorizontal: SPACE.l,
@@ -34,7 +37,8 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
     pointerEvents: 'none',
   },
-  controls: { pointerEvents: 'box-none' },
+  centred: { marginRight: TARGET + SPACE.s },
+  controls: { width: '100%', maxWidth: WIDEST_BAR, alignSelf: 'center', pointerEvents: 'box-none' },
   side: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   ring: {
     width: SHUTTER,
@@ -70,15 +74,18 @@ export function CornerMark({ at }: { at: ScreenPoint }) {
 export function HintBar({ hint, wrong }: { hint: string; wrong: boolean }) {
   const styles = useStyles();
   const stack = useStack();
+  const isWide = useIsWide();
   const { t } = useTranslation();
   return (
     <Row style={styles.bar}>
       <GlassButton icon="chevron-back" label={t('common.back')} onPress={() => stack.goBack()} />
-      <View aria-live="polite" style={styles.hint}>
-        <Txt kind="label" center color={wrong ? 'bad' : 'ink'}>
-          {hint}
-        </Txt>
-      </View>
+      <Row style={[styles.side, isWide && styles.centred]}>
+        <View aria-live="polite" style={styles.hint}>
+          <Txt kind="label" center color={wrong ? 'bad' : 'ink'}>
+            {hint}
+          </Txt>
+        </View>
+      </Row>
     </Row>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useShopperStore } from '@/stores/shopper';
+import { GridRow, inRowsOf } from './grid-row';
 import type { PageProps } from './page';
 import { RowList } from './row-list';
 import { LoadingRows } from './skeleton';
@@ -7,6 +8,7 @@ import { StorageNotice } from './storage-notice';
 
 interface CardListProps<Entry> extends Pick<PageProps, 'refresh'> {
   entries: Entry[];
+  columns?: number;
   card: (entry: Entry, at: number) => ReactElement;
   empty: ReactElement;
   above?: ReactNode;
@@ -15,14 +17,17 @@ interface CardListProps<Entry> extends Pick<PageProps, 'refresh'> {
 
 /** The shopper's designs, basket lines or orders. It never calls the list empty before storage has been read. */
 export function CardList<Entry extends { id: string }>(props: CardListProps<Entry>) {
-  const { entries, card, empty, above, below, refresh } = props;
+  const { entries, columns = 1, card, empty, above, below, refresh } = props;
   const health = useShopperStore((store) => store.health);
   return (
     <RowList
-      data={entries}
+      data={inRowsOf(columns, entries)}
+      keyExtractor={(row) => row.map(({ id }) => id).join()}
       initialNumToRender={6}
       refresh={refresh}
-      rowOf={card}
+      rowOf={(row, rowAt) => (
+        <GridRow columns={columns}>{row.map((entry, at) => card(entry, rowAt * columns + at))}</GridRow>
+      )}
       ListHeaderComponent={
         <>
           <StorageNotice />

@@ -2,7 +2,7 @@ import { SPACE, makeStyles } from './tokens';
 
 /** What the cards of the basket, the designs and the orders have in common. */
 export const useCardStyles = makeStyles((colors) => ({
-  card: { padding: SPACE.m },
+  card: { flexGrow: 1, justifyContent: 'space-between', padding: SPACE.m },
   controls: { flexWrap: 'wrap' },
   grow: { flexGrow: 1 },
   inline: { alignSelf: 'flex-start', marginVertical: -SPACE.s },

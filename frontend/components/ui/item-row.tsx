@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ItemThumbnail } from '@/components/door/door-in-room';
 import { useLocale } from '@/hooks/use-locale';
 import { Icon } from './icon';
+import { useIsWide } from './layout';
 import { Press } from './press';
 import { Row } from './row';
 import { Tag } from './tag';
@@ -12,8 +13,9 @@ import { SPACE } from './tokens';
 import { Txt } from './txt';
 
 const styles = StyleSheet.create({
-  row: { gap: SPACE.m },
+  row: { alignItems: 'flex-start', gap: SPACE.m },
   text: { flex: 1, gap: SPACE.xs },
+  title: { flex: 1 },
   picture: { alignSelf: 'flex-start' },
   faded: { opacity: 0.45 },
   details: { gap: 2 },
@@ -55,14 +57,18 @@ interface ItemRowProps {
 /** A door or a product: its picture, name and configuration, with any prices as children. */
 export function ItemRow({ item, title = roomOrName(item), faded, open, children }: ItemRowProps) {
   const { t } = useTranslation();
+  const pictureWidth = useIsWide() ? 104 : undefined;
   const count = item.door?.fittings.length ?? 0;
   const row = (
     <Row style={styles.row}>
-      <ItemPicture item={item} faded={faded} />
+      <ItemPicture item={item} faded={faded} width={pictureWidth} />
       <View style={styles.text}>
-        <Txt kind="strong" numberOfLines={3}>
-          {title}
-        </Txt>
+        <Row>
+          <Txt kind="strong" numberOfLines={3} style={styles.title}>
+            {title}
+          </Txt>
+          {open && <Icon name="chevron-forward" size={18} color="inkFaint" />}
+        </Row>
         <View style={styles.details}>
           <ItemDetails item={item} shown={[title]} />
           {count > 0 && (
@@ -73,7 +79,6 @@ export function ItemRow({ item, title = roomOrName(item), faded, open, children 
         </View>
         {children}
       </View>
-      {open && <Icon name="chevron-forward" size={18} color="inkFaint" />}
     </Row>
   );
   if (!open) return row;

@@ -6,6 +6,7 @@ export const COLUMN_WIDTH = 680;
 /** The most that a grid or two panes take. */
 export const WIDE_WIDTH = 1280;
 export const PANE_GAP = SPACE.s;
+const NARROWEST_CARD = 360;
 
 /** True on a tablet or a desktop, where grids gain columns and some screens have two panes. */
 export const useIsWide = () => useWindowDimensions().width >= 768;
@@ -21,3 +22,6 @@ export function useContentWidth(layout: 'column' | 'wide' | 'pane' = 'column'): 
 /** How many tiles of at least `tileWidth` a wide page's row holds. A phone always has two. */
 export const useColumns = (tileWidth: number) =>
   Math.max(2, Math.floor((useContentWidth('wide') + SPACE.m) / (tileWidth + SPACE.m)));
+
+/** How many cards, each as wide as a phone's, a wide page's row holds. */
+export const useCardColumns = () => Math.max(1, Math.floor(useContentWidth('wide') / NARROWEST_CARD));

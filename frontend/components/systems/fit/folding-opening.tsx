@@ -1,5 +1,5 @@
 import { DOOR_TERMS, MEASURES, ROOM_MAX, type Measure } from '@doors/domain';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/buttons';
@@ -54,6 +54,22 @@ interface FoldingOpeningProps {
   optional?: boolean;
 }
 
+/** The opening's fields as a card, with any action as its child. */
+export function OpeningCard({
+  form,
+  measures = MEASURES,
+  children,
+}: Omit<FoldingOpeningProps, 'optional'> & { children?: ReactNode }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('systems.compare.opening')}>
+      <OpeningFields form={form} measures={measures} />
+      <RoomField />
+      {children}
+    </Section>
+  );
+}
+
 /** The opening's fields, which fold to one line once they are filled. */
 export function FoldingOpening({ form, measures = MEASURES, optional }: FoldingOpeningProps) {
   const { t } = useTranslation();
@@ -69,13 +85,11 @@ export function FoldingOpening({ form, measures = MEASURES, optional }: FoldingO
 
   if (!folded || hasError) {
     return (
-      <Section title={t('systems.compare.opening')}>
-        <OpeningFields form={form} measures={measures} />
-        <RoomField />
+      <OpeningCard form={form} measures={measures}>
         {!hasError && (
           <ActionButton compact look="soft" label={t('systems.compare.done')} onPress={() => setMode('folded')} />
         )}
-      </Section>
+      </OpeningCard>
     );
   }
   const isEmpty = (opening.widthMm ?? opening.heightMm) === null;
