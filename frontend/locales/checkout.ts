@@ -17,7 +17,7 @@ export const checkout = pair(
     way: 'How to receive it',
     wayNeeded: 'Choose how to receive the order',
     ways: {
-      delivery: 'With our own transport in St. Petersburg and Moscow',
+      delivery: 'With our own transport in St.\u00a0Petersburg and Moscow',
       pickup: 'Collect the order from us when it is ready',
       manager_contact: 'We will call and agree on the details',
     },
@@ -56,7 +56,7 @@ export const checkout = pair(
     wayNeeded: 'Выберите способ получения',
     ways: {
       delivery: 'Своим транспортом по Санкт-Петербургу и Москве',
-      pickup: 'Заберёте заказ у нас, когда он будет готов',
+      pickup: 'Заберёте готовый заказ у нас',
       manager_contact: 'Позвоним и обо всём договоримся',
     },
     address: 'Адрес',

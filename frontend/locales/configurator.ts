@@ -138,7 +138,7 @@ export const configurator = pair(
     linkCopied: 'Ссылка скопирована',
     shareFailed: 'Не удалось поделиться ссылкой',
     shortOfSpace: 'Мало места?',
-    shortOfSpaceHint: 'Эта дверь может сдвигаться, складываться или поворачиваться',
+    shortOfSpaceHint: 'Сделаем её раздвижной, складной или поворотной',
     save: {
       title: 'Сохранить',
       name: 'Название эскиза',
@@ -196,8 +196,8 @@ export const configurator = pair(
       askUs: 'Заказать свой проект',
     },
     direction: {
-      seenFrom: 'если стоять перед входом в комнату',
-      firstLeaf: 'рабочей створки, если стоять перед входом',
+      seenFrom: 'вид снаружи комнаты',
+      firstLeaf: 'рабочей створки, вид снаружи комнаты',
       in: 'внутрь',
       out: 'наружу',
       unknown: 'Пока не знаю',
@@ -219,7 +219,7 @@ export const configurator = pair(
       link: 'Комплект',
       title: 'Комплектующие',
       pieces: '{{pieces}}\u00a0шт.',
-      suits: 'Для вашей стены',
+      suits: 'Подходит',
       misfit: 'Не подходит к стене {{wallMm}} мм: нужна стена {{suits.min}}–{{suits.max}} мм.',
     },
     unsaved: {

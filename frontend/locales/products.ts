@@ -14,7 +14,7 @@ export const products = pair(
     goneHint: 'We have taken this out of the catalog.',
   },
   {
-    title: 'Товары для интерьера',
+    title: 'Для интерьера',
     all: 'Все товары',
     count_one: '{{count, number}} товар',
     count_few: '{{count, number}} товара',

@@ -14,7 +14,7 @@ import { useLocale } from '@/hooks/use-locale';
 import { PriceSheet, usePriceCovers } from './price-sheet';
 
 const styles = StyleSheet.create({
-  price: { width: '53%', minHeight: TARGET, justifyContent: 'center' },
+  price: { width: '48%', minWidth: 153, minHeight: TARGET, justifyContent: 'center' },
   details: { gap: 2 },
   covers: { flexShrink: 1 },
   add: { flex: 1, paddingHorizontal: SPACE.s, paddingVertical: SPACE.xs },

@@ -8,10 +8,10 @@ import { useScheme } from '@/hooks/use-scheme';
 import { toast } from '@/stores/toast';
 
 const useStyles = makeStyles((colors) => ({
-  header: { gap: SPACE.m, paddingTop: SPACE.xl },
+  header: { gap: SPACE.s, paddingTop: SPACE.xl },
   logo: {
-    width: 56,
-    height: 56,
+    width: 52,
+    height: 52,
     borderRadius: RADIUS.pill,
     alignItems: 'center',
     justifyContent: 'center',

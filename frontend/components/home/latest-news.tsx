@@ -22,7 +22,7 @@ export function LatestNews({ news }: { news: Headline[] }) {
         <ActionButton
           look="plain"
           label={t('home.seeAll')}
-          style={{ minWidth: TARGET }}
+          style={{ minWidth: TARGET, justifyContent: 'flex-end' }}
           onPress={() => stack.navigate('NewsList')}
         />
       </Row>

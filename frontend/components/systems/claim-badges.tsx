@@ -27,6 +27,7 @@ const useStyles = makeStyles((colors) => ({
   },
   sample: { flexGrow: 1, paddingLeft: 6, paddingRight: SPACE.s, backgroundColor: colors.notice },
   allSamples: {
+    marginVertical: SPACE.xs,
     paddingHorizontal: SPACE.s,
     paddingVertical: 6,
     borderRadius: RADIUS.m,

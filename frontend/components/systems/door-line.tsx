@@ -1,4 +1,4 @@
-import { itemSummary } from '@doors/domain';
+import { describeItem } from '@doors/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { ItemThumbnail } from '@/components/door/door-in-room';
@@ -12,23 +12,24 @@ const useStyles = makeStyles(() => ({
   words: { flex: 1, gap: 2 },
 }));
 
-/** A door's thumbnail and name, with a caption above or else its options below. */
+/** A door's thumbnail and name, with a caption above or else its finish below. */
 export function DoorLine({ door, above, children }: { door: NamedDoor; above?: string; children?: ReactNode }) {
   const styles = useStyles();
+  const { item, name } = door;
   const { language } = useLocale();
   return (
     <View style={styles.row}>
-      <ItemThumbnail item={door.item} width={44} />
+      <ItemThumbnail item={item} width={44} />
       <View style={styles.words}>
         {above ? (
           <Txt kind="caption" color="inkFaint">
             {above}
           </Txt>
         ) : null}
-        <Txt kind="strong">{door.name}</Txt>
+        <Txt kind="strong">{name}</Txt>
         {!above && (
           <Txt kind="caption" color="inkSecond">
-            {itemSummary(door.item, language)}
+            {[item.name !== name && item.name, describeItem(item, language).finish].filter(Boolean).join(' · ')}
           </Txt>
         )}
       </View>

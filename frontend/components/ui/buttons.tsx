@@ -13,11 +13,11 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.s,
-    paddingHorizontal: SPACE.l,
+    paddingHorizontal: SPACE.m,
     paddingVertical: SPACE.s,
     borderRadius: RADIUS.m,
   },
-  compact: { minHeight: TARGET },
+  compact: { minHeight: TARGET, paddingHorizontal: SPACE.l },
   label: { flexShrink: 1 },
   main: { backgroundColor: colors.fill },
   soft: { backgroundColor: colors.wash },
@@ -49,7 +49,7 @@ export function ActionButton({ label, look = 'main', icon, compact, busy, disabl
     <Press
       aria-busy={busy}
       disabled={disabled || busy}
-      style={[styles.button, styles[look], small && styles.compact, style]}
+      style={[styles.button, small && styles.compact, styles[look], style]}
       {...press}
     >
       {busy ? (

@@ -5,8 +5,9 @@ import { SPACE, makeStyles } from './tokens';
 import { Txt } from './txt';
 
 const useStyles = makeStyles(() => ({
-  box: { alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.huge, paddingHorizontal: SPACE.xl },
-  action: { marginTop: SPACE.l, minWidth: 180 },
+  box: { alignItems: 'center', gap: SPACE.s, paddingVertical: SPACE.huge, paddingHorizontal: SPACE.m },
+  hint: { maxWidth: 320 },
+  action: { marginTop: SPACE.l, minWidth: 180, paddingHorizontal: SPACE.xl },
 }));
 
 interface EmptyStateProps {
@@ -26,7 +27,7 @@ export function EmptyState({ icon, title, hint, action }: EmptyStateProps) {
         {title}
       </Txt>
       {hint ? (
-        <Txt kind="small" color="inkSecond" center>
+        <Txt kind="small" color="inkSecond" center style={styles.hint}>
           {hint}
         </Txt>
       ) : null}

@@ -31,7 +31,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.line,
   },
-  floatingFooter: { margin: GUTTER, marginTop: 0, borderTopWidth: 0, borderRadius: RADIUS.l },
+  floatingFooter: { margin: GUTTER, marginTop: SPACE.s, borderTopWidth: 0, borderRadius: RADIUS.l },
 }));
 
 export interface PageProps {

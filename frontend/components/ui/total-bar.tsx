@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLocale } from '@/hooks/use-locale';
 import { Row } from './row';
-import { SPACE } from './tokens';
 import { Txt } from './txt';
 
 const styles = StyleSheet.create({
-  bar: { flexWrap: 'wrap', columnGap: SPACE.m },
+  bar: { flexWrap: 'wrap' },
   total: { flexGrow: 1, maxWidth: '100%' },
   action: { flexGrow: 3, minWidth: 120, maxWidth: '100%' },
 });
@@ -37,7 +36,7 @@ export function TotalBar({ total, wasTotal, children }: TotalBarProps) {
           </Txt>
         )}
         <Txt kind="caption" color="inkSecond" maxFontSizeMultiplier={1.5}>
-          {t('basket.estimate')}
+          {t('basket.beforeDelivery')}
         </Txt>
       </View>
       <View style={styles.action}>{children}</View>

@@ -36,7 +36,7 @@ export function FittingRow({ draft, category, products }: FittingRowProps) {
       draft={draft}
       title={category.name}
       entries={entries}
-      swatchWidth={100}
+      swatchWidth={84}
       chosenIn={({ fittingIds }) => products.find(({ id }) => fittingIds.includes(id))?.id ?? null}
       onChoose={(id) => draft.chooseFitting(category.id, id)}
     />
