@@ -21,6 +21,9 @@ const ONE_ROW_WIDTH = 1200;
 const styles = StyleSheet.create({
   controls: { gap: SPACE.m, paddingHorizontal: GUTTER, paddingBottom: SPACE.s },
   inRow: { flexDirection: 'row', alignItems: 'flex-start' },
+  grid: { flex: 1 },
+  // Drawing every door in a color takes a slow phone a second or more.
+  stale: { opacity: 0.5 },
   search: { width: 300 },
   chips: { flex: 1, paddingTop: 2 },
 });
@@ -86,12 +89,14 @@ export function DoorCatalog({ title, loaded: { catalog, index }, premiumOnly = f
           <FilterChips models={range} index={index} filter={filter} onChange={setFilter} offerPremium={!premiumOnly} />
         </View>
       </View>
-      <ModelGrid models={found} index={index} query={JSON.stringify([shownFilter, shownSearch])} empty={empty}>
-        {premiumOnly && <Note tone="accent" icon="diamond" text={t('doors.premiumNote')} />}
-        <Txt kind="caption" color="inkSecond" testID="model-count" aria-live="polite">
-          {t('doors.count', { count: found.length })}
-        </Txt>
-      </ModelGrid>
+      <View style={[styles.grid, filter !== shownFilter && styles.stale]}>
+        <ModelGrid models={found} index={index} query={JSON.stringify([shownFilter, shownSearch])} empty={empty}>
+          {premiumOnly && <Note tone="accent" icon="diamond" text={t('doors.premiumNote')} />}
+          <Txt kind="caption" color="inkSecond" testID="model-count" aria-live="polite">
+            {t('doors.count', { count: found.length })}
+          </Txt>
+        </ModelGrid>
+      </View>
     </Page>
   );
 }
