@@ -73,3 +73,9 @@ test('a record is found at every key while its name is typed', () => {
     SEEDED,
   );
 });
+
+test('a Russian word is not read as the Latin keys under it when some of them are signs', () => {
+  const models = [{ name: 'Toledo' }, { name: 'Ателье' }];
+  expect(found('дуб', models)).toEqual([]);
+  expect(found('ещдувщ', models)).toEqual(['Toledo']);
+});

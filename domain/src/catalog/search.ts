@@ -70,6 +70,14 @@ function rankFor(query: string): (record: Searchable) => number {
     folded[0] === typed ? -1 : Math.min(asWritten(written), asSounded(sounded) + 0.5);
 }
 
+const lettersIn = (text: string) => text.match(/\p{L}/gu)?.length ?? 0;
+
+/** A query as typed, and as it reads in the other keyboard layout unless that turns letters into signs: "дуб" is not "le,". */
+const readingsOf = (query: string) =>
+  [...new Set([query, russianKeys.fromEn(query), russianKeys.toEn(query)])].filter(
+    (reading) => lettersIn(reading) >= lettersIn(query),
+  );
+
 /**
  * Makes a search over the fields that `fieldsOf` gives, the name first. It forgives case, punctuation, word order, the
  * other alphabet and the wrong keyboard layout. The closest matches come first, and equal ones keep their order.
@@ -109,7 +117,7 @@ export function createSearch<Item extends object>(fieldsOf: (item: Item) => (str
 
   return function search<Found extends Item>(items: readonly Found[], query: string): Found[] {
     if (query.trim() === '') return [...items];
-    for (const reading of new Set([query, russianKeys.fromEn(query), russianKeys.toEn(query)])) {
+    for (const reading of readingsOf(query)) {
       const found = find(items, reading);
       if (found.length > 0) return found;
     }
