@@ -2,6 +2,7 @@ import { fittingRows, offeredKinds, OPTION_KINDS } from '@doors/domain';
 import { useDeferredValue, useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LoadingRows } from '@/components/ui/skeleton';
 import { GUTTER, SPACE, makeStyles } from '@/components/ui/tokens';
 import type { DoorDraft } from '@/hooks/use-door-draft';
 import type { DoorActions } from '../preview';
@@ -80,7 +81,11 @@ export function ChoiceList({ draft, actions, startAt, ref }: ChoiceListProps) {
           </View>
         ))}
         <View style={{ minHeight: height }}>
-          {isWhole && <FieldSections {...{ draft, fittings, startAt, reveal, sectionProps }} />}
+          {isWhole ? (
+            <FieldSections {...{ draft, fittings, startAt, reveal, sectionProps }} />
+          ) : (
+            <LoadingRows rows={2} />
+          )}
         </View>
       </ScrollView>
     </View>

@@ -89,7 +89,8 @@ export function useSectionScroll(
     }
     Object.assign(place.current, { line, shrunk });
     setIsSmall(shrunk > SMALL_FROM);
-    setCurrent(links.findLast((link) => atEnd || topOf(link) <= line + NEAR) ?? 'color');
+    const laidOut = links.filter((link) => link in heights.current);
+    setCurrent(laidOut.findLast((link) => atEnd || topOf(link) <= line + NEAR) ?? 'color');
   };
 
   const sectionProps = (section: Section): ViewProps => ({
