@@ -63,7 +63,7 @@ export async function furnishFlat(page: Page, shopper: ReturnType<typeof countin
   await choose('Коробки', 'Коробка базовая');
   await choose('Доборы', 'Добор, 100');
   await press('Добавить в заказ');
-  await press('В корзину');
+  await press('Открыть корзину');
 
   await anotherDoor(() => describeRoom('Детская', [890, 2060, 80], 'Петли справа, внутрь'));
   await anotherDoor(() => describeRoom('Гостиная', [1300, 2070]));

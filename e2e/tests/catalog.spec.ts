@@ -116,8 +116,11 @@ test('a color goes from the filter to the configurator, and the detail page scro
     await cdp.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
   await expect(page.getByTestId('tap-shield')).toBeHidden();
-  await drag(250, 0);
-  await expect(page.getByRole('radio', { name: 'Picture 3 of 4' })).toBeChecked();
+  // The picture is a still one until the carousel has started.
+  await expect(async () => {
+    await drag(250, 0);
+    await expect(page.getByRole('radio', { name: 'Picture 3 of 4' })).toBeChecked({ timeout: 3000 });
+  }).toPass();
   await drag(0, -200);
   await expect.poll(async () => (await gallery.boundingBox()).y).toBeLessThan(0);
 

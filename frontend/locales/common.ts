@@ -100,7 +100,7 @@ export const common = pair(
     },
     gone: 'Больше недоступно',
     addToOrder: 'Добавить в заказ',
-    viewBasket: 'В корзину',
+    viewBasket: 'Открыть корзину',
     lineUpdated: 'Заказ обновлён',
     basketOutcome: {
       added: 'Добавлено в заказ',

@@ -1,14 +1,14 @@
 import { fromPrice, offeredOptions, priceDoor, reconcileDoor, type CatalogIndex, type DoorModel } from '@doors/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ChoiceGroup } from '@/components/configurator/rows/choice-group';
 import { SwatchRow } from '@/components/configurator/rows/swatch-row';
 import { PriceParts } from '@/components/door/price-parts';
 import { ActionButton } from '@/components/ui/buttons';
 import { Card, Divider } from '@/components/ui/card';
 import { Fact } from '@/components/ui/fact';
-import { useIsWide } from '@/components/ui/layout';
+import { useIsWide, useIsWideAndLow } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { Row } from '@/components/ui/row';
 import { Section } from '@/components/ui/section';
@@ -40,7 +40,7 @@ export function ModelDetail({ model, index, color }: ModelDetailProps) {
   const stack = useStack();
   const { askForProject } = useProjectLinks();
   const isWide = useIsWide();
-  const { width, height } = useWindowDimensions();
+  const isLow = useIsWideAndLow();
   const drawnAt = model.images.length;
   const [wantedColor, setWantedColor] = useState(color);
   const [slide, setSlide] = useState(color ? drawnAt : 0);
@@ -72,7 +72,7 @@ export function ModelDetail({ model, index, color }: ModelDetailProps) {
     </Card>
   );
   // An upright tablet has room beneath the picture.
-  const isAboutBeside = isWide && height > width;
+  const isAboutBeside = isWide && !isLow;
   const leftPane = isWide && (
     <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} contentContainerStyle={styles.pane}>
       {gallery}

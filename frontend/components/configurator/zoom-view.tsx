@@ -6,6 +6,7 @@ import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DoorInRoom } from '@/components/door/door-in-room';
 import { RoundButton } from '@/components/ui/buttons';
+import { useIsWideAndLow } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { TapShield } from '@/components/ui/tap-shield';
 import { GUTTER, SPACE, TARGET } from '@/components/ui/tokens';
@@ -32,7 +33,8 @@ export function ZoomView({ item, onClose }: { item: DoorItem; onClose: () => voi
   const label = doorLabel(item, useLocale().language);
   const { width, height } = useWindowDimensions();
   const { top } = useSafeAreaInsets();
-  const zoom = useSharedValue(1);
+  // On such a screen the door's own pane already shows it at full height.
+  const zoom = useSharedValue(useIsWideAndLow() ? 2 : 1);
   const shift = useSharedValue({ x: 0, y: 0 });
 
   const onScreen = ({ x, y }: { x: number; y: number }) => {

@@ -6,6 +6,7 @@ import type { ScrollView } from 'react-native';
 import { LeaveGuard } from '@/components/shell/leave-guard';
 import { FoldingOpening } from '@/components/systems/fit/folding-opening';
 import { ActionButton } from '@/components/ui/buttons';
+import { useIsWide } from '@/components/ui/layout';
 import { Note } from '@/components/ui/note';
 import { Page } from '@/components/ui/page';
 import { useOpening } from '@/hooks/use-opening';
@@ -51,12 +52,10 @@ export function FeedbackPage(subject: Subject) {
     page.current?.scrollTo({ y: 0, animated: false });
     toast({ text: t('feedback.checkOpening'), tone: 'bad' });
   };
+  const isWide = useIsWide();
+  const sendButton = <ActionButton label={t('feedback.send')} busy={sending} onPress={submit} />;
   return (
-    <Page
-      title={t('feedback.title')}
-      footer={<ActionButton label={t('feedback.send')} busy={sending} onPress={submit} />}
-      scrollRef={page}
-    >
+    <Page title={t('feedback.title')} footer={!isWide && sendButton} scrollRef={page}>
       {start.orderNumber ? (
         <Note tone="accent" icon="receipt-outline" text={t('feedback.aboutOrder', { number: start.orderNumber })} />
       ) : null}
@@ -79,6 +78,7 @@ export function FeedbackPage(subject: Subject) {
           onPress={() => setAttached(true)}
         />
       )}
+      {isWide && sendButton}
       <LeaveGuard
         active={unsent}
         title={t('feedback.leave')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { GonePage } from '@/components/shell/gone-page';
 import { Gallery } from '@/components/ui/gallery';
-import { useContentWidth, useIsWide } from '@/components/ui/layout';
+import { useContentWidth, useIsWide, useIsWideAndLow } from '@/components/ui/layout';
 import { Page } from '@/components/ui/page';
 import { LoadingRows } from '@/components/ui/skeleton';
 import { SPACE } from '@/components/ui/tokens';
@@ -32,6 +32,8 @@ function OfferedSystem({ system, loaded }: { system: DoorSystem; loaded: LoadedC
   const { id, name, images } = system;
   const inPanes = useIsWide() && (images.length > 0 || appraisal !== null);
   const width = useContentWidth('pane');
+  // A low pane has room for the motion alone.
+  const isMotionAlone = useIsWideAndLow() && appraisal !== null;
   // The top of the page paints first, and the rest follows.
   const isWhole = useDeferredValue(true, false);
   useSectionPictures(loaded);
@@ -42,7 +44,7 @@ function OfferedSystem({ system, loaded }: { system: DoorSystem; loaded: LoadedC
   const motion = isWhole && appraisal && <MotionCard name={name} appraisal={appraisal} loaded={loaded} width={width} />;
   const leftPane = inPanes && (
     <ScrollView tabIndex={0} showsVerticalScrollIndicator={false} contentContainerStyle={styles.pane}>
-      {gallery}
+      {!isMotionAlone && gallery}
       {motion}
     </ScrollView>
   );
@@ -50,6 +52,7 @@ function OfferedSystem({ system, loaded }: { system: DoorSystem; loaded: LoadedC
     <Page title={name} leftPane={leftPane} footer={<RequestButton systemId={id} />}>
       {!inPanes && gallery}
       <Overview system={system} />
+      {isMotionAlone && gallery}
       {!inPanes && motion}
       {!isWhole && <LoadingRows rows={1} />}
       {isWhole && (

@@ -11,6 +11,12 @@ const NARROWEST_CARD = 360;
 /** True on a tablet or a desktop, where grids gain columns and some screens have two panes. */
 export const useIsWide = () => useWindowDimensions().width >= 768;
 
+/** True on a laptop, or a tablet on its side: there are two panes, and little height for each. */
+export function useIsWideAndLow(): boolean {
+  const { width, height } = useWindowDimensions();
+  return useIsWide() && width > height;
+}
+
 /** The width between a page's gutters: in a column, on a wide page, or in one of two panes. */
 export function useContentWidth(layout: 'column' | 'wide' | 'pane' = 'column'): number {
   const { width } = useWindowDimensions();
