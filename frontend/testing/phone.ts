@@ -5,8 +5,11 @@ import { createPhoneStorage } from './phone-storage';
 const { OS } = Platform;
 const never = () => new Promise<never>(() => undefined);
 
-// Libraries hold none of the app's state, so every launch shares them instead of loading them again.
+// Libraries and schemas hold none of the app's state, so every launch shares them instead of loading them again.
 const LIBRARIES = [
+  '@/stores/shopper-migration',
+  '@/stores/shopper-salvage',
+  '@/stores/shopper-schema',
   '@doors/domain',
   '@doors/domain/src/catalog/highlights',
   '@tanstack/react-query',
