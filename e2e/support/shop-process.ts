@@ -1,37 +1,30 @@
-import { createHash } from 'node:crypto';
-import { cpSync, existsSync, mkdirSync, mkdtempSync, readdirSync, readFileSync, renameSync, rmSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { cachedFolder } from '../../backend/tests/support/cached-folder';
 import { startMailbox } from '../../backend/tests/support/mailbox';
 import { startServerProcess } from '../../backend/tests/support/server-process';
 
 const ROOT = path.join(__dirname, '..', '..');
 const CLI = path.join(ROOT, 'dist', 'server', 'cli.js');
-const CACHE = path.join(ROOT, '.cache', 'shops');
 
 export const SERVER_COMMAND = [process.execPath, CLI];
 export const ADMIN_PASSWORD = 'password-for-tests';
+export const SAMPLE_MODELS = '120';
 
 export type Shop = Awaited<ReturnType<typeof startShop>>;
 
-/** A data folder that this build of the server has filled with samples. It is kept until the build changes. */
-export async function filledDataFolder(models = '120'): Promise<string> {
+/**
+ * A data folder with samples, on which this build of the server has started once. It is kept until the build changes.
+ * The server draws the samples, unless `putSamples` has put them there.
+ */
+export async function filledDataFolder(models = SAMPLE_MODELS, putSamples?: (folder: string) => Promise<void>) {
   if (!existsSync(CLI)) throw new Error('The server is not built. Run `npm run build` first.');
-  const build = createHash('sha256').update(readFileSync(CLI)).digest('hex').slice(0, 16);
-  const folder = path.join(CACHE, `${build}-${models}`);
-  if (existsSync(folder)) return folder;
-
-  mkdirSync(CACHE, { recursive: true });
-  for (const stale of readdirSync(CACHE).filter((name) => !name.startsWith(build))) {
-    rmSync(path.join(CACHE, stale), { recursive: true, force: true });
-  }
-  const filling = mkdtempSync(`${folder}-`);
-  const server = await startServerProcess(SERVER_COMMAND, { DATA_DIR: filling, SAMPLE_MODELS: models, ADMIN_PASSWORD });
-  await server.stop();
-  // Another worker may have finished the same job first.
-  if (existsSync(folder)) rmSync(filling, { recursive: true });
-  else renameSync(filling, folder);
-  return folder;
+  return cachedFolder({ kind: 'shops', madeBy: [readFileSync(CLI)], variant: models }, async (DATA_DIR) => {
+    await putSamples?.(DATA_DIR);
+    const server = await startServerProcess(SERVER_COMMAND, { DATA_DIR, SAMPLE_MODELS: models, ADMIN_PASSWORD });
+    await server.stop();
+  });
 }
 
 /**

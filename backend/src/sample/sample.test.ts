@@ -12,10 +12,10 @@ import {
   priceDoor,
   suitsWall,
 } from '@doors/domain';
-import { createHash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { buildSampleCatalog } from '.';
+import { drawnSamples } from '../../tests/support/drawn-samples';
 import { renderDoorPicture } from '../pictures/door-picture';
 import { lookWith } from './doors/gallery';
 import { planModels } from './doors/model-plans';
@@ -23,14 +23,8 @@ import { SAMPLE_OPTIONS } from './doors/parts';
 
 const FILL_TIMEOUT = 600_000;
 
-async function fill(modelCount, language = 'en') {
-  const files = new Map();
-  const saveMedia = async (bytes, extension) => {
-    const url = `/media/${createHash('sha256').update(bytes).digest('hex').slice(0, 32)}.${extension}`;
-    files.set(url, bytes);
-    return url;
-  };
-  const drafts = await buildSampleCatalog({ modelCount, language, saveMedia });
+async function fill(modelCount, language?) {
+  const { lists: drafts, files } = await drawnSamples(modelCount, language);
   const stamp = (draft, at) => ({ ...draft, updatedAt: new Date(1_800_000_000_000 + at).toISOString() });
   return { files, lists: Object.fromEntries(LIST_NAMES.map((name) => [name, drafts[name].map(stamp)])) };
 }
@@ -240,6 +234,8 @@ describe('a catalog of one model', () => {
 });
 
 test('with no models, nothing is made', async () => {
-  const { lists, files } = await fill(0);
-  expect([...Object.values(lists).flat(), ...files]).toEqual([]);
+  const saveMedia = jest.fn();
+  const lists = await buildSampleCatalog({ modelCount: 0, saveMedia });
+  expect(LIST_NAMES.flatMap((name) => lists[name])).toEqual([]);
+  expect(saveMedia).not.toHaveBeenCalled();
 });

@@ -1,28 +1,18 @@
 import { appraise, claimsOf, doorSystemSchema, systemSaveFaults } from '@doors/domain';
 import { smallCatalog, STAMP } from '@doors/domain/testing/shop';
 import { anOpening } from '@doors/domain/testing/systems';
-import { createHash } from 'node:crypto';
 import { PDFDocument } from 'pdf-lib';
-import { sampleDoors } from '../doors';
-import { sampleSystems } from '.';
+import { drawnSamples } from '../../../tests/support/drawn-samples';
 
-const files = new Map<string, Buffer>();
-const media = {
-  readMedia: async (url) => files.get(url),
-  async saveMedia(bytes, extension) {
-    const url = `/media/${createHash('sha1').update(bytes).digest('hex')}.${extension}`;
-    files.set(url, bytes);
-    return url;
-  },
-};
+let systems, files;
 
 const titleOf = async (url) => (await PDFDocument.load(new Uint8Array(files.get(url)))).getTitle();
 
-let systems;
 beforeAll(async () => {
-  const drafts = await sampleSystems({ ...media, ...(await sampleDoors(1, media, 'ru')), language: 'ru' });
-  systems = drafts.map((draft) => doorSystemSchema.parse({ ...draft, updatedAt: STAMP }));
-}, 120_000);
+  const drawn = await drawnSamples(1, 'ru');
+  files = drawn.files;
+  systems = drawn.lists.doorSystems.map((draft) => doorSystemSchema.parse({ ...draft, updatedAt: STAMP }));
+}, 600_000);
 
 it('covers every mechanism with six systems, each in three different pictures', () => {
   expect(systems).toHaveLength(6);
