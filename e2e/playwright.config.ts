@@ -1,12 +1,19 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from './support/browser';
+import { availableParallelism } from 'node:os';
+import { launchOptions, PHONE, testBrowserOnPath } from './support/browser';
 
 export default defineConfig({
   testDir: 'tests',
   globalSetup: './support/global-setup.ts',
+  // A worker, with its browser and server, keeps about one core busy.
+  workers: Math.max(2, Math.floor(availableParallelism() * 0.75)),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  use: { ...PHONE, launchOptions, screenshot: 'only-on-failure' },
+  use: {
+    ...PHONE,
+    launchOptions: { ...launchOptions, executablePath: testBrowserOnPath() },
+    screenshot: 'only-on-failure',
+  },
 });

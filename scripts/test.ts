@@ -1,15 +1,16 @@
 // Runs every check. Name steps to run only those: `npm test -- lint unit`.
-import { browserOnPath } from '../e2e/support/browser';
+import { testBrowserOnPath } from '../e2e/support/browser';
 import { exportPhones } from './export-phones';
 import { main, run } from './run';
 
 const STEPS: Record<string, () => Promise<void>> = {
   lint: () => run('npm run --silent lint'),
   types: () => run('npm run --silent types'),
-  unit: () => run('jest'),
+  // With more room for short-lived objects, Jest's workers collect garbage less often.
+  unit: () => run('node --max-semi-space-size=64 node_modules/jest/bin/jest.js'),
   export: () => exportPhones(),
   browser: async () => {
-    if (!browserOnPath()) await run('playwright install chromium');
+    if (!testBrowserOnPath()) await run('playwright install chromium');
     await run('playwright test', 'e2e');
   },
 };

@@ -6,6 +6,7 @@ export async function violationsOn(page: Page, tags?: string[]) {
   await page.waitForFunction(() =>
     [...document.querySelectorAll<HTMLElement>('[data-testid=fade-in]')].every((node) => node.style.opacity === '1'),
   );
-  const axe = new AxeBuilder({ page });
+  // The pages have no frames from other origins, so axe need not open a second page to merge their results.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
   return (await (tags ? axe.withTags(tags) : axe).analyze()).violations;
 }

@@ -4,11 +4,16 @@ import path from 'node:path';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome', 'chrome.exe'];
 
-/** Chromium or Chrome on PATH. Undefined leaves Playwright to use its own. */
-export function browserOnPath(): string | undefined {
+function firstOnPath(names: string[]): string | undefined {
   const folders = (process.env.PATH ?? '').split(path.delimiter).filter(Boolean);
-  return NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
+  return names.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
 }
+
+/** Chromium or Chrome on PATH. Undefined leaves Playwright to use its own. */
+export const browserOnPath = () => firstOnPath(NAMES);
+
+/** The same engine with no window around it, where a whole browser builds one, with its toolbar, for each test. */
+export const testBrowserOnPath = () => firstOnPath(['chromium-headless-shell', 'chrome-headless-shell', ...NAMES]);
 
 /** A fake camera, which a test grants or denies through the context's permissions. */
 export const FAKE_CAMERA = '--use-fake-device-for-media-stream';
