@@ -9,7 +9,8 @@ const CLIENTS = 4;
 
 test(`after ${KILLS} kills under load, every acknowledged order is there once and its e-mail is sent`, async () => {
   const mailbox = await openMailbox();
-  const env = { DATA_DIR: await smallShopFolder(), ...mailbox.env };
+  // A password among the settings would be checked with bcrypt at every start.
+  const env = { DATA_DIR: await smallShopFolder(), ADMIN_PASSWORD: '', ...mailbox.env };
   const deviceId = crypto.randomUUID();
   const numbers = new Map<string, string>();
   const unanswered = [];
