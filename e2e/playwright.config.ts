@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
-import { launchOptions, PHONE, testBrowserOnPath } from './support/browser';
+import { launchOptions, PHONE, shellOnPath } from './support/browser';
 
 export default defineConfig({
   testDir: 'tests',
@@ -11,9 +11,14 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
-  use: {
-    ...PHONE,
-    launchOptions: { ...launchOptions, executablePath: testBrowserOnPath() },
-    screenshot: 'only-on-failure',
-  },
+  use: { ...PHONE, screenshot: 'only-on-failure' },
+  projects: [
+    {
+      name: 'shell',
+      grepInvert: /@camera/,
+      use: { launchOptions: { ...launchOptions, executablePath: shellOnPath() ?? launchOptions.executablePath } },
+    },
+    // The headless shell can neither grant nor deny a camera.
+    { name: 'browser', grep: /@camera/, use: { launchOptions, channel: 'chromium' } },
+  ],
 });

@@ -1,5 +1,5 @@
 // Runs every check. Name steps to run only those: `npm test -- lint unit`.
-import { testBrowserOnPath } from '../e2e/support/browser';
+import { browserOnPath } from '../e2e/support/browser';
 import { exportPhones } from './export-phones';
 import { main, run } from './run';
 
@@ -10,7 +10,7 @@ const STEPS: Record<string, () => Promise<void>> = {
   unit: () => run('node --max-semi-space-size=64 node_modules/jest/bin/jest.js'),
   export: () => exportPhones(),
   browser: async () => {
-    if (!testBrowserOnPath()) await run('playwright install chromium');
+    if (!browserOnPath()) await run('playwright install chromium');
     await run('playwright test', 'e2e');
   },
 };

@@ -13,10 +13,13 @@ function firstOnPath(names: string[]): string | undefined {
 export const browserOnPath = () => firstOnPath(NAMES);
 
 /** The same engine with no window around it, where a whole browser builds one, with its toolbar, for each test. */
-export const testBrowserOnPath = () => firstOnPath(['chromium-headless-shell', 'chrome-headless-shell', ...NAMES]);
+export const shellOnPath = () => firstOnPath(['chromium-headless-shell', 'chrome-headless-shell']);
 
 /** A fake camera, which a test grants or denies through the context's permissions. */
 export const FAKE_CAMERA = '--use-fake-device-for-media-stream';
+
+/** Marks a test that asks for the camera. */
+export const CAMERA = { tag: '@camera' };
 
 export const QUIET_ARGS = [
   '--disable-background-networking',

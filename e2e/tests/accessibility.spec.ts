@@ -64,6 +64,10 @@ for (const [width, colorScheme, language] of [
     test('no screen has a serious axe violation, clipped text or a small control', async ({ page, shop }) => {
       test.setTimeout(360_000);
       page.setDefaultTimeout(30_000);
+      // So that Try-on shows its refusal, also in a browser that has no camera permission to refuse.
+      await page.addInitScript(() => {
+        navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException('Refused', 'NotAllowedError'));
+      });
       const words = { ...common[language], ...configurator[language], form: checkout[language] };
       const paths = screenPaths(await shop.catalog());
       const addDoor = async () => {
@@ -99,6 +103,7 @@ for (const [width, colorScheme, language] of [
 
       for (const [name, path] of Object.entries(paths)) {
         await page.goto(path, { waitUntil: 'networkidle' });
+        if (name === 'Try-on') await expect(button(page, /settings|настройки/)).toBeVisible();
         await inspect(page, name);
       }
     });

@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { CAMERA } from '../support/browser';
 import { field, fillBasket } from '../support/checkout';
 import { expect, test } from '../support/shop';
 import { button, openConfigurator, openTab, option, saveDesign, tapTwice } from '../support/shopper';
@@ -47,24 +48,28 @@ test('a toast gives way to typing, an error to its correction, and a sheet to th
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('a try-on photo shows a double door with oval panes as the screen does', async ({ page, context, shop }) => {
-  const catalog = await shop.catalog();
-  catalog.models.find(({ id }) => id === 'verona-2').panes[0].shape = 'oval';
-  await page.route('**/catalog*', (route) => route.fulfill({ json: catalog }));
-  await context.grantPermissions(['camera']);
-  await page.goto('/doors/verona-2/try-on?leaves=2');
-  await page.getByTestId('doorway').tap({ position: { x: 40, y: 200 } });
-  await expect(page.getByText('Now tap the opposite corner')).toBeVisible();
-  await page.touchscreen.tap(350, 620);
-  await expect(button(page, 'Take a photo')).toBeEnabled();
-  const { x, y, width, height } = await page.getByRole('img', { name: /in your doorway$/ }).boundingBox();
-  const onScreen = await page.screenshot();
-  const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Take a photo').click()]);
+test(
+  'a try-on photo shows a double door with oval panes as the screen does',
+  CAMERA,
+  async ({ page, context, shop }) => {
+    const catalog = await shop.catalog();
+    catalog.models.find(({ id }) => id === 'verona-2').panes[0].shape = 'oval';
+    await page.route('**/catalog*', (route) => route.fulfill({ json: catalog }));
+    await context.grantPermissions(['camera']);
+    await page.goto('/doors/verona-2/try-on?leaves=2');
+    await page.getByTestId('doorway').tap({ position: { x: 40, y: 200 } });
+    await expect(page.getByText('Now tap the opposite corner')).toBeVisible();
+    await page.touchscreen.tap(350, 620);
+    await expect(button(page, 'Take a photo')).toBeEnabled();
+    const { x, y, width, height } = await page.getByRole('img', { name: /in your doorway$/ }).boundingBox();
+    const onScreen = await page.screenshot();
+    const [download] = await Promise.all([page.waitForEvent('download'), button(page, 'Take a photo').click()]);
 
-  // Coarse enough that resampling and JPEG do not matter, and without the edge, where the camera's picture moves.
-  const [left, top, wide, high] = [x + 4, y + 4, width - 8, height - 8].map(Math.round);
-  const doorIn = (picture: Buffer | string) =>
-    sharp(picture).resize(390).extract({ left, top, width: wide, height: high }).blur(2).greyscale().raw().toBuffer();
-  const [shown, saved] = await Promise.all([onScreen, await download.path()].map(doorIn));
-  expect(shown.reduce((worst, grey, at) => Math.max(worst, Math.abs(grey - saved[at])), 0)).toBeLessThan(25);
-});
+    // Coarse enough that resampling and JPEG do not matter, and without the edge, where the camera's picture moves.
+    const [left, top, wide, high] = [x + 4, y + 4, width - 8, height - 8].map(Math.round);
+    const doorIn = (picture: Buffer | string) =>
+      sharp(picture).resize(390).extract({ left, top, width: wide, height: high }).blur(2).greyscale().raw().toBuffer();
+    const [shown, saved] = await Promise.all([onScreen, await download.path()].map(doorIn));
+    expect(shown.reduce((worst, grey, at) => Math.max(worst, Math.abs(grey - saved[at])), 0)).toBeLessThan(25);
+  },
+);

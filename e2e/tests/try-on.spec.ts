@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
+import { CAMERA } from '../support/browser';
 import { expect, test } from '../support/shop';
 import { button, openConfigurator } from '../support/shopper';
 
@@ -39,20 +40,24 @@ async function sample(picture: Buffer | string, { x, y, width, height }, across:
 /** Chromium's fake camera films a green field. */
 const isCameraGreen = ([red, green, blue]: number[]) => green > 100 && green > 2 * red && green > 2 * blue;
 
-test('Acceptance check 9: with the camera denied, the explanation and "Open settings" are shown', async ({ page }) => {
-  await openConfigurator(page, MODEL);
-  await button(page, 'Try in room').click();
-  await expect(page.getByText('Camera access is needed')).toBeVisible();
-  await expect(page.getByText(/uses the camera to show this door/)).toBeVisible();
+test(
+  'Acceptance check 9: with the camera denied, the explanation and "Open settings" are shown',
+  CAMERA,
+  async ({ page }) => {
+    await openConfigurator(page, MODEL);
+    await button(page, 'Try in room').click();
+    await expect(page.getByText('Camera access is needed')).toBeVisible();
+    await expect(page.getByText(/uses the camera to show this door/)).toBeVisible();
 
-  await button(page, 'Open settings').click();
-  await expect(page.getByRole('dialog')).toContainText('open the site’s permissions');
-  await page.context().grantPermissions(['camera']);
-  await button(page, 'Check again').click();
-  await expect(page.getByText('Tap one corner of the doorway')).toBeVisible();
-});
+    await button(page, 'Open settings').click();
+    await expect(page.getByRole('dialog')).toContainText('open the site’s permissions');
+    await page.context().grantPermissions(['camera']);
+    await button(page, 'Check again').click();
+    await expect(page.getByText('Tap one corner of the doorway')).toBeVisible();
+  },
+);
 
-test('the try-on starts by itself on return from allowing the camera', async ({ page }) => {
+test('the try-on starts by itself on return from allowing the camera', CAMERA, async ({ page }) => {
   await page.goto(TRY_ON);
   await expect(button(page, 'Open settings')).toBeVisible();
   await page.context().grantPermissions(['camera']);
@@ -60,13 +65,13 @@ test('the try-on starts by itself on return from allowing the camera', async ({ 
   await expect(page.getByText('Tap one corner of the doorway')).toBeVisible();
 });
 
-test('a device with no camera says so', async ({ page }) => {
+test('a device with no camera says so', CAMERA, async ({ page }) => {
   await page.addInitScript(() => (navigator.mediaDevices.enumerateDevices = async () => []));
   await page.goto(TRY_ON);
   await expect(page.getByText('Try-on is not available on this device')).toBeVisible();
 });
 
-test.describe('with a camera', () => {
+test.describe('with a camera', CAMERA, () => {
   test.use({ permissions: ['camera'] });
 
   test('a shopper marks a doorway, drags, pinches past both limits and saves the room with the door', async ({
