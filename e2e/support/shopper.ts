@@ -6,6 +6,11 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 
+export const fadedIn = (page: Page) =>
+  page.waitForFunction(() =>
+    [...document.querySelectorAll<HTMLElement>('[data-testid=fade-in]')].every((node) => node.style.opacity === '1'),
+  );
+
 /** Loads the configurator afresh. `origin` is for a test with a shop of its own. */
 export async function openConfigurator(page: Page, modelId: string, origin = '') {
   await page.goto(`${origin}/doors/${modelId}/configure`);

@@ -5,6 +5,7 @@ import {
   button,
   chooseOption,
   enterCustomSize,
+  fadedIn,
   livePrice,
   openConfigurator,
   option,
@@ -67,6 +68,7 @@ test('while a new layer is on its way, the old door stays painted', async ({ pag
   await page.waitForFunction(() =>
     [...document.querySelectorAll('[data-testid=door-preview] img')].every((img: any) => img.complete),
   );
+  await fadedIn(page);
   const white = await door();
 
   await chooseOption(page, 'Color', 'Oak');
