@@ -26,6 +26,8 @@ export async function fillBasket(page: Page, modelIds: string[], origin = '') {
 }
 
 export async function chooseCity(page: Page, city: string) {
+  // A list that has only just closed takes a tap on its button for the second of a double tap.
+  await expect(page.getByTestId('tap-shield')).toHaveCount(0);
   await page.getByRole('button', { name: /^City/ }).click();
   await page.getByRole('radio', { name: city, exact: true }).click();
 }
