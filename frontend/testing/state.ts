@@ -5,7 +5,16 @@ import { useShopperStore } from '@/stores/shopper';
 import { NEW_SHOPPER } from '@/stores/shopper-reading';
 import { indexCatalog, quoteItem, type Catalog, type DoorChoice, type PricedItem } from '@doors/domain';
 import { plainDoor, smallCatalog } from '@doors/domain/testing/shop';
+import { timeoutManager } from '@tanstack/react-query';
 import { phoneStorage } from './phone-storage';
+
+// The pause before a query's retry cannot be called off, and is as long as Jest gives a worker to end.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 // A retry of an order or of the catalog would outlive its test.
 afterEach(() => {
