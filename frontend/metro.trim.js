@@ -20,7 +20,9 @@ exports.trimmedResolver = () => {
 
   const trimmed = [...exportLists, plan];
   return (context, name, platform) => {
-    const found = context.resolveRequest(context, name, platform);
+    // The form resolvers `require` this library, which would bring its CommonJS build beside the one that the app imports.
+    const asked = name === 'react-hook-form' ? { ...context, isESMImport: true } : context;
+    const found = context.resolveRequest(asked, name, platform);
     return trimmed.includes(found.filePath) ? { ...found, filePath: copyOf(found.filePath) } : found;
   };
 };
