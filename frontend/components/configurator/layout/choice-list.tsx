@@ -15,8 +15,8 @@ import { useSectionScroll, type SectionScroll } from './use-section-scroll';
 
 /** The title and price bars, until the layout reports what is left. */
 const USUAL_BARS = 139;
-/** The rows that show under the large picture. The rest of the list follows the first frame. */
-const FIRST_ROWS = OPTION_KINDS.slice(0, 2);
+/** What shows whole under the large picture. The rest of the list follows the first frame. */
+const FIRST_ROWS = OPTION_KINDS.slice(0, 1);
 
 const useStyles = makeStyles((colors) => ({
   body: { flex: 1 },
@@ -84,7 +84,7 @@ export function ChoiceList({ draft, actions, startAt, ref }: ChoiceListProps) {
           {isWhole ? (
             <FieldSections {...{ draft, fittings, startAt, reveal, sectionProps }} />
           ) : (
-            <LoadingRows rows={2} />
+            <LoadingRows rows={1} />
           )}
         </View>
       </ScrollView>
