@@ -6,6 +6,7 @@ import { button, openConfigurator, openTab, option, saveDesign, tapTwice } from 
 
 test('a row of options is one stop for Tab, and arrows do not close a list of choices', async ({ page }) => {
   await page.goto('/doors/neva-1/configure?casing=casing-ogee');
+  await expect(option(page, 'Casing', 'Ogee')).toBeChecked();
   await option(page, 'Color', 'White').press('ArrowRight');
   await expect(option(page, 'Color', 'Oak')).toBeChecked();
   await page.keyboard.press('Tab');
